@@ -1,0 +1,34 @@
+export const FALLBACK_ERROR_MESSAGE = "Something went wrong. Please try again.";
+
+/** The user's text for each `ApiError` and `LocationError` code. */
+export const ERROR_MESSAGES = {
+	// Any request
+	network_unreachable: "We can't reach Swingby. Check your connection and try again.",
+	timeout: "This is taking longer than it should. Please try again.",
+	database_unavailable: "Swingby is busy right now. Try again in a moment.",
+	rate_limited: "Too many tries. Wait a few minutes and try again.",
+	payload_too_large: "That's too large to send.",
+	validation_failed: "Some of those details don't look right. Check them and try again.",
+	not_found: "We couldn't find that. It may have been removed.",
+
+	// Sign-in
+	invalid_code: "Code invalid",
+	unauthenticated: "You've been signed out. Sign in again to continue.",
+	mail_unavailable: "We couldn't send the e-mail. Try again in a moment.",
+
+	// Location
+	location_refused: "Swingby can't use your location. Type your address instead.",
+	location_unavailable: "We couldn't find where you are. Try again, or type your address.",
+
+	// Payments
+	card_declined: "Your card was declined. Choose another card.",
+	invalid_card: "That card wasn't accepted. Check the details or use another card.",
+	payment_unavailable: "We can't reach the payment service. Try again in a moment.",
+
+	// Orders
+	restaurant_unavailable: "This place isn't taking orders right now",
+	item_unavailable: "Something in your cart is no longer available.",
+	slot_unavailable: "That pickup time is no longer available. Choose another.",
+	total_changed: "The total has changed. Check it before you pay.",
+	invalid_order_transition: "This order has already moved on.",
+};
