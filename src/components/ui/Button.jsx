@@ -1,0 +1,106 @@
+import { ActivityIndicator, StyleSheet, View } from "react-native";
+
+import { useAppTheme } from "../../hooks/useAppTheme";
+import { useThemedStyles } from "../../hooks/useThemedStyles";
+import AppPressable from "./AppPressable";
+import AppText from "./AppText";
+import Gradient from "./Gradient";
+import Icon from "./Icon";
+
+const VARIANTS = {
+	primary: { labelColor: "onPrimary", iconColor: "onPrimary", isFilled: true },
+	secondary: { labelColor: "text", iconColor: "accent", isFilled: true },
+	danger: { labelColor: "danger", iconColor: "danger", isFilled: true },
+	text: { labelColor: "accent", iconColor: "accent", isFilled: false },
+	dangerText: { labelColor: "danger", iconColor: "danger", isFilled: false },
+};
+const DISABLED_COLORS = { labelColor: "textSecondary", iconColor: "textSecondary" };
+
+/**
+ * A labeled button. Other props go to AppPressable.
+ *
+ * @param {object} props
+ * @param {string} props.label
+ * @param {() => void} props.onPress
+ * @param {keyof typeof VARIANTS} [props.variant]
+ * @param {"large" | "small"} [props.size] 52 or 44 points high.
+ * @param {string} [props.icon] Ionicons name, shown before the label.
+ * @param {string} [props.trailingLabel] Shown at the right edge, such as a price.
+ * @param {boolean} [props.isLoading] Shows a spinner and ignores presses.
+ * @param {boolean} [props.disabled]
+ */
+export default function Button({
+	label,
+	variant = "primary",
+	size = "large",
+	icon,
+	trailingLabel,
+	isLoading = false,
+	disabled = false,
+	style,
+	...pressableProps
+}) {
+	const { colors, gradients } = useAppTheme();
+	const styles = useThemedStyles(createStyleSheet);
+	const { labelColor, iconColor } = disabled ? DISABLED_COLORS : VARIANTS[variant];
+	const { isFilled } = VARIANTS[variant];
+	const textVariant = size === "large" && isFilled ? "subheading" : "bodyStrong";
+
+	return (
+		<AppPressable
+			aria-label={trailingLabel ? `${label}, ${trailingLabel}` : label}
+			aria-busy={isLoading}
+			disabled={disabled || isLoading}
+			style={[styles.button, styles[size], isFilled ? styles.filled : styles.unfilled, style]}
+			{...pressableProps}
+		>
+			{variant === "primary" && !disabled && (
+				<Gradient colors={gradients.primary} style={StyleSheet.absoluteFill} />
+			)}
+			{/* The content stays mounted while loading, so that the button keeps its width. */}
+			<View style={[styles.content, isLoading && styles.hidden]}>
+				{icon ? <Icon name={icon} size={18} color={iconColor} /> : null}
+				<AppText
+					variant={textVariant}
+					color={labelColor}
+					style={trailingLabel ? styles.leadingLabel : styles.centeredLabel}
+				>
+					{label}
+				</AppText>
+				{trailingLabel ? (
+					<AppText variant={textVariant} color={labelColor}>
+						{trailingLabel}
+					</AppText>
+				) : null}
+			</View>
+			{isLoading && (
+				<ActivityIndicator aria-hidden color={colors[labelColor]} style={StyleSheet.absoluteFill} />
+			)}
+		</AppPressable>
+	);
+}
+
+function createStyleSheet({ colors, radii, sizes, spacing }) {
+	return StyleSheet.create({
+		button: {
+			justifyContent: "center",
+			minWidth: sizes.touchTarget,
+			paddingVertical: spacing.sm,
+			borderRadius: radii.control,
+			overflow: "hidden",
+		},
+		large: { minHeight: sizes.control, paddingHorizontal: spacing.lg },
+		small: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.lg },
+		filled: { backgroundColor: colors.surfaceElevated },
+		unfilled: { paddingHorizontal: spacing.sm },
+		content: {
+			flexDirection: "row",
+			alignItems: "center",
+			justifyContent: "center",
+			gap: spacing.sm,
+		},
+		hidden: { opacity: 0 },
+		centeredLabel: { flexShrink: 1, textAlign: "center" },
+		leadingLabel: { flexGrow: 1, flexShrink: 1 },
+	});
+}

@@ -1,0 +1,15 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { create } from "zustand";
+import { createJSONStorage, persist } from "zustand/middleware";
+
+/** Device-level preferences, persisted across launches. */
+export const usePreferencesStore = create(
+	persist(
+		(set) => ({
+			/** @type {"system" | "light" | "dark"} */
+			themePreference: "system",
+			setThemePreference: (themePreference) => set({ themePreference }),
+		}),
+		{ name: "swingby.preferences", storage: createJSONStorage(() => AsyncStorage) },
+	),
+);
