@@ -26,12 +26,12 @@ function buildLogoSvg({ size, scale, paint }) {
 		</linearGradient>
 		<mask id="cutout">
 			<rect x="-512" y="-512" width="1024" height="1024" fill="white"/>
-			<path d="M-96 78 Q0 196 96 78" fill="none" stroke="black" stroke-width="44" stroke-linecap="round"/>
+			<path d="M-92 -84 V-52 A92 92 0 0 0 92 -52 V-84" fill="none" stroke="black" stroke-width="34" stroke-linecap="round"/>
 		</mask>
 		<g transform="scale(${scale}) translate(52 -6) rotate(-14)">
-			<path d="M-146 -140 H146 Q190 -140 194 -96 L224 220 Q230 290 160 290 H-160 Q-230 290 -224 220 L-194 -96 Q-190 -140 -146 -140 Z" fill="${paint}" mask="url(#cutout)"/>
+			<path d="M-168 -180 H168 Q186 -180 188 -162 L228 250 Q232 300 182 300 H-182 Q-232 300 -228 250 L-188 -162 Q-186 -180 -168 -180 Z" fill="${paint}" mask="url(#cutout)"/>
 			<g fill="none" stroke="${paint}" stroke-linecap="round">
-				<path d="M-96 -130 V-196 A96 96 0 0 1 96 -196 V-130" stroke-width="44"/>
+				<path d="M-92 -170 V-212 A92 92 0 0 1 92 -212 V-170" stroke-width="34"/>
 				<path d="M-338 -62 Q-306 -42 -272 -30 M-396 22 Q-342 58 -284 76 M-372 154 Q-334 172 -294 182" stroke-width="34"/>
 			</g>
 		</g>

@@ -27,9 +27,9 @@ const MENU_ITEM_NAMES = splitNames(`
 const STATE_NAMES = splitNames(`
 	magnifying-glass-tilted-left wrapped-gift running-shoe receipt credit-card shopping-bags bell
 	bellhop-bell round-pushpin world-map office-building house envelope party-popper bar-chart
-	electric-plug satellite-antenna hourglass-not-done alarm-clock convenience-store
-	busts-in-silhouette fork-and-knife-with-plate check-mark-button red-heart sparkles briefcase
-	clipboard locked
+	incoming-envelope satellite-antenna hourglass-not-done alarm-clock convenience-store
+	people-hugging handshake fork-and-knife-with-plate check-mark-button red-heart sparkles
+	briefcase clipboard locked
 `);
 
 function splitNames(text) {

@@ -8,7 +8,7 @@ import { FONT_FAMILIES } from "./fonts";
  */
 
 const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32, page: 16 };
-const RADII = { small: 10, control: 14, card: 18, hero: 24, pill: 999 };
+const RADII = { none: 0, small: 10, control: 14, card: 18, hero: 24, pill: 999 };
 const SIZES = { touchTarget: 44, control: 52 };
 
 const { heading, regular, semiBold, bold } = FONT_FAMILIES;

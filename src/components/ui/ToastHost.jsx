@@ -1,8 +1,9 @@
 import { useEffect } from "react";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import Animated, { FadeInUp, FadeOutUp } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useAppTheme } from "../../hooks/useAppTheme";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
 import { dismissToast, useToastStore } from "../../stores/useToastStore";
@@ -19,14 +20,12 @@ export default function ToastHost() {
 	const styles = useThemedStyles(createStyleSheet);
 	const insets = useSafeAreaInsets();
 	const toast = useToastStore((state) => state.toast);
+	useAnnouncement([toast?.title, toast?.message].filter(Boolean).join(". "));
 
 	useEffect(() => {
 		if (!toast) {
 			return undefined;
 		}
-		AccessibilityInfo.announceForAccessibility(
-			[toast.title, toast.message].filter(Boolean).join(". "),
-		);
 		const timeoutId = setTimeout(dismissToast, TOAST_DURATION_MS);
 		return () => clearTimeout(timeoutId);
 	}, [toast]);

@@ -1,0 +1,43 @@
+import Modal from "react-native-modal";
+import { useReducedMotion } from "react-native-reanimated";
+import { useSafeAreaFrame } from "react-native-safe-area-context";
+
+import { useAppTheme } from "../../hooks/useAppTheme";
+
+const TRANSITION_DURATION_MS = 220;
+// react-native-animatable replaces a duration of 0 with its default of 1000 ms.
+const REDUCED_MOTION_DURATION_MS = 1;
+
+/**
+ * The base of dialogs and sheets. Other props go to react-native-modal.
+ *
+ * @param {object} props
+ * @param {boolean} props.isVisible
+ * @param {() => void} props.onClose Called for a backdrop press, Android's back button, VoiceOver's
+ *   escape gesture and a completed swipe.
+ */
+export default function AppModal({ onClose, ...modalProps }) {
+	const { colors } = useAppTheme();
+	const frame = useSafeAreaFrame();
+	const durationMs = useReducedMotion() ? REDUCED_MOTION_DURATION_MS : TRANSITION_DURATION_MS;
+
+	return (
+		<Modal
+			statusBarTranslucent
+			navigationBarTranslucent
+			deviceWidth={frame.width}
+			deviceHeight={frame.height}
+			backdropColor={colors.backdrop}
+			backdropOpacity={0.65}
+			animationInTiming={durationMs}
+			animationOutTiming={durationMs}
+			backdropTransitionInTiming={durationMs}
+			backdropTransitionOutTiming={durationMs}
+			onBackdropPress={onClose}
+			onBackButtonPress={onClose}
+			onAccessibilityEscape={onClose}
+			onSwipeComplete={onClose}
+			{...modalProps}
+		/>
+	);
+}

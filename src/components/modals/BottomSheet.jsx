@@ -1,0 +1,99 @@
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { useThemedStyles } from "../../hooks/useThemedStyles";
+import AppText from "../ui/AppText";
+import IconButton from "../ui/IconButton";
+import AppModal from "./AppModal";
+
+/**
+ * A modal sheet as tall as its children, which scroll if they overflow.
+ *
+ * @param {object} props
+ * @param {boolean} props.isVisible
+ * @param {string} props.title
+ * @param {() => void} props.onClose
+ * @param {() => void} [props.onHidden] Called after the exit animation. Open a following modal from
+ *   here, because iOS presents one at a time.
+ * @param {import("react").ReactNode} [props.footer] Stays above the keyboard and the home bar.
+ */
+export default function BottomSheet({ isVisible, title, onClose, onHidden, footer, children }) {
+	const styles = useThemedStyles(createStyleSheet);
+	const insets = useSafeAreaInsets();
+
+	return (
+		<AppModal
+			isVisible={isVisible}
+			onClose={onClose}
+			onModalHide={onHidden}
+			swipeDirection="down"
+			propagateSwipe
+			style={styles.modal}
+		>
+			{/* react-native-modal's avoidKeyboard has no effect on Android. */}
+			<KeyboardAvoidingView
+				behavior="padding"
+				keyboardVerticalOffset={-insets.bottom}
+				style={[styles.container, { paddingTop: insets.top }]}
+			>
+				<View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
+					<View style={styles.dragHandle} />
+					<View style={styles.header}>
+						<AppText role="heading" variant="heading" style={styles.title}>
+							{title}
+						</AppText>
+						<IconButton icon="close" variant="filled" label="Close" onPress={onClose} />
+					</View>
+					<ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled">
+						{/* Claims touches before the modal's swipe responder, which would block scrolling. */}
+						<View onStartShouldSetResponder={() => true} style={styles.content}>
+							{children}
+						</View>
+					</ScrollView>
+					{footer ? <View style={styles.footer}>{footer}</View> : null}
+				</View>
+			</KeyboardAvoidingView>
+		</AppModal>
+	);
+}
+
+function createStyleSheet({ colors, radii, spacing }) {
+	return StyleSheet.create({
+		modal: { margin: 0 },
+		container: { flex: 1, justifyContent: "flex-end", pointerEvents: "box-none" },
+		sheet: {
+			flexShrink: 1,
+			alignSelf: "center",
+			width: "100%",
+			maxWidth: 560,
+			marginTop: spacing.xxl,
+			borderTopLeftRadius: radii.hero,
+			borderTopRightRadius: radii.hero,
+			backgroundColor: colors.surface,
+		},
+		dragHandle: {
+			alignSelf: "center",
+			width: 36,
+			height: 4,
+			marginTop: spacing.sm,
+			borderRadius: radii.pill,
+			backgroundColor: colors.controlOutline,
+		},
+		header: {
+			flexDirection: "row",
+			alignItems: "center",
+			gap: spacing.md,
+			paddingHorizontal: spacing.page,
+			paddingVertical: spacing.xs,
+		},
+		title: { flex: 1 },
+		content: { gap: spacing.md, padding: spacing.page, paddingTop: spacing.sm },
+		footer: {
+			gap: spacing.sm,
+			paddingHorizontal: spacing.page,
+			paddingVertical: spacing.md,
+			borderTopWidth: 1,
+			borderTopColor: colors.border,
+		},
+	});
+}

@@ -1,0 +1,31 @@
+import { Image } from "expo-image";
+import { useState } from "react";
+import { StyleSheet } from "react-native";
+
+const FADE_DURATION_MS = 150;
+
+/**
+ * A decorative remote image that covers its parent view.
+ *
+ * @param {object} props
+ * @param {string | null} [props.uri] An absolute URL.
+ * @param {import("react").ReactNode} props.fallback Rendered if uri is missing or fails to load.
+ */
+export default function Photo({ uri, fallback }) {
+	const [failedUri, setFailedUri] = useState(null);
+
+	if (!uri || uri === failedUri) {
+		return fallback;
+	}
+	return (
+		<Image
+			aria-hidden
+			accessibilityLabel=""
+			source={{ uri }}
+			contentFit="cover"
+			transition={FADE_DURATION_MS}
+			onError={() => setFailedUri(uri)}
+			style={StyleSheet.absoluteFill}
+		/>
+	);
+}

@@ -1,0 +1,92 @@
+import { StyleSheet, View } from "react-native";
+import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
+
+import { useThemedStyles } from "../../hooks/useThemedStyles";
+import { playSelectionHaptic } from "../../utils/haptics";
+import AppPressable from "./AppPressable";
+import AppText from "./AppText";
+
+const SLIDE_DURATION_MS = 200;
+
+/**
+ * Equal-width segments with a sliding indicator. Inside a row, style must set a width or a flex.
+ *
+ * @template Value
+ * @param {object} props
+ * @param {{ value: Value, label: string }[]} props.options
+ * @param {Value} props.value
+ * @param {(value: Value) => void} props.onChange Also called for the selected segment, so that a
+ *   segment can reopen a picker.
+ * @param {string} props.label The accessible name of the group.
+ */
+export default function SegmentedControl({ options, value, onChange, label, style }) {
+	const styles = useThemedStyles(createStyleSheet);
+	const selectedIndex = options.findIndex((option) => option.value === value);
+	const slideStyle = useAnimatedStyle(() => ({
+		transform: [
+			{ translateX: withTiming(`${selectedIndex * 100}%`, { duration: SLIDE_DURATION_MS }) },
+		],
+	}));
+
+	function selectOption(option) {
+		playSelectionHaptic();
+		onChange(option.value);
+	}
+
+	return (
+		<View role="tablist" aria-label={label} style={[styles.track, style]}>
+			{selectedIndex >= 0 && (
+				<Animated.View
+					style={[styles.indicatorFrame, { width: `${100 / options.length}%` }, slideStyle]}
+				>
+					<View style={styles.indicator} />
+				</Animated.View>
+			)}
+			{options.map((option, index) => (
+				<AppPressable
+					key={option.value}
+					role="tab"
+					aria-selected={index === selectedIndex}
+					onPress={() => selectOption(option)}
+					style={styles.segment}
+				>
+					<AppText
+						variant="captionStrong"
+						color="textSecondary"
+						align="center"
+						numberOfLines={2}
+						style={index === selectedIndex && styles.selectedLabel}
+					>
+						{option.label}
+					</AppText>
+				</AppPressable>
+			))}
+		</View>
+	);
+}
+
+function createStyleSheet({ colors, radii, sizes, spacing, tones }) {
+	return StyleSheet.create({
+		track: {
+			flexDirection: "row",
+			borderRadius: radii.control,
+			backgroundColor: colors.surfaceElevated,
+			overflow: "hidden",
+		},
+		indicatorFrame: { position: "absolute", top: 0, bottom: 0, left: 0, padding: spacing.xs },
+		indicator: {
+			flex: 1,
+			borderWidth: 1,
+			borderColor: colors.accentBorder,
+			borderRadius: radii.small,
+			backgroundColor: tones.accent.tint,
+		},
+		segment: {
+			flex: 1,
+			justifyContent: "center",
+			minHeight: sizes.touchTarget,
+			padding: spacing.sm,
+		},
+		selectedLabel: { color: tones.accent.text },
+	});
+}

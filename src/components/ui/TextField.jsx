@@ -1,0 +1,143 @@
+import { useState } from "react";
+import { StyleSheet, TextInput, View } from "react-native";
+
+import { useAppTheme } from "../../hooks/useAppTheme";
+import { useThemedStyles } from "../../hooks/useThemedStyles";
+import AppText from "./AppText";
+import FieldError from "./FieldError";
+import Icon from "./Icon";
+import IconButton from "./IconButton";
+
+/**
+ * A controlled text input. style goes to the root view; ref and other props go to TextInput.
+ *
+ * @param {object} props
+ * @param {string} props.label Shown above the input, and its accessible name.
+ * @param {boolean} [props.isLabelHidden] Shows label as the default placeholder instead.
+ * @param {string} props.value
+ * @param {(text: string) => void} props.onChangeText
+ * @param {string} [props.icon] Ionicons name.
+ * @param {string} [props.hint] Shown under the input unless there is an errorMessage.
+ * @param {string} [props.errorMessage]
+ * @param {boolean} [props.hasCounter] Shows the length of value out of maxLength.
+ * @param {boolean} [props.isClearable]
+ */
+export default function TextField({
+	label,
+	isLabelHidden = false,
+	icon,
+	hint,
+	errorMessage,
+	hasCounter = false,
+	isClearable = false,
+	onFocus,
+	onBlur,
+	style,
+	...inputProps
+}) {
+	const { colors, isDark } = useAppTheme();
+	const styles = useThemedStyles(createStyleSheet);
+	const [isFocused, setIsFocused] = useState(false);
+	const { value, onChangeText, maxLength, multiline } = inputProps;
+
+	function handleFocus(event) {
+		setIsFocused(true);
+		onFocus?.(event);
+	}
+
+	function handleBlur(event) {
+		setIsFocused(false);
+		onBlur?.(event);
+	}
+
+	return (
+		<View style={[styles.field, style]}>
+			{!isLabelHidden && (
+				<AppText aria-hidden variant="captionStrong" color="textSecondary">
+					{label}
+				</AppText>
+			)}
+			<View
+				style={[styles.frame, isFocused && styles.focused, Boolean(errorMessage) && styles.invalid]}
+			>
+				{icon ? <Icon name={icon} color="textSecondary" style={styles.icon} /> : null}
+				<TextInput
+					aria-label={label}
+					accessibilityHint={errorMessage || hint}
+					placeholder={isLabelHidden ? label : undefined}
+					placeholderTextColor={colors.textSecondary}
+					cursorColor={colors.accent}
+					keyboardAppearance={isDark ? "dark" : "light"}
+					onFocus={handleFocus}
+					onBlur={handleBlur}
+					style={[
+						styles.input,
+						Boolean(icon) && styles.inputWithIcon,
+						multiline && styles.multilineInput,
+					]}
+					{...inputProps}
+				/>
+				{hasCounter && (
+					<AppText variant="caption" color="textSecondary" style={styles.counter}>
+						{value.length}/{maxLength}
+					</AppText>
+				)}
+				{isClearable && value.length > 0 && (
+					<IconButton
+						icon="close-circle"
+						iconSize={18}
+						color="textSecondary"
+						label="Clear text"
+						onPress={() => onChangeText("")}
+					/>
+				)}
+			</View>
+			<FieldError message={errorMessage} />
+			{hint && !errorMessage ? (
+				<AppText variant="caption" color="textSecondary">
+					{hint}
+				</AppText>
+			) : null}
+		</View>
+	);
+}
+
+function createStyleSheet({ colors, radii, sizes, spacing, tones, typography }) {
+	return StyleSheet.create({
+		field: { gap: spacing.sm },
+		frame: {
+			flexDirection: "row",
+			alignItems: "center",
+			minHeight: sizes.control,
+			borderWidth: 1,
+			borderColor: colors.border,
+			borderRadius: radii.control,
+			backgroundColor: colors.surfaceElevated,
+		},
+		focused: { borderColor: colors.accent, boxShadow: `0 0 0 3px ${tones.accent.tint}` },
+		invalid: { borderColor: colors.danger, boxShadow: `0 0 0 3px ${tones.danger.tint}` },
+		// The icon overlaps the input's padding, so that pressing it focuses the input.
+		icon: { position: "absolute", left: spacing.lg, pointerEvents: "none" },
+		// lineHeight is omitted because it shifts single-line text off center on iOS.
+		input: {
+			flex: 1,
+			alignSelf: "stretch",
+			minWidth: 0,
+			paddingHorizontal: spacing.lg,
+			paddingVertical: spacing.md,
+			color: colors.text,
+			fontFamily: typography.body.fontFamily,
+			fontSize: typography.body.fontSize,
+			outlineStyle: "solid",
+			outlineWidth: 0,
+		},
+		inputWithIcon: { paddingLeft: sizes.touchTarget },
+		multilineInput: { minHeight: 80, maxHeight: 160, textAlignVertical: "top" },
+		counter: {
+			alignSelf: "flex-end",
+			paddingRight: spacing.lg,
+			paddingBottom: spacing.lg,
+			fontVariant: ["tabular-nums"],
+		},
+	});
+}
