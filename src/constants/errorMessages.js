@@ -9,12 +9,19 @@ export const ERROR_MESSAGES = {
 	rate_limited: "Too many tries. Wait a few minutes and try again.",
 	payload_too_large: "That's too large to send.",
 	validation_failed: "Some of those details don't look right. Check them and try again.",
+	concurrent_update: "That was changed at the same moment. Please try again.",
 	not_found: "We couldn't find that. It may have been removed.",
 
 	// Sign-in
 	invalid_code: "Code invalid",
 	unauthenticated: "You've been signed out. Sign in again to continue.",
 	mail_unavailable: "We couldn't send the e-mail. Try again in a moment.",
+	email_rejected: "We can't send e-mail to that address. Check it and try again.",
+
+	// Account
+	role_conflict:
+		"One account can't run both a restaurant and a company. Use another e-mail address.",
+	push_unavailable: "We can't send notifications right now.",
 
 	// Location
 	location_refused: "Swingby can't use your location. Type your address instead.",
@@ -24,6 +31,10 @@ export const ERROR_MESSAGES = {
 	card_declined: "Your card was declined. Choose another card.",
 	invalid_card: "That card wasn't accepted. Check the details or use another card.",
 	payment_unavailable: "We can't reach the payment service. Try again in a moment.",
+	payment_method_required: "Choose a card to pay with.",
+	payment_superseded: "That payment didn't finish. Try again; you won't be charged twice.",
+	card_already_saved: "That card is already saved.",
+	wallet_full: "Your wallet is full. Delete a card to add another.",
 
 	// Orders
 	restaurant_unavailable: "This place isn't taking orders right now",
@@ -31,4 +42,12 @@ export const ERROR_MESSAGES = {
 	slot_unavailable: "That pickup time is no longer available. Choose another.",
 	total_changed: "The total has changed. Check it before you pay.",
 	invalid_order_transition: "This order has already moved on.",
+	order_too_large: "This order is too large. Remove some items and try again.",
+
+	// Restaurant staff
+	capture_failed:
+		"The customer's payment didn't go through, so the order was rejected. Don't make it.",
+	owner_required: "Only the restaurant's owner can do that.",
+	menu_full: "Your menu is full. Remove a dish to add another.",
+	invalid_image: "That file isn't a photo we can use. Choose another.",
 };

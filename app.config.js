@@ -1,0 +1,71 @@
+const BUNDLE_ID = "app.swingby";
+const BRAND_COLOR = "#F59E0B";
+const DARK_BACKGROUND_COLOR = "#0C0F17";
+const LIGHT_BACKGROUND_COLOR = "#F8FAFC";
+
+module.exports = {
+	name: "Swingby",
+	slug: "swingby",
+	scheme: "swingby",
+	version: "1.0.0",
+	platforms: ["ios", "android"],
+	orientation: "portrait",
+	userInterfaceStyle: "automatic",
+	icon: "./assets/icon.png",
+	ios: {
+		bundleIdentifier: BUNDLE_ID,
+		supportsTablet: true,
+		config: { usesNonExemptEncryption: false },
+	},
+	android: {
+		package: BUNDLE_ID,
+		googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
+		adaptiveIcon: {
+			foregroundImage: "./assets/adaptive-icon.png",
+			backgroundColor: DARK_BACKGROUND_COLOR,
+		},
+		// Expo's project template declares these by default.
+		blockedPermissions: [
+			"android.permission.READ_EXTERNAL_STORAGE",
+			"android.permission.SYSTEM_ALERT_WINDOW",
+			"android.permission.WRITE_EXTERNAL_STORAGE",
+		],
+	},
+	plugins: [
+		[
+			"expo-location",
+			{
+				locationWhenInUsePermission: "Swingby uses your location to show places near you.",
+				locationAlwaysAndWhenInUsePermission: false,
+				locationAlwaysPermission: false,
+				motionUsagePermission: false,
+			},
+		],
+		[
+			"expo-notifications",
+			{ icon: "./assets/notification-icon.png", color: BRAND_COLOR, defaultChannel: "orders" },
+		],
+		["expo-secure-store", { faceIDPermission: false }],
+		[
+			"expo-splash-screen",
+			{
+				image: "./assets/splash-icon.png",
+				imageWidth: 160,
+				backgroundColor: LIGHT_BACKGROUND_COLOR,
+				dark: { backgroundColor: DARK_BACKGROUND_COLOR },
+			},
+		],
+		[
+			"react-native-maps",
+			{
+				androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_API_KEY,
+				iosGoogleMapsApiKey: process.env.GOOGLE_MAPS_IOS_API_KEY,
+			},
+		],
+	],
+	extra: {
+		apiUrl: process.env.API_URL,
+		cardVaultUrl: process.env.CARD_VAULT_URL,
+		hasIosGoogleMapsKey: Boolean(process.env.GOOGLE_MAPS_IOS_API_KEY),
+	},
+};

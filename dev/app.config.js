@@ -1,0 +1,10 @@
+const { name, scheme, orientation, userInterfaceStyle } = require("../app.config");
+
+module.exports = {
+	name,
+	slug: "swingby-dev",
+	scheme,
+	orientation,
+	userInterfaceStyle,
+	platforms: ["ios", "android", "web"],
+};

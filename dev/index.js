@@ -1,0 +1,39 @@
+import "@expo/metro-runtime";
+
+import { registerRootComponent } from "expo";
+import { Platform } from "react-native";
+
+import App from "../src/App";
+import { locationService } from "../src/services/adapters/locationService";
+import { createApiClient } from "../src/services/api/client";
+import { fakeCardVault } from "./fakes/cardVault";
+import { createFakePushService } from "./fakes/pushService";
+import { settings } from "./settings";
+
+// Required conditionally, because importing react-native-maps throws in a browser.
+function loadPlatformServices() {
+	if (Platform.OS === "web") {
+		return {
+			MapView: require("./preview/MapView").default,
+			tokenStorage: require("./preview/tokenStorage").tokenStorage,
+		};
+	}
+	return {
+		MapView: require("../src/services/adapters/MapView").default,
+		tokenStorage: require("../src/services/adapters/tokenStorage").tokenStorage,
+	};
+}
+
+const apiClient = createApiClient({ baseUrl: settings.apiUrl, fetch });
+
+/** @type {import("../src/hooks/useServices").Services} */
+const services = {
+	apiClient,
+	cardVault: fakeCardVault,
+	createWebSocket: (url) => new WebSocket(url),
+	locationService,
+	pushService: createFakePushService(apiClient, settings.pushPermission),
+	...loadPlatformServices(),
+};
+
+registerRootComponent(() => <App services={services} />);

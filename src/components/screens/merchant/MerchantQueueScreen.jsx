@@ -1,0 +1,5 @@
+import Screen from "../../ui/Screen";
+
+export default function MerchantQueueScreen() {
+	return <Screen title="Orders" headerVariant="large" />;
+}

@@ -1,0 +1,20 @@
+import { createContext, useContext } from "react";
+
+/**
+ * Everything that leaves the JavaScript runtime. An entry point passes it to `<App>`.
+ * @typedef {object} Services
+ * @property {import("../services/api/client").ApiClient} apiClient
+ * @property {import("../services/adapters/cardVault").CardVault} cardVault
+ * @property {(url: string) => WebSocket} createWebSocket
+ * @property {import("../services/adapters/locationService").LocationService} locationService
+ * @property {import("react").ComponentType<import("../services/adapters/MapView").MapViewProps>} MapView
+ * @property {import("../services/adapters/pushService").PushService} pushService
+ * @property {import("../services/adapters/tokenStorage").TokenStorage} tokenStorage
+ */
+
+export const ServicesContext = createContext(null);
+
+/** @returns {Services} */
+export function useServices() {
+	return useContext(ServicesContext);
+}

@@ -1,0 +1,23 @@
+import { ACCOUNT_ROUTES } from "./account";
+import { CHECKOUT_ROUTES } from "./checkout";
+import { ORDER_ROUTES } from "./orders";
+import { RESTAURANT_ROUTES } from "./restaurants";
+import { WALLET_ROUTES } from "./wallet";
+
+/**
+ * @typedef {object} RouteDefinition
+ * @property {string} name
+ * @property {() => import("react").ComponentType} getComponent Loads the screen's module on first
+ *   use, which keeps it out of the app's start-up time.
+ * @property {string | object} [linking] The deep link's path, or React Navigation's path config.
+ * @property {object} [options] Native-stack options.
+ */
+
+/** @type {RouteDefinition[]} The routes that open above the tabs. */
+export const SIGNED_IN_ROUTES = [
+	...ACCOUNT_ROUTES,
+	...CHECKOUT_ROUTES,
+	...ORDER_ROUTES,
+	...RESTAURANT_ROUTES,
+	...WALLET_ROUTES,
+];

@@ -1,0 +1,40 @@
+import * as Location from "expo-location";
+
+import { LocationError } from "./LocationError";
+
+const POSITION_TIMEOUT_MS = 15_000;
+
+/**
+ * @typedef {object} LocationService
+ * @property {() => Promise<{lat: number, lng: number}>} getCurrentPosition Requests the permission
+ *   if necessary. Throws a `LocationError`.
+ */
+
+/** @type {LocationService} */
+export const locationService = {
+	async getCurrentPosition() {
+		const { granted, status } = await Location.requestForegroundPermissionsAsync();
+		if (!granted) {
+			throw new LocationError("location_refused", `location permission status is ${status}`);
+		}
+		try {
+			const { coords } = await getPositionWithTimeout();
+			return { lat: coords.latitude, lng: coords.longitude };
+		} catch (error) {
+			throw new LocationError("location_unavailable", `no position: ${error.message}`);
+		}
+	},
+};
+
+// expo-location has no timeout option, and can wait indefinitely indoors.
+function getPositionWithTimeout() {
+	return new Promise((resolve, reject) => {
+		const timer = setTimeout(
+			() => reject(new Error(`timed out after ${POSITION_TIMEOUT_MS} ms`)),
+			POSITION_TIMEOUT_MS,
+		);
+		Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Balanced })
+			.then(resolve, reject)
+			.finally(() => clearTimeout(timer));
+	});
+}

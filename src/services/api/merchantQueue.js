@@ -1,0 +1,56 @@
+/** @import { ApiClient } from "./client" */
+/** @import * as Schema from "./schema" */
+
+/**
+ * @param {ApiClient} apiClient
+ * @param {string} restaurantId
+ * @returns {Promise<Schema.QueueEntry[]>}
+ */
+export async function getQueue(apiClient, restaurantId) {
+	const { items } = await apiClient.GET("/merchant/restaurants/{restaurant_id}/queue", {
+		params: { path: { restaurant_id: restaurantId } },
+	});
+	return items;
+}
+
+/**
+ * @param {ApiClient} apiClient
+ * @param {{orderId: string, prepMinutes: number}} transition
+ */
+export function acceptOrder(apiClient, { orderId, prepMinutes }) {
+	return apiClient.POST("/merchant/orders/{order_id}/accept", {
+		params: { path: { order_id: orderId } },
+		body: { prepMinutes },
+	});
+}
+
+/**
+ * @param {ApiClient} apiClient
+ * @param {{orderId: string, reason: string}} transition
+ */
+export function rejectOrder(apiClient, { orderId, reason }) {
+	return apiClient.POST("/merchant/orders/{order_id}/reject", {
+		params: { path: { order_id: orderId } },
+		body: { reason },
+	});
+}
+
+/**
+ * @param {ApiClient} apiClient
+ * @param {{orderId: string}} transition
+ */
+export function markOrderReady(apiClient, { orderId }) {
+	return apiClient.POST("/merchant/orders/{order_id}/ready", {
+		params: { path: { order_id: orderId } },
+	});
+}
+
+/**
+ * @param {ApiClient} apiClient
+ * @param {{orderId: string}} transition
+ */
+export function markOrderCollected(apiClient, { orderId }) {
+	return apiClient.POST("/merchant/orders/{order_id}/collect", {
+		params: { path: { order_id: orderId } },
+	});
+}

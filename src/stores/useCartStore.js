@@ -1,0 +1,110 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { randomUUID } from "expo-crypto";
+import { create } from "zustand";
+import { createJSONStorage, persist } from "zustand/middleware";
+
+import { generatePickupCode } from "../utils/generatePickupCode";
+
+export const MAX_LINE_QUANTITY = 20;
+
+/**
+ * @typedef {object} CartLine
+ * @property {string} key Assigned by the store.
+ * @property {string} menuItemId
+ * @property {string} name
+ * @property {import("../services/api/schema").Photo | null} photo
+ * @property {string | null} illustration
+ * @property {string[]} chosenOptions Option ids.
+ * @property {string[]} optionNames
+ * @property {string} note
+ * @property {number} quantity
+ * @property {number} unitPriceCents For display only; the server prices the order.
+ */
+
+const EMPTY_CART = {
+	/** @type {{id: string, name: string} | null} */
+	restaurant: null,
+	/** @type {CartLine[]} */
+	lines: [],
+	// Both are stored with the cart, so that Pay repeats the identical request after a restart.
+	orderId: null,
+	pickupCode: null,
+};
+
+export const useCartStore = create(
+	persist(
+		(set, get) => ({
+			...EMPTY_CART,
+
+			/** Discards a cart of another restaurant; the caller asks the user first. */
+			addLine(restaurant, line) {
+				const cart = get().restaurant?.id === restaurant.id ? get() : createCart(restaurant);
+				set({ ...cart, lines: mergeLines([...cart.lines, createLine(line, randomUUID())]) });
+			},
+
+			replaceLine(key, newLine) {
+				const lines = get().lines.map((line) =>
+					line.key === key ? createLine(newLine, key) : line,
+				);
+				set({ lines: mergeLines(lines) });
+			},
+
+			/** A `quantity` of 0 removes the line. */
+			setLineQuantity(key, quantity) {
+				const lines = get()
+					.lines.map((line) => (line.key === key ? { ...line, quantity } : line))
+					.filter((line) => line.quantity > 0);
+				set(lines.length > 0 ? { lines } : EMPTY_CART);
+			},
+
+			clearCart: () => set(EMPTY_CART),
+		}),
+		{
+			name: "swingby.cart",
+			storage: createJSONStorage(() => AsyncStorage),
+			// `useSessionLifecycle` hydrates the cart behind the splash screen.
+			skipHydration: true,
+		},
+	),
+);
+
+export const selectItemCount = ({ lines }) => lines.reduce((sum, line) => sum + line.quantity, 0);
+
+export const selectSubtotalCents = ({ lines }) =>
+	lines.reduce((sum, line) => sum + line.quantity * line.unitPriceCents, 0);
+
+function createCart({ id, name }) {
+	return {
+		...EMPTY_CART,
+		restaurant: { id, name },
+		orderId: randomUUID(),
+		pickupCode: generatePickupCode(),
+	};
+}
+
+function createLine(line, key) {
+	return { ...line, key, note: line.note.trim() };
+}
+
+function getLineIdentity({ menuItemId, chosenOptions, note }) {
+	return JSON.stringify([menuItemId, [...chosenOptions].sort(), note]);
+}
+
+/** Merges identical lines, unless their sum would exceed `MAX_LINE_QUANTITY`. */
+function mergeLines(lines) {
+	const mergedLines = [];
+	for (const line of lines) {
+		const index = mergedLines.findIndex(
+			(candidate) =>
+				getLineIdentity(candidate) === getLineIdentity(line) &&
+				candidate.quantity + line.quantity <= MAX_LINE_QUANTITY,
+		);
+		if (index === -1) {
+			mergedLines.push(line);
+		} else {
+			const { key, quantity } = mergedLines[index];
+			mergedLines[index] = { ...line, key, quantity: quantity + line.quantity };
+		}
+	}
+	return mergedLines;
+}
