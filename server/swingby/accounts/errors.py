@@ -1,0 +1,19 @@
+from swingby.accounts.models import User, UserRole
+from swingby.core.errors import ConflictError, UnauthenticatedError
+
+
+class InvalidCodeError(UnauthenticatedError):
+    code = "invalid_code"
+
+    def __init__(self) -> None:
+        super().__init__("code is wrong, expired or already used")
+
+
+class RoleConflictError(ConflictError):
+    code = "role_conflict"
+
+    def __init__(self, user: User, requested_role: UserRole) -> None:
+        super().__init__(
+            f"user {user.id} has role={user.role} and cannot also have role={requested_role}",
+            {"role": user.role},
+        )

@@ -1,0 +1,27 @@
+from collections.abc import Iterable, Sequence
+from uuid import UUID
+
+from sqlmodel import col, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from swingby.accounts.errors import RoleConflictError
+from swingby.accounts.models import User, UserRole
+from swingby.core.events import EventType, publish_event
+from swingby.core.locking import lock_rows
+
+
+async def lock_users(session: AsyncSession, user_ids: Iterable[UUID | None]) -> Sequence[User]:
+    """Lock the rows that guard each user's role, cards and balances."""
+    return await lock_rows(session, select(User).where(col(User.id).in_(user_ids)).order_by(col(User.id)))
+
+
+async def grant_role(session: AsyncSession, user: User, role: UserRole) -> None:
+    await lock_users(session, [user.id])
+    if user.role not in (UserRole.CUSTOMER, role):
+        raise RoleConflictError(user, role)
+    user.role = role
+    publish_account_change(session, user.id)
+
+
+def publish_account_change(session: AsyncSession, user_id: UUID) -> None:
+    publish_event(session, EventType.ACCOUNT, user_id, [user_id])

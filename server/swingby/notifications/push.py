@@ -1,0 +1,45 @@
+from collections.abc import Iterable
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from sqlmodel import col, delete, select
+
+from swingby.adapters.errors import UnregisteredDeviceError
+from swingby.adapters.interfaces import PushMessage
+from swingby.core.context import Context
+from swingby.notifications.models import DeviceToken
+from swingby.outbox.service import TaskPayload, enqueue_task
+
+# After a longer gateway outage, a push would describe a state that is out of date.
+PUSH_LIFETIME = timedelta(hours=1)
+
+
+class SendPushTask(TaskPayload):
+    kind = "send_push"
+
+    user_id: UUID
+    token: str
+    message: PushMessage
+    expires_at: datetime
+
+
+async def enqueue_push(context: Context, user_ids: Iterable[UUID | None], message: PushMessage) -> None:
+    """Enqueue message for every device of user_ids."""
+    statement = select(DeviceToken.user_id, DeviceToken.token).where(col(DeviceToken.user_id).in_(user_ids))
+    expires_at = context.now + PUSH_LIFETIME
+    for user_id, token in await context.session.exec(statement):
+        enqueue_task(
+            context, SendPushTask(user_id=user_id, token=token, message=message, expires_at=expires_at)
+        )
+
+
+async def send_push(context: Context, task: SendPushTask) -> None:
+    device = await context.session.get(DeviceToken, task.token)
+    await context.release_connection()
+    # The user may have signed out, or another signed in on the device, since the task was enqueued.
+    if device is None or device.user_id != task.user_id or task.expires_at <= context.now:
+        return
+    try:
+        await context.adapters.push_service.send_push(device.token, device.platform, task.message)
+    except UnregisteredDeviceError:
+        await context.session.exec(delete(DeviceToken).where(col(DeviceToken.token) == task.token))
