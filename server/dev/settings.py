@@ -1,0 +1,25 @@
+from pathlib import Path
+
+from pydantic_settings import BaseSettings, SettingsConfigDict
+
+from swingby.core.settings import Settings
+
+SERVER_DIRECTORY = Path(__file__).resolve().parent.parent
+
+
+class DevEnvironment(BaseSettings):
+    model_config = SettingsConfigDict(env_file=SERVER_DIRECTORY / ".env", extra="ignore")
+
+    database_url: str = "postgresql:///swingby"
+    media_directory: Path = SERVER_DIRECTORY / "media"
+    seed_photo_directory: Path | None = None
+
+
+def build_dev_settings(database_url: str, media_directory: Path) -> Settings:
+    return Settings(
+        database_url=database_url,
+        secret_key="development-only-secret-key-0123456789",
+        media_directory=media_directory,
+        currency="USD",
+        requires_operator_approval=False,
+    )

@@ -1,0 +1,379 @@
+"""Create ordering tables"""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0002"
+down_revision = "0001"
+
+
+def upgrade() -> None:
+    op.create_table(
+        "outbox_tasks",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("kind", sa.String(), nullable=False),
+        sa.Column("payload", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("run_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("last_error", sa.String(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_outbox_tasks")),
+    )
+    op.create_index(op.f("ix_outbox_tasks_kind_run_at"), "outbox_tasks", ["kind", "run_at"], unique=False)
+    op.create_table(
+        "rate_limit_counters",
+        sa.Column("key_hash", sa.String(), nullable=False),
+        sa.Column("request_count", sa.Integer(), nullable=False),
+        sa.Column("window_ends_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("key_hash", name=op.f("pk_rate_limit_counters")),
+    )
+    op.create_index(
+        op.f("ix_rate_limit_counters_window_ends_at"), "rate_limit_counters", ["window_ends_at"], unique=False
+    )
+    op.create_table(
+        "restaurants",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("pending", "approved", "suspended", name="approvalstatus", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("name", sa.String(), nullable=False),
+        sa.Column("cuisines", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("photo", postgresql.JSONB(), nullable=True),
+        sa.Column("address", sa.String(), nullable=False),
+        sa.Column("lat", sa.Float(), nullable=False),
+        sa.Column("lng", sa.Float(), nullable=False),
+        sa.Column("time_zone", sa.String(), nullable=False),
+        sa.Column("hours", postgresql.JSONB(), nullable=False),
+        sa.Column("closed_dates", postgresql.JSONB(), nullable=False),
+        sa.Column("accepting_orders", sa.Boolean(), nullable=False),
+        sa.Column("paused_until", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("prep_minutes_default", sa.Integer(), nullable=False),
+        sa.Column("slot_capacity", sa.Integer(), nullable=True),
+        sa.Column("pickup_instructions", sa.String(), nullable=False),
+        sa.Column("tax_rate_percent", sa.Numeric(precision=5, scale=3), nullable=False),
+        sa.Column("loyalty_enabled", sa.Boolean(), nullable=False),
+        sa.Column("stamps_for_reward", sa.Integer(), nullable=False),
+        sa.Column("reward_value_cents", sa.Integer(), nullable=False),
+        sa.Column("menu_version", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_restaurants")),
+    )
+    op.create_index(op.f("ix_restaurants_lat_lng"), "restaurants", ["lat", "lng"], unique=False)
+    op.create_table(
+        "sign_in_codes",
+        sa.Column("email", sa.String(), nullable=False),
+        sa.Column("code_hash", sa.String(), nullable=False),
+        sa.Column("failed_attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("email", name=op.f("pk_sign_in_codes")),
+    )
+    op.create_index(op.f("ix_sign_in_codes_expires_at"), "sign_in_codes", ["expires_at"], unique=False)
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.String(), nullable=False),
+        sa.Column("display_name", sa.String(), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum("customer", "admin", "staff", name="userrole", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+    )
+    op.create_table(
+        "auth_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_auth_sessions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_auth_sessions")),
+    )
+    op.create_index(op.f("ix_auth_sessions_user_id"), "auth_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "menu_items",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("restaurant_id", sa.Uuid(), nullable=False),
+        sa.Column("sort_index", sa.Integer(), nullable=False),
+        sa.Column("category", sa.String(), nullable=False),
+        sa.Column("name", sa.String(), nullable=False),
+        sa.Column("description", sa.String(), nullable=False),
+        sa.Column("price_cents", sa.Integer(), nullable=False),
+        sa.Column("available", sa.Boolean(), nullable=False),
+        sa.Column("photo", postgresql.JSONB(), nullable=True),
+        sa.Column("illustration", sa.String(), nullable=True),
+        sa.Column("dietary_tags", postgresql.JSONB(), nullable=False),
+        sa.Column("allergens", postgresql.JSONB(), nullable=False),
+        sa.Column("time_window", postgresql.JSONB(), nullable=True),
+        sa.Column("modifier_groups", postgresql.JSONB(), nullable=False),
+        sa.CheckConstraint("price_cents >= 0", name=op.f("ck_menu_items_price_not_negative")),
+        sa.ForeignKeyConstraint(
+            ["restaurant_id"],
+            ["restaurants.id"],
+            name=op.f("fk_menu_items_restaurant_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_menu_items")),
+    )
+    op.create_index(op.f("ix_menu_items_restaurant_id"), "menu_items", ["restaurant_id"], unique=False)
+    op.create_table(
+        "orders",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("restaurant_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "pending_payment",
+                "placed",
+                "accepted",
+                "ready",
+                "collected",
+                "rejected",
+                "cancelled",
+                name="orderstate",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("lines", postgresql.JSONB(), nullable=False),
+        sa.Column("pickup_code", sa.String(), nullable=False),
+        sa.Column("subtotal_cents", sa.Integer(), nullable=False),
+        sa.Column("tax_cents", sa.Integer(), nullable=False),
+        sa.Column("perk_credit_cents", sa.Integer(), nullable=False),
+        sa.Column("stamp_reward_cents", sa.Integer(), nullable=False),
+        sa.Column("total_cents", sa.Integer(), nullable=False),
+        sa.Column("card", postgresql.JSONB(), nullable=True),
+        sa.Column("payment_attempt_id", sa.Uuid(), nullable=True),
+        sa.Column("payment_intent_id", sa.String(), nullable=True),
+        sa.Column("pickup_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("slot_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("promised_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "rejection_cause",
+            sa.Enum(
+                "staff", "timeout", "capture_failed", name="rejectioncause", native_enum=False, length=32
+            ),
+            nullable=True,
+        ),
+        sa.Column("rejection_reason", sa.String(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("placed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("accepted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("ready_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("collected_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("refunded_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "least(subtotal_cents, tax_cents, perk_credit_cents, stamp_reward_cents, total_cents) >= 0",
+            name=op.f("ck_orders_amounts_not_negative"),
+        ),
+        sa.CheckConstraint(
+            "total_cents = subtotal_cents + tax_cents - perk_credit_cents - stamp_reward_cents",
+            name=op.f("ck_orders_amounts_add_up"),
+        ),
+        sa.ForeignKeyConstraint(["restaurant_id"], ["restaurants.id"], name=op.f("fk_orders_restaurant_id")),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_orders_user_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_orders")),
+    )
+    op.create_index(
+        op.f("ix_orders_restaurant_id_due_at"), "orders", ["restaurant_id", "due_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_orders_state_due_at"),
+        "orders",
+        ["state", "due_at"],
+        unique=False,
+        postgresql_where=sa.text("state IN ('pending_payment', 'placed')"),
+    )
+    op.create_index(op.f("ix_orders_user_id_created_at"), "orders", ["user_id", "created_at"], unique=False)
+    op.create_table(
+        "payment_methods",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("provider_ref", sa.String(), nullable=False),
+        sa.Column("brand", sa.String(), nullable=False),
+        sa.Column("last4", sa.String(), nullable=False),
+        sa.Column("exp_month", sa.Integer(), nullable=False),
+        sa.Column("exp_year", sa.Integer(), nullable=False),
+        sa.Column(
+            "label",
+            sa.Enum("personal", "company", name="cardlabel", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("is_default", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_payment_methods_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_payment_methods")),
+        sa.UniqueConstraint("provider_ref", name=op.f("uq_payment_methods_provider_ref")),
+    )
+    op.create_index(
+        op.f("ix_payment_methods_deleted_at"),
+        "payment_methods",
+        ["deleted_at"],
+        unique=False,
+        postgresql_where=sa.text("deleted_at IS NOT NULL"),
+    )
+    op.create_index(op.f("ix_payment_methods_user_id"), "payment_methods", ["user_id"], unique=False)
+    op.create_index(
+        "uq_payment_methods_default",
+        "payment_methods",
+        ["user_id"],
+        unique=True,
+        postgresql_where=sa.text("is_default"),
+    )
+    op.create_table(
+        "saved_places",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind", sa.Enum("home", "work", name="placekind", native_enum=False, length=32), nullable=False
+        ),
+        sa.Column("label", sa.String(), nullable=False),
+        sa.Column("address", sa.String(), nullable=False),
+        sa.Column("lat", sa.Float(), nullable=False),
+        sa.Column("lng", sa.Float(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_saved_places_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_saved_places")),
+        sa.UniqueConstraint("user_id", "kind", name=op.f("uq_saved_places_user_id_kind")),
+    )
+    op.create_table(
+        "staff_members",
+        sa.Column("restaurant_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("is_owner", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["restaurant_id"],
+            ["restaurants.id"],
+            name=op.f("fk_staff_members_restaurant_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_staff_members_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("restaurant_id", "user_id", name=op.f("pk_staff_members")),
+    )
+    op.create_index(op.f("ix_staff_members_user_id"), "staff_members", ["user_id"], unique=False)
+    op.create_table(
+        "device_tokens",
+        sa.Column("token", sa.String(), nullable=False),
+        sa.Column(
+            "platform",
+            sa.Enum("ios", "android", name="deviceplatform", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("auth_session_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["auth_session_id"],
+            ["auth_sessions.id"],
+            name=op.f("fk_device_tokens_auth_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_device_tokens_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("token", name=op.f("pk_device_tokens")),
+    )
+    op.create_index(
+        op.f("ix_device_tokens_auth_session_id"), "device_tokens", ["auth_session_id"], unique=False
+    )
+    op.create_index(op.f("ix_device_tokens_user_id"), "device_tokens", ["user_id"], unique=False)
+    op.create_table(
+        "payment_attempts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column("payment_method_id", sa.Uuid(), nullable=True),
+        sa.Column("amount_cents", sa.Integer(), nullable=False),
+        sa.Column("request_hash", sa.String(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum("authorizing", "authorized", "failed", name="attemptstate", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("payment_intent_id", sa.String(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("settled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint("amount_cents > 0", name=op.f("ck_payment_attempts_amount_positive")),
+        sa.ForeignKeyConstraint(
+            ["order_id"], ["orders.id"], name=op.f("fk_payment_attempts_order_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["payment_method_id"],
+            ["payment_methods.id"],
+            name=op.f("fk_payment_attempts_payment_method_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_payment_attempts")),
+    )
+    op.create_index(
+        op.f("ix_payment_attempts_created_at"),
+        "payment_attempts",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("settled_at IS NULL"),
+    )
+    op.create_index(op.f("ix_payment_attempts_order_id"), "payment_attempts", ["order_id"], unique=False)
+    op.create_index(
+        op.f("ix_payment_attempts_payment_method_id"), "payment_attempts", ["payment_method_id"], unique=False
+    )
+
+
+def downgrade() -> None:
+    op.drop_index(op.f("ix_payment_attempts_payment_method_id"), table_name="payment_attempts")
+    op.drop_index(op.f("ix_payment_attempts_order_id"), table_name="payment_attempts")
+    op.drop_index(
+        op.f("ix_payment_attempts_created_at"),
+        table_name="payment_attempts",
+        postgresql_where=sa.text("settled_at IS NULL"),
+    )
+    op.drop_table("payment_attempts")
+    op.drop_index(op.f("ix_device_tokens_user_id"), table_name="device_tokens")
+    op.drop_index(op.f("ix_device_tokens_auth_session_id"), table_name="device_tokens")
+    op.drop_table("device_tokens")
+    op.drop_index(op.f("ix_staff_members_user_id"), table_name="staff_members")
+    op.drop_table("staff_members")
+    op.drop_table("saved_places")
+    op.drop_index(
+        "uq_payment_methods_default", table_name="payment_methods", postgresql_where=sa.text("is_default")
+    )
+    op.drop_index(op.f("ix_payment_methods_user_id"), table_name="payment_methods")
+    op.drop_index(
+        op.f("ix_payment_methods_deleted_at"),
+        table_name="payment_methods",
+        postgresql_where=sa.text("deleted_at IS NOT NULL"),
+    )
+    op.drop_table("payment_methods")
+    op.drop_index(op.f("ix_orders_user_id_created_at"), table_name="orders")
+    op.drop_index(
+        op.f("ix_orders_state_due_at"),
+        table_name="orders",
+        postgresql_where=sa.text("state IN ('pending_payment', 'placed')"),
+    )
+    op.drop_index(op.f("ix_orders_restaurant_id_due_at"), table_name="orders")
+    op.drop_table("orders")
+    op.drop_index(op.f("ix_menu_items_restaurant_id"), table_name="menu_items")
+    op.drop_table("menu_items")
+    op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
+    op.drop_table("auth_sessions")
+    op.drop_table("users")
+    op.drop_index(op.f("ix_sign_in_codes_expires_at"), table_name="sign_in_codes")
+    op.drop_table("sign_in_codes")
+    op.drop_index(op.f("ix_restaurants_lat_lng"), table_name="restaurants")
+    op.drop_table("restaurants")
+    op.drop_index(op.f("ix_rate_limit_counters_window_ends_at"), table_name="rate_limit_counters")
+    op.drop_table("rate_limit_counters")
+    op.drop_index(op.f("ix_outbox_tasks_kind_run_at"), table_name="outbox_tasks")
+    op.drop_table("outbox_tasks")

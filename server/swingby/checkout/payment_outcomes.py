@@ -1,0 +1,35 @@
+"""What happens to a locked pending_payment order when its payment succeeds or fails."""
+
+from swingby.core.context import Context
+from swingby.orders.lifecycle import transition_order
+from swingby.orders.models import Order
+from swingby.orders.schemas import OrderState
+from swingby.orders.service import enqueue_payment_release, publish_order_changes
+from swingby.payments.models import AttemptState, PaymentAttempt
+
+
+async def mark_order_placed(context: Context, order: Order) -> None:
+    now = context.now
+    transition_order(order, OrderState.PLACED, now)
+    # A slow authorization must not shorten the time that staff have to answer.
+    order.due_at = max(order.due_at, now)
+    await publish_order_changes(context.session, [order])
+
+
+async def approve_attempt(
+    context: Context, order: Order, attempt: PaymentAttempt, payment_intent_id: str
+) -> None:
+    attempt.state = AttemptState.AUTHORIZED
+    attempt.payment_intent_id = payment_intent_id
+    order.payment_intent_id = payment_intent_id
+    await mark_order_placed(context, order)
+
+
+async def fail_attempt(context: Context, order: Order, attempt: PaymentAttempt, *, is_declined: bool) -> None:
+    """Fail an authorizing attempt and release what the order reserved. The order stays pending_payment."""
+    attempt.state = AttemptState.FAILED
+    if is_declined:
+        attempt.settled_at = context.now
+    else:
+        enqueue_payment_release(context, order)
+    order.payment_attempt_id = None

@@ -1,0 +1,45 @@
+from swingby.accounts.models import User
+from swingby.adapters.errors import CardDeclinedError
+from swingby.checkout.errors import PaymentSupersededError
+from swingby.checkout.payment_outcomes import approve_attempt, fail_attempt
+from swingby.checkout.reservation import reserve_order
+from swingby.checkout.schemas import OrderCreate
+from swingby.core.context import Context
+from swingby.orders.history import build_order_response
+from swingby.orders.models import Order
+from swingby.orders.schemas import OrderResponse, OrderState
+from swingby.orders.service import lock_order
+from swingby.payments.attempts import authorize_attempt
+from swingby.payments.models import PaymentAttempt
+from swingby.restaurants.models import Restaurant
+
+
+async def place_order(context: Context, user: User, request: OrderCreate) -> OrderResponse:
+    """Reserve, authorize, confirm. No lock or connection is held while the vault is called."""
+    reservation = await reserve_order(context, user, request)
+    order = reservation.order
+    restaurant = await context.session.get_one(Restaurant, order.restaurant_id)
+    await context.session.commit()
+
+    if reservation.attempt:
+        payment_intent_id = await authorize_attempt(context, reservation.attempt)
+        await _confirm_attempt(context, order, reservation.attempt, payment_intent_id)
+        await context.session.commit()
+        if order.state is OrderState.PENDING_PAYMENT:
+            raise CardDeclinedError if payment_intent_id is None else PaymentSupersededError(order.id)
+    return build_order_response(order, restaurant, context.now)
+
+
+async def _confirm_attempt(
+    context: Context, order: Order, attempt: PaymentAttempt, payment_intent_id: str | None
+) -> None:
+    await lock_order(context.session, order.id)
+    is_still_authorizing = (
+        order.state is OrderState.PENDING_PAYMENT and order.payment_attempt_id == attempt.id
+    )
+    if not is_still_authorizing:
+        return
+    if payment_intent_id is None:
+        await fail_attempt(context, order, attempt, is_declined=True)
+    else:
+        await approve_attempt(context, order, attempt, payment_intent_id)

@@ -1,0 +1,34 @@
+from datetime import datetime
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import Field
+
+from swingby.core.field_types import constrain_line
+from swingby.core.schemas import ApiModel
+from swingby.orders.schemas import OrderLine, OrderState
+from swingby.restaurants.schemas import PrepMinutes
+
+
+class AcceptRequest(ApiModel):
+    prep_minutes: PrepMinutes
+
+
+class RejectRequest(ApiModel):
+    reason: Annotated[str, constrain_line(140, min_length=1)]
+
+
+class MerchantOrderFields(ApiModel):
+    id: UUID
+    state: OrderState
+    pickup_code: str
+    lines: list[OrderLine]
+    pickup_at: datetime | None = Field(description="The pickup slot; null for ASAP.")
+    due_at: datetime = Field(description="When the kitchen has to start.")
+    promised_at: datetime
+    ready_at: datetime | None
+
+
+class QueueEntry(MerchantOrderFields):
+    customer_name: str
+    auto_reject_at: datetime = Field(description="When the entry is rejected if it is still placed.")

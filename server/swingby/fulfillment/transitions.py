@@ -1,0 +1,47 @@
+"""Each transition after placed, with its side effects. The caller holds the order's lock and commits."""
+
+from datetime import timedelta
+
+from swingby.core.context import Context
+from swingby.fulfillment.order_pushes import build_accepted_push, build_ready_push, build_rejected_push
+from swingby.notifications.push import enqueue_push
+from swingby.orders.lifecycle import transition_order
+from swingby.orders.models import Order
+from swingby.orders.schemas import OrderState, RejectionCause
+from swingby.orders.service import enqueue_payment_release
+from swingby.payments.attempts import settle_attempts
+from swingby.restaurants.models import Restaurant
+
+
+async def apply_acceptance(context: Context, order: Order, restaurant: Restaurant, prep_minutes: int) -> None:
+    """Accept an order whose payment, if it has one, is captured."""
+    now = context.now
+    transition_order(order, OrderState.ACCEPTED, now)
+    order.promised_at = max(now + timedelta(minutes=prep_minutes), order.pickup_at or now)
+    if order.payment_attempt_id:
+        await settle_attempts(context, [order.payment_attempt_id])
+    await enqueue_push(context, [order.user_id], build_accepted_push(order, restaurant))
+
+
+async def apply_rejection(
+    context: Context, order: Order, restaurant: Restaurant, cause: RejectionCause, reason: str | None = None
+) -> None:
+    transition_order(order, OrderState.REJECTED, context.now)
+    order.rejection_cause = cause
+    order.rejection_reason = reason
+    enqueue_payment_release(context, order)
+    await enqueue_push(context, [order.user_id], build_rejected_push(order, restaurant))
+
+
+async def apply_cancellation(context: Context, order: Order) -> None:
+    transition_order(order, OrderState.CANCELLED, context.now)
+    enqueue_payment_release(context, order)
+
+
+async def apply_readiness(context: Context, order: Order, restaurant: Restaurant) -> None:
+    transition_order(order, OrderState.READY, context.now)
+    await enqueue_push(context, [order.user_id], build_ready_push(order, restaurant))
+
+
+async def apply_collection(context: Context, order: Order) -> None:
+    transition_order(order, OrderState.COLLECTED, context.now)

@@ -1,0 +1,3 @@
+import typer
+
+commands = typer.Typer(help="Load street addresses for the address search.")

@@ -1,0 +1,17 @@
+from typing import Annotated
+
+from fastapi import APIRouter, Query
+
+from swingby.accounts.authentication import CurrentUser
+from swingby.core.context import RequestContext
+from swingby.core.pagination import Page
+from swingby.geocoding.schemas import GeocodeQuery, GeocodeResult
+
+router = APIRouter(tags=["geocoding"])
+
+
+@router.get("/geocode")
+async def geocode_address(
+    context: RequestContext, user: CurrentUser, query: Annotated[GeocodeQuery, Query()]
+) -> Page[GeocodeResult]:
+    raise NotImplementedError

@@ -1,0 +1,104 @@
+from collections.abc import Iterable, Sequence
+from uuid import UUID
+
+from sqlmodel import col, func, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from swingby.core.context import Context
+from swingby.core.errors import NotFoundError
+from swingby.media.storage import save_photo
+from swingby.menus.errors import MenuFullError
+from swingby.menus.models import MenuItem
+from swingby.menus.modifier_groups import build_modifier_groups
+from swingby.menus.schemas import MenuItemCreate, MenuItemUpdate
+from swingby.restaurants.service import lock_restaurant
+
+MAX_MENU_ITEMS = 2000
+
+
+async def list_menu_items(session: AsyncSession, restaurant_id: UUID) -> list[MenuItem]:
+    """Return the menu in the merchant's order, with the items of each category adjacent."""
+    statement = (
+        select(MenuItem).where(MenuItem.restaurant_id == restaurant_id).order_by(col(MenuItem.sort_index))
+    )
+    items_by_category: dict[str, list[MenuItem]] = {}
+    for item in await session.exec(statement):
+        items_by_category.setdefault(item.category, []).append(item)
+    return [item for items in items_by_category.values() for item in items]
+
+
+async def get_menu_items_by_id(
+    session: AsyncSession, restaurant_id: UUID, menu_item_ids: Iterable[UUID]
+) -> dict[UUID, MenuItem]:
+    statement = select(MenuItem).where(
+        MenuItem.restaurant_id == restaurant_id, col(MenuItem.id).in_(menu_item_ids)
+    )
+    return {item.id: item for item in await session.exec(statement)}
+
+
+async def begin_menu_change(session: AsyncSession, restaurant_id: UUID) -> None:
+    """Serialize this transaction with checkouts and other edits, and invalidate the cached menu."""
+    restaurant = await lock_restaurant(session, restaurant_id)
+    restaurant.menu_version += 1
+
+
+async def _begin_item_change(session: AsyncSession, restaurant_id: UUID, menu_item_id: UUID) -> MenuItem:
+    await begin_menu_change(session, restaurant_id)
+    item = await session.get(MenuItem, menu_item_id)
+    if item is None or item.restaurant_id != restaurant_id:
+        raise NotFoundError("menu item", menu_item_id)
+    return item
+
+
+def _build_menu_item(restaurant_id: UUID, sort_index: int, request: MenuItemCreate) -> MenuItem:
+    values = dict(request)
+    values["modifier_groups"] = build_modifier_groups(request.modifier_groups)
+    return MenuItem(**values, restaurant_id=restaurant_id, sort_index=sort_index)
+
+
+async def create_menu_items(
+    session: AsyncSession, restaurant_id: UUID, requests: Sequence[MenuItemCreate]
+) -> list[MenuItem]:
+    await begin_menu_change(session, restaurant_id)
+    statement = select(func.count(), func.coalesce(func.max(MenuItem.sort_index), -1)).where(
+        MenuItem.restaurant_id == restaurant_id
+    )
+    item_count, last_sort_index = (await session.exec(statement)).one()
+    if item_count + len(requests) > MAX_MENU_ITEMS:
+        raise MenuFullError(item_count + len(requests), MAX_MENU_ITEMS)
+
+    items = [
+        _build_menu_item(restaurant_id, sort_index, request)
+        for sort_index, request in enumerate(requests, start=last_sort_index + 1)
+    ]
+    session.add_all(items)
+    await session.commit()
+    return items
+
+
+async def update_menu_item(
+    session: AsyncSession, restaurant_id: UUID, menu_item_id: UUID, request: MenuItemUpdate
+) -> MenuItem:
+    item = await _begin_item_change(session, restaurant_id, menu_item_id)
+    changes = request.get_provided_fields()
+    if "modifier_groups" in changes:
+        changes["modifier_groups"] = build_modifier_groups(request.modifier_groups, item.modifier_groups)
+    item.sqlmodel_update(changes)
+    await session.commit()
+    return item
+
+
+async def set_menu_item_photo(
+    context: Context, restaurant_id: UUID, menu_item_id: UUID, content: bytes
+) -> MenuItem:
+    await context.release_connection()
+    photo = await save_photo(context.settings.media_directory, content)
+    item = await _begin_item_change(context.session, restaurant_id, menu_item_id)
+    item.photo = photo
+    await context.session.commit()
+    return item
+
+
+async def delete_menu_item(session: AsyncSession, restaurant_id: UUID, menu_item_id: UUID) -> None:
+    await session.delete(await _begin_item_change(session, restaurant_id, menu_item_id))
+    await session.commit()

@@ -1,0 +1,25 @@
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Query
+
+from swingby.accounts.authentication import CurrentUser
+from swingby.core.context import RequestContext
+from swingby.core.pagination import Page
+from swingby.orders import history
+from swingby.orders.schemas import OrderListQuery, OrderResponse
+
+router = APIRouter(prefix="/orders", tags=["orders"])
+
+
+@router.get("")
+async def list_orders(
+    context: RequestContext, user: CurrentUser, query: Annotated[OrderListQuery, Query()]
+) -> Page[OrderResponse]:
+    return await history.list_orders(context, user, query)
+
+
+@router.get("/{order_id}")
+async def get_order(context: RequestContext, user: CurrentUser, order_id: UUID) -> OrderResponse:
+    order, restaurant = await history.get_own_order(context, user, order_id)
+    return history.build_order_response(order, restaurant, context.now)

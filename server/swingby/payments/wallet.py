@@ -1,0 +1,62 @@
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlmodel import col, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+from sqlmodel.sql.expression import SelectOfScalar
+
+from swingby.accounts.models import User
+from swingby.accounts.service import lock_users
+from swingby.core.context import Context
+from swingby.payments.errors import CardAlreadySavedError, PaymentMethodRequiredError, WalletFullError
+from swingby.payments.models import PaymentMethod
+from swingby.payments.schemas import PaymentMethodCreate
+
+MAX_CARDS_PER_USER = 20
+
+
+def _select_payment_methods(user: User) -> SelectOfScalar[PaymentMethod]:
+    return select(PaymentMethod).where(
+        PaymentMethod.user_id == user.id, col(PaymentMethod.deleted_at).is_(None)
+    )
+
+
+async def list_payment_methods(session: AsyncSession, user: User) -> Sequence[PaymentMethod]:
+    return (await session.exec(_select_payment_methods(user).order_by(col(PaymentMethod.created_at)))).all()
+
+
+async def get_checkout_payment_method(
+    session: AsyncSession, user: User, payment_method_id: UUID | None
+) -> PaymentMethod:
+    """Return the user's card payment_method_id, or their default card if it is None."""
+    condition = (
+        col(PaymentMethod.id) == payment_method_id if payment_method_id else col(PaymentMethod.is_default)
+    )
+    payment_method = (await session.exec(_select_payment_methods(user).where(condition))).first()
+    if payment_method is None:
+        raise PaymentMethodRequiredError(payment_method_id)
+    return payment_method
+
+
+async def add_payment_method(context: Context, user: User, request: PaymentMethodCreate) -> PaymentMethod:
+    """Save a card, as the default if the user has none. A repeat returns the saved card."""
+    await lock_users(context.session, [user.id])
+    saved_methods = await list_payment_methods(context.session, user)
+
+    statement = select(PaymentMethod).where(PaymentMethod.provider_ref == request.provider_ref)
+    if existing_method := (await context.session.exec(statement)).first():
+        if existing_method not in saved_methods:
+            raise CardAlreadySavedError
+        return existing_method
+    if len(saved_methods) >= MAX_CARDS_PER_USER:
+        raise WalletFullError(MAX_CARDS_PER_USER)
+
+    payment_method = PaymentMethod(
+        **request.model_dump(),
+        user_id=user.id,
+        is_default=not any(method.is_default for method in saved_methods),
+        created_at=context.now,
+    )
+    context.session.add(payment_method)
+    await context.session.commit()
+    return payment_method

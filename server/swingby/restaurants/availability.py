@@ -1,0 +1,43 @@
+from datetime import datetime, timedelta
+
+from swingby.core.approval import ApprovalStatus
+from swingby.restaurants.errors import RestaurantUnavailableError
+from swingby.restaurants.models import Restaurant
+from swingby.restaurants.opening_hours import ONE_DAY, Opening, find_next_opening
+from swingby.restaurants.schemas import Availability, UnavailableReason
+
+
+def get_prep_duration(restaurant: Restaurant) -> timedelta:
+    return timedelta(minutes=restaurant.prep_minutes_default)
+
+
+def get_availability(restaurant: Restaurant, now: datetime) -> Availability:
+    opening = find_next_opening(restaurant.schedule, now)
+    reason = _find_unavailable_reason(restaurant, opening, now)
+    if opening is None or now < opening.start:
+        opens_at = opening.start if opening else None
+        return Availability(is_open=False, unavailable_reason=reason, closes_at=None, opens_at=opens_at)
+    closes_at = opening.end if opening.end - now <= ONE_DAY else None
+    return Availability(is_open=True, unavailable_reason=reason, closes_at=closes_at, opens_at=None)
+
+
+def require_taking_orders(restaurant: Restaurant, now: datetime) -> None:
+    if reason := get_availability(restaurant, now).unavailable_reason:
+        raise RestaurantUnavailableError(restaurant.id, reason)
+
+
+def _find_unavailable_reason(
+    restaurant: Restaurant, opening: Opening | None, now: datetime
+) -> UnavailableReason | None:
+    if restaurant.status is not ApprovalStatus.APPROVED:
+        return UnavailableReason.NOT_LISTED
+    if opening is None or now < opening.start:
+        is_closed_date = now.astimezone(restaurant.zone_info).date() in restaurant.closed_dates
+        return UnavailableReason.CLOSED_TODAY if is_closed_date else UnavailableReason.CLOSED
+    if not restaurant.accepting_orders:
+        return UnavailableReason.NOT_ACCEPTING
+    if restaurant.paused_until and now < restaurant.paused_until:
+        return UnavailableReason.PAUSED
+    if now + get_prep_duration(restaurant) > opening.end:
+        return UnavailableReason.CLOSING_SOON
+    return None

@@ -1,0 +1,57 @@
+from datetime import date, datetime
+from decimal import Decimal
+from uuid import UUID, uuid4
+from zoneinfo import ZoneInfo
+
+from sqlalchemy.dialects.postgresql import ARRAY
+from sqlmodel import Field, Index, Text
+
+from swingby.core.approval import ApprovalStatus
+from swingby.core.tables import Table, ValidatedJson, build_enum_type
+from swingby.media.schemas import Photo
+from swingby.restaurants.opening_hours import OpeningHours, Schedule
+
+
+class Restaurant(Table, table=True):
+    __tablename__ = "restaurants"
+    __table_args__ = (Index(None, "lat", "lng"),)
+
+    id: UUID = Field(default_factory=uuid4, primary_key=True)
+    status: ApprovalStatus = Field(sa_type=build_enum_type(ApprovalStatus))
+    name: str
+    cuisines: list[str] = Field(sa_type=ARRAY(Text))
+    photo: Photo | None = Field(default=None, sa_type=ValidatedJson(Photo))
+    address: str
+    lat: float
+    lng: float
+    time_zone: str
+    hours: list[OpeningHours] = Field(sa_type=ValidatedJson(list[OpeningHours]))
+    closed_dates: list[date] = Field(sa_type=ValidatedJson(list[date]))
+    accepting_orders: bool
+    paused_until: datetime | None = None
+    prep_minutes_default: int
+    slot_capacity: int | None
+    pickup_instructions: str
+    tax_rate_percent: Decimal = Field(max_digits=5, decimal_places=3)
+    loyalty_enabled: bool
+    stamps_for_reward: int
+    reward_value_cents: int
+    # Incremented by every menu change; it keys the menu cache and the ETag.
+    menu_version: int = 0
+    created_at: datetime
+
+    @property
+    def zone_info(self) -> ZoneInfo:
+        return ZoneInfo(self.time_zone)
+
+    @property
+    def schedule(self) -> Schedule:
+        return Schedule(tuple(self.hours), self.zone_info, frozenset(self.closed_dates))
+
+
+class StaffMember(Table, table=True):
+    __tablename__ = "staff_members"
+
+    restaurant_id: UUID = Field(foreign_key="restaurants.id", ondelete="CASCADE", primary_key=True)
+    user_id: UUID = Field(foreign_key="users.id", ondelete="CASCADE", primary_key=True, index=True)
+    is_owner: bool

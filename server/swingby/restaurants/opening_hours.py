@@ -1,0 +1,77 @@
+"""Turns weekly opening hours, in local time, into intervals of absolute time."""
+
+from dataclasses import dataclass
+from datetime import UTC, date, datetime, time, timedelta
+from functools import lru_cache
+from zoneinfo import ZoneInfo
+
+from pydantic import ConfigDict
+
+from swingby.core.field_types import ClockTime, IsoWeekday
+from swingby.core.schemas import ApiModel
+
+# One more than a week, so that the next opening is found even if it is on today's weekday.
+LOOKAHEAD_DAYS = 8
+END_OF_DAY = "23:59"
+ONE_DAY = timedelta(days=1)
+
+
+class OpeningHours(ApiModel):
+    """One weekly interval. A close at or before open falls on the next day, and 23:59 means midnight."""
+
+    model_config = ConfigDict(frozen=True)
+
+    day: IsoWeekday
+    open: ClockTime
+    close: ClockTime
+
+
+@dataclass(frozen=True)
+class Schedule:
+    hours: tuple[OpeningHours, ...]
+    time_zone: ZoneInfo
+    closed_dates: frozenset[date] = frozenset()
+
+
+@dataclass(frozen=True, order=True)
+class Opening:
+    start: datetime
+    end: datetime
+
+
+def find_next_opening(schedule: Schedule, now: datetime) -> Opening | None:
+    """Return the opening that contains now or, failing that, the next one within LOOKAHEAD_DAYS."""
+    openings = _list_merged_openings(schedule, now.astimezone(schedule.time_zone).date())
+    return next((opening for opening in openings if opening.end > now), None)
+
+
+@lru_cache(maxsize=2048)
+def _list_merged_openings(schedule: Schedule, today: date) -> tuple[Opening, ...]:
+    dates = [today + offset * ONE_DAY for offset in range(-1, LOOKAHEAD_DAYS)]
+    openings = sorted(
+        _build_opening(schedule, hours, start_date)
+        for start_date in dates
+        for hours in schedule.hours
+        if hours.day == start_date.isoweekday() and start_date not in schedule.closed_dates
+    )
+    merged_openings: list[Opening] = []
+    for opening in openings:
+        if merged_openings and opening.start <= merged_openings[-1].end:
+            previous = merged_openings.pop()
+            merged_openings.append(Opening(previous.start, max(previous.end, opening.end)))
+        else:
+            merged_openings.append(opening)
+    return tuple(merged_openings)
+
+
+def _build_opening(schedule: Schedule, hours: OpeningHours, start_date: date) -> Opening:
+    def convert_to_utc(local_date: date, clock_time: str) -> datetime:
+        return datetime.combine(local_date, time.fromisoformat(clock_time), schedule.time_zone).astimezone(
+            UTC
+        )
+
+    close = "00:00" if hours.close == END_OF_DAY else hours.close
+    end_date = start_date + ONE_DAY if close <= hours.open else start_date
+    if end_date in schedule.closed_dates:
+        close = "00:00"
+    return Opening(convert_to_utc(start_date, hours.open), convert_to_utc(end_date, close))

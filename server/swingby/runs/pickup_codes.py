@@ -1,0 +1,26 @@
+import secrets
+from uuid import UUID
+
+from sqlmodel import select
+
+from swingby.core.context import Context
+from swingby.orders.lifecycle import build_active_condition
+from swingby.orders.models import Order
+from swingby.runs.errors import PickupCodesExhaustedError
+
+PICKUP_CODE_COUNT = 10_000
+
+
+async def allocate_pickup_code(context: Context, restaurant_id: UUID, proposed_code: str | None) -> str:
+    """Return proposed_code if it is free, otherwise a random free code. Requires the restaurant's lock."""
+    statement = select(Order.pickup_code).where(
+        Order.restaurant_id == restaurant_id, build_active_condition(context.now)
+    )
+    used_codes = set(await context.session.exec(statement))
+    if len(used_codes) >= PICKUP_CODE_COUNT:
+        raise PickupCodesExhaustedError(restaurant_id)
+
+    code = proposed_code
+    while code is None or code in used_codes:
+        code = f"{secrets.randbelow(PICKUP_CODE_COUNT):04d}"
+    return code

@@ -1,0 +1,60 @@
+from tests.support.responses import read_json
+
+ORIGIN = {"lat": 40.7484, "lng": -73.9857}
+
+
+def build_daily_hours(open_time, close_time):
+    return [{"day": day, "open": open_time, "close": close_time} for day in range(1, 8)]
+
+
+def build_restaurant_request(**overrides):
+    return {
+        "name": "Kumo Noodle Bar",
+        "cuisines": ["noodles"],
+        "address": "20 W 34th St, New York",
+        **ORIGIN,
+        "timeZone": "America/New_York",
+        "hours": build_daily_hours("00:00", "23:59"),
+        "taxRatePercent": 0,
+        "prepMinutesDefault": 20,
+    } | overrides
+
+
+async def create_restaurant(owner, **overrides):
+    return read_json(await owner.post("/merchant/restaurants", json=build_restaurant_request(**overrides)))
+
+
+async def update_restaurant(owner, restaurant, **changes):
+    return read_json(await owner.patch(f"/merchant/restaurants/{restaurant['id']}", json=changes))
+
+
+def build_modifier_group(**overrides):
+    return {
+        "name": "Size",
+        "required": True,
+        "min": 1,
+        "max": 1,
+        "options": [{"name": "Regular", "priceCents": 0}, {"name": "Large", "priceCents": 150}],
+    } | overrides
+
+
+def build_menu_item_request(**overrides):
+    return {"category": "Ramen", "name": "Tonkotsu ramen", "priceCents": 1000} | overrides
+
+
+async def create_menu_item(owner, restaurant, **overrides):
+    path = f"/merchant/restaurants/{restaurant['id']}/menu-items"
+    return read_json(await owner.post(path, json=build_menu_item_request(**overrides)))
+
+
+def get_menu_item_path(menu_item):
+    return f"/merchant/restaurants/{menu_item['restaurantId']}/menu-items/{menu_item['id']}"
+
+
+async def update_menu_item(owner, menu_item, **changes):
+    return read_json(await owner.patch(get_menu_item_path(menu_item), json=changes))
+
+
+def get_option_id(menu_item, option_name):
+    options = [option for group in menu_item["modifierGroups"] for option in group["options"]]
+    return next(option["id"] for option in options if option["name"] == option_name)
