@@ -1,8 +1,9 @@
+import { Pressable, StyleSheet } from "react-native";
 import Modal from "react-native-modal";
 import { useReducedMotion } from "react-native-reanimated";
 import { useSafeAreaFrame } from "react-native-safe-area-context";
 
-import { useAppTheme } from "../../hooks/useAppTheme";
+import { useThemedStyles } from "../../hooks/useThemedStyles";
 
 const TRANSITION_DURATION_MS = 220;
 // react-native-animatable replaces a duration of 0 with its default of 1000 ms.
@@ -17,7 +18,7 @@ const REDUCED_MOTION_DURATION_MS = 1;
  *   escape gesture and a completed swipe.
  */
 export default function AppModal({ onClose, ...modalProps }) {
-	const { colors } = useAppTheme();
+	const styles = useThemedStyles(createStyleSheet);
 	const frame = useSafeAreaFrame();
 	const durationMs = useReducedMotion() ? REDUCED_MOTION_DURATION_MS : TRANSITION_DURATION_MS;
 
@@ -27,17 +28,25 @@ export default function AppModal({ onClose, ...modalProps }) {
 			navigationBarTranslucent
 			deviceWidth={frame.width}
 			deviceHeight={frame.height}
-			backdropColor={colors.backdrop}
+			// The default backdrop is an unlabeled element for screen readers.
+			customBackdrop={
+				<Pressable accessible={false} tabIndex={-1} onPress={onClose} style={styles.backdrop} />
+			}
 			backdropOpacity={0.65}
 			animationInTiming={durationMs}
 			animationOutTiming={durationMs}
 			backdropTransitionInTiming={durationMs}
 			backdropTransitionOutTiming={durationMs}
-			onBackdropPress={onClose}
 			onBackButtonPress={onClose}
 			onAccessibilityEscape={onClose}
 			onSwipeComplete={onClose}
 			{...modalProps}
 		/>
 	);
+}
+
+function createStyleSheet({ colors }) {
+	return StyleSheet.create({
+		backdrop: { flex: 1, backgroundColor: colors.backdrop },
+	});
 }

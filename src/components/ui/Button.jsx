@@ -44,6 +44,7 @@ export default function Button({
 	const styles = useThemedStyles(createStyleSheet);
 	const { labelColor, iconColor } = disabled ? DISABLED_COLORS : VARIANTS[variant];
 	const { isFilled } = VARIANTS[variant];
+	const hasGradient = variant === "primary" && !disabled;
 	const textVariant = size === "large" && isFilled ? "subheading" : "bodyStrong";
 
 	return (
@@ -51,12 +52,16 @@ export default function Button({
 			aria-label={trailingLabel ? `${label}, ${trailingLabel}` : label}
 			aria-busy={isLoading}
 			disabled={disabled || isLoading}
-			style={[styles.button, styles[size], isFilled ? styles.filled : styles.unfilled, style]}
+			style={[
+				styles.button,
+				styles[size],
+				isFilled && !hasGradient && styles.filled,
+				!isFilled && styles.unfilled,
+				style,
+			]}
 			{...pressableProps}
 		>
-			{variant === "primary" && !disabled && (
-				<Gradient colors={gradients.primary} style={StyleSheet.absoluteFill} />
-			)}
+			{hasGradient && <Gradient colors={gradients.primary} style={StyleSheet.absoluteFill} />}
 			{/* The content stays mounted while loading, so that the button keeps its width. */}
 			<View style={[styles.content, isLoading && styles.hidden]}>
 				{icon ? <Icon name={icon} size={18} color={iconColor} /> : null}
@@ -91,7 +96,7 @@ function createStyleSheet({ colors, radii, sizes, spacing }) {
 		},
 		large: { minHeight: sizes.control, paddingHorizontal: spacing.lg },
 		small: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.lg },
-		filled: { backgroundColor: colors.surfaceElevated },
+		filled: { borderWidth: 1, borderColor: colors.border, backgroundColor: colors.surfaceElevated },
 		unfilled: { paddingHorizontal: spacing.sm },
 		content: {
 			flexDirection: "row",

@@ -61,7 +61,7 @@ export default function ScreenHeader({ variant, title, overline, onBack, action 
 					</AppText>
 				) : null}
 			</View>
-			{action}
+			{action ? <View style={styles.actions}>{action}</View> : null}
 		</View>
 	);
 }
@@ -70,6 +70,7 @@ function createStyleSheet({ sizes, spacing }) {
 	return StyleSheet.create({
 		header: {
 			flexDirection: "row",
+			flexWrap: "wrap",
 			alignItems: "center",
 			gap: spacing.sm,
 			paddingHorizontal: spacing.page,
@@ -78,6 +79,8 @@ function createStyleSheet({ sizes, spacing }) {
 		},
 		// Aligns the glyph, not its touch target, with the page margin.
 		backButton: { marginLeft: -spacing.md, marginRight: -spacing.sm },
-		titles: { flex: 1, justifyContent: "center", minHeight: sizes.touchTarget },
+		// minWidth wraps wide actions to a second line before they can split the title.
+		titles: { flex: 1, justifyContent: "center", minWidth: "42%", minHeight: sizes.touchTarget },
+		actions: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
 	});
 }

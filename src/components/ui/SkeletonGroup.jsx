@@ -6,6 +6,8 @@ import Animated, {
 	withTiming,
 } from "react-native-reanimated";
 
+import { useAppTheme } from "../../hooks/useAppTheme";
+
 const PULSE_DURATION_MS = 800;
 const MIN_OPACITY = 0.5;
 const INFINITE_REPEAT_COUNT = -1;
@@ -15,6 +17,7 @@ const INFINITE_REPEAT_COUNT = -1;
  * QueryBoundary and PagedList wrap their skeleton prop in it.
  */
 export default function SkeletonGroup({ style, children }) {
+	const { spacing } = useAppTheme();
 	const opacity = useSharedValue(1);
 	const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
@@ -29,7 +32,12 @@ export default function SkeletonGroup({ style, children }) {
 	}, [opacity]);
 
 	return (
-		<Animated.View accessible role="progressbar" aria-label="Loading" style={[style, pulseStyle]}>
+		<Animated.View
+			accessible
+			role="progressbar"
+			aria-label="Loading"
+			style={[{ gap: spacing.md }, style, pulseStyle]}
+		>
 			{children}
 		</Animated.View>
 	);

@@ -1,0 +1,41 @@
+import { NavigationContext } from "@react-navigation/native";
+import { fireEvent, render, screen } from "@testing-library/react-native";
+
+import Screen from "../../../src/components/ui/Screen";
+
+function renderScreen({ canGoBack = true, ...screenProps } = {}) {
+	const navigation = { canGoBack: () => canGoBack, goBack: jest.fn() };
+	render(
+		<NavigationContext value={navigation}>
+			<Screen title="Checkout" {...screenProps} />
+		</NavigationContext>,
+	);
+	return navigation;
+}
+
+test("Screen's back button navigates to the previous route", () => {
+	const navigation = renderScreen();
+
+	fireEvent.press(screen.getByRole("button", { name: "Back" }));
+
+	expect(navigation.goBack).toHaveBeenCalledTimes(1);
+});
+
+test("Screen's back button calls onBack instead of navigating", () => {
+	const onBack = jest.fn();
+	const navigation = renderScreen({ onBack });
+
+	fireEvent.press(screen.getByRole("button", { name: "Back" }));
+
+	expect(onBack).toHaveBeenCalledTimes(1);
+	expect(navigation.goBack).not.toHaveBeenCalled();
+});
+
+test.each([{ canGoBack: false }, { headerVariant: "large" }])(
+	"Screen has no back button with %j",
+	(options) => {
+		renderScreen(options);
+
+		expect(screen.queryByRole("button", { name: "Back" })).not.toBeOnTheScreen();
+	},
+);
