@@ -5,6 +5,7 @@ from pathlib import Path
 from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from dev.seed.addresses import seed_addresses
 from dev.seed.restaurants import seed_restaurants
 from dev.seed.users import seed_customer
 from swingby.core.context import Context, Runtime
@@ -18,6 +19,7 @@ async def seed_database(runtime: Runtime, photo_directory: Path | None) -> None:
             return
         _validate_photo_directory(photo_directory)
         print("Seeding the database", flush=True)
+        await seed_addresses(context)
         await seed_restaurants(context, photo_directory)
         await seed_customer(context)
 
