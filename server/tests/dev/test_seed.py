@@ -54,6 +54,13 @@ async def test_seeded_owner_accepts_an_order_paid_with_the_seeded_card(app, seed
     assert accepted_order["state"] == "accepted"
 
 
+@pytest.mark.parametrize("query", ["415 Mission St", "101 2nd St", "1 Market St"])
+async def test_geocode_finds_a_seeded_address(seeded_customer, query):
+    result, *_ = read_items(await seeded_customer.get("/geocode", params={"q": query}))
+
+    assert (result["address"], result["precision"]) == (f"{query}, San Francisco, CA 94105", "address")
+
+
 async def test_second_seed_changes_no_row(runtime):
     await seed_database(runtime, None)
     expected_rows = await read_all_rows(runtime)
