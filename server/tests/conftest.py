@@ -13,7 +13,7 @@ from swingby.application import create_app
 from swingby.core.context import Runtime
 from tests.support.clock import NEW_YORK, FrozenClock
 from tests.support.orders import accept_order, mark_order_collected, mark_order_ready, place_order
-from tests.support.restaurants import create_menu_item, create_restaurant
+from tests.support.restaurants import build_modifier_group, create_menu_item, create_restaurant
 from tests.support.users import add_card, create_user_client
 
 # A Wednesday.
@@ -33,6 +33,11 @@ async def shared_app(database_url, tmp_path_factory):
     await app.state.runtime.database.close()
 
 
+@pytest.fixture(scope="session")
+def shared_runtime(shared_app):
+    return shared_app.state.runtime
+
+
 @pytest.fixture
 def adapters():
     return FakeAdapters(clock=FrozenClock(START_TIME))
@@ -49,9 +54,8 @@ def card_vault(adapters):
 
 
 @pytest.fixture
-async def app(shared_app, adapters):
+async def app(shared_app, shared_runtime, adapters):
     """No background work runs by itself: a test calls run_due_work(runtime)."""
-    shared_runtime = shared_app.state.runtime
     async with shared_runtime.database.write_engine.begin() as connection:
         await connection.exec_driver_sql(
             ";".join(f"DELETE FROM {table.name}" for table in reversed(metadata.sorted_tables))
@@ -100,6 +104,14 @@ async def restaurant(owner):
 async def menu_item(owner, restaurant):
     """Costs 1,000 cents."""
     return await create_menu_item(owner, restaurant)
+
+
+@pytest.fixture
+async def sized_item(owner, restaurant):
+    """Costs 900 cents, with a required choice of Regular (0) or Large (150)."""
+    return await create_menu_item(
+        owner, restaurant, name="Chicken udon", priceCents=900, modifierGroups=[build_modifier_group()]
+    )
 
 
 @pytest.fixture

@@ -4,16 +4,10 @@ from datetime import timedelta
 import pytest
 
 from dev.background_work import run_due_work
-from swingby.adapters.errors import PaymentUnavailableError
 from tests.support.faults import block_next_call, fail_next_call
 from tests.support.orders import build_line, build_order_request, get_order
+from tests.support.payments import VAULT_TIMEOUT, summarize_payments
 from tests.support.responses import read_error, read_items, read_json
-
-VAULT_TIMEOUT = PaymentUnavailableError("card vault request failed: ReadTimeout")
-
-
-def summarize_payments(card_vault):
-    return [(payment.amount_cents, payment.state) for payment in card_vault.payments]
 
 
 async def test_place_order_twice_concurrently_creates_one_order_and_one_authorization(
