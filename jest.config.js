@@ -6,7 +6,10 @@ function createProject(platform) {
 		testMatch: ["<rootDir>/test/**/*.test.{js,jsx}"],
 		resolver: "react-native-worklets/jest/resolver.js",
 		setupFiles: ["react-native-gesture-handler/jestSetup", "<rootDir>/test/support/nativeMocks.js"],
-		setupFilesAfterEnv: ["<rootDir>/test/support/failOnConsole.js"],
+		setupFilesAfterEnv: [
+			"<rootDir>/test/support/failOnConsole.js",
+			"<rootDir>/test/support/resetState.js",
+		],
 	};
 }
 

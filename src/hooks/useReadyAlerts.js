@@ -1,6 +1,7 @@
 import { useQueryClient } from "@tanstack/react-query";
-import { useEffect, useEffectEvent, useRef } from "react";
+import { useEffect, useEffectEvent } from "react";
 
+import { useReadyAlertStore } from "../stores/useReadyAlertStore";
 import { showToast } from "../stores/useToastStore";
 import { playSuccessHaptic } from "../utils/haptics";
 import { invalidateQueriesForEvent } from "./useLiveEvents";
@@ -16,14 +17,13 @@ export function useReadyAlerts(onOpenOrder) {
 	const { pushService } = useServices();
 	const queryClient = useQueryClient();
 	const { data: activeOrders } = useActiveOrdersQuery();
-	const alertedOrderIds = useRef(new Set());
-	const initialReadyOrderIds = useRef(null);
 
 	const showAlertOnce = useEffectEvent((orderId) => {
-		if (alertedOrderIds.current.has(orderId)) {
+		const { alertedOrderIds, addAlertedOrder } = useReadyAlertStore.getState();
+		if (alertedOrderIds.includes(orderId)) {
 			return;
 		}
-		alertedOrderIds.current.add(orderId);
+		addAlertedOrder(orderId);
 		playSuccessHaptic();
 		showToast({
 			title: "Your order is ready",
@@ -41,15 +41,9 @@ export function useReadyAlerts(onOpenOrder) {
 	}, [pushService, queryClient]);
 
 	useEffect(() => {
-		if (!activeOrders) {
-			return;
-		}
-		const readyOrderIds = activeOrders.filter(({ state }) => state === "ready").map(({ id }) => id);
-		// Otherwise each start of the app would repeat the alert.
-		initialReadyOrderIds.current ??= readyOrderIds;
-		for (const orderId of readyOrderIds) {
-			if (!initialReadyOrderIds.current.includes(orderId)) {
-				showAlertOnce(orderId);
+		for (const order of activeOrders ?? []) {
+			if (order.state === "ready") {
+				showAlertOnce(order.id);
 			}
 		}
 	}, [activeOrders]);

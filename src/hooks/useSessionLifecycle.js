@@ -3,7 +3,9 @@ import { useEffect } from "react";
 
 import { useCartStore } from "../stores/useCartStore";
 import { usePreferencesStore } from "../stores/usePreferencesStore";
+import { useReadyAlertStore } from "../stores/useReadyAlertStore";
 import { useSessionStore } from "../stores/useSessionStore";
+import { dismissToast } from "../stores/useToastStore";
 import { useServices } from "./useServices";
 
 /** Restores the stored session at start, and removes the user's data however a session ends. */
@@ -18,6 +20,7 @@ export function useSessionLifecycle() {
 			if (previousSession.token && !session.token) {
 				queryClient.clear();
 				useCartStore.getState().clearCart();
+				dismissToast();
 				tokenStorage.deleteToken();
 			}
 		});
@@ -30,6 +33,7 @@ async function restoreStoredState(tokenStorage) {
 		tokenStorage.getToken().catch(() => null),
 		useCartStore.persist.rehydrate(),
 		usePreferencesStore.persist.rehydrate(),
+		useReadyAlertStore.persist.rehydrate(),
 	]);
 	useSessionStore.getState().restoreSession(token);
 }

@@ -23,3 +23,9 @@ jest.mock(
 	"react-native-safe-area-context",
 	() => require("react-native-safe-area-context/jest/mock").default,
 );
+
+jest.mock("expo-constants", () => ({
+	...jest.requireActual("expo-constants"),
+	__esModule: true,
+	default: { executionEnvironment: "standalone", expoConfig: require("../../app.config") },
+}));

@@ -1,0 +1,22 @@
+import { createCustomer } from "../setup/accounts";
+import { captureScreen } from "../support/captureScreen";
+import { expect, test } from "../support/fixtures";
+import { disconnectRoute, holdRoute } from "../support/network";
+
+test("launch, loading", async ({ api, openApp }) => {
+	const page = await openApp(await createCustomer(api), { path: null });
+	await holdRoute(page, "GET /account");
+	await page.goto("/");
+	await expect(page.getByLabel("Loading")).toBeVisible();
+
+	await captureScreen(page, "launch-loading");
+});
+
+test("launch, failed", async ({ api, openApp }) => {
+	const page = await openApp(await createCustomer(api), { path: null });
+	await disconnectRoute(page, "GET /account");
+	await page.goto("/");
+	await expect(page.getByRole("button", { name: "Try again" })).toBeVisible();
+
+	await captureScreen(page, "launch-failed");
+});

@@ -1,0 +1,15 @@
+export function acceptOrder(staff, order, prepMinutes = 12) {
+	return staff.api.post(`/merchant/orders/${order.id}/accept`, { prepMinutes });
+}
+
+export function rejectOrder(staff, order, reason = "Too busy right now") {
+	return staff.api.post(`/merchant/orders/${order.id}/reject`, { reason });
+}
+
+export function markOrderReady(staff, order) {
+	return staff.api.post(`/merchant/orders/${order.id}/ready`);
+}
+
+export function markOrderCollected(staff, order) {
+	return staff.api.post(`/merchant/orders/${order.id}/collect`);
+}

@@ -1,0 +1,19 @@
+import { randomUUID } from "node:crypto";
+
+/** The dev server's vault declines a card whose `last4` is 0002. */
+export function addCard(user, { last4 = "4242", ...overrides } = {}) {
+	return user.api.post("/payment-methods", {
+		providerRef: `fake_${last4}_${randomUUID()}`,
+		brand: "Visa",
+		last4,
+		expMonth: 12,
+		expYear: new Date().getFullYear() + 3,
+		...overrides,
+	});
+}
+
+/** Returns the `{providerRef, amountCents, state}` of every payment on this server, oldest first. */
+export async function listPayments(api) {
+	const { items } = await api.get("/dev/payments");
+	return items;
+}

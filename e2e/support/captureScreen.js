@@ -1,0 +1,47 @@
+import path from "node:path";
+
+const OUTPUT_DIRECTORY = path.resolve(__dirname, "../../screenshots");
+
+// Covers the animations that JavaScript drives, which Playwright can't fast-forward.
+const ANIMATION_DURATION_MS = 400;
+
+/**
+ * Writes screenshots/<size>/<name>.dark.png and .light.png from the page's current state, at the
+ * default size and at each size in SCREENSHOT_SIZES, such as "360x640,430x932".
+ */
+export async function captureScreen(page, name) {
+	const initialViewport = page.viewportSize();
+	for (const viewport of [initialViewport, ...parseViewports(process.env.SCREENSHOT_SIZES)]) {
+		await page.setViewportSize(viewport);
+		for (const colorScheme of ["light", "dark"]) {
+			await page.emulateMedia({ colorScheme });
+			await waitForRendering(page);
+			const fileName = `${viewport.width}x${viewport.height}/${name}.${colorScheme}.png`;
+			await page.screenshot({
+				path: path.join(OUTPUT_DIRECTORY, fileName),
+				animations: "disabled",
+			});
+		}
+	}
+	await page.setViewportSize(initialViewport);
+}
+
+function parseViewports(sizes) {
+	return (sizes ? sizes.split(",") : []).map((size) => {
+		const match = size.trim().match(/^(\d+)x(\d+)$/);
+		if (!match) {
+			throw new Error(`SCREENSHOT_SIZES entry "${size}" is not WIDTHxHEIGHT`);
+		}
+		return { width: Number(match[1]), height: Number(match[2]) };
+	});
+}
+
+async function waitForRendering(page) {
+	await page.waitForTimeout(ANIMATION_DURATION_MS);
+	await page.waitForFunction(() => {
+		// A lazy image outside the viewport would never complete.
+		const images = [...document.images];
+		images.forEach((image) => image.setAttribute("loading", "eager"));
+		return document.fonts.status === "loaded" && images.every((image) => image.complete);
+	});
+}

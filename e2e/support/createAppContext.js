@@ -1,0 +1,33 @@
+import { TOKEN_STORAGE_KEY } from "../../dev/preview/tokenStorage";
+import { PREVIEW_PORT, PREVIEW_URL } from "./preview";
+
+const IGNORED_CONSOLE_MESSAGES = [
+	// Chromium logs each failed request, including those that the app handles.
+	/^Failed to load resource/,
+	/^WebSocket connection to .* failed/,
+];
+
+/** Creates a browser context that acts as one phone. Its errors and warnings go to `onProblem`. */
+export async function createAppContext(browser, { token, settings, position, onProblem }) {
+	const localStorage = token ? [{ name: TOKEN_STORAGE_KEY, value: token }] : [];
+	const context = await browser.newContext({
+		storageState: { cookies: [], origins: [{ origin: PREVIEW_URL, localStorage }] },
+		permissions: position ? ["geolocation"] : [],
+		geolocation: position && { latitude: position.lat, longitude: position.lng },
+	});
+
+	await context.addInitScript((swingbySettings) => {
+		globalThis.swingbySettings = swingbySettings;
+	}, settings);
+	// Metro's sockets are left unconnected, so that saving a file doesn't reload the page.
+	await context.routeWebSocket(new RegExp(`:${PREVIEW_PORT}/`), () => {});
+
+	context.on("weberror", (webError) => onProblem(webError.error().stack));
+	context.on("console", (message) => {
+		const isIgnored = IGNORED_CONSOLE_MESSAGES.some((pattern) => pattern.test(message.text()));
+		if (["warning", "error"].includes(message.type()) && !isIgnored) {
+			onProblem(`console.${message.type()}: ${message.text()}`);
+		}
+	});
+	return context;
+}

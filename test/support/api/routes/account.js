@@ -1,0 +1,11 @@
+import { buildAccount, SESSION_TOKEN } from "../../../factories/account";
+
+export const createState = () => ({ account: buildAccount() });
+
+export const routes = {
+	"POST /auth/code": () => undefined,
+	"POST /auth/verify": ({ state }) => ({ token: SESSION_TOKEN, user: state.account }),
+	"POST /auth/sign-out": () => undefined,
+	"GET /account": ({ state }) => state.account,
+	"PATCH /account": ({ state, body }) => Object.assign(state.account, body),
+};
