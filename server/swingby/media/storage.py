@@ -1,10 +1,12 @@
 import os
+import re
 from pathlib import Path
 from uuid import uuid4
 
 import aiofiles
 import aiofiles.os
 from anyio import CapacityLimiter, to_thread
+from starlette.exceptions import HTTPException
 from starlette.responses import Response
 from starlette.staticfiles import StaticFiles
 from starlette.types import Scope
@@ -13,8 +15,9 @@ from swingby.media.image_processing import render_image
 from swingby.media.schemas import Photo
 
 MEDIA_URL_PREFIX = "/media"
+RENDITION_NAME_PATTERN = re.compile(r"[0-9a-f]{32}\.webp")
 
-# A decoded image takes up to 200 MB, so a process decodes one at a time.
+# Decoding a large image takes several hundred MB, so a process decodes one at a time.
 _decoder_limiter = CapacityLimiter(1)
 
 
@@ -36,6 +39,12 @@ async def _write_rendition(media_directory: Path, content: bytes) -> str:
 
 class MediaFiles(StaticFiles):
     """Serves renditions as immutable: a changed photo gets a new file name."""
+
+    async def get_response(self, path: str, scope: Scope) -> Response:
+        # Any other file in the media directory stays private.
+        if not RENDITION_NAME_PATTERN.fullmatch(path):
+            raise HTTPException(404)
+        return await super().get_response(path, scope)
 
     def file_response(
         self,

@@ -1,0 +1,13 @@
+from io import BytesIO
+
+from PIL import Image
+
+
+def encode_image(image, image_format, **options):
+    output = BytesIO()
+    image.save(output, image_format, **options)
+    return output.getvalue()
+
+
+def decode_image(content):
+    return Image.open(BytesIO(content))
