@@ -33,6 +33,14 @@ async def send_sign_in_code(context: Context, email: str, client_ip: str) -> Non
     await enforce_rate_limit(context, CODES_PER_ADDRESS, email)
 
     code = f"{secrets.randbelow(1_000_000):06d}"
+    text = (
+        f"Your Swingby code is {code}\n\n"
+        f"It works once, for the next {CODE_LIFETIME_MINUTES} minutes. "
+        "If you didn't ask for it, you can ignore this e-mail.\n"
+    )
+    # The mail goes first, so that a failed resend leaves the previous code valid.
+    await context.adapters.mailer.send_mail(MailMessage(email, f"{code} is your Swingby code", text))
+
     values = {
         "code_hash": _hash_code(context, email, code),
         "failed_attempt_count": 0,
@@ -44,13 +52,6 @@ async def send_sign_in_code(context: Context, email: str, client_ip: str) -> Non
         .on_conflict_do_update(index_elements=["email"], set_=values)
     )
     await context.session.commit()
-
-    text = (
-        f"Your Swingby code is {code}\n\n"
-        f"It works once, for the next {CODE_LIFETIME_MINUTES} minutes. "
-        "If you didn't ask for it, you can ignore this e-mail.\n"
-    )
-    await context.adapters.mailer.send_mail(MailMessage(email, f"{code} is your Swingby code", text))
 
 
 async def sign_in(context: Context, request: SignInRequest, client_ip: str) -> SignInResponse:

@@ -33,10 +33,17 @@ def _validate_time_zone(name: str) -> str:
     return name
 
 
+def _normalize_email_address(address: str) -> str:
+    # The email package decodes an encoded word even inside an address, which changes the recipient.
+    if "=?" in address:
+        raise ValueError("an e-mail address must not contain '=?'")
+    return address.lower()
+
+
 Name = Annotated[str, constrain_line(80, min_length=1)]
 Address = Annotated[str, constrain_line(200, min_length=1)]
 SearchText = Annotated[str, constrain_line(100)]
-EmailAddress = Annotated[EmailStr, AfterValidator(str.lower)]
+EmailAddress = Annotated[EmailStr, AfterValidator(_normalize_email_address)]
 Cents = Annotated[int, Field(ge=0, le=MAX_AMOUNT_CENTS)]
 Latitude = Annotated[float, Field(ge=-90, le=90)]
 Longitude = Annotated[float, Field(ge=-180, le=180)]

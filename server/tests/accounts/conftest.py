@@ -1,0 +1,8 @@
+import pytest
+
+from tests.support.sign_in import SignInClient
+
+
+@pytest.fixture
+def client(app):
+    return SignInClient(app)
