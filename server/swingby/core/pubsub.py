@@ -10,6 +10,8 @@ from sqlalchemy import event, text
 from sqlalchemy.orm import Session
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from swingby.core.database import CONNECT_TIMEOUT_SECONDS
+
 RECONNECT_DELAY_SECONDS = 1
 
 _PENDING_MESSAGES_KEY = "pending_pubsub_messages"
@@ -41,6 +43,14 @@ def _discard_pending_messages(session: Session) -> None:
     session.info.pop(_PENDING_MESSAGES_KEY, None)
 
 
+def _dispatch_message(handler: Callable[[str], None], message: psycopg.Notify) -> None:
+    try:
+        handler(message.payload)
+    except Exception:
+        # One bad message, such as a new event type during a rolling upgrade, must not end the listener.
+        logger.exception("NOTIFY handler failed: channel=%s", message.channel)
+
+
 async def run_listener(
     database_url: str,
     handlers_by_channel: Mapping[str, Callable[[str], None]],
@@ -50,13 +60,18 @@ async def run_listener(
     while True:
         try:
             async with await psycopg.AsyncConnection.connect(
-                database_url, autocommit=True, keepalives_idle=30
+                database_url,
+                autocommit=True,
+                connect_timeout=CONNECT_TIMEOUT_SECONDS,
+                keepalives_idle=30,
+                keepalives_interval=5,
+                keepalives_count=3,
             ) as connection:
                 for channel in handlers_by_channel:
                     await connection.execute(sql.SQL("LISTEN {}").format(sql.Identifier(channel)))
                 on_connect()
                 async for message in connection.notifies():
-                    handlers_by_channel[message.channel](message.payload)
+                    _dispatch_message(handlers_by_channel[message.channel], message)
         except psycopg.OperationalError:
             logger.warning("LISTEN connection lost; reconnecting in %d s", RECONNECT_DELAY_SECONDS)
             await asyncio.sleep(RECONNECT_DELAY_SECONDS)
