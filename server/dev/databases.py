@@ -34,12 +34,25 @@ def build_alembic_config(database_url: str) -> Config:
     return Config(SERVER_DIRECTORY / "alembic.ini", attributes={"database_url": database_url})
 
 
+def _create_missing_database(server_url: str, database_name: str) -> None:
+    with _connect_to_server(server_url) as connection:
+        if connection.execute("SELECT 1 FROM pg_database WHERE datname = %s", [database_name]).fetchone():
+            return
+        try:
+            connection.execute(sql.SQL("CREATE DATABASE {}").format(sql.Identifier(database_name)))
+        except psycopg.errors.InsufficientPrivilege:
+            raise SystemExit(
+                f"Cannot create database {database_name}; "
+                f"role {connection.info.user} of DATABASE_URL needs the CREATEDB privilege"
+            ) from None
+
+
 def prepare_database(database_url: str) -> None:
     """Create the database if it is missing, and migrate it to the newest revision."""
-    database_name = str(make_url(database_url).database)
-    with _connect_to_server(database_url) as connection:
-        if not connection.execute("SELECT 1 FROM pg_database WHERE datname = %s", [database_name]).fetchone():
-            connection.execute(sql.SQL("CREATE DATABASE {}").format(sql.Identifier(database_name)))
+    database_name = make_url(database_url).database
+    if not database_name:
+        raise SystemExit("DATABASE_URL must end in a database name, such as /swingby")
+    _create_missing_database(database_url, database_name)
     command.upgrade(build_alembic_config(database_url), "head")
 
 
@@ -48,8 +61,9 @@ def create_temporary_database(server_url: str) -> Iterator[str]:
     """Yield the address of a new, migrated database beside server_url, and drop it afterwards."""
     database_name = f"swingby_temporary_{uuid4().hex}"
     database_url = _replace_database_name(server_url, database_name)
+    _create_missing_database(server_url, database_name)
     try:
-        prepare_database(database_url)
+        command.upgrade(build_alembic_config(database_url), "head")
         yield database_url
     finally:
         with _connect_to_server(server_url) as connection:

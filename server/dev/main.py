@@ -15,6 +15,7 @@ from dev.application import create_dev_app
 from dev.databases import create_temporary_database, prepare_database
 from dev.seed.seeding import seed_database
 from dev.settings import DevEnvironment, build_dev_settings
+from swingby.core.settings import load_environment
 
 
 def run_dev_server(
@@ -26,7 +27,7 @@ def run_dev_server(
     ] = False,
 ) -> None:
     """Serve the API with fake mail, push and card vault."""
-    environment = DevEnvironment()
+    environment = load_environment(DevEnvironment)
     # uvicorn raises SIGTERM again after its shutdown; the default action would skip the cleanup below.
     signal.signal(signal.SIGTERM, lambda *_: sys.exit())
 

@@ -1,16 +1,16 @@
 from pathlib import Path
 
-from pydantic_settings import BaseSettings, SettingsConfigDict
+from pydantic_settings import SettingsConfigDict
 
-from swingby.core.settings import Settings
+from swingby.core.settings import DatabaseEnvironment, DatabaseUrl, Settings
 
 SERVER_DIRECTORY = Path(__file__).resolve().parent.parent
 
 
-class DevEnvironment(BaseSettings):
+class DevEnvironment(DatabaseEnvironment):
     model_config = SettingsConfigDict(env_file=SERVER_DIRECTORY / ".env", extra="ignore")
 
-    database_url: str = "postgresql:///swingby"
+    database_url: DatabaseUrl = "postgresql:///swingby"
     media_directory: Path = SERVER_DIRECTORY / "media"
     seed_photo_directory: Path | None = None
 

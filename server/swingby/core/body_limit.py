@@ -8,7 +8,7 @@ MAX_UPLOAD_BYTES = 10 * MEGABYTE
 
 
 def _get_max_body_bytes(headers: Headers) -> int:
-    if headers.get("content-type", "").startswith("multipart/form-data"):
+    if headers.get("content-type", "").lower().startswith("multipart/form-data"):
         return MAX_UPLOAD_BYTES
     return MAX_JSON_BYTES
 

@@ -2,6 +2,7 @@ import asyncio
 from collections.abc import Awaitable, Callable
 from typing import TypeVar
 
+import psycopg.errors
 import sqlalchemy.exc
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -28,4 +29,9 @@ def run_with_session(operation: Callable[[AsyncSession], Awaitable[ResultT]]) ->
     except ApiError as error:
         raise SystemExit(str(error)) from None
     except sqlalchemy.exc.OperationalError as error:
-        raise SystemExit(f"cannot use the database at DATABASE_URL: {error.orig}") from None
+        cause = str(error.orig).splitlines()[0]
+        raise SystemExit(f"cannot use the database at DATABASE_URL: {cause}") from None
+    except sqlalchemy.exc.ProgrammingError as error:
+        if not isinstance(error.orig, psycopg.errors.UndefinedTable | psycopg.errors.UndefinedColumn):
+            raise
+        raise SystemExit("the database at DATABASE_URL is not migrated; run `alembic upgrade head`") from None

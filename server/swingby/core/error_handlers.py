@@ -1,3 +1,4 @@
+import logging
 from http import HTTPStatus
 
 import psycopg.errors
@@ -12,11 +13,14 @@ from swingby.core.errors import (
     ConcurrentUpdateError,
     DatabaseUnavailableError,
     PayloadTooLargeError,
+    ServiceUnavailableError,
     ValidationFailedError,
 )
 from swingby.core.schemas import ErrorResponse
 
 MAX_REPORTED_FIELD_ERRORS = 20
+
+logger = logging.getLogger(__name__)
 
 
 def _build_response(status_code: int, body: ErrorResponse) -> JSONResponse:
@@ -33,6 +37,8 @@ def build_error_response(error: ApiError) -> JSONResponse:
 def add_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(ApiError)
     async def handle_api_error(_request: Request, error: ApiError) -> JSONResponse:
+        if isinstance(error, ServiceUnavailableError):
+            logger.warning("request failed: code=%s, error=%s", error.code, error)
         return build_error_response(error)
 
     @app.exception_handler(RequestValidationError)
@@ -58,6 +64,7 @@ def add_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(sqlalchemy.exc.OperationalError)
     @app.exception_handler(sqlalchemy.exc.TimeoutError)
     async def handle_database_failure(_request: Request, error: Exception) -> JSONResponse:
+        logger.warning("database failure: %s", error)
         return build_error_response(DatabaseUnavailableError(f"database failure: {type(error).__name__}"))
 
     @app.exception_handler(sqlalchemy.exc.IntegrityError)

@@ -2,8 +2,8 @@ from dataclasses import dataclass
 from pathlib import Path
 from typing import Annotated, TypeVar
 
-from pydantic import Field, ValidationError
-from pydantic_settings import BaseSettings
+from pydantic import AfterValidator, AnyUrl, Field, ValidationError
+from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
 @dataclass(frozen=True)
@@ -15,17 +15,30 @@ class Settings:
     requires_operator_approval: bool = True
 
 
+def _validate_url(url: str) -> str:
+    AnyUrl(url)
+    return url
+
+
+DatabaseUrl = Annotated[str, Field(pattern=r"^postgres(ql)?://")]
+HttpUrl = Annotated[str, Field(pattern=r"^https?://[^/]"), AfterValidator(_validate_url)]
+SmtpUrl = Annotated[str, Field(pattern=r"^smtps?://[^/]"), AfterValidator(_validate_url)]
+
+
 class DatabaseEnvironment(BaseSettings):
-    database_url: Annotated[str, Field(pattern=r"^postgres(ql)?://")]
+    # An empty variable counts as missing: as a path, it would mean the working directory.
+    model_config = SettingsConfigDict(env_ignore_empty=True)
+
+    database_url: DatabaseUrl
 
 
 class ProductionEnvironment(DatabaseEnvironment):
     secret_key: Annotated[str, Field(min_length=32)]
-    smtp_url: Annotated[str, Field(pattern=r"^smtps?://")]
+    smtp_url: SmtpUrl
     mail_from: Annotated[str, Field(pattern="@")]
-    card_vault_url: Annotated[str, Field(pattern=r"^https?://")]
+    card_vault_url: HttpUrl
     card_vault_api_key: Annotated[str, Field(min_length=1)]
-    push_gateway_url: Annotated[str, Field(pattern=r"^https?://")]
+    push_gateway_url: HttpUrl
     ios_bundle_id: str = "app.swingby"
     media_directory: Path
     currency: Annotated[str, Field(pattern=r"^[A-Z]{3}$")]
