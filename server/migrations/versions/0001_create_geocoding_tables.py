@@ -31,6 +31,7 @@ def upgrade() -> None:
         ["core_key"],
         postgresql_using="gin",
         postgresql_ops={"core_key": "gin_trgm_ops"},
+        postgresql_with={"fastupdate": "off"},
     )
     op.create_table(
         "street_addresses",

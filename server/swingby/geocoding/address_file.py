@@ -1,6 +1,7 @@
 """Reads an OpenAddresses CSV file row by row."""
 
 import csv
+import re
 from collections import Counter
 from collections.abc import Iterable, Iterator
 from enum import StrEnum
@@ -76,7 +77,13 @@ def _parse_row(values: list[str]) -> AddressRow | SkipReason:
         return SkipReason.INVALID_COORDINATES
     if not (abs(lat) <= 90 and abs(lng) <= 180) or lat == lng == 0:
         return SkipReason.INVALID_COORDINATES
-    return AddressRow(number, street, city, region, postcode, lat, lng)
+    return AddressRow(_remove_number_format(number), street, city, region, postcode, lat, lng)
+
+
+def _remove_number_format(house_number: str) -> str:
+    """Undo a spreadsheet's thousands separator and decimals: "1,355" and "1355.0" become "1355"."""
+    match = re.fullmatch(r"(\d{1,2})(?:[,. ](\d{3})|(\d*))(?:[.,]00?)?", house_number)
+    return "".join(match.groups("")) if match else house_number
 
 
 def _parse_coordinate(text: str) -> float:

@@ -2,6 +2,7 @@
 
 import math
 from collections.abc import Iterator
+from difflib import SequenceMatcher
 from functools import cache
 from typing import NamedTuple
 
@@ -14,6 +15,10 @@ EXACT_NAME_WEIGHT = 1.5
 DISTANCE_WEIGHT = 1.5
 MIN_POPULATION = 100
 MIN_DISTANCE_KM = 10
+
+TYPO_FREE_PREFIX_LENGTH = 3
+MIN_TYPO_SIMILARITY = 0.85
+MAX_TYPO_CANDIDATE_COUNT = 20
 
 
 class Town(NamedTuple):
@@ -96,3 +101,19 @@ def search_towns(text: str, origin: Point | None) -> list[TownMatch]:
             if qualifier and qualifier in _get_region(match.town.region_id).qualifier_keys
         ] or prefix_matches
     return sorted(matches, key=lambda match: _calculate_score(match, origin), reverse=True)
+
+
+def search_similar_towns(text: str, origin: Point | None) -> list[TownMatch]:
+    """Return the towns whose name the start of text misspells."""
+    text_key = build_key(text)
+
+    def is_similar(name_key: str) -> bool:
+        typed_name = " ".join(text_key.split()[: len(name_key.split())])
+        similarity = SequenceMatcher(None, typed_name, name_key).ratio()
+        # An identical name is no typo: the region that follows it has ruled the town out.
+        return MIN_TYPO_SIMILARITY <= similarity < 1
+
+    if len(text_key) <= TYPO_FREE_PREFIX_LENGTH:
+        return []
+    matches = search_towns(text_key[:TYPO_FREE_PREFIX_LENGTH], origin)[:MAX_TYPO_CANDIDATE_COUNT]
+    return [match for match in matches if is_similar(build_key(match.town.name))]

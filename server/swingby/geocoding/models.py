@@ -15,6 +15,8 @@ class Street(Table, table=True):
             "core_key",
             postgresql_using="gin",
             postgresql_ops={"core_key": "gin_trgm_ops"},
+            # After a bulk import, a pending list would make the planner scan the table instead.
+            postgresql_with={"fastupdate": "off"},
         ),
     )
 

@@ -3,13 +3,20 @@
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from swingby.geocoding.formatting import format_address, format_name
-from swingby.geocoding.gazetteer import Town, TownMatch, find_postcode_town, format_town_region, search_towns
+from swingby.geocoding.gazetteer import (
+    Town,
+    TownMatch,
+    find_postcode_town,
+    format_town_region,
+    search_similar_towns,
+    search_towns,
+)
 from swingby.geocoding.points import Point, estimate_distance_km
 from swingby.geocoding.query_parsing import Interpretation, parse_query
 from swingby.geocoding.schemas import GeocodeQuery, GeocodeResult, Precision
 from swingby.geocoding.search_keys import build_key
 from swingby.geocoding.street_lookup import NAMED_CITY_RADIUS_KM, Candidate
-from swingby.geocoding.street_search import NameMatch, StreetSearch, classify_name_match
+from swingby.geocoding.street_search import NEARBY_RADIUS_KM, NameMatch, StreetSearch, classify_name_match
 
 MAX_RESULT_COUNT = 8
 MAX_TOWNS_PER_LOCALITY = 3
@@ -65,9 +72,15 @@ def _search_towns(text: str, origin: Point | None, postcode: str) -> list[TownMa
 
 def _resolve_locality(interpretation: Interpretation, origin: Point | None, postcode: str) -> list[Town]:
     matches = _search_towns(interpretation.locality, origin, postcode)
+    if not matches and interpretation.is_delimited:
+        matches = search_similar_towns(interpretation.locality, origin)
     # An unfinished town name counts only where the street name has certainly ended.
     is_unfinished = interpretation.is_delimited and bool(matches) and not matches[0].is_exact_name
-    return [match.town for match in matches if is_unfinished or match.is_exact_name][:MAX_TOWNS_PER_LOCALITY]
+    towns = [match.town for match in matches if is_unfinished or match.is_exact_name]
+    # People who name a town near them do not mean its distant namesakes.
+    if origin and towns and estimate_distance_km(origin, towns[0].point) < NEARBY_RADIUS_KM:
+        towns = [town for town in towns if estimate_distance_km(origin, town.point) < NEARBY_RADIUS_KM]
+    return towns[:MAX_TOWNS_PER_LOCALITY]
 
 
 def _build_search(query: GeocodeQuery) -> StreetSearch:

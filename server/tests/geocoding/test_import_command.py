@@ -32,6 +32,7 @@ def import_file(app, database_url, tmp_path):
     "content",
     [
         pytest.param(CSV_TEXT, id="plain"),
+        pytest.param(CSV_TEXT.replace(",12,", ",12.0,"), id="decimal house number"),
         pytest.param(CSV_TEXT.lower(), id="lower case"),
         pytest.param(CSV_TEXT.replace(",", ";").replace(".", ","), id="semicolons and decimal commas"),
         pytest.param(CSV_TEXT.replace(",", "\t").encode("utf-16"), id="tabs in UTF-16"),

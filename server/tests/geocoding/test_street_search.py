@@ -33,6 +33,7 @@ async def imported_rows(import_rows):
         ("410 Lantern St, CA 94105", LANTERN_ADDRESS),
         ("410 Lantern St 94103", LANTERN_ADDRESS),
         ("Harbor Tower, 410 Lantern St #4, SF", LANTERN_ADDRESS),
+        ("410 Lantern St, San Fransisco", LANTERN_ADDRESS),
         ("410 lanten", LANTERN_ADDRESS),
         ("410 lnatern", LANTERN_ADDRESS),
         ("7 Second Street", "7 2nd St, San Francisco, CA 94105"),
