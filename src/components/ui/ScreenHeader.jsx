@@ -21,7 +21,10 @@ export default function ScreenHeader({ variant, title, overline, onBack, action 
 	// useNavigation throws outside a navigator, where start-up and error screens are rendered.
 	const navigation = useContext(NavigationContext);
 	const isLarge = variant === "large";
-	const hasBackButton = !isLarge && Boolean(onBack ?? navigation?.canGoBack());
+	// canGoBack() is still false during the first render of a screen opened by a deep link.
+	const navigationState = navigation?.getState();
+	const hasPreviousRoute = navigationState?.type === "stack" && navigationState.index > 0;
+	const hasBackButton = !isLarge && (Boolean(onBack) || hasPreviousRoute);
 
 	function handleBackPress() {
 		if (onBack) {

@@ -3,8 +3,8 @@ import { fireEvent, render, screen } from "@testing-library/react-native";
 
 import Screen from "../../../src/components/ui/Screen";
 
-function renderScreen({ canGoBack = true, ...screenProps } = {}) {
-	const navigation = { canGoBack: () => canGoBack, goBack: jest.fn() };
+function renderScreen({ routeIndex = 1, ...screenProps } = {}) {
+	const navigation = { getState: () => ({ type: "stack", index: routeIndex }), goBack: jest.fn() };
 	render(
 		<NavigationContext value={navigation}>
 			<Screen title="Checkout" {...screenProps} />
@@ -31,7 +31,7 @@ test("Screen's back button calls onBack instead of navigating", () => {
 	expect(navigation.goBack).not.toHaveBeenCalled();
 });
 
-test.each([{ canGoBack: false }, { headerVariant: "large" }])(
+test.each([{ routeIndex: 0 }, { headerVariant: "large" }])(
 	"Screen has no back button with %j",
 	(options) => {
 		renderScreen(options);
