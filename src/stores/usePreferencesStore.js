@@ -9,6 +9,10 @@ export const usePreferencesStore = create(
 			/** @type {"system" | "light" | "dark"} */
 			themePreference: "system",
 			setThemePreference: (themePreference) => set({ themePreference }),
+
+			/** @type {"home" | "work"} The saved place around which restaurants are listed. */
+			selectedPlaceKind: "work",
+			setSelectedPlaceKind: (selectedPlaceKind) => set({ selectedPlaceKind }),
 		}),
 		{ name: "swingby.preferences", storage: createJSONStorage(() => AsyncStorage) },
 	),

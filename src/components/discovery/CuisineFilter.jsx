@@ -1,0 +1,69 @@
+import { ScrollView, StyleSheet, View } from "react-native";
+
+import { CUISINES } from "../../constants/cuisines";
+import { useThemedStyles } from "../../hooks/useThemedStyles";
+import { playSelectionHaptic } from "../../utils/haptics";
+import AppPressable from "../ui/AppPressable";
+import AppText from "../ui/AppText";
+import Illustration from "../ui/Illustration";
+
+/**
+ * A row of illustrated cuisines that extends through the page margins.
+ *
+ * @param {object} props
+ * @param {string} [props.cuisineId]
+ * @param {(cuisineId?: string) => void} props.onChange Pressing the selected cuisine clears it.
+ */
+export default function CuisineFilter({ cuisineId, onChange }) {
+	const styles = useThemedStyles(createStyleSheet);
+
+	function toggleCuisine(pressedId) {
+		playSelectionHaptic();
+		onChange(pressedId === cuisineId ? undefined : pressedId);
+	}
+
+	return (
+		<ScrollView
+			horizontal
+			showsHorizontalScrollIndicator={false}
+			style={styles.scrollView}
+			contentContainerStyle={styles.row}
+		>
+			{CUISINES.map(({ id, label, illustration }) => {
+				const isSelected = id === cuisineId;
+				return (
+					<AppPressable
+						key={id}
+						role="checkbox"
+						aria-label={label}
+						aria-checked={isSelected}
+						onPress={() => toggleCuisine(id)}
+						style={styles.chip}
+					>
+						<View style={[styles.circle, isSelected && styles.selectedCircle]}>
+							<Illustration name={illustration} />
+						</View>
+						<AppText variant="label" color={isSelected ? "accent" : "text"}>
+							{label}
+						</AppText>
+					</AppPressable>
+				);
+			})}
+		</ScrollView>
+	);
+}
+
+function createStyleSheet({ colors, radii, spacing, tones }) {
+	return StyleSheet.create({
+		scrollView: { marginHorizontal: -spacing.page },
+		row: { gap: spacing.sm, paddingHorizontal: spacing.page },
+		chip: { alignItems: "center", gap: 2 },
+		circle: {
+			padding: spacing.sm,
+			borderWidth: 1,
+			borderColor: "transparent",
+			borderRadius: radii.pill,
+		},
+		selectedCircle: { borderColor: colors.accentBorder, backgroundColor: tones.accent.tint },
+	});
+}
