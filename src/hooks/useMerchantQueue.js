@@ -10,7 +10,7 @@ import {
 import { useServices } from "./useServices";
 
 // An unanswered order is rejected, so the queue doesn't rely on the WebSocket alone.
-const POLL_INTERVAL_MS = 30_000;
+export const QUEUE_POLL_INTERVAL_MS = 30_000;
 
 export const queueKeys = {
 	all: ["queue"],
@@ -22,7 +22,7 @@ export function useQueueQuery(restaurantId) {
 	return useQuery({
 		queryKey: queueKeys.detail(restaurantId),
 		queryFn: () => getQueue(apiClient, restaurantId),
-		refetchInterval: POLL_INTERVAL_MS,
+		refetchInterval: QUEUE_POLL_INTERVAL_MS,
 		meta: { invalidatedBy: [{ type: "queue", id: restaurantId }] },
 	});
 }
@@ -47,11 +47,20 @@ export function useMarkOrderCollectedMutation() {
 	return useOrderTransitionMutation(markOrderCollected);
 }
 
+/** Returns whether this device has a pending or successful transition of `orderId`. */
+export function hasLocalTransition(queryClient, orderId) {
+	return queryClient
+		.getMutationCache()
+		.findAll({ mutationKey: queueKeys.all })
+		.some(({ state }) => state.variables.orderId === orderId && state.status !== "error");
+}
+
 function useOrderTransitionMutation(sendTransition) {
 	const { apiClient } = useServices();
 	const queryClient = useQueryClient();
 	const invalidateQueue = () => queryClient.invalidateQueries({ queryKey: queueKeys.all });
 	return useMutation({
+		mutationKey: queueKeys.all,
 		mutationFn: (transition) => sendTransition(apiClient, transition),
 		// Returning the promise keeps the mutation pending until the queue shows the new state.
 		onSuccess: invalidateQueue,

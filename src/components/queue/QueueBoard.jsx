@@ -1,0 +1,100 @@
+import { useNavigation } from "@react-navigation/native";
+import { useCallback, useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { useQueueQuery } from "../../hooks/useMerchantQueue";
+import { useQueueAlerts } from "../../hooks/useQueueAlerts";
+import { useThemedStyles } from "../../hooks/useThemedStyles";
+import { showToast } from "../../stores/useToastStore";
+import QueryBoundary from "../ui/QueryBoundary";
+import QueueBanners from "./QueueBanners";
+import QueueColumn from "./QueueColumn";
+import QueueSkeleton from "./QueueSkeleton";
+import QueueTabs from "./QueueTabs";
+import RejectOrderSheet from "./RejectOrderSheet";
+
+/**
+ * The live queue of one restaurant.
+ *
+ * @param {object} props
+ * @param {import("../../services/api/schema").MerchantRestaurantResponse} props.restaurant
+ */
+export default function QueueBoard({ restaurant }) {
+	const styles = useThemedStyles(createStyleSheet);
+	const navigation = useNavigation();
+	const [selectedState, setSelectedState] = useState("placed");
+	const [entryToReject, setEntryToReject] = useState(null);
+	const [isRejectSheetVisible, setIsRejectSheetVisible] = useState(false);
+	const queueQuery = useQueueQuery(restaurant.id);
+	const { noticeMessage, dismissNotice, reportTransitionError } = useQueueAlerts(
+		queueQuery,
+		handleNewOrder,
+	);
+
+	const openRejectSheet = useCallback((entry) => {
+		setEntryToReject(entry);
+		setIsRejectSheetVisible(true);
+	}, []);
+
+	function showNewOrders() {
+		setSelectedState("placed");
+		navigation.popTo("MerchantTabs", { screen: "MerchantQueue" });
+	}
+
+	function handleNewOrder({ pickupCode }) {
+		const isEntryVisible = navigation.isFocused() && selectedState === "placed";
+		if (!isEntryVisible) {
+			showToast({
+				tone: "accent",
+				title: `New order ${pickupCode}`,
+				message: "Tap to see it.",
+				onPress: showNewOrders,
+			});
+		}
+	}
+
+	return (
+		<QueryBoundary query={queueQuery} skeleton={<QueueSkeleton />}>
+			{(entries) => (
+				<>
+					<View style={styles.header}>
+						<QueueTabs
+							entries={entries}
+							selectedState={selectedState}
+							onChange={setSelectedState}
+						/>
+						<QueueBanners
+							restaurant={restaurant}
+							queueQuery={queueQuery}
+							noticeMessage={noticeMessage}
+							onDismissNotice={dismissNotice}
+						/>
+					</View>
+					<QueueColumn
+						key={selectedState}
+						state={selectedState}
+						restaurant={restaurant}
+						queueQuery={queueQuery}
+						onReject={openRejectSheet}
+						onTransitionError={reportTransitionError}
+					/>
+					{entryToReject && (
+						<RejectOrderSheet
+							key={entryToReject.id}
+							entry={entryToReject}
+							isVisible={isRejectSheetVisible}
+							onClose={() => setIsRejectSheetVisible(false)}
+							onConflict={reportTransitionError}
+						/>
+					)}
+				</>
+			)}
+		</QueryBoundary>
+	);
+}
+
+function createStyleSheet({ spacing }) {
+	return StyleSheet.create({
+		header: { gap: spacing.sm, paddingHorizontal: spacing.page, paddingVertical: spacing.xs },
+	});
+}

@@ -1,0 +1,115 @@
+import { useController, useForm } from "react-hook-form";
+import { View } from "react-native";
+
+import { useRejectOrderMutation } from "../../hooks/useMerchantQueue";
+import { formatShortName } from "../../utils/formatShortName";
+import { getErrorMessage } from "../../utils/getErrorMessage";
+import { getConflictMessage } from "../../utils/queueMessages";
+import BottomSheet from "../modals/BottomSheet";
+import AppText from "../ui/AppText";
+import Banner from "../ui/Banner";
+import Button from "../ui/Button";
+import FieldError from "../ui/FieldError";
+import FormTextField from "../ui/FormTextField";
+import OptionRow from "../ui/OptionRow";
+
+const MAX_REASON_LENGTH = 140;
+const CUSTOM_REASON_OPTION = "Another reason";
+const REASON_OPTIONS = [
+	"Too busy right now",
+	"An item is sold out",
+	"We're about to close",
+	"We can't meet a special request",
+	CUSTOM_REASON_OPTION,
+];
+
+/**
+ * Asks for a reason and rejects entry.
+ *
+ * @param {object} props
+ * @param {import("../../services/api/schema").QueueEntry} props.entry
+ * @param {boolean} props.isVisible
+ * @param {() => void} props.onClose
+ * @param {(entry: object, error: Error) => void} props.onConflict Called if entry is no longer placed.
+ */
+export default function RejectOrderSheet({ entry, isVisible, onClose, onConflict }) {
+	const rejectMutation = useRejectOrderMutation();
+	const { control, handleSubmit } = useForm({ defaultValues: { option: "", customReason: "" } });
+	const { field: optionField, fieldState: optionState } = useController({
+		control,
+		name: "option",
+		rules: { required: "Choose a reason." },
+	});
+
+	const submitForm = handleSubmit(({ option, customReason }) => {
+		const reason = option === CUSTOM_REASON_OPTION ? customReason.trim() : option;
+		rejectMutation.mutate(
+			{ orderId: entry.id, reason },
+			{ onSuccess: onClose, onError: handleError },
+		);
+	});
+
+	function handleError(error) {
+		if (getConflictMessage(entry, error)) {
+			rejectMutation.reset();
+			onClose();
+			onConflict(entry, error);
+		}
+	}
+
+	function handleClose() {
+		if (!rejectMutation.isPending) {
+			onClose();
+		}
+	}
+
+	return (
+		<BottomSheet
+			isVisible={isVisible}
+			title={`Reject order ${entry.pickupCode}?`}
+			onClose={handleClose}
+			footer={
+				<>
+					{rejectMutation.isError && (
+						<Banner tone="danger" message={getErrorMessage(rejectMutation.error)} />
+					)}
+					<Button
+						label="Reject order"
+						variant="danger"
+						isLoading={rejectMutation.isPending}
+						onPress={submitForm}
+					/>
+				</>
+			}
+		>
+			<AppText color="textSecondary">
+				{`${formatShortName(entry.customerName)} will see your reason and won't be charged. You can't undo this.`}
+			</AppText>
+			<View role="radiogroup" aria-label="Reason">
+				{REASON_OPTIONS.map((option) => (
+					<OptionRow
+						key={option}
+						label={option}
+						isSelected={option === optionField.value}
+						onPress={() => optionField.onChange(option)}
+					/>
+				))}
+			</View>
+			<FieldError message={optionState.error?.message} />
+			{optionField.value === CUSTOM_REASON_OPTION && (
+				<FormTextField
+					control={control}
+					name="customReason"
+					rules={{ validate: (text) => text.trim() !== "" || "Tell the customer why." }}
+					label="Your reason"
+					isLabelHidden
+					autoFocus
+					autoComplete="off"
+					returnKeyType="done"
+					maxLength={MAX_REASON_LENGTH}
+					hasCounter
+				/>
+			)}
+		</BottomSheet>
+	);
+}
