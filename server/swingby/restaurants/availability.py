@@ -1,19 +1,33 @@
 from datetime import datetime, timedelta
+from typing import Protocol
 
 from swingby.core.approval import ApprovalStatus
 from swingby.restaurants.errors import RestaurantUnavailableError
 from swingby.restaurants.models import Restaurant
-from swingby.restaurants.opening_hours import ONE_DAY, Opening, find_next_opening
+from swingby.restaurants.opening_hours import ONE_DAY, Opening, Schedule, find_next_opening
 from swingby.restaurants.schemas import Availability, UnavailableReason
 
 
-def get_prep_duration(restaurant: Restaurant) -> timedelta:
+class OrderingSettings(Protocol):
+    """The columns that availability depends on, from a Restaurant or from a search row."""
+
+    status: ApprovalStatus
+    accepting_orders: bool
+    paused_until: datetime | None
+    prep_minutes_default: int
+
+
+def get_prep_duration(restaurant: OrderingSettings) -> timedelta:
     return timedelta(minutes=restaurant.prep_minutes_default)
 
 
 def get_availability(restaurant: Restaurant, now: datetime) -> Availability:
-    opening = find_next_opening(restaurant.schedule, now)
-    reason = _find_unavailable_reason(restaurant, opening, now)
+    return calculate_availability(restaurant, restaurant.schedule, now)
+
+
+def calculate_availability(restaurant: OrderingSettings, schedule: Schedule, now: datetime) -> Availability:
+    opening = find_next_opening(schedule, now)
+    reason = _find_unavailable_reason(restaurant, schedule, opening, now)
     if opening is None or now < opening.start:
         opens_at = opening.start if opening else None
         return Availability(is_open=False, unavailable_reason=reason, closes_at=None, opens_at=opens_at)
@@ -27,12 +41,12 @@ def require_taking_orders(restaurant: Restaurant, now: datetime) -> None:
 
 
 def _find_unavailable_reason(
-    restaurant: Restaurant, opening: Opening | None, now: datetime
+    restaurant: OrderingSettings, schedule: Schedule, opening: Opening | None, now: datetime
 ) -> UnavailableReason | None:
     if restaurant.status is not ApprovalStatus.APPROVED:
         return UnavailableReason.NOT_LISTED
     if opening is None or now < opening.start:
-        is_closed_date = now.astimezone(restaurant.zone_info).date() in restaurant.closed_dates
+        is_closed_date = now.astimezone(schedule.time_zone).date() in schedule.closed_dates
         return UnavailableReason.CLOSED_TODAY if is_closed_date else UnavailableReason.CLOSED
     if not restaurant.accepting_orders:
         return UnavailableReason.NOT_ACCEPTING

@@ -4,17 +4,31 @@ from uuid import UUID, uuid4
 from zoneinfo import ZoneInfo
 
 from sqlalchemy.dialects.postgresql import ARRAY
-from sqlmodel import Field, Index, Text
+from sqlmodel import Field, Index, Text, text
 
 from swingby.core.approval import ApprovalStatus
 from swingby.core.tables import Table, ValidatedJson, build_enum_type
 from swingby.media.schemas import Photo
 from swingby.restaurants.opening_hours import OpeningHours, Schedule
+from swingby.restaurants.position import POSITION_COLUMNS
+
+# A literal, because the planner cannot match a bound parameter to a partial index.
+IS_LISTED = text(f"restaurants.status = '{ApprovalStatus.APPROVED}'")
 
 
 class Restaurant(Table, table=True):
     __tablename__ = "restaurants"
-    __table_args__ = (Index(None, "lat", "lng"),)
+    __table_args__ = (
+        *POSITION_COLUMNS,
+        Index(
+            "ix_restaurants_position",
+            *POSITION_COLUMNS,
+            postgresql_include=["id"],
+            postgresql_where=IS_LISTED,
+        ),
+    )
+    # Only the search reads these columns.
+    __mapper_args__ = {"exclude_properties": POSITION_COLUMNS}
 
     id: UUID = Field(default_factory=uuid4, primary_key=True)
     status: ApprovalStatus = Field(sa_type=build_enum_type(ApprovalStatus))
@@ -46,7 +60,7 @@ class Restaurant(Table, table=True):
 
     @property
     def schedule(self) -> Schedule:
-        return Schedule(tuple(self.hours), self.zone_info, frozenset(self.closed_dates))
+        return Schedule(frozenset(self.hours), self.zone_info, frozenset(self.closed_dates))
 
 
 class StaffMember(Table, table=True):

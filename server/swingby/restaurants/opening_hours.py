@@ -5,13 +5,14 @@ from datetime import UTC, date, datetime, time, timedelta
 from functools import lru_cache
 from zoneinfo import ZoneInfo
 
-from pydantic import ConfigDict
+from pydantic import ConfigDict, TypeAdapter
 
 from swingby.core.field_types import ClockTime, IsoWeekday
 from swingby.core.schemas import ApiModel
 
 # One more than a week, so that the next opening is found even if it is on today's weekday.
 LOOKAHEAD_DAYS = 8
+SCHEDULE_CACHE_SIZE = 1024
 END_OF_DAY = "23:59"
 ONE_DAY = timedelta(days=1)
 
@@ -28,9 +29,23 @@ class OpeningHours(ApiModel):
 
 @dataclass(frozen=True)
 class Schedule:
-    hours: tuple[OpeningHours, ...]
+    # A frozenset computes its hash once, which makes a schedule a cheap cache key.
+    hours: frozenset[OpeningHours]
     time_zone: ZoneInfo
-    closed_dates: frozenset[date] = frozenset()
+    closed_dates: frozenset[date]
+
+
+_HOURS_ADAPTER = TypeAdapter(frozenset[OpeningHours])
+_DATES_ADAPTER = TypeAdapter(frozenset[date])
+
+
+@lru_cache(maxsize=SCHEDULE_CACHE_SIZE)
+def parse_schedule(hours_json: str, time_zone: str, closed_dates_json: str) -> Schedule:
+    return Schedule(
+        _HOURS_ADAPTER.validate_json(hours_json),
+        ZoneInfo(time_zone),
+        _DATES_ADAPTER.validate_json(closed_dates_json),
+    )
 
 
 @dataclass(frozen=True, order=True)
@@ -45,7 +60,7 @@ def find_next_opening(schedule: Schedule, now: datetime) -> Opening | None:
     return next((opening for opening in openings if opening.end > now), None)
 
 
-@lru_cache(maxsize=2048)
+@lru_cache(maxsize=SCHEDULE_CACHE_SIZE)
 def _list_merged_openings(schedule: Schedule, today: date) -> tuple[Opening, ...]:
     dates = [today + offset * ONE_DAY for offset in range(-1, LOOKAHEAD_DAYS)]
     openings = sorted(

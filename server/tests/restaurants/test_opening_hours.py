@@ -9,7 +9,7 @@ WEDNESDAY, THURSDAY, FRIDAY, SUNDAY = 3, 4, 5, 7
 
 
 def build_schedule(*intervals, closed_dates=()):
-    hours = tuple(OpeningHours(day=day, open=start, close=end) for day, start, end in intervals)
+    hours = frozenset(OpeningHours(day=day, open=start, close=end) for day, start, end in intervals)
     return Schedule(hours, NEW_YORK, frozenset(closed_dates))
 
 

@@ -1,4 +1,4 @@
-"""Create ordering tables"""
+"""Create the ordering tables"""
 
 import sqlalchemy as sa
 from alembic import op
@@ -59,9 +59,34 @@ def upgrade() -> None:
         sa.Column("reward_value_cents", sa.Integer(), nullable=False),
         sa.Column("menu_version", sa.Integer(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "position_x",
+            sa.Float(),
+            sa.Computed("6371000 * cos(radians(lat)) * cos(radians(lng))", persisted=True),
+            nullable=False,
+        ),
+        sa.Column(
+            "position_y",
+            sa.Float(),
+            sa.Computed("6371000 * cos(radians(lat)) * sin(radians(lng))", persisted=True),
+            nullable=False,
+        ),
+        sa.Column(
+            "position_z",
+            sa.Float(),
+            sa.Computed("6371000 * sin(radians(lat))", persisted=True),
+            nullable=False,
+        ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_restaurants")),
     )
-    op.create_index(op.f("ix_restaurants_lat_lng"), "restaurants", ["lat", "lng"], unique=False)
+    op.create_index(
+        "ix_restaurants_position",
+        "restaurants",
+        ["position_x", "position_y", "position_z"],
+        unique=False,
+        postgresql_include=["id"],
+        postgresql_where=sa.text("restaurants.status = 'approved'"),
+    )
     op.create_table(
         "sign_in_codes",
         sa.Column("email", sa.String(), nullable=False),
@@ -371,7 +396,12 @@ def downgrade() -> None:
     op.drop_table("users")
     op.drop_index(op.f("ix_sign_in_codes_expires_at"), table_name="sign_in_codes")
     op.drop_table("sign_in_codes")
-    op.drop_index(op.f("ix_restaurants_lat_lng"), table_name="restaurants")
+    op.drop_index(
+        "ix_restaurants_position",
+        table_name="restaurants",
+        postgresql_include=["id"],
+        postgresql_where=sa.text("restaurants.status = 'approved'"),
+    )
     op.drop_table("restaurants")
     op.drop_index(op.f("ix_rate_limit_counters_window_ends_at"), table_name="rate_limit_counters")
     op.drop_table("rate_limit_counters")
