@@ -4,6 +4,9 @@ import { getMenu, getRestaurant, listRestaurants } from "../services/api/restaur
 import { CURSOR_PAGINATION } from "../services/queryClient";
 import { useServices } from "./useServices";
 
+// No event announces that a restaurant has opened, closed or paused.
+const AVAILABILITY_REFETCH_INTERVAL_MS = 60_000;
+
 export const restaurantKeys = {
 	list: (filters) => ["restaurants", "list", filters],
 	detail: (restaurantId) => ["restaurants", "detail", restaurantId],
@@ -25,6 +28,7 @@ export function useRestaurantQuery(restaurantId) {
 	return useQuery({
 		queryKey: restaurantKeys.detail(restaurantId),
 		queryFn: () => getRestaurant(apiClient, restaurantId),
+		refetchInterval: AVAILABILITY_REFETCH_INTERVAL_MS,
 	});
 }
 
@@ -34,4 +38,24 @@ export function useMenuQuery(restaurantId) {
 		queryKey: restaurantKeys.menu(restaurantId),
 		queryFn: () => getMenu(apiClient, restaurantId),
 	});
+}
+
+/**
+ * Loads the restaurant and its menu in parallel. `data` is `{restaurant, menuItems}` once both have
+ * loaded. The result has the fields that QueryBoundary and QueryRefreshControl read.
+ */
+export function useRestaurantWithMenuQuery(restaurantId) {
+	const queries = [useRestaurantQuery(restaurantId), useMenuQuery(restaurantId)];
+	const [restaurant, menuItems] = queries.map((query) => query.data);
+	const failedQuery = queries.find((query) => query.isError);
+
+	return {
+		data: restaurant && menuItems && { restaurant, menuItems },
+		isError: Boolean(failedQuery),
+		error: failedQuery?.error,
+		async refetch() {
+			const results = await Promise.all(queries.map((query) => query.refetch()));
+			return results.find((result) => result.isError) ?? results[0];
+		},
+	};
 }

@@ -1,5 +1,39 @@
+import { useRestaurantWithMenuQuery } from "../../hooks/useRestaurants";
+import ItemForm from "../menu/ItemForm";
+import ItemSkeleton from "../menu/ItemSkeleton";
+import EmptyStateView from "../ui/EmptyStateView";
+import QueryBoundary from "../ui/QueryBoundary";
 import Screen from "../ui/Screen";
 
-export default function ItemScreen() {
-	return <Screen title="Item" />;
+/** Route params: `restaurantId`, `menuItemId` and, to edit a cart line, `lineKey`. */
+export default function ItemScreen({ navigation, route }) {
+	const { restaurantId, menuItemId, lineKey } = route.params;
+	const query = useRestaurantWithMenuQuery(restaurantId);
+	const menuItem = query.data?.menuItems.find(({ id }) => id === menuItemId);
+
+	if (menuItem) {
+		return (
+			<ItemForm
+				key={lineKey ?? menuItemId}
+				restaurant={query.data.restaurant}
+				menuItem={menuItem}
+				lineKey={lineKey}
+			/>
+		);
+	}
+	return (
+		<Screen>
+			<QueryBoundary query={query} skeleton={<ItemSkeleton />}>
+				{({ restaurant }) => (
+					<EmptyStateView
+						illustration="fork-and-knife-with-plate"
+						title="No longer on the menu"
+						message={`${restaurant.name} has stopped serving this.`}
+						actionLabel="See the menu"
+						onAction={() => navigation.popTo("Restaurant", { restaurantId })}
+					/>
+				)}
+			</QueryBoundary>
+		</Screen>
+	);
 }

@@ -1,5 +1,73 @@
+import { useCallback, useMemo } from "react";
+import { useSharedValue } from "react-native-reanimated";
+
+import { useMediaUrl } from "../../hooks/useMediaUrl";
+import { useRestaurantWithMenuQuery } from "../../hooks/useRestaurants";
+import { groupByCategory } from "../../utils/menuLayout";
+import MenuList from "../menu/MenuList";
+import CartBar from "../restaurant/CartBar";
+import CoverLayout from "../restaurant/CoverLayout";
+import CoverOverlap from "../restaurant/CoverOverlap";
+import RestaurantHeader from "../restaurant/RestaurantHeader";
+import RestaurantSkeleton from "../restaurant/RestaurantSkeleton";
+import EmptyStateView from "../ui/EmptyStateView";
+import QueryBoundary from "../ui/QueryBoundary";
+import QueryRefreshControl from "../ui/QueryRefreshControl";
 import Screen from "../ui/Screen";
 
-export default function RestaurantScreen() {
-	return <Screen title="Restaurant" />;
+/** Route params: `restaurantId`. */
+export default function RestaurantScreen({ navigation, route }) {
+	const { restaurantId } = route.params;
+	const query = useRestaurantWithMenuQuery(restaurantId);
+
+	if (query.data) {
+		return <RestaurantContent key={restaurantId} query={query} navigation={navigation} />;
+	}
+	return (
+		<Screen>
+			<QueryBoundary query={query} skeleton={<RestaurantSkeleton />} />
+		</Screen>
+	);
+}
+
+function RestaurantContent({ query, navigation }) {
+	const { restaurant, menuItems } = query.data;
+	const photoUrl = useMediaUrl(restaurant.photo?.headerPath);
+	const scrollY = useSharedValue(0);
+	const sections = useMemo(() => groupByCategory(menuItems), [menuItems]);
+	const openItem = useCallback(
+		(menuItemId) => navigation.navigate("Item", { restaurantId: restaurant.id, menuItemId }),
+		[navigation, restaurant.id],
+	);
+
+	return (
+		<CoverLayout
+			title={restaurant.name}
+			cover={{ seed: restaurant.id, uri: photoUrl, cuisineId: restaurant.cuisines[0] }}
+			scrollY={scrollY}
+		>
+			<MenuList
+				sections={sections}
+				timeZone={restaurant.timeZone}
+				scrollY={scrollY}
+				onItemPress={openItem}
+				header={
+					<CoverOverlap>
+						<RestaurantHeader restaurant={restaurant} />
+					</CoverOverlap>
+				}
+				refreshControl={<QueryRefreshControl query={query} />}
+				ListEmptyComponent={
+					<EmptyStateView
+						illustration="clipboard"
+						title="No menu yet"
+						message="This place is still adding its dishes."
+						actionLabel="See other places"
+						onAction={() => navigation.goBack()}
+					/>
+				}
+			/>
+			<CartBar restaurantId={restaurant.id} />
+		</CoverLayout>
+	);
 }

@@ -1,0 +1,121 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { useForm, useWatch } from "react-hook-form";
+
+import { useDiscardConfirmation } from "../../hooks/useDiscardConfirmation";
+import { useCartStore } from "../../stores/useCartStore";
+import { getItemDisabledReason } from "../../utils/getItemDisabledReason";
+import { playImpactHaptic } from "../../utils/haptics";
+import { createCartLine, isSoldOut } from "../../utils/modifiers";
+import ConfirmDialog from "../modals/ConfirmDialog";
+import Banner from "../ui/Banner";
+import FormTextField from "../ui/FormTextField";
+import ItemFooter from "./ItemFooter";
+import ItemLayout from "./ItemLayout";
+import ModifierGroupCard from "./ModifierGroupCard";
+
+const MAX_NOTE_LENGTH = 140;
+
+/**
+ * Customizes menuItem and saves it to the cart.
+ *
+ * @param {object} props
+ * @param {import("../../services/api/schema").RestaurantResponse} props.restaurant
+ * @param {import("../../services/api/schema").MenuItemResponse} props.menuItem
+ * @param {string} [props.lineKey] The cart line to edit. If the cart lacks it, a line is added.
+ */
+export default function ItemForm({ restaurant, menuItem, lineKey }) {
+	const navigation = useNavigation();
+	const cart = useCartStore();
+	const editedLine = cart.lines.find(({ key }) => key === lineKey);
+	const defaultValues = {
+		optionIds: editedLine?.chosenOptions ?? [],
+		quantity: editedLine?.quantity ?? 1,
+		note: editedLine?.note ?? "",
+	};
+	const { control, setValue } = useForm({ defaultValues });
+	const { optionIds, quantity, note } = useWatch({ control });
+	const [isNewCartDialogVisible, setIsNewCartDialogVisible] = useState(false);
+	const discardConfirmation = useDiscardConfirmation(note.trim() !== defaultValues.note);
+
+	const line = createCartLine(menuItem, { optionIds, quantity, note });
+	const isEditing = Boolean(editedLine);
+	const isReadOnly = isSoldOut(menuItem);
+	const hasOtherCart = cart.restaurant !== null && cart.restaurant.id !== restaurant.id;
+
+	function saveLine() {
+		// The second press of a double tap arrives while the screen is closing.
+		if (!navigation.isFocused()) {
+			return;
+		}
+		if (isEditing) {
+			cart.replaceLine(lineKey, line);
+		} else {
+			cart.addLine(restaurant, line);
+		}
+		playImpactHaptic();
+		setIsNewCartDialogVisible(false);
+		discardConfirmation.goBackWithoutConfirmation();
+	}
+
+	const footer = (
+		<ItemFooter
+			line={line}
+			submitLabel={isEditing ? "Update cart" : "Add to cart"}
+			disabledReason={getItemDisabledReason({ restaurant, menuItem, optionIds, cart, isEditing })}
+			onQuantityChange={(value) => setValue("quantity", value)}
+			onSubmit={hasOtherCart ? () => setIsNewCartDialogVisible(true) : saveLine}
+		/>
+	);
+
+	return (
+		<>
+			<ItemLayout menuItem={menuItem} restaurant={restaurant} footer={footer}>
+				{line.chosenOptions.length < optionIds.length && (
+					<Banner tone="accent" message="Something you chose is no longer available." />
+				)}
+				{menuItem.modifierGroups.map((group) => (
+					<ModifierGroupCard
+						key={group.options[0].id}
+						group={group}
+						optionIds={line.chosenOptions}
+						disabled={isReadOnly}
+						onChange={(value) => setValue("optionIds", value)}
+					/>
+				))}
+				{!isReadOnly && (
+					<FormTextField
+						control={control}
+						name="note"
+						label="Note for the kitchen"
+						placeholder="Anything they should know?"
+						maxLength={MAX_NOTE_LENGTH}
+						hasCounter
+						multiline
+						autoComplete="off"
+						returnKeyType="done"
+						submitBehavior="blurAndSubmit"
+					/>
+				)}
+			</ItemLayout>
+			<ConfirmDialog
+				isVisible={isNewCartDialogVisible}
+				title="Start a new cart?"
+				message={`Your cart from ${cart.restaurant?.name} will be emptied, so you can order from ${restaurant.name}.`}
+				confirmLabel="Start new cart"
+				cancelLabel="Keep my cart"
+				isDestructive
+				onConfirm={saveLine}
+				onCancel={() => setIsNewCartDialogVisible(false)}
+			/>
+			<ConfirmDialog
+				title="Discard your note?"
+				message="Your note for the kitchen isn't in your cart yet."
+				confirmLabel="Discard"
+				cancelLabel="Keep editing"
+				isDestructive
+				{...discardConfirmation.dialogProps}
+			/>
+		</>
+	);
+}

@@ -1,0 +1,71 @@
+import { useEffect, useRef } from "react";
+import { Keyboard, StyleSheet, View } from "react-native";
+import Animated, { useAnimatedScrollHandler, useSharedValue } from "react-native-reanimated";
+
+import { useMediaUrl } from "../../hooks/useMediaUrl";
+import { useThemedStyles } from "../../hooks/useThemedStyles";
+import { hasImage } from "../../utils/menuLayout";
+import CoverLayout from "../restaurant/CoverLayout";
+import CoverOverlap from "../restaurant/CoverOverlap";
+import ItemSummary from "./ItemSummary";
+
+const CLOSE_BUTTON = { icon: "close", label: "Close" };
+
+/**
+ * Shows the image and summary of menuItem above the form fields in children.
+ *
+ * @param {object} props
+ * @param {import("../../services/api/schema").MenuItemResponse} props.menuItem
+ * @param {import("../../services/api/schema").RestaurantResponse} props.restaurant
+ * @param {import("react").ReactNode} props.footer
+ */
+export default function ItemLayout({ menuItem, restaurant, footer, children }) {
+	const { id, name, photo, illustration } = menuItem;
+	const styles = useThemedStyles(createStyleSheet);
+	const photoUrl = useMediaUrl(photo?.headerPath);
+	const scrollViewRef = useRef(null);
+	const scrollY = useSharedValue(0);
+	const handleScroll = useAnimatedScrollHandler(({ contentOffset }) => {
+		scrollY.set(contentOffset.y);
+	});
+
+	// The only text field is the last one, which the keyboard and the footer would cover.
+	useEffect(() => {
+		const subscription = Keyboard.addListener("keyboardDidShow", () =>
+			scrollViewRef.current.scrollToEnd(),
+		);
+		return () => subscription.remove();
+	}, []);
+
+	const [cuisineId] = restaurant.cuisines;
+	const cover = hasImage(menuItem) ? { seed: id, uri: photoUrl, cuisineId, illustration } : null;
+	const SummaryContainer = cover ? CoverOverlap : View;
+
+	return (
+		<CoverLayout
+			title={name}
+			cover={cover}
+			scrollY={scrollY}
+			backButton={CLOSE_BUTTON}
+			footer={footer}
+		>
+			<Animated.ScrollView
+				ref={scrollViewRef}
+				keyboardShouldPersistTaps="handled"
+				showsVerticalScrollIndicator={false}
+				onScroll={handleScroll}
+			>
+				<SummaryContainer>
+					<ItemSummary menuItem={menuItem} timeZone={restaurant.timeZone} />
+				</SummaryContainer>
+				<View style={styles.fields}>{children}</View>
+			</Animated.ScrollView>
+		</CoverLayout>
+	);
+}
+
+function createStyleSheet({ colors, spacing }) {
+	return StyleSheet.create({
+		fields: { gap: spacing.md, padding: spacing.page, backgroundColor: colors.background },
+	});
+}

@@ -1,0 +1,125 @@
+import { useNavigation } from "@react-navigation/native";
+import { LinearGradient } from "expo-linear-gradient";
+import { StyleSheet, View } from "react-native";
+import Animated, { interpolate, useAnimatedStyle } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { useAppTheme } from "../../hooks/useAppTheme";
+import { useThemedStyles } from "../../hooks/useThemedStyles";
+import AppText from "../ui/AppText";
+import CoverImage from "../ui/CoverImage";
+import IconButton from "../ui/IconButton";
+import Screen from "../ui/Screen";
+
+/** The height of the cover between the title bar and the content, before any scrolling. */
+export const EXPOSED_COVER_HEIGHT = 136;
+
+const TITLE_BAR_HEIGHT = 60;
+const FADE_DISTANCE = 44;
+
+const BACK_BUTTON = { icon: "chevron-back", label: "Back" };
+
+/**
+ * A screen whose cover collapses into a title bar. Its child is a scroll view that writes its
+ * offset to scrollY and, if there is a cover, starts with CoverOverlap.
+ *
+ * @param {object} props
+ * @param {string} props.title Appears once the content's own heading has scrolled away.
+ * @param {object | null} props.cover CoverImage props.
+ * @param {import("react-native-reanimated").SharedValue<number>} props.scrollY
+ * @param {{icon: string, label: string}} [props.backButton]
+ * @param {import("react").ReactNode} [props.footer]
+ */
+export default function CoverLayout({
+	title,
+	cover,
+	scrollY,
+	backButton = BACK_BUTTON,
+	footer,
+	children,
+}) {
+	const navigation = useNavigation();
+	const styles = useThemedStyles(createStyleSheet);
+	const collapseOffset = cover ? EXPOSED_COVER_HEIGHT : 0;
+	const fadeInStyle = useAnimatedStyle(() => ({
+		opacity: interpolate(scrollY.get() - collapseOffset, [0, FADE_DISTANCE], [0, 1], "clamp"),
+	}));
+
+	return (
+		<Screen
+			headerVariant="none"
+			isScrollable={false}
+			background={cover && <ParallaxCover cover={cover} scrollY={scrollY} />}
+			footer={footer}
+		>
+			<View style={styles.titleBar}>
+				<IconButton
+					{...backButton}
+					variant={cover ? "overlay" : "filled"}
+					onPress={() => navigation.goBack()}
+				/>
+				<Animated.View aria-hidden style={[styles.title, fadeInStyle]}>
+					<AppText variant="subheading" numberOfLines={1}>
+						{title}
+					</AppText>
+				</Animated.View>
+				<Animated.View style={[styles.border, fadeInStyle]} />
+			</View>
+			{children}
+		</Screen>
+	);
+}
+
+function ParallaxCover({ cover, scrollY }) {
+	const { colors, radii } = useAppTheme();
+	const styles = useThemedStyles(createStyleSheet);
+	const insets = useSafeAreaInsets();
+	const height = insets.top + TITLE_BAR_HEIGHT + EXPOSED_COVER_HEIGHT + radii.hero;
+	const parallaxStyle = useAnimatedStyle(() => {
+		const offset = scrollY.get();
+		return {
+			opacity: interpolate(EXPOSED_COVER_HEIGHT - offset, [0, FADE_DISTANCE], [0, 1], "clamp"),
+			// The offset is negative during an overscroll on iOS, which stretches the cover.
+			transform: [
+				{ translateY: -Math.max(offset, 0) / 2 },
+				{ scale: 1 - Math.min(offset, 0) / height },
+			],
+		};
+	});
+
+	return (
+		<>
+			<Animated.View style={[styles.cover, parallaxStyle]}>
+				<CoverImage {...cover} height={height} style={{ paddingTop: insets.top }} />
+			</Animated.View>
+			{/* Keeps the status bar, whose color follows the theme, legible over any photo. */}
+			<LinearGradient
+				colors={[`${colors.background}B3`, `${colors.background}00`]}
+				style={[styles.scrim, { height: insets.top * 1.5 }]}
+			/>
+		</>
+	);
+}
+
+function createStyleSheet({ colors, spacing }) {
+	return StyleSheet.create({
+		titleBar: {
+			flexDirection: "row",
+			alignItems: "center",
+			gap: spacing.md,
+			height: TITLE_BAR_HEIGHT,
+			paddingHorizontal: spacing.page,
+		},
+		title: { flex: 1 },
+		border: {
+			position: "absolute",
+			right: 0,
+			bottom: 0,
+			left: 0,
+			height: 1,
+			backgroundColor: colors.border,
+		},
+		cover: { transformOrigin: "top" },
+		scrim: { position: "absolute", top: 0, right: 0, left: 0 },
+	});
+}

@@ -1,0 +1,82 @@
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { ERROR_MESSAGES } from "../../constants/errorMessages";
+import { useNow } from "../../hooks/useNow";
+import { useThemedStyles } from "../../hooks/useThemedStyles";
+import { getOpeningStatus } from "../../utils/openingStatus";
+import AppPressable from "../ui/AppPressable";
+import AppText from "../ui/AppText";
+import Banner from "../ui/Banner";
+import Icon from "../ui/Icon";
+import RestaurantInfoSheet from "./RestaurantInfoSheet";
+
+const CLOCK_INTERVAL_MS = 60_000;
+
+/** @param {{restaurant: import("../../services/api/schema").RestaurantResponse}} props */
+export default function RestaurantHeader({ restaurant }) {
+	const styles = useThemedStyles(createStyleSheet);
+	const now = useNow(CLOCK_INTERVAL_MS);
+	const [isInfoVisible, setIsInfoVisible] = useState(false);
+	const status = getOpeningStatus(restaurant, now);
+	const isTakingOrders = !restaurant.unavailableReason;
+
+	return (
+		<View style={styles.header}>
+			<View style={styles.titles}>
+				<AppText role="heading" variant="title">
+					{restaurant.name}
+				</AppText>
+				<AppText variant="caption" color="textSecondary">
+					{isTakingOrders ? "Ready" : "Usually ready"} in {restaurant.prepMinutesDefault} min ·{" "}
+					<AppText variant="caption" color={status.color}>
+						{status.label}
+					</AppText>
+				</AppText>
+			</View>
+			<AppPressable
+				aria-label={`Hours and map, ${restaurant.address}`}
+				onPress={() => setIsInfoVisible(true)}
+				style={styles.infoButton}
+			>
+				<Icon name="location-outline" size={16} color="textSecondary" />
+				<AppText variant="caption" color="textSecondary" numberOfLines={1} style={styles.address}>
+					{restaurant.address}
+				</AppText>
+				<AppText variant="captionStrong" color="accent">
+					Hours and map
+				</AppText>
+				<Icon name="chevron-forward" size={14} color="accent" />
+			</AppPressable>
+			{!isTakingOrders && (
+				<Banner
+					tone="accent"
+					icon="time-outline"
+					message={ERROR_MESSAGES.restaurant_unavailable}
+					style={styles.banner}
+				/>
+			)}
+			<RestaurantInfoSheet
+				restaurant={restaurant}
+				now={now}
+				isVisible={isInfoVisible}
+				onClose={() => setIsInfoVisible(false)}
+			/>
+		</View>
+	);
+}
+
+function createStyleSheet({ sizes, spacing }) {
+	return StyleSheet.create({
+		header: { paddingHorizontal: spacing.page },
+		titles: { gap: spacing.xs },
+		infoButton: {
+			flexDirection: "row",
+			alignItems: "center",
+			gap: spacing.xs,
+			minHeight: sizes.touchTarget,
+		},
+		address: { flex: 1, marginRight: spacing.sm },
+		banner: { marginBottom: spacing.xs },
+	});
+}
