@@ -15,17 +15,21 @@ export const orderKeys = {
 	detail: (orderId) => ["orders", "detail", orderId],
 };
 
+// A foreground push reports only "ready", so the other states depend on the WebSocket.
+function selectShouldPoll({ isPushRegistered, connectionState }) {
+	return !isPushRegistered || connectionState !== "connected";
+}
+
 export function useActiveOrdersQuery() {
 	const { apiClient } = useServices();
-	const isPushRegistered = useNetworkStore((state) => state.isPushRegistered);
+	const shouldPoll = useNetworkStore(selectShouldPoll);
 	return useQuery({
 		queryKey: orderKeys.list("active"),
 		async queryFn() {
 			const { items } = await listOrders(apiClient, { status: "active", limit: MAX_PAGE_SIZE });
 			return items;
 		},
-		refetchInterval: ({ state }) =>
-			!isPushRegistered && state.data?.length !== 0 && POLL_INTERVAL_MS,
+		refetchInterval: ({ state }) => shouldPoll && state.data?.length !== 0 && POLL_INTERVAL_MS,
 		meta: { invalidatedBy: [{ type: "order" }] },
 	});
 }
@@ -42,13 +46,13 @@ export function usePastOrdersQuery() {
 
 export function useOrderQuery(orderId) {
 	const { apiClient } = useServices();
-	const isPushRegistered = useNetworkStore((state) => state.isPushRegistered);
+	const shouldPoll = useNetworkStore(selectShouldPoll);
 	return useQuery({
 		queryKey: orderKeys.detail(orderId),
 		queryFn: () => getOrder(apiClient, orderId),
 		// An entry that a mutation wrote receives no events until this hook has observed it.
 		staleTime: 0,
-		refetchInterval: ({ state }) => !isPushRegistered && state.data?.isActive && POLL_INTERVAL_MS,
+		refetchInterval: ({ state }) => shouldPoll && state.data?.isActive && POLL_INTERVAL_MS,
 		meta: { invalidatedBy: [{ type: "order", id: orderId }] },
 	});
 }

@@ -24,6 +24,8 @@ export function useReadyAlerts(onOpenOrder) {
 			return;
 		}
 		addAlertedOrder(orderId);
+		// The list and the detail are polled separately, and neither may lag behind the toast.
+		invalidateQueriesForEvent(queryClient, { type: "order", id: orderId });
 		playSuccessHaptic();
 		showToast({
 			title: "Your order is ready",
@@ -33,12 +35,7 @@ export function useReadyAlerts(onOpenOrder) {
 		});
 	});
 
-	useEffect(() => {
-		return pushService.onReady(({ orderId }) => {
-			showAlertOnce(orderId);
-			invalidateQueriesForEvent(queryClient, { type: "order", id: orderId });
-		});
-	}, [pushService, queryClient]);
+	useEffect(() => pushService.onReady(({ orderId }) => showAlertOnce(orderId)), [pushService]);
 
 	useEffect(() => {
 		for (const order of activeOrders ?? []) {

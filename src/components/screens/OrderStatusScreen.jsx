@@ -1,5 +1,45 @@
+import { useNow } from "../../hooks/useNow";
+import { useOrderQuery } from "../../hooks/useOrders";
+import { getOrderStatus, STATUS_UPDATE_INTERVAL_MS } from "../../utils/orderStatus";
+import CancelOrderAction from "../order/CancelOrderAction";
+import OrderDetails from "../order/OrderDetails";
+import OrderStatusSkeleton from "../order/OrderStatusSkeleton";
+import OrderTimeline from "../order/OrderTimeline";
+import PastOrderSection from "../order/PastOrderSection";
+import PickupSection from "../order/PickupSection";
+import StatusGlow from "../order/StatusGlow";
+import StatusHeadline from "../order/StatusHeadline";
+import QueryBoundary from "../ui/QueryBoundary";
 import Screen from "../ui/Screen";
 
-export default function OrderStatusScreen() {
-	return <Screen title="Order status" />;
+export default function OrderStatusScreen({ route }) {
+	const { orderId } = route.params;
+	const orderQuery = useOrderQuery(orderId);
+	const now = useNow(STATUS_UPDATE_INTERVAL_MS);
+	const status = orderQuery.data && getOrderStatus(orderQuery.data, now);
+
+	return (
+		// A push can change orderId on the open screen; the key resets its scroll offset and dialog.
+		<Screen key={orderId} background={status && <StatusGlow tone={status.tone} />}>
+			<QueryBoundary query={orderQuery} skeleton={<OrderStatusSkeleton />}>
+				{(order) => <OrderStatusContent order={order} status={status} now={now} />}
+			</QueryBoundary>
+		</Screen>
+	);
+}
+
+function OrderStatusContent({ order, status, now }) {
+	const isAwaitingPickup = order.isActive && order.state !== "pending_payment";
+	const hasTimeline = isAwaitingPickup || order.acceptedAt !== null;
+
+	return (
+		<>
+			<StatusHeadline headline={status.headline} message={status.message} />
+			{hasTimeline && <OrderTimeline order={order} tone={status.tone} />}
+			{isAwaitingPickup && <PickupSection order={order} />}
+			{!order.isActive && <PastOrderSection order={order} now={now} />}
+			<OrderDetails order={order} />
+			<CancelOrderAction order={order} />
+		</>
+	);
 }

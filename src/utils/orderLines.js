@@ -1,0 +1,10 @@
+/** Formats the total quantity of `lines` as "1 item" or "3 items". */
+export function formatItemCount(lines) {
+	const itemCount = lines.reduce((sum, line) => sum + line.quantity, 0);
+	return itemCount === 1 ? "1 item" : `${itemCount} items`;
+}
+
+/** Formats `line` as "2× Gyoza". */
+export function formatLineTitle({ quantity, name }) {
+	return `${quantity}× ${name}`;
+}
