@@ -23,6 +23,10 @@ export function useSavedPlacesQuery() {
 	});
 }
 
+export function isAddressSearchable(searchText) {
+	return searchText.trim().length >= MIN_SEARCH_TEXT_LENGTH;
+}
+
 /**
  * Keeps the previous results while the next ones load. The caller debounces `searchText`.
  * @param {string} searchText
@@ -31,7 +35,7 @@ export function useSavedPlacesQuery() {
 export function useAddressSearchQuery(searchText, origin) {
 	const { apiClient } = useServices();
 	const query = { q: searchText.trim(), lat: origin?.lat, lng: origin?.lng };
-	const isEnabled = query.q.length >= MIN_SEARCH_TEXT_LENGTH;
+	const isEnabled = isAddressSearchable(searchText);
 	return useQuery({
 		queryKey: placeKeys.search(query),
 		queryFn: () => searchAddresses(apiClient, query),
@@ -40,12 +44,20 @@ export function useAddressSearchQuery(searchText, origin) {
 	});
 }
 
-/** Variables: `{kind, address, lat, lng, label?}`. */
-export function useSavePlaceMutation() {
+/**
+ * Variables: an array of `{kind, address, lat, lng}`. The saved places are refetched only after all
+ * are stored, because the first one ends places setup.
+ */
+export function useSavePlacesMutation() {
 	const { apiClient } = useServices();
 	const queryClient = useQueryClient();
 	return useMutation({
-		mutationFn: ({ kind, ...place }) => savePlace(apiClient, kind, place),
+		mutationFn: (places) =>
+			Promise.all(
+				places.map(({ kind, address, lat, lng }) =>
+					savePlace(apiClient, kind, { address, lat, lng }),
+				),
+			),
 		onSuccess: () => queryClient.invalidateQueries({ queryKey: placeKeys.saved }),
 	});
 }

@@ -1,5 +1,62 @@
+import { useState } from "react";
+
+import { getPlaceKind, PLACE_KINDS } from "../../constants/placeKinds";
+import { useIsKeyboardVisible } from "../../hooks/useIsKeyboardVisible";
+import OnboardingHeader from "../auth/OnboardingHeader";
+import DraftPlaceCard from "../places/DraftPlaceCard";
+import PlacePicker from "../places/PlacePicker";
+import PlaceRow from "../places/PlaceRow";
+import SavePlacesButton from "../places/SavePlacesButton";
+import ListCard from "../ui/ListCard";
 import Screen from "../ui/Screen";
+import SegmentedControl from "../ui/SegmentedControl";
+
+const KIND_OPTIONS = PLACE_KINDS.map(({ kind, label }) => ({ value: kind, label }));
 
 export default function PlacesSetupScreen() {
-	return <Screen title="Your places" headerVariant="large" />;
+	const [kind, setKind] = useState("work");
+	const [draftsByKind, setDraftsByKind] = useState({ home: null, work: null });
+	// Above the keyboard, a small phone has no room for suggestions beside the header and the footer.
+	const isKeyboardVisible = useIsKeyboardVisible();
+	const drafts = Object.values(draftsByKind).filter(Boolean);
+	const hasFooter = drafts.length > 0 && !isKeyboardVisible;
+	const otherKind = kind === "work" ? "home" : "work";
+
+	function setDraft(draft) {
+		setDraftsByKind((current) => ({ ...current, [kind]: draft }));
+	}
+
+	return (
+		<Screen
+			headerVariant="none"
+			footer={hasFooter && <SavePlacesButton label="Show places nearby" places={drafts} />}
+		>
+			{!isKeyboardVisible && (
+				<OnboardingHeader
+					illustration="round-pushpin"
+					title="Where do you pick up?"
+					message="Add work, home or both, and we'll show you the places nearby."
+				/>
+			)}
+			<SegmentedControl label="Place" options={KIND_OPTIONS} value={kind} onChange={setKind} />
+			{draftsByKind[kind] ? (
+				<>
+					<DraftPlaceCard draft={draftsByKind[kind]} onDiscard={() => setDraft(null)} />
+					<ListCard>
+						<PlaceRow
+							kind={otherKind}
+							address={draftsByKind[otherKind]?.address}
+							onPress={() => setKind(otherKind)}
+						/>
+					</ListCard>
+				</>
+			) : (
+				<PlacePicker
+					label={`${getPlaceKind(kind).label} address`}
+					origin={drafts[0]}
+					onSelect={(result) => setDraft({ ...result, kind })}
+				/>
+			)}
+		</Screen>
+	);
 }

@@ -1,0 +1,56 @@
+import { openSettings } from "expo-linking";
+import { ActivityIndicator } from "react-native";
+
+import { useAppTheme } from "../../hooks/useAppTheme";
+import { useCurrentPositionMutation } from "../../hooks/useCurrentPosition";
+import { showToast } from "../../stores/useToastStore";
+import { getErrorMessage } from "../../utils/getErrorMessage";
+import Banner from "../ui/Banner";
+import ListCard from "../ui/ListCard";
+import ListRow from "../ui/ListRow";
+
+/**
+ * Explains why the app needs the position, and requests it when pressed.
+ *
+ * @param {object} props
+ * @param {(position: {lat: number, lng: number}) => void} props.onSuccess
+ * @param {() => void} props.onError
+ */
+export default function CurrentLocationOption({ onSuccess, onError }) {
+	const { colors } = useAppTheme();
+	const positionMutation = useCurrentPositionMutation();
+	const { error, isPending } = positionMutation;
+
+	return (
+		<>
+			{error && (
+				<Banner
+					tone="danger"
+					message={getErrorMessage(error)}
+					actionLabel="Open Settings"
+					onAction={error.code === "location_refused" ? openSystemSettings : undefined}
+				/>
+			)}
+			<ListCard>
+				<ListRow
+					icon="navigate"
+					title="Use my current location"
+					subtitle="There now? We'll check once to save the spot, and never track you."
+					trailing={isPending ? <ActivityIndicator aria-hidden color={colors.accent} /> : undefined}
+					aria-busy={isPending}
+					disabled={isPending}
+					onPress={() => positionMutation.mutate(undefined, { onSuccess, onError })}
+				/>
+			</ListCard>
+		</>
+	);
+}
+
+function openSystemSettings() {
+	openSettings().catch(() =>
+		showToast({
+			title: "Couldn't open Settings",
+			message: "Allow location for Swingby in your phone's settings.",
+		}),
+	);
+}

@@ -1,0 +1,38 @@
+import { StyleSheet } from "react-native";
+
+import { getPlaceKind } from "../../constants/placeKinds";
+import { useServices } from "../../hooks/useServices";
+import { useThemedStyles } from "../../hooks/useThemedStyles";
+import Card from "../ui/Card";
+import ListRow from "../ui/ListRow";
+
+/**
+ * A place's address under a map of it.
+ *
+ * @param {object} props
+ * @param {{kind: string, address: string, lat: number, lng: number}} props.place
+ * @param {import("react").ReactNode} props.action Shown beside the address.
+ */
+export default function PlaceCard({ place: { kind, address, lat, lng }, action }) {
+	const { MapView } = useServices();
+	const styles = useThemedStyles(createStyleSheet);
+	const { label, illustration } = getPlaceKind(kind);
+
+	return (
+		<Card isPadded={false}>
+			<MapView
+				markers={[{ id: kind, lat, lng, label, illustration, isSelected: true }]}
+				isInteractive={false}
+				style={styles.map}
+			/>
+			<ListRow title={label} subtitle={address} trailing={action} style={styles.row} />
+		</Card>
+	);
+}
+
+function createStyleSheet({ spacing }) {
+	return StyleSheet.create({
+		map: { height: 140 },
+		row: { paddingLeft: spacing.lg, paddingRight: spacing.sm },
+	});
+}

@@ -1,0 +1,14 @@
+// react-hook-form rules. They catch typing mistakes early; the server has the complete rules.
+
+export const INVALID_EMAIL_MESSAGE = "That doesn't look like an e-mail address";
+
+export const EMAIL_RULES = {
+	required: "Enter your e-mail address",
+	pattern: { value: /^\s*[^\s@]+@[^\s@]+\.[^\s@]+\s*$/, message: INVALID_EMAIL_MESSAGE },
+};
+
+export const MAX_DISPLAY_NAME_LENGTH = 50;
+
+export const DISPLAY_NAME_RULES = {
+	validate: (displayName) => displayName.trim() !== "" || "Enter your name",
+};

@@ -1,0 +1,18 @@
+/** Splits "415 Mission St, San Francisco, CA" at its first comma. */
+export function splitAddress(address) {
+	const [firstLine, ...otherParts] = address.split(", ");
+	return { firstLine, secondLine: otherParts.join(", ") };
+}
+
+/** Returns whether the coordinates locate only the result's street, postcode or town. */
+export function isApproximate({ precision }) {
+	return precision !== "address";
+}
+
+/**
+ * Returns the device's position as a geocode result. The server has no reverse geocoding, and the
+ * address is stored, so it must stay true after the user has moved.
+ */
+export function createPositionResult({ lat, lng }) {
+	return { address: "Pinned location", lat, lng, precision: "address" };
+}
