@@ -17,3 +17,10 @@ export async function listPayments(api) {
 	const { items } = await api.get("/dev/payments");
 	return items;
 }
+
+/** Types a whole card into AddCard, relying on the focus to advance from field to field. */
+export async function typeCard(page, number) {
+	const expiry = `12${(new Date().getFullYear() + 3) % 100}`;
+	await page.getByLabel("Card number").click();
+	await page.keyboard.type(`${number}${expiry}123`, { delay: 50 });
+}

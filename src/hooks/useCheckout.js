@@ -1,18 +1,31 @@
-import { keepPreviousData, useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
+import {
+	keepPreviousData,
+	useIsMutating,
+	useMutation,
+	useQuery,
+	useQueryClient,
+} from "@tanstack/react-query";
 
 import { listPickupSlots, placeOrder, quoteOrder } from "../services/api/checkout";
+import { getOrder } from "../services/api/orders";
 import { useCartStore } from "../stores/useCartStore";
 import { orderKeys } from "./useOrders";
 import { restaurantKeys } from "./useRestaurants";
 import { useServices } from "./useServices";
+import { walletKeys } from "./useWallet";
 
 // Pickup times move with the clock.
 const REFETCH_INTERVAL_MS = 60_000;
+// Exceeds REFETCH_INTERVAL_MS, so that a routine refetch doesn't disable Pay.
+const QUOTE_STALE_TIME_MS = 90_000;
+const SUBMITTED_ORDER_POLL_INTERVAL_MS = 5_000;
 
 export const checkoutKeys = {
 	all: ["checkout"],
 	pickupSlots: (restaurantId) => ["checkout", "pickupSlots", restaurantId],
 	quote: (cart) => ["checkout", "quote", cart],
+	submittedOrder: (orderId) => ["checkout", "submittedOrder", orderId],
+	placeOrder: ["checkout", "placeOrder"],
 };
 
 export function usePickupSlotsQuery(restaurantId) {
@@ -26,51 +39,70 @@ export function usePickupSlotsQuery(restaurantId) {
 }
 
 /**
- * Quotes the current cart. While a changed cart is quoted, `data` is the previous quote and
- * `isPlaceholderData` is true.
- * @param {{pickupAt?: string | null}} [choices]
+ * Quotes the current cart. While a changed cart is quoted, `data` is the previous quote, so
+ * `data.isAsap` tells which pickup choice it is for. Only `getCurrentQuote`'s result may be paid.
  */
-export function useQuoteQuery(choices) {
+export function useQuoteQuery() {
 	const { apiClient } = useServices();
-	const cart = { ...serializeCart(useCartStore()), ...choices };
+	const cart = serializeCart(useCartStore());
 	return useQuery({
 		queryKey: checkoutKeys.quote(cart),
-		queryFn: () => quoteOrder(apiClient, cart),
+		queryFn: async () => ({ ...(await quoteOrder(apiClient, cart)), isAsap: !cart.pickupAt }),
 		enabled: cart.lines.length > 0,
 		placeholderData: keepPreviousData,
-		staleTime: 0,
+		staleTime: QUOTE_STALE_TIME_MS,
+		// A cart that returns to an earlier state is quoted again.
+		gcTime: 0,
 		refetchInterval: REFETCH_INTERVAL_MS,
 	});
 }
 
+/** Returns null if the quote is of an earlier cart, is old, is invalidated or failed to refetch. */
+export function getCurrentQuote({ data, isSuccess, isPlaceholderData, isStale }) {
+	return isSuccess && !isPlaceholderData && !isStale ? data : null;
+}
+
 /**
- * Places the current cart under its stored order id, and clears the cart on success.
- * Variables: `{expectedTotalCents, paymentMethodId, pickupAt}`.
+ * Looks up the cart's order id once it has been posted, because the response may have been lost.
+ * `data` is null if the server has no such order.
  */
-export function usePlaceOrderMutation() {
+export function useSubmittedOrderQuery() {
+	const { apiClient } = useServices();
+	const { orderId, isSubmitted } = useCartStore();
+	const isPlacingOrder = useIsPlacingOrder();
+	return useQuery({
+		queryKey: checkoutKeys.submittedOrder(orderId),
+		queryFn: () => findOrder(apiClient, orderId),
+		enabled: isSubmitted && !isPlacingOrder,
+		staleTime: 0,
+		refetchInterval: SUBMITTED_ORDER_POLL_INTERVAL_MS,
+		meta: { invalidatedBy: [{ type: "order", id: orderId }] },
+	});
+}
+
+/**
+ * Variables: the body of `POST /orders`.
+ * @param {(order: import("../services/api/schema").OrderResponse) => void} onPlaced Also called
+ *   if the caller has unmounted.
+ */
+export function usePlaceOrderMutation(onPlaced) {
 	const { apiClient } = useServices();
 	const queryClient = useQueryClient();
-	const cart = useCartStore();
 	return useMutation({
-		mutationFn: (choices) =>
-			placeOrder(apiClient, {
-				id: cart.orderId,
-				pickupCode: cart.pickupCode,
-				...serializeCart(cart),
-				...choices,
-			}),
+		mutationKey: checkoutKeys.placeOrder,
+		mutationFn: (request) => placeOrder(apiClient, request),
+		onMutate: () => useCartStore.getState().markSubmitted(),
 		onSuccess(order) {
 			queryClient.setQueryData(orderKeys.detail(order.id), order);
-			// The user may have left Checkout and started another cart during the request.
-			if (useCartStore.getState().orderId === order.id) {
-				cart.clearCart();
-			}
+			queryClient.setQueryData(checkoutKeys.submittedOrder(order.id), order);
+			onPlaced(order);
 		},
-		onError(error) {
-			// A conflict means that a price, a slot or an availability on screen is out of date.
-			if (error.status === 409) {
+		onError(error, { restaurantId }) {
+			// These refusals mean that a price, a slot, a card or an availability on screen is out of date.
+			if (error.status === 409 || error.status === 422) {
 				queryClient.invalidateQueries({ queryKey: checkoutKeys.all });
-				queryClient.invalidateQueries({ queryKey: restaurantKeys.detail(cart.restaurant?.id) });
+				queryClient.invalidateQueries({ queryKey: restaurantKeys.detail(restaurantId) });
+				queryClient.invalidateQueries({ queryKey: walletKeys.paymentMethods });
 			}
 		},
 		// After a timeout, the order may exist all the same.
@@ -80,9 +112,16 @@ export function usePlaceOrderMutation() {
 	});
 }
 
-function serializeCart({ restaurant, lines }) {
+/** Also true for a request that was sent before the caller mounted. */
+export function useIsPlacingOrder() {
+	return useIsMutating({ mutationKey: checkoutKeys.placeOrder }) > 0;
+}
+
+/** @returns {import("../services/api/schema").Cart} */
+export function serializeCart({ restaurant, lines, pickupAt }) {
 	return {
 		restaurantId: restaurant?.id,
+		pickupAt,
 		lines: lines.map(({ menuItemId, quantity, chosenOptions, note }) => ({
 			menuItemId,
 			quantity,
@@ -90,4 +129,15 @@ function serializeCart({ restaurant, lines }) {
 			note,
 		})),
 	};
+}
+
+async function findOrder(apiClient, orderId) {
+	try {
+		return await getOrder(apiClient, orderId);
+	} catch (error) {
+		if (error.code === "not_found") {
+			return null;
+		}
+		throw error;
+	}
 }

@@ -1,4 +1,5 @@
-import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
+import { useQuery, useQueryClient } from "@tanstack/react-query";
+import { useRef } from "react";
 
 import { createPaymentMethod, listPaymentMethods } from "../services/api/wallet";
 import { useServices } from "./useServices";
@@ -14,19 +15,33 @@ export function usePaymentMethodsQuery() {
 }
 
 /**
- * Sends the card to the vault, and only the vault's token to the API.
- * Variables: `{number, expMonth, expYear, cvc, label}`, where `number` is digits only.
+ * Returns a function that sends a card to the vault, and only the vault's token to the API. It is
+ * not a mutation, because the query client would cache the card number among the variables.
+ * @returns {(card: import("../services/adapters/cardVault").Card, label: string) =>
+ *   Promise<import("../services/api/schema").PaymentMethodResponse>}
  */
-export function useAddCardMutation() {
+export function useAddCard() {
 	const { apiClient, cardVault } = useServices();
 	const queryClient = useQueryClient();
-	return useMutation({
-		async mutationFn({ number, expMonth, expYear, cvc, label }) {
-			const cardToken = await cardVault.tokenize({ number, expMonth, expYear, cvc });
-			return createPaymentMethod(apiClient, { ...cardToken, expMonth, expYear, label });
-		},
-		onSuccess: () => queryClient.invalidateQueries({ queryKey: walletKeys.paymentMethods }),
-		// The variables hold the card number, so they don't outlive the screen.
-		gcTime: 0,
-	});
+	const lastTokenizationRef = useRef(null);
+
+	// The API saves a token once, so reusing it keeps a retry from saving the card twice.
+	async function tokenizeOnce(card) {
+		const serializedCard = JSON.stringify(card);
+		if (lastTokenizationRef.current?.serializedCard !== serializedCard) {
+			lastTokenizationRef.current = { serializedCard, token: await cardVault.tokenize(card) };
+		}
+		return lastTokenizationRef.current.token;
+	}
+
+	return async function addCard(card, label) {
+		const paymentMethod = await createPaymentMethod(apiClient, {
+			...(await tokenizeOnce(card)),
+			expMonth: card.expMonth,
+			expYear: card.expYear,
+			label,
+		});
+		await queryClient.invalidateQueries({ queryKey: walletKeys.paymentMethods });
+		return paymentMethod;
+	};
 }

@@ -3,6 +3,7 @@ import { randomUUID } from "expo-crypto";
 import { create } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
 
+import { getLineIdentity, subtractLines } from "../utils/cartLines";
 import { generatePickupCode } from "../utils/generatePickupCode";
 
 export const MAX_LINE_QUANTITY = 20;
@@ -26,9 +27,15 @@ const EMPTY_CART = {
 	restaurant: null,
 	/** @type {CartLine[]} */
 	lines: [],
-	// Both are stored with the cart, so that Pay repeats the identical request after a restart.
+	// These four are stored with the cart, so that Pay repeats the identical request after a restart.
 	orderId: null,
 	pickupCode: null,
+	/** Null for ASAP. */
+	pickupAt: null,
+	/** Null for the default card. */
+	paymentMethodId: null,
+	/** True once `orderId` has been posted, after which the server may hold that order. */
+	isSubmitted: false,
 };
 
 export const useCartStore = create(
@@ -38,7 +45,7 @@ export const useCartStore = create(
 
 			/** Discards a cart of another restaurant; the caller asks the user first. */
 			addLine(restaurant, line) {
-				const cart = get().restaurant?.id === restaurant.id ? get() : createCart(restaurant);
+				const cart = get().restaurant?.id === restaurant.id ? get() : createCart(restaurant, get());
 				set({ ...cart, lines: mergeLines([...cart.lines, createLine(line, randomUUID())]) });
 			},
 
@@ -54,7 +61,29 @@ export const useCartStore = create(
 				const lines = get()
 					.lines.map((line) => (line.key === key ? { ...line, quantity } : line))
 					.filter((line) => line.quantity > 0);
-				set(lines.length > 0 ? { lines } : EMPTY_CART);
+				set(lines.length > 0 ? { lines } : { ...EMPTY_CART, ...getSubmission(get()) });
+			},
+
+			setPickupAt(pickupAt) {
+				set({ pickupAt });
+			},
+
+			setPaymentMethodId(paymentMethodId) {
+				set({ paymentMethodId });
+			},
+
+			markSubmitted() {
+				set({ isSubmitted: true });
+			},
+
+			/** Removes the lines of the placed order. Any other lines become a cart with a new order id. */
+			removeOrderedLines(orderLines) {
+				const lines = subtractLines(get().lines, orderLines);
+				set(
+					lines.length > 0
+						? { lines, ...createOrderIdentifiers(), isSubmitted: false }
+						: EMPTY_CART,
+				);
 			},
 
 			clearCart: () => set(EMPTY_CART),
@@ -73,21 +102,27 @@ export const selectItemCount = ({ lines }) => lines.reduce((sum, line) => sum + 
 export const selectSubtotalCents = ({ lines }) =>
 	lines.reduce((sum, line) => sum + line.quantity * line.unitPriceCents, 0);
 
-function createCart({ id, name }) {
+function createCart({ id, name }, previousCart) {
 	return {
 		...EMPTY_CART,
 		restaurant: { id, name },
-		orderId: randomUUID(),
-		pickupCode: generatePickupCode(),
+		...createOrderIdentifiers(),
+		...getSubmission(previousCart),
 	};
+}
+
+function createOrderIdentifiers() {
+	return { orderId: randomUUID(), pickupCode: generatePickupCode() };
+}
+
+// A submitted order id outlives its lines. Otherwise a cart that is rebuilt after a lost response
+// would be placed as a second order.
+function getSubmission({ isSubmitted, orderId }) {
+	return isSubmitted ? { isSubmitted, orderId } : {};
 }
 
 function createLine(line, key) {
 	return { ...line, key, note: line.note.trim() };
-}
-
-function getLineIdentity({ menuItemId, chosenOptions, note }) {
-	return JSON.stringify([menuItemId, [...chosenOptions].sort(), note]);
 }
 
 /** Merges identical lines, unless their sum would exceed `MAX_LINE_QUANTITY`. */

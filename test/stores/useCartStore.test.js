@@ -102,6 +102,30 @@ test("the next cart has a new order id", () => {
 	expect(getCart().orderId).not.toBe(orderId);
 });
 
+test.each([
+	["emptied", () => getCart().setLineQuantity(getCart().lines[0].key, 0)],
+	["replaced", () => getCart().addLine({ id: "tide", name: "Tide" }, LINE)],
+])("a submitted order id is kept when the cart is %s and rebuilt", (_, discardLines) => {
+	addLine();
+	getCart().markSubmitted();
+	const { orderId } = getCart();
+
+	discardLines();
+	addLine();
+
+	expect(getCart()).toMatchObject({ orderId, isSubmitted: true });
+});
+
+test("removeOrderedLines keeps the other lines under a new order id", () => {
+	addLine({ quantity: 3 });
+	const { orderId } = getCart();
+
+	getCart().removeOrderedLines([LINE]);
+
+	expect(getQuantities()).toEqual([2]);
+	expect(getCart().orderId).not.toBe(orderId);
+});
+
 test("rehydrate restores the lines, the order id and the pickup code", async () => {
 	addLine();
 	const { lines, orderId, pickupCode } = getCart();

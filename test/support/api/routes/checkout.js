@@ -1,5 +1,5 @@
 import { buildPickupSlot } from "../../../factories/checkout";
-import { buildOrder, buildQuote } from "../../../factories/orders";
+import { buildOrder, buildOrderLine, buildQuote } from "../../../factories/orders";
 import { createList, getRecordById } from "../responses";
 
 export const createState = () => ({ pickupSlots: [buildPickupSlot()], quote: buildQuote() });
@@ -7,9 +7,16 @@ export const createState = () => ({ pickupSlots: [buildPickupSlot()], quote: bui
 export const routes = {
 	"GET /restaurants/{restaurant_id}/pickup-slots": ({ state }) => createList(state.pickupSlots),
 	"POST /orders/quote": ({ state }) => state.quote,
-	"POST /orders": ({ state, body: { id, restaurantId, pickupCode, pickupAt = null } }) => {
-		const restaurant = getRecordById(state.restaurants, restaurantId);
-		const order = buildOrder({ ...state.quote, id, restaurant, pickupCode, pickupAt });
+	"POST /orders": ({ state, body }) => {
+		const order = buildOrder({
+			...state.quote,
+			id: body.id,
+			restaurant: getRecordById(state.restaurants, body.restaurantId),
+			lines: body.lines.map((line) => buildOrderLine(line)),
+			card: state.paymentMethods.find(({ id }) => id === body.paymentMethodId) ?? null,
+			pickupCode: body.pickupCode,
+			pickupAt: body.pickupAt,
+		});
 		state.orders.unshift(order);
 		return order;
 	},

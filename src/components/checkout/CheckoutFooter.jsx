@@ -1,0 +1,89 @@
+import { useEffect } from "react";
+
+import { getCurrentQuote } from "../../hooks/useCheckout";
+import { useFormatPrice } from "../../hooks/useFormatPrice";
+import { usePaymentMethodsQuery } from "../../hooks/useWallet";
+import { useCartStore } from "../../stores/useCartStore";
+import { getPaymentNotice, getQuoteNotice } from "../../utils/checkoutNotices";
+import AppText from "../ui/AppText";
+import Button from "../ui/Button";
+import NoticeBanner from "./NoticeBanner";
+
+/**
+ * Checkout's main button, below whatever prevents the payment.
+ *
+ * @param {object} props
+ * @param {string} props.restaurantName
+ * @param {ReturnType<typeof import("../../hooks/useCheckout").useQuoteQuery>} props.quoteQuery
+ * @param {import("../../hooks/useCheckoutPayment").CheckoutPayment} props.payment
+ * @param {() => void} props.onChooseTime
+ * @param {() => void} props.onChooseCard
+ */
+export default function CheckoutFooter({
+	restaurantName,
+	quoteQuery,
+	payment,
+	onChooseTime,
+	onChooseCard,
+}) {
+	const formatPrice = useFormatPrice();
+	const pickupAt = useCartStore((state) => state.pickupAt);
+	const { error: paymentError, clearError } = payment;
+	const notice = quoteQuery.isError
+		? getQuoteNotice(quoteQuery.error, pickupAt)
+		: getPaymentNotice(payment, formatPrice);
+
+	// The quote takes over a refusal that it repeats, so that the notice ends with its cause.
+	useEffect(() => {
+		if (paymentError?.status === 409 && paymentError.code === quoteQuery.error?.code) {
+			clearError();
+		}
+	}, [clearError, paymentError, quoteQuery.error]);
+
+	return (
+		<>
+			<NoticeBanner
+				notice={notice}
+				actionHandlers={{ retry: quoteQuery.refetch, chooseTime: onChooseTime }}
+			/>
+			{!notice && quoteQuery.data?.totalCents !== 0 && (
+				<AppText variant="caption" color="textSecondary" align="center" numberOfLines={2}>
+					{`You're charged when ${restaurantName} accepts.`}
+				</AppText>
+			)}
+			<PayButton quoteQuery={quoteQuery} payment={payment} onChooseCard={onChooseCard} />
+		</>
+	);
+}
+
+function PayButton({ quoteQuery, payment, onChooseCard }) {
+	const formatPrice = useFormatPrice();
+	const { data: paymentMethods } = usePaymentMethodsQuery();
+	const { paymentMethod, error, isPaying, payTotal } = payment;
+	const quote = getCurrentQuote(quoteQuery);
+
+	if (isPaying) {
+		return <Button label="Paying" isLoading />;
+	}
+	if (quote?.totalCents === 0) {
+		return <Button label="Place order" onPress={() => payTotal(0)} />;
+	}
+	if (!quote || !paymentMethods) {
+		return <Button icon="lock-closed" label="Pay" disabled />;
+	}
+	if (!paymentMethod) {
+		const label = paymentMethods.length > 0 ? "Choose a card" : "Add a card";
+		return <Button icon="card" label={label} onPress={onChooseCard} />;
+	}
+	if (error?.code === "card_declined") {
+		return <Button icon="card" label="Choose another card" onPress={onChooseCard} />;
+	}
+	const verb = error?.code === "total_changed" ? "Confirm and pay" : "Pay";
+	return (
+		<Button
+			icon="lock-closed"
+			label={`${verb} ${formatPrice(quote.totalCents)}`}
+			onPress={() => payTotal(quote.totalCents)}
+		/>
+	);
+}

@@ -1,0 +1,85 @@
+import { StyleSheet, View } from "react-native";
+
+import { useThemedStyles } from "../../hooks/useThemedStyles";
+import { resetToOrderStatus } from "../../navigation/resetToOrderStatus";
+import { useCartStore } from "../../stores/useCartStore";
+import { subtractLines } from "../../utils/cartLines";
+import OrderLineRow from "../order/OrderLineRow";
+import AppText from "../ui/AppText";
+import Button from "../ui/Button";
+import EmptyStateView from "../ui/EmptyStateView";
+import ListCard from "../ui/ListCard";
+import Screen from "../ui/Screen";
+
+/**
+ * Explains that order was placed before the cart's latest edits, by a request whose response was
+ * late or lost.
+ *
+ * @param {object} props
+ * @param {import("../../services/api/schema").OrderResponse} props.order
+ */
+export default function EarlierOrderView({ order }) {
+	const { lines, removeOrderedLines } = useCartStore();
+	const isVoided = order.state === "rejected" || order.state === "cancelled";
+	const orderedLines = isVoided ? [] : order.lines;
+	const remainingLines = subtractLines(lines, orderedLines);
+
+	function openOrder() {
+		resetToOrderStatus(order.id);
+		removeOrderedLines(orderedLines);
+	}
+
+	const footer = (
+		<>
+			<Button label="View that order" onPress={openOrder} />
+			{remainingLines.length > 0 && (
+				<Button
+					variant="secondary"
+					label={isVoided ? "Continue with my cart" : "Order the rest separately"}
+					onPress={() => removeOrderedLines(orderedLines)}
+				/>
+			)}
+		</>
+	);
+
+	return (
+		<Screen title="Checkout" footer={footer}>
+			<EmptyStateView
+				illustration="receipt"
+				title={isVoided ? "Your earlier order was cancelled" : "Your earlier order went through"}
+				message={
+					isVoided
+						? "You weren't charged for it."
+						: `It reached ${order.restaurant.name} without the changes you made afterwards.`
+				}
+			/>
+			{!isVoided && <LineList title="Ordered" lines={orderedLines} />}
+			{remainingLines.length > 0 && (
+				<LineList title="Not ordered, still in your cart" lines={remainingLines} />
+			)}
+		</Screen>
+	);
+}
+
+function LineList({ title, lines }) {
+	const styles = useThemedStyles(createStyleSheet);
+
+	return (
+		<View style={styles.section}>
+			<AppText role="heading" variant="overline" color="textSecondary">
+				{title}
+			</AppText>
+			<ListCard>
+				{lines.map((line, index) => (
+					<OrderLineRow key={index} line={line} />
+				))}
+			</ListCard>
+		</View>
+	);
+}
+
+function createStyleSheet({ spacing }) {
+	return StyleSheet.create({
+		section: { gap: spacing.sm },
+	});
+}

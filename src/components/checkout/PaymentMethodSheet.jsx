@@ -1,0 +1,46 @@
+import { View } from "react-native";
+
+import { formatCardDetails, formatCardName } from "../../utils/paymentMethods";
+import BottomSheet from "../modals/BottomSheet";
+import Button from "../ui/Button";
+import OptionRow from "../ui/OptionRow";
+
+/**
+ * @param {object} props
+ * @param {import("../../services/api/schema").PaymentMethodResponse[]} props.paymentMethods
+ * @param {string} [props.selectedId]
+ * @param {boolean} props.isVisible
+ * @param {(paymentMethodId: string) => void} props.onSelect
+ * @param {() => void} props.onAddCard
+ * @param {() => void} props.onClose
+ */
+export default function PaymentMethodSheet({
+	paymentMethods,
+	selectedId,
+	isVisible,
+	onSelect,
+	onAddCard,
+	onClose,
+}) {
+	return (
+		<BottomSheet
+			title="Pay with"
+			isVisible={isVisible}
+			onClose={onClose}
+			footer={<Button variant="secondary" icon="add" label="Add a card" onPress={onAddCard} />}
+		>
+			<View role="radiogroup" aria-label="Saved cards">
+				{paymentMethods.map((paymentMethod) => (
+					<OptionRow
+						key={paymentMethod.id}
+						label={formatCardName(paymentMethod)}
+						description={formatCardDetails(paymentMethod)}
+						trailingLabel={paymentMethod.isDefault ? "Default" : undefined}
+						isSelected={paymentMethod.id === selectedId}
+						onPress={() => onSelect(paymentMethod.id)}
+					/>
+				))}
+			</View>
+		</BottomSheet>
+	);
+}

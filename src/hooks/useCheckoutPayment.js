@@ -1,0 +1,96 @@
+import { hashKey } from "@tanstack/react-query";
+import { useEffect, useEffectEvent } from "react";
+
+import { resetToOrderStatus } from "../navigation/resetToOrderStatus";
+import { useCartStore } from "../stores/useCartStore";
+import { showToast } from "../stores/useToastStore";
+import { areLinesEquivalent } from "../utils/cartLines";
+import { getOrderDifferenceToast } from "../utils/checkoutNotices";
+import { playErrorHaptic, playSuccessHaptic } from "../utils/haptics";
+import {
+	serializeCart,
+	useIsPlacingOrder,
+	usePlaceOrderMutation,
+	useSubmittedOrderQuery,
+} from "./useCheckout";
+import { usePaymentMethodsQuery } from "./useWallet";
+
+/** @typedef {ReturnType<typeof useCheckoutPayment>} CheckoutPayment */
+
+/**
+ * Pays for the cart, and opens Order status once the order is known to be placed, from either the
+ * response or a later lookup. If an earlier request placed other lines than the cart now holds,
+ * that order is returned as `earlierOrder` instead, for Checkout to explain.
+ */
+export function useCheckoutPayment() {
+	const cart = useCartStore();
+	const { data: paymentMethods } = usePaymentMethodsQuery();
+	const { data: submittedOrder, isSuccess, errorUpdateCount } = useSubmittedOrderQuery();
+	const isPaying = useIsPlacingOrder();
+
+	const paymentMethod = paymentMethods?.find(({ id, isDefault }) =>
+		cart.paymentMethodId ? id === cart.paymentMethodId : isDefault,
+	);
+	// Unlike isError, this stays true while the lookup is repeated.
+	const hasLookupFailed = errorUpdateCount > 0 && !isSuccess;
+	const isUnpaid = submittedOrder?.state === "pending_payment";
+	const placedOrder = isUnpaid ? null : submittedOrder;
+	const isCartPlaced = Boolean(placedOrder) && isOrderOfCart(placedOrder, cart);
+
+	function completeCheckout(order) {
+		// During the request, the user can leave Checkout and edit the cart, or sign out.
+		const currentCart = useCartStore.getState();
+		if (!isOrderOfCart(order, currentCart)) {
+			return;
+		}
+		const toast = getOrderDifferenceToast(order, { pickupAt: currentCart.pickupAt, paymentMethod });
+		if (toast) {
+			showToast(toast);
+		}
+		playSuccessHaptic();
+		resetToOrderStatus(order.id);
+		currentCart.clearCart();
+	}
+
+	const mutation = usePlaceOrderMutation(completeCheckout);
+
+	const handleCartPlaced = useEffectEvent(() => completeCheckout(placedOrder));
+	useEffect(() => {
+		if (isCartPlaced) {
+			handleCartPlaced();
+		}
+	}, [isCartPlaced]);
+
+	function buildRequest(expectedTotalCents) {
+		return {
+			...serializeCart(cart),
+			id: cart.orderId,
+			pickupCode: cart.pickupCode,
+			paymentMethodId: paymentMethod?.id ?? null,
+			expectedTotalCents,
+		};
+	}
+
+	const expectedTotalCents = mutation.variables?.expectedTotalCents;
+	const isRequestUnchanged =
+		hashKey([mutation.variables]) === hashKey([buildRequest(expectedTotalCents)]);
+
+	return {
+		paymentMethod,
+		isPaying,
+		/** True if an earlier request may still place the order, or may have placed it. */
+		isUnconfirmed: !isPaying && (hasLookupFailed || (isUnpaid && submittedOrder.isActive)),
+		earlierOrder: isCartPlaced ? null : placedOrder,
+		/** The failure of the last request, until the user changes the cart, the time or the card. */
+		error: isRequestUnchanged ? mutation.error : null,
+		/** The total of the last request. */
+		expectedTotalCents,
+		payTotal: (totalCents) =>
+			mutation.mutate(buildRequest(totalCents), { onError: playErrorHaptic }),
+		clearError: mutation.reset,
+	};
+}
+
+function isOrderOfCart(order, cart) {
+	return order.id === cart.orderId && areLinesEquivalent(order.lines, cart.lines);
+}

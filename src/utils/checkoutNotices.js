@@ -1,0 +1,94 @@
+import { getErrorMessage } from "./getErrorMessage";
+import { formatCardName } from "./paymentMethods";
+import { isSamePickupTime } from "./pickupSlots";
+import { formatTime } from "./time";
+
+/**
+ * @typedef {object} CheckoutNotice
+ * @property {string} message
+ * @property {"retry" | "chooseTime" | "edit" | "remove"} [action] What resolves the notice.
+ */
+
+export const NOTICE_ACTION_LABELS = {
+	retry: "Try again",
+	chooseTime: "Change time",
+	edit: "Edit",
+	remove: "Remove",
+};
+
+const UNAVAILABLE_LINE_NOTICE = { message: "No longer available", action: "remove" };
+const LINE_NOTICES_BY_REASON = {
+	removed: { message: "No longer on the menu", action: "remove" },
+	sold_out: { message: "Sold out", action: "remove" },
+	outside_time_window: { message: "Not served at your pickup time", action: "chooseTime" },
+	option_sold_out: { message: "One of your choices is sold out", action: "edit" },
+	options_changed: { message: "The choices for this dish have changed", action: "edit" },
+};
+
+/** @returns {CheckoutNotice | null} The notice for the cart line at `lineIndex`. */
+export function getLineNotice(quoteError, lineIndex) {
+	const refusedLine = quoteError?.details?.lines?.find(({ index }) => index === lineIndex);
+	if (!refusedLine) {
+		return null;
+	}
+	return LINE_NOTICES_BY_REASON[refusedLine.reason] ?? UNAVAILABLE_LINE_NOTICE;
+}
+
+/** @returns {CheckoutNotice} The notice for a failed quote of a cart with `pickupAt`. */
+export function getQuoteNotice(error, pickupAt) {
+	if (error.details?.lines) {
+		return { message: getErrorMessage({ code: "item_unavailable" }) };
+	}
+	if (error.code === "slot_unavailable") {
+		return pickupAt
+			? { message: getErrorMessage(error), action: "chooseTime" }
+			: { message: "The kitchen is fully booked for now.", action: "retry" };
+	}
+	// The only other limits that a cart can exceed are its line count and its subtotal.
+	if (error.status === 422) {
+		return { message: getErrorMessage({ code: "order_too_large" }) };
+	}
+	return { message: getErrorMessage(error), action: "retry" };
+}
+
+/**
+ * @param {import("../hooks/useCheckoutPayment").CheckoutPayment} payment
+ * @param {(amountCents: number) => string} formatPrice
+ * @returns {CheckoutNotice | null}
+ */
+export function getPaymentNotice({ error, expectedTotalCents, isUnconfirmed }, formatPrice) {
+	if (error?.code === "total_changed") {
+		const oldTotal = formatPrice(expectedTotalCents);
+		const newTotal = formatPrice(error.details.totalCents);
+		return {
+			message: `The total has changed from ${oldTotal} to ${newTotal}. You haven't been charged.`,
+		};
+	}
+	if (error?.status >= 400 && error.status < 500) {
+		return { message: getErrorMessage(error) };
+	}
+	// Without a response, or after a server error, the order may have been placed.
+	if (error || isUnconfirmed) {
+		return {
+			message:
+				"We couldn't confirm your payment. It's safe to pay again: you won't be charged twice.",
+		};
+	}
+	return null;
+}
+
+/**
+ * Returns a toast if `order` has another pickup time or card than Checkout showed. That happens when
+ * an earlier request placed it, or when ASAP moved to a later slot.
+ * @returns {import("../stores/useToastStore").Toast | null}
+ */
+export function getOrderDifferenceToast(order, { pickupAt, paymentMethod }) {
+	const sentences = [];
+	if (!isSamePickupTime(order.pickupAt, pickupAt)) {
+		sentences.push(`Pickup is at ${formatTime(order.promisedAt, order.restaurant.timeZone)}.`);
+	}
+	if (order.card && paymentMethod && formatCardName(order.card) !== formatCardName(paymentMethod)) {
+		sentences.push(`It had already gone through on ${formatCardName(order.card)}.`);
+	}
+	return sentences.length > 0 ? { title: "Check your order", message: sentences.join(" ") } : null;
+}

@@ -1,0 +1,40 @@
+import {
+	getLineNotice,
+	getOrderDifferenceToast,
+	getQuoteNotice,
+} from "../../src/utils/checkoutNotices";
+import { buildOrder } from "../factories/orders";
+import { buildPaymentMethod } from "../factories/wallet";
+
+const SLOT_TIME = "2027-03-05T20:30:00Z";
+
+test.each([
+	["removed", "remove"],
+	["outside_time_window", "chooseTime"],
+	["options_changed", "edit"],
+	["unknown_reason", "remove"],
+])("getLineNotice resolves the reason %s with the action %s", (reason, expected) => {
+	expect(getLineNotice({ details: { lines: [{ index: 1, reason }] } }, 1).action).toBe(expected);
+});
+
+test("getQuoteNotice offers another time for a slot that is gone", () => {
+	expect(getQuoteNotice({ code: "slot_unavailable" }, SLOT_TIME)).toEqual({
+		message: "That pickup time is no longer available. Choose another.",
+		action: "chooseTime",
+	});
+});
+
+test.each([
+	["the same choices", {}, undefined],
+	["another time", { pickupAt: null }, "Pickup is at 12:30 pm."],
+	[
+		"another card",
+		{ paymentMethod: buildPaymentMethod({ last4: "1881" }) },
+		"It had already gone through on Visa ···· 4242.",
+	],
+])("getOrderDifferenceToast compares the order with %s", (_, overrides, expected) => {
+	const order = buildOrder({ pickupAt: SLOT_TIME, promisedAt: SLOT_TIME });
+	const choices = { pickupAt: SLOT_TIME, paymentMethod: buildPaymentMethod(), ...overrides };
+
+	expect(getOrderDifferenceToast(order, choices)?.message).toBe(expected);
+});
