@@ -1,0 +1,71 @@
+import { act, fireEvent, screen, within } from "@testing-library/react-native";
+import { Dimensions, FlatList, StyleSheet } from "react-native";
+
+import * as menuItemLabels from "../../../src/utils/menuItemLabels";
+import { buildMenuItem } from "../../factories/menus";
+import { addToCart, renderRestaurantScreen } from "../../support/menuScreens";
+
+const HEADER_HEIGHT = 260;
+const INITIAL_WINDOW = Dimensions.get("window");
+
+function buildMenu({ itemCount, categorySize }) {
+	return Array.from({ length: itemCount }, (_, index) =>
+		buildMenuItem({
+			name: `Item ${index}`,
+			category: `Category ${Math.floor(index / categorySize)}`,
+		}),
+	);
+}
+
+function setFontScale(fontScale) {
+	act(() => Dimensions.set({ window: { ...INITIAL_WINDOW, fontScale } }));
+}
+
+function sumHeights(elements) {
+	return elements.reduce((sum, { props }) => sum + StyleSheet.flatten(props.style).height, 0);
+}
+
+afterEach(() => {
+	jest.restoreAllMocks();
+	setFontScale(INITIAL_WINDOW.fontScale);
+});
+
+test("a 500-item menu initially mounts only its first rows", async () => {
+	await renderRestaurantScreen({ menuItems: buildMenu({ itemCount: 500, categorySize: 25 }) });
+
+	expect(screen.getAllByLabelText(/^Item \d+/).length).toBeLessThan(20);
+});
+
+test("a cart change re-renders only the row of its item", async () => {
+	const menuItems = buildMenu({ itemCount: 6, categorySize: 3 });
+	const { restaurant } = await renderRestaurantScreen({ menuItems });
+	// Every render of a row calls this function once.
+	const badgeSpy = jest.spyOn(menuItemLabels, "listMenuItemBadges");
+
+	addToCart(restaurant, menuItems[4]);
+
+	expect(badgeSpy.mock.calls.map(([menuItem]) => menuItem.name)).toEqual(["Item 4"]);
+});
+
+test.each([1, 1.3])(
+	"at font scale %d, a tab scrolls by the height of the preceding rows",
+	async (fontScale) => {
+		setFontScale(fontScale);
+		const { user } = await renderRestaurantScreen({
+			menuItems: buildMenu({ itemCount: 6, categorySize: 3 }),
+		});
+		fireEvent(screen.getByTestId("menu-header"), "layout", {
+			nativeEvent: { layout: { height: HEADER_HEIGHT } },
+		});
+		const list = within(screen.getByTestId("menu-list"));
+		const precedingRows = [
+			list.getAllByTestId("menu-heading")[0],
+			...list.getAllByLabelText(/^Item [0-2],/),
+		];
+		const scrollSpy = jest.spyOn(FlatList.prototype, "scrollToOffset");
+
+		await user.press(list.getByRole("tab", { name: "Category 1" }));
+
+		expect(scrollSpy.mock.lastCall[0].offset).toBe(HEADER_HEIGHT + sumHeights(precedingRows));
+	},
+);
