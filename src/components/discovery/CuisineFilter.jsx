@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { CUISINES } from "../../constants/cuisines";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
@@ -6,6 +6,10 @@ import { playSelectionHaptic } from "../../utils/haptics";
 import AppPressable from "../ui/AppPressable";
 import AppText from "../ui/AppText";
 import Illustration from "../ui/Illustration";
+
+// The half-visible chip shows that the row scrolls.
+const VISIBLE_CHIP_COUNT = 5.5;
+const MAX_CHIP_WIDTH = 88;
 
 /**
  * A row of illustrated cuisines that extends through the page margins.
@@ -16,6 +20,8 @@ import Illustration from "../ui/Illustration";
  */
 export default function CuisineFilter({ cuisineId, onChange }) {
 	const styles = useThemedStyles(createStyleSheet);
+	const { width: windowWidth } = useWindowDimensions();
+	const chipWidth = Math.min(windowWidth / VISIBLE_CHIP_COUNT, MAX_CHIP_WIDTH);
 
 	function toggleCuisine(pressedId) {
 		playSelectionHaptic();
@@ -23,12 +29,7 @@ export default function CuisineFilter({ cuisineId, onChange }) {
 	}
 
 	return (
-		<ScrollView
-			horizontal
-			showsHorizontalScrollIndicator={false}
-			style={styles.scrollView}
-			contentContainerStyle={styles.row}
-		>
+		<ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.scrollView}>
 			{CUISINES.map(({ id, label, illustration }) => {
 				const isSelected = id === cuisineId;
 				return (
@@ -38,7 +39,7 @@ export default function CuisineFilter({ cuisineId, onChange }) {
 						aria-label={label}
 						aria-checked={isSelected}
 						onPress={() => toggleCuisine(id)}
-						style={styles.chip}
+						style={[styles.chip, { minWidth: chipWidth }]}
 					>
 						<View style={[styles.circle, isSelected && styles.selectedCircle]}>
 							<Illustration name={illustration} />
@@ -56,8 +57,7 @@ export default function CuisineFilter({ cuisineId, onChange }) {
 function createStyleSheet({ colors, radii, spacing, tones }) {
 	return StyleSheet.create({
 		scrollView: { marginHorizontal: -spacing.page },
-		row: { gap: spacing.sm, paddingHorizontal: spacing.page },
-		chip: { alignItems: "center", gap: 2 },
+		chip: { alignItems: "center", gap: 2, paddingHorizontal: spacing.xs },
 		circle: {
 			padding: spacing.sm,
 			borderWidth: 1,

@@ -31,7 +31,7 @@ export default function NoRestaurantsView({
 		return (
 			<EmptyStateView
 				illustration="magnifying-glass-tilted-left"
-				title="No places match — widen the area"
+				title={"No places match —\nwiden the area"}
 				message={message}
 				actionLabel={`Search within ${formatDistance(WIDE_RADIUS_METERS)}`}
 				onAction={() => onRadiusChange(WIDE_RADIUS_METERS)}

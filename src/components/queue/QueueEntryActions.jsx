@@ -113,7 +113,7 @@ function createStyleSheet({ spacing }) {
 		actions: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
 		stepper: { flexGrow: 1 },
 		buttons: { flexDirection: "row", flexGrow: 8, gap: spacing.sm },
-		acceptButton: { flexGrow: 1, paddingHorizontal: spacing.sm },
-		rejectButton: { paddingHorizontal: spacing.sm },
+		acceptButton: { flexGrow: 2, paddingHorizontal: spacing.sm },
+		rejectButton: { flexGrow: 1, paddingHorizontal: spacing.sm },
 	});
 }

@@ -70,6 +70,21 @@ export default function RejectOrderSheet({ entry, isVisible, onClose, onConflict
 			onClose={handleClose}
 			footer={
 				<>
+					{/* In the footer, the field stays above the keyboard. */}
+					{optionField.value === CUSTOM_REASON_OPTION && (
+						<FormTextField
+							control={control}
+							name="customReason"
+							rules={{ validate: (text) => text.trim() !== "" || "Tell the customer why." }}
+							label="Your reason"
+							isLabelHidden
+							autoFocus
+							autoComplete="off"
+							returnKeyType="done"
+							maxLength={MAX_REASON_LENGTH}
+							hasCounter
+						/>
+					)}
 					{rejectMutation.isError && (
 						<Banner tone="danger" message={getErrorMessage(rejectMutation.error)} />
 					)}
@@ -96,20 +111,6 @@ export default function RejectOrderSheet({ entry, isVisible, onClose, onConflict
 				))}
 			</View>
 			<FieldError message={optionState.error?.message} />
-			{optionField.value === CUSTOM_REASON_OPTION && (
-				<FormTextField
-					control={control}
-					name="customReason"
-					rules={{ validate: (text) => text.trim() !== "" || "Tell the customer why." }}
-					label="Your reason"
-					isLabelHidden
-					autoFocus
-					autoComplete="off"
-					returnKeyType="done"
-					maxLength={MAX_REASON_LENGTH}
-					hasCounter
-				/>
-			)}
 		</BottomSheet>
 	);
 }
