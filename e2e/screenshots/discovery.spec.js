@@ -1,0 +1,57 @@
+import { createCustomer } from "../setup/accounts";
+import { setClock } from "../setup/clock";
+import { SEED_PLACE } from "../setup/places";
+import { createRestaurant } from "../setup/restaurants";
+import { captureScreen } from "../support/captureScreen";
+import { expect, test } from "../support/fixtures";
+import { disconnectRoute, holdRoute } from "../support/network";
+
+test("home, among the seeded restaurants", async ({ api, openApp }) => {
+	const page = await openApp(await createCustomer(api, { place: SEED_PLACE }));
+	const cards = page.getByTestId("restaurant-card");
+	await expect(cards.first()).toBeVisible();
+	await captureScreen(page, "home");
+
+	await page.getByRole("checkbox", { name: "Noodles" }).click();
+	await expect(cards).toHaveCount(3);
+	await captureScreen(page, "home-cuisine");
+
+	await page.getByRole("button", { name: "Pickup near" }).click();
+	await captureScreen(page, "home-places");
+	await page.getByRole("button", { name: "Close", exact: true }).click();
+
+	await disconnectRoute(page, "GET /restaurants");
+	await page.getByRole("checkbox", { name: "Coffee" }).click();
+	await expect(page.getByRole("button", { name: "Try again" })).toBeVisible();
+	await captureScreen(page, "home-failed");
+
+	await holdRoute(page, "GET /restaurants");
+	await page.getByRole("checkbox", { name: "Salads" }).click();
+	await captureScreen(page, "home-loading");
+});
+
+test("home, with only distant and unavailable restaurants", async ({ api, openApp }) => {
+	// 06:00 UTC is late evening in the restaurants' time zone.
+	await setClock(api, new Date().setUTCHours(6));
+	const place = {
+		address: "2600 North Martin Luther King Jr Blvd, Fresno, CA",
+		lat: 36.74,
+		lng: -119.78,
+	};
+	await createRestaurant(api, {
+		name: "The Original Tower District Bakery and Coffee Roasting Company",
+		cuisines: ["bakery"],
+		hours: [1, 2, 3, 4, 5, 6, 7].map((day) => ({ day, open: "07:00", close: "15:00" })),
+		lat: 36.78,
+		lng: place.lng,
+	});
+	await createRestaurant(api, { acceptingOrders: false, lat: 36.79, lng: place.lng });
+	const page = await openApp(await createCustomer(api, { place }));
+	const widenButton = page.getByRole("button", { name: "Search within 10 km" });
+	await expect(widenButton).toBeVisible();
+	await captureScreen(page, "home-empty");
+
+	await widenButton.click();
+	await expect(page.getByTestId("restaurant-card")).toHaveCount(2);
+	await captureScreen(page, "home-closed");
+});
