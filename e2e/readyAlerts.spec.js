@@ -3,7 +3,9 @@ import { acceptOrder, markOrderReady } from "./setup/merchantQueue";
 import { placeOrder } from "./setup/orders";
 import { createRestaurant } from "./setup/restaurants";
 import { expect, test } from "./support/fixtures";
-import { blockLiveEvents, waitForRoute } from "./support/network";
+import { blockLiveEvents, disconnectRoute, waitForRoute } from "./support/network";
+
+test.use({ isSeeded: false });
 
 async function createAcceptedOrder(api) {
 	const merchant = await createRestaurant(api);
@@ -37,4 +39,22 @@ test("without the WebSocket, the push's toast opens the order", async ({ api, op
 	await getReadyToast(page).click();
 
 	await expect(page).toHaveURL(`/orders/${order.id}`);
+});
+
+test("acceptance check 4: the customer gets a push within 10 s of Mark ready", async ({
+	api,
+	openApp,
+}) => {
+	const { customer, order, owner } = await createAcceptedOrder(api);
+	const page = await openApp(customer, { path: null });
+	// Without the WebSocket and the polled list, only a push can cause the toast.
+	await blockLiveEvents(page);
+	await disconnectRoute(page, "GET /orders");
+	await Promise.all([waitForRoute(page, "POST /devices"), page.goto(`/orders/${order.id}`)]);
+	await expect(page.getByText("has accepted your order")).toBeVisible();
+
+	await markOrderReady(owner, order);
+
+	await expect(getReadyToast(page)).toBeVisible({ timeout: 10_000 });
+	await expect(page.getByRole("heading", { name: "Ready to collect" })).toBeVisible();
 });

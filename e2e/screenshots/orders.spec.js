@@ -1,0 +1,147 @@
+import { createCustomer } from "../setup/accounts";
+import { setClock } from "../setup/clock";
+import {
+	acceptOrder,
+	markOrderCollected,
+	markOrderReady,
+	rejectOrder,
+} from "../setup/merchantQueue";
+import { buildCartLine, placeOrder } from "../setup/orders";
+import { createRestaurant } from "../setup/restaurants";
+import { captureScreen } from "../support/captureScreen";
+import { expect, test } from "../support/fixtures";
+import { disconnectRoute, holdRoute } from "../support/network";
+
+const MINUTE_MS = 60_000;
+const TAQUERIA = {
+	name: "La Esquina Taqueria y Cocina de la Abuela",
+	cuisines: ["mexican"],
+	menu: [{ category: "Tacos", name: "Al pastor taco", priceCents: 525, illustration: "taco" }],
+};
+
+test.use({ isSeeded: false });
+
+function placeRamenOrder(customer, merchant) {
+	const [ramen, gyoza] = merchant.menuItems;
+	const lines = [
+		buildCartLine(ramen, { note: "No spring onion, please" }),
+		buildCartLine(gyoza, { quantity: 2 }),
+	];
+	return placeOrder(customer, merchant, { lines });
+}
+
+async function captureWithHeading(page, heading, name) {
+	await expect(page.getByRole("heading", { name: heading })).toBeVisible();
+	await captureScreen(page, name);
+}
+
+async function captureListedOrder(page, { cardText, heading, name }) {
+	await page.getByRole("button", { name: cardText }).first().click();
+	await captureWithHeading(page, heading, name);
+	await page.getByRole("button", { name: "Back" }).click();
+}
+
+test("order status, from placed to collected", async ({ api, openApp }) => {
+	const merchant = await createRestaurant(api);
+	const customer = await createCustomer(api);
+	const order = await placeRamenOrder(customer, merchant);
+	const page = await openApp(customer, {
+		path: `/orders/${order.id}`,
+		pushPermission: "undetermined",
+	});
+	await captureWithHeading(page, "Order placed", "order-status-placed");
+
+	await page.getByRole("button", { name: "Turn on notifications" }).click();
+	await acceptOrder(merchant.owner, order);
+	await captureWithHeading(page, /^Ready at/, "order-status-accepted");
+
+	await markOrderReady(merchant.owner, order);
+	await page.getByText("Your order is ready").click();
+	await captureWithHeading(page, "Ready to collect", "order-status-ready");
+
+	await markOrderCollected(merchant.owner, order);
+	await captureWithHeading(page, "Order collected", "order-status-collected");
+});
+
+test("order status, from loading to cancelled", async ({ api, openApp }) => {
+	const customer = await createCustomer(api);
+	const order = await placeRamenOrder(customer, await createRestaurant(api));
+	const page = await openApp(customer, { path: null, pushPermission: "refused" });
+	const restoreRoute = await disconnectRoute(page, "GET /orders/{id}");
+	await page.goto(`/orders/${order.id}`);
+	await captureWithHeading(page, "That didn't load", "order-status-failed");
+
+	await restoreRoute();
+	const releaseRequest = await holdRoute(page, "GET /orders/{id}");
+	await page.getByRole("button", { name: "Try again" }).click();
+	await captureScreen(page, "order-status-loading");
+
+	releaseRequest();
+	await captureWithHeading(page, "Order placed", "order-status-push-refused");
+
+	await page.getByRole("button", { name: "Cancel order" }).click();
+	await captureWithHeading(page, "Cancel this order?", "order-status-cancel-dialog");
+
+	await page.getByRole("button", { name: "Yes, cancel it" }).click();
+	await captureWithHeading(page, "Order cancelled", "order-status-cancelled");
+});
+
+test("order status, overdue", async ({ api, openApp }) => {
+	const merchant = await createRestaurant(api);
+	const customer = await createCustomer(api);
+	const uncollectedOrder = await placeRamenOrder(customer, merchant);
+	await acceptOrder(merchant.owner, uncollectedOrder);
+	await markOrderReady(merchant.owner, uncollectedOrder);
+	await placeRamenOrder(customer, merchant);
+	const nextDayMs = Date.now() + 24 * 60 * MINUTE_MS;
+	await setClock(api, nextDayMs);
+	await acceptOrder(merchant.owner, await placeRamenOrder(customer, merchant));
+	await setClock(api, nextDayMs + 20 * MINUTE_MS);
+	const page = await openApp(customer, { path: "/orders" });
+
+	await captureListedOrder(page, {
+		cardText: "Running late",
+		heading: "Running late",
+		name: "order-status-late",
+	});
+	await captureListedOrder(page, {
+		cardText: "Not accepted",
+		heading: "No answer in time",
+		name: "order-status-timeout",
+	});
+	await captureListedOrder(page, {
+		cardText: "Not collected",
+		heading: "Not collected",
+		name: "order-status-uncollected",
+	});
+});
+
+test("orders", async ({ api, openApp }) => {
+	const noodleBar = await createRestaurant(api);
+	const taqueria = await createRestaurant(api, TAQUERIA);
+	const customer = await createCustomer(api);
+	const page = await openApp(customer, { path: null });
+	const releaseRequests = await holdRoute(page, "GET /orders");
+	await page.goto("/orders");
+	await captureWithHeading(page, "Orders", "orders-loading");
+
+	releaseRequests();
+	await captureWithHeading(page, "No orders yet", "orders-empty");
+
+	const collectedOrder = await placeRamenOrder(customer, noodleBar);
+	await acceptOrder(noodleBar.owner, collectedOrder);
+	await markOrderReady(noodleBar.owner, collectedOrder);
+	await markOrderCollected(noodleBar.owner, collectedOrder);
+	await rejectOrder(taqueria.owner, await placeOrder(customer, taqueria));
+	await placeOrder(customer, taqueria);
+	await acceptOrder(noodleBar.owner, await placeRamenOrder(customer, noodleBar));
+	await page.getByText("Your order is ready").waitFor();
+	await page.getByText("Your order is ready").waitFor({ state: "hidden" });
+	await captureWithHeading(page, "Past orders", "orders-list");
+
+	await captureListedOrder(page, {
+		cardText: "Not accepted",
+		heading: "Order not accepted",
+		name: "order-status-rejected",
+	});
+});
