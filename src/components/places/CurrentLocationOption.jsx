@@ -1,6 +1,7 @@
 import { openSettings } from "expo-linking";
 import { ActivityIndicator } from "react-native";
 
+import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useAppTheme } from "../../hooks/useAppTheme";
 import { useCurrentPositionMutation } from "../../hooks/useCurrentPosition";
 import { showToast } from "../../stores/useToastStore";
@@ -20,13 +21,14 @@ export default function CurrentLocationOption({ onSuccess, onError }) {
 	const { colors } = useAppTheme();
 	const positionMutation = useCurrentPositionMutation();
 	const { error, isPending } = positionMutation;
+	const errorMessage = error && getErrorMessage(error);
+	useAnnouncement(errorMessage);
 
 	return (
 		<>
 			{error && (
 				<Banner
-					tone="danger"
-					message={getErrorMessage(error)}
+					message={errorMessage}
 					actionLabel="Open Settings"
 					onAction={error.code === "location_refused" ? openSystemSettings : undefined}
 				/>

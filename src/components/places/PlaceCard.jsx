@@ -3,6 +3,7 @@ import { StyleSheet } from "react-native";
 import { getPlaceKind } from "../../constants/placeKinds";
 import { useServices } from "../../hooks/useServices";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
+import { splitAddress } from "../../utils/geocodeResults";
 import Card from "../ui/Card";
 import ListRow from "../ui/ListRow";
 
@@ -17,6 +18,7 @@ export default function PlaceCard({ place: { kind, address, lat, lng }, action }
 	const { MapView } = useServices();
 	const styles = useThemedStyles(createStyleSheet);
 	const { label, illustration } = getPlaceKind(kind);
+	const { firstLine, secondLine } = splitAddress(address);
 
 	return (
 		<Card isPadded={false}>
@@ -25,7 +27,7 @@ export default function PlaceCard({ place: { kind, address, lat, lng }, action }
 				isInteractive={false}
 				style={styles.map}
 			/>
-			<ListRow title={label} subtitle={address} trailing={action} style={styles.row} />
+			<ListRow title={firstLine} subtitle={secondLine} trailing={action} style={styles.row} />
 		</Card>
 	);
 }

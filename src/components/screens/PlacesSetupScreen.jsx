@@ -34,7 +34,7 @@ export default function PlacesSetupScreen() {
 			{!isKeyboardVisible && (
 				<OnboardingHeader
 					illustration="round-pushpin"
-					title="Where do you pick up?"
+					title="Find good food around you"
 					message="Add work, home or both, and we'll show you the places nearby."
 				/>
 			)}

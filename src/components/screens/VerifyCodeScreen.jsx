@@ -46,7 +46,7 @@ export default function VerifyCodeScreen({ route }) {
 		<Screen>
 			<OnboardingHeader
 				illustration="incoming-envelope"
-				title="Check your e-mail"
+				title="Check your inbox"
 				message={
 					<>
 						Enter the six-digit code we sent to <AppText variant="bodyStrong">{email}</AppText>
