@@ -3,7 +3,7 @@ import { waitFor } from "@testing-library/react-native";
 import {
 	useAddressSearchQuery,
 	useSavedPlacesQuery,
-	useSavePlaceMutation,
+	useSavePlacesMutation,
 } from "../../src/hooks/usePlaces";
 import { renderApiHook } from "../support/renderApiHook";
 
@@ -24,12 +24,12 @@ test("useAddressSearchQuery sends the trimmed text and the origin", async () => 
 test("saving a place refetches the saved places", async () => {
 	const home = { kind: "home", address: "1 Market St", lat: 37.794, lng: -122.395 };
 	const { result } = renderApiHook(
-		() => ({ savedPlaces: useSavedPlacesQuery().data, mutation: useSavePlaceMutation() }),
+		() => ({ savedPlaces: useSavedPlacesQuery().data, mutation: useSavePlacesMutation() }),
 		{ state: { savedPlaces: [] } },
 	);
 	await waitFor(() => expect(result.current.savedPlaces).toEqual([]));
 
-	await result.current.mutation.mutateAsync(home);
+	await result.current.mutation.mutateAsync([home]);
 
 	await waitFor(() => expect(result.current.savedPlaces).toMatchObject([home]));
 });

@@ -1,0 +1,59 @@
+import { screen } from "@testing-library/react-native";
+
+import { buildAccount } from "../../factories/account";
+import { expectRoute, renderApp } from "../../support/renderApp";
+
+function renderAccountScreen(state) {
+	return renderApp({ state, route: { name: "CustomerTabs", params: { screen: "Account" } } });
+}
+
+test("shows the name and e-mail address of the signed-in user", async () => {
+	await renderAccountScreen();
+
+	expect(screen.getByText("Sam Rivera")).toBeOnTheScreen();
+	expect(screen.getByText("sam@example.com")).toBeOnTheScreen();
+});
+
+test.each([
+	["work", /415 Mission St, San Francisco/],
+	["home", "Add home address"],
+])("the %s row opens EditPlace", async (kind, name) => {
+	const { user } = await renderAccountScreen();
+
+	await user.press(screen.getByRole("button", { name }));
+
+	await expectRoute("EditPlace", { kind });
+});
+
+test("staff can switch to the merchant tabs", async () => {
+	const { user } = await renderAccountScreen({ account: buildAccount({ role: "staff" }) });
+
+	await user.press(screen.getByRole("button", { name: /Switch to your restaurant/ }));
+
+	await expectRoute("MerchantQueue");
+});
+
+test("a customer has no row for the merchant tabs", async () => {
+	await renderAccountScreen();
+
+	expect(screen.queryByText("Switch to your restaurant")).toBeNull();
+});
+
+test("Sign out asks for confirmation before any request", async () => {
+	const { api, user } = await renderAccountScreen();
+
+	await user.press(screen.getByRole("button", { name: "Sign out" }));
+
+	expect(await screen.findByText(/Your cart will be emptied/)).toBeOnTheScreen();
+	expect(api.getRequests("POST /auth/sign-out")).toEqual([]);
+});
+
+test("confirming Sign out ends the session", async () => {
+	const { api, user } = await renderAccountScreen();
+	await user.press(screen.getByRole("button", { name: "Sign out" }));
+
+	await user.press(await screen.findByRole("button", { name: "Yes, sign out" }));
+
+	await expectRoute("SignIn");
+	expect(api.getRequests("POST /auth/sign-out")).toHaveLength(1);
+});
