@@ -7,9 +7,11 @@ import { useThemedStyles } from "../../hooks/useThemedStyles";
 import { hasImage } from "../../utils/menuLayout";
 import CoverLayout from "../restaurant/CoverLayout";
 import CoverOverlap from "../restaurant/CoverOverlap";
+import Thumbnail from "../ui/Thumbnail";
 import ItemSummary from "./ItemSummary";
 
 const CLOSE_BUTTON = { icon: "close", label: "Close" };
+const COVER_THUMBNAIL_SIZE = 200;
 
 /**
  * Shows the image and summary of menuItem above the form fields in children.
@@ -20,7 +22,7 @@ const CLOSE_BUTTON = { icon: "close", label: "Close" };
  * @param {import("react").ReactNode} props.footer
  */
 export default function ItemLayout({ menuItem, restaurant, footer, children }) {
-	const { id, name, photo, illustration } = menuItem;
+	const { name, photo, illustration } = menuItem;
 	const styles = useThemedStyles(createStyleSheet);
 	const photoUrl = useMediaUrl(photo?.headerPath);
 	const scrollViewRef = useRef(null);
@@ -37,14 +39,25 @@ export default function ItemLayout({ menuItem, restaurant, footer, children }) {
 		return () => subscription.remove();
 	}, []);
 
-	const [cuisineId] = restaurant.cuisines;
-	const cover = hasImage(menuItem) ? { seed: id, uri: photoUrl, cuisineId, illustration } : null;
-	const SummaryContainer = cover ? CoverOverlap : View;
+	// CoverImage would add the cuisine's illustrations, which could be mistaken for ingredients.
+	function renderCover(coverStyle) {
+		return (
+			<Thumbnail
+				name={name}
+				uri={photoUrl}
+				illustration={illustration}
+				size={COVER_THUMBNAIL_SIZE}
+				style={[styles.cover, coverStyle]}
+			/>
+		);
+	}
+
+	const SummaryContainer = hasImage(menuItem) ? CoverOverlap : View;
 
 	return (
 		<CoverLayout
 			title={name}
-			cover={cover}
+			renderCover={hasImage(menuItem) ? renderCover : undefined}
 			scrollY={scrollY}
 			backButton={CLOSE_BUTTON}
 			footer={footer}
@@ -64,8 +77,9 @@ export default function ItemLayout({ menuItem, restaurant, footer, children }) {
 	);
 }
 
-function createStyleSheet({ colors, spacing }) {
+function createStyleSheet({ colors, radii, spacing }) {
 	return StyleSheet.create({
+		cover: { width: "100%", borderRadius: radii.none },
 		fields: { gap: spacing.md, padding: spacing.page, backgroundColor: colors.background },
 	});
 }

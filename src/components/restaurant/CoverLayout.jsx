@@ -7,7 +7,6 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useAppTheme } from "../../hooks/useAppTheme";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
 import AppText from "../ui/AppText";
-import CoverImage from "../ui/CoverImage";
 import IconButton from "../ui/IconButton";
 import Screen from "../ui/Screen";
 
@@ -25,14 +24,14 @@ const BACK_BUTTON = { icon: "chevron-back", label: "Back" };
  *
  * @param {object} props
  * @param {string} props.title Appears once the content's own heading has scrolled away.
- * @param {object | null} props.cover CoverImage props.
+ * @param {(style: {height: number, paddingTop: number}) => import("react").ReactNode} [props.renderCover]
  * @param {import("react-native-reanimated").SharedValue<number>} props.scrollY
  * @param {{icon: string, label: string}} [props.backButton]
  * @param {import("react").ReactNode} [props.footer]
  */
 export default function CoverLayout({
 	title,
-	cover,
+	renderCover,
 	scrollY,
 	backButton = BACK_BUTTON,
 	footer,
@@ -40,7 +39,7 @@ export default function CoverLayout({
 }) {
 	const navigation = useNavigation();
 	const styles = useThemedStyles(createStyleSheet);
-	const collapseOffset = cover ? EXPOSED_COVER_HEIGHT : 0;
+	const collapseOffset = renderCover ? EXPOSED_COVER_HEIGHT : 0;
 	const fadeInStyle = useAnimatedStyle(() => ({
 		opacity: interpolate(scrollY.get() - collapseOffset, [0, FADE_DISTANCE], [0, 1], "clamp"),
 	}));
@@ -49,13 +48,13 @@ export default function CoverLayout({
 		<Screen
 			headerVariant="none"
 			isScrollable={false}
-			background={cover && <ParallaxCover cover={cover} scrollY={scrollY} />}
+			background={renderCover && <ParallaxCover renderCover={renderCover} scrollY={scrollY} />}
 			footer={footer}
 		>
 			<View style={styles.titleBar}>
 				<IconButton
 					{...backButton}
-					variant={cover ? "overlay" : "filled"}
+					variant={renderCover ? "overlay" : "filled"}
 					onPress={() => navigation.goBack()}
 				/>
 				<Animated.View aria-hidden style={[styles.title, fadeInStyle]}>
@@ -70,7 +69,7 @@ export default function CoverLayout({
 	);
 }
 
-function ParallaxCover({ cover, scrollY }) {
+function ParallaxCover({ renderCover, scrollY }) {
 	const { colors, radii } = useAppTheme();
 	const styles = useThemedStyles(createStyleSheet);
 	const insets = useSafeAreaInsets();
@@ -90,7 +89,7 @@ function ParallaxCover({ cover, scrollY }) {
 	return (
 		<>
 			<Animated.View style={[styles.cover, parallaxStyle]}>
-				<CoverImage {...cover} height={height} style={{ paddingTop: insets.top }} />
+				{renderCover({ height, paddingTop: insets.top })}
 			</Animated.View>
 			{/* Keeps the status bar, whose color follows the theme, legible over any photo. */}
 			<LinearGradient

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { ERROR_MESSAGES } from "../../constants/errorMessages";
 import { useNow } from "../../hooks/useNow";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
+import { splitAddress } from "../../utils/geocodeResults";
 import { getOpeningStatus } from "../../utils/openingStatus";
 import AppPressable from "../ui/AppPressable";
 import AppText from "../ui/AppText";
@@ -41,7 +42,7 @@ export default function RestaurantHeader({ restaurant }) {
 			>
 				<Icon name="location-outline" size={16} color="textSecondary" />
 				<AppText variant="caption" color="textSecondary" numberOfLines={1} style={styles.address}>
-					{restaurant.address}
+					{splitAddress(restaurant.address).firstLine}
 				</AppText>
 				<AppText variant="captionStrong" color="accent">
 					Hours and map

@@ -10,6 +10,7 @@ import CoverLayout from "../restaurant/CoverLayout";
 import CoverOverlap from "../restaurant/CoverOverlap";
 import RestaurantHeader from "../restaurant/RestaurantHeader";
 import RestaurantSkeleton from "../restaurant/RestaurantSkeleton";
+import CoverImage from "../ui/CoverImage";
 import EmptyStateView from "../ui/EmptyStateView";
 import QueryBoundary from "../ui/QueryBoundary";
 import QueryRefreshControl from "../ui/QueryRefreshControl";
@@ -43,7 +44,15 @@ function RestaurantContent({ query, navigation }) {
 	return (
 		<CoverLayout
 			title={restaurant.name}
-			cover={{ seed: restaurant.id, uri: photoUrl, cuisineId: restaurant.cuisines[0] }}
+			renderCover={({ height, paddingTop }) => (
+				<CoverImage
+					seed={restaurant.id}
+					uri={photoUrl}
+					cuisineId={restaurant.cuisines[0]}
+					height={height}
+					style={{ paddingTop }}
+				/>
+			)}
 			scrollY={scrollY}
 		>
 			<MenuList
