@@ -25,27 +25,19 @@ function getButton(page, name) {
 	return page.getByRole("button", { name, exact: true });
 }
 
-test("checkout, from loading to a lost response", async ({ api, openApp }) => {
+test("checkout, from a decline to a lost response", async ({ api, openApp }) => {
 	const merchant = await createRestaurant(api);
 	const customer = await createCustomer(api);
 	await addCard(customer, { last4: "0002", brand: "Mastercard", label: "company" });
 	const page = await openApp(customer, { path: null });
-	const releaseRestaurantRoute = await holdRoute(page, "GET /restaurants/{id}");
 	await openCheckout(page, customer, merchant);
-	await captureWhenVisible(page.getByRole("heading", { name: "Checkout" }), "checkout-loading");
-
-	releaseRestaurantRoute();
 	await captureWhenVisible(getPayButton(page), "checkout");
 
 	await page.getByText("Visa ···· 4242").click();
 	await captureWhenVisible(page.getByText("Pay with"), "checkout-cards");
 
 	await page.getByRole("radio", { name: /0002/ }).click();
-	const releaseOrderRoute = await holdRoute(page, "POST /orders");
 	await getPayButton(page).click();
-	await captureWhenVisible(getButton(page, "Paying"), "checkout-paying");
-
-	releaseOrderRoute();
 	await captureWhenVisible(page.getByText("Your card was declined"), "checkout-declined");
 
 	await getButton(page, "Choose another card").click();
@@ -129,4 +121,17 @@ test("checkout without a card, and adding one", async ({ api, openApp }) => {
 	await disconnectRoute(page, "POST /payment-methods");
 	await getButton(page, "Save card").click();
 	await captureWhenVisible(page.getByText("We can't reach Swingby"), "add-card-failed");
+});
+
+test("checkout, waiting for the server", async ({ api, openApp }) => {
+	const customer = await createCustomer(api);
+	const page = await openApp(customer, { path: null });
+	const releaseRestaurantRoute = await holdRoute(page, "GET /restaurants/{id}");
+	await openCheckout(page, customer, await createRestaurant(api));
+	await captureWhenVisible(page.getByRole("heading", { name: "Checkout" }), "checkout-loading");
+
+	releaseRestaurantRoute();
+	await holdRoute(page, "POST /orders");
+	await getPayButton(page).click();
+	await captureWhenVisible(getButton(page, "Paying"), "checkout-paying");
 });
