@@ -20,7 +20,7 @@ module.exports = defineConfig({
 		timezoneId: "America/Los_Angeles",
 		actionTimeout: 15_000,
 		navigationTimeout: PAGE_LOAD_TIMEOUT_MS,
-		launchOptions: { executablePath: findChromium() },
+		launchOptions: { executablePath: findChromium(), args: ["--disable-gpu"] },
 		screenshot: "only-on-failure",
 	},
 	projects: [
