@@ -16,6 +16,8 @@ module.exports = defineConfig({
 		viewport: { width: 390, height: 844 },
 		hasTouch: true,
 		colorScheme: "dark",
+		// Looping animations would occupy a core for each open page.
+		contextOptions: { reducedMotion: "reduce" },
 		locale: "en-US",
 		timezoneId: "America/Los_Angeles",
 		actionTimeout: 15_000,
@@ -28,7 +30,7 @@ module.exports = defineConfig({
 		{
 			name: "screenshots",
 			testDir: "e2e/screenshots",
-			use: { deviceScaleFactor: 2 },
+			use: { deviceScaleFactor: Number(process.env.SCREENSHOT_SCALE ?? 1) },
 		},
 	],
 	webServer: {
