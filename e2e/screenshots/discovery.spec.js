@@ -13,7 +13,7 @@ test("home, among the seeded restaurants", async ({ api, openApp }) => {
 	await captureScreen(page, "home");
 
 	await page.getByRole("checkbox", { name: "Noodles" }).click();
-	await expect(cards).toHaveCount(3);
+	await expect(cards).toHaveCount(2);
 	await captureScreen(page, "home-cuisine");
 
 	await page.getByRole("button", { name: "Pickup near" }).click();
