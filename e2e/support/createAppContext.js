@@ -5,6 +5,8 @@ const IGNORED_CONSOLE_MESSAGES = [
 	// Chromium logs each failed request, including those that the app handles.
 	/^Failed to load resource/,
 	/^WebSocket connection to .* failed/,
+	// playwright.config.js enables this setting on purpose.
+	/^\[Reanimated\] Reduced motion setting is enabled/,
 ];
 
 /** Creates a browser context that acts as one phone. Its errors and warnings go to `onProblem`. */
