@@ -3,7 +3,7 @@ import path from "node:path";
 const OUTPUT_DIRECTORY = path.resolve(__dirname, "../../screenshots");
 
 // Covers the animations that JavaScript drives, which Playwright can't fast-forward.
-const ANIMATION_DURATION_MS = 400;
+const ANIMATION_DURATION_MS = 300;
 
 /**
  * Writes screenshots/<size>/<name>.dark.png and .light.png from the page's current state, at the
@@ -37,6 +37,10 @@ function parseViewports(sizes) {
 }
 
 async function waitForRendering(page) {
+	// A new color scheme reaches the app with the next frame, and React renders it before the page is idle.
+	await page.evaluate(
+		() => new Promise((resolve) => requestAnimationFrame(() => requestIdleCallback(resolve))),
+	);
 	await page.waitForTimeout(ANIMATION_DURATION_MS);
 	await page.waitForFunction(() => {
 		// A lazy image outside the viewport would never complete.
