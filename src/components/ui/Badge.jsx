@@ -45,6 +45,6 @@ function createStyleSheet({ radii, spacing }) {
 			paddingVertical: 3,
 			borderRadius: radii.pill,
 		},
-		label: { flexShrink: 1, fontSize: 12 },
+		label: { flexShrink: 1, fontSize: 12, fontVariant: ["tabular-nums"] },
 	});
 }
