@@ -1,6 +1,6 @@
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
-import { PLACE_KINDS } from "../../constants/placeKinds";
+import { PLACE_KIND_OPTIONS } from "../../constants/placeKinds";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
 import { splitAddress } from "../../utils/geocodeResults";
 import AppPressable from "../ui/AppPressable";
@@ -9,7 +9,6 @@ import Icon from "../ui/Icon";
 import SegmentedControl from "../ui/SegmentedControl";
 
 const TOGGLE_WIDTH = 128;
-const KIND_OPTIONS = PLACE_KINDS.map(({ kind, label }) => ({ value: kind, label }));
 
 /**
  * The address around which restaurants are listed, and the toggle between saved places.
@@ -43,7 +42,7 @@ export default function PlaceHeader({ place, onAddressPress, onSelect }) {
 			</AppPressable>
 			<SegmentedControl
 				label="Saved place"
-				options={KIND_OPTIONS}
+				options={PLACE_KIND_OPTIONS}
 				value={place?.kind}
 				onChange={onSelect}
 				style={{ width: TOGGLE_WIDTH * Math.max(1, fontScale) }}

@@ -1,6 +1,6 @@
 import { useState } from "react";
 
-import { getPlaceKind, PLACE_KINDS } from "../../constants/placeKinds";
+import { getPlaceKind, PLACE_KIND_OPTIONS } from "../../constants/placeKinds";
 import { useIsKeyboardVisible } from "../../hooks/useIsKeyboardVisible";
 import OnboardingHeader from "../auth/OnboardingHeader";
 import DraftPlaceCard from "../places/DraftPlaceCard";
@@ -10,8 +10,6 @@ import SavePlacesButton from "../places/SavePlacesButton";
 import ListCard from "../ui/ListCard";
 import Screen from "../ui/Screen";
 import SegmentedControl from "../ui/SegmentedControl";
-
-const KIND_OPTIONS = PLACE_KINDS.map(({ kind, label }) => ({ value: kind, label }));
 
 export default function PlacesSetupScreen() {
 	const [kind, setKind] = useState("work");
@@ -38,7 +36,12 @@ export default function PlacesSetupScreen() {
 					message="Add work, home or both, and we'll show you the places nearby."
 				/>
 			)}
-			<SegmentedControl label="Place" options={KIND_OPTIONS} value={kind} onChange={setKind} />
+			<SegmentedControl
+				label="Place"
+				options={PLACE_KIND_OPTIONS}
+				value={kind}
+				onChange={setKind}
+			/>
 			{draftsByKind[kind] ? (
 				<>
 					<DraftPlaceCard draft={draftsByKind[kind]} onDiscard={() => setDraft(null)} />
