@@ -97,8 +97,6 @@ export const useCartStore = create(
 	),
 );
 
-export const selectItemCount = ({ lines }) => lines.reduce((sum, line) => sum + line.quantity, 0);
-
 export const selectSubtotalCents = ({ lines }) =>
 	lines.reduce((sum, line) => sum + line.quantity * line.unitPriceCents, 0);
 

@@ -1,6 +1,10 @@
+export function sumQuantities(lines) {
+	return lines.reduce((sum, line) => sum + line.quantity, 0);
+}
+
 /** Formats the total quantity of `lines` as "1 item" or "3 items". */
 export function formatItemCount(lines) {
-	const itemCount = lines.reduce((sum, line) => sum + line.quantity, 0);
+	const itemCount = sumQuantities(lines);
 	return itemCount === 1 ? "1 item" : `${itemCount} items`;
 }
 

@@ -5,10 +5,11 @@ import { useAppTheme } from "../../hooks/useAppTheme";
 import { useFormatPrice } from "../../hooks/useFormatPrice";
 import { useMediaUrl } from "../../hooks/useMediaUrl";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
-import { selectItemCount, useCartStore } from "../../stores/useCartStore";
+import { useCartStore } from "../../stores/useCartStore";
 import { listMenuItemBadges } from "../../utils/menuItemLabels";
 import { getPriceLineHeight, getTextLineCount, MENU_THUMBNAIL_SIZE } from "../../utils/menuLayout";
 import { isSoldOut } from "../../utils/modifiers";
+import { sumQuantities } from "../../utils/orderLines";
 import AppPressable from "../ui/AppPressable";
 import AppText from "../ui/AppText";
 import Badge from "../ui/Badge";
@@ -31,7 +32,7 @@ function MenuItemRow({ menuItem, isServedNow, height, onPress }) {
 	const formatPrice = useFormatPrice();
 	const photoUrl = useMediaUrl(photo?.thumbnailPath);
 	const cartQuantity = useCartStore(({ lines }) =>
-		selectItemCount({ lines: lines.filter((line) => line.menuItemId === id) }),
+		sumQuantities(lines.filter((line) => line.menuItemId === id)),
 	);
 
 	const price = formatPrice(priceCents);

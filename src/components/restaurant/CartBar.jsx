@@ -5,7 +5,8 @@ import Animated, { FadeInDown } from "react-native-reanimated";
 import { useBottomInset } from "../../hooks/useBottomInset";
 import { useFormatPrice } from "../../hooks/useFormatPrice";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
-import { selectItemCount, selectSubtotalCents, useCartStore } from "../../stores/useCartStore";
+import { selectSubtotalCents, useCartStore } from "../../stores/useCartStore";
+import { formatItemCount } from "../../utils/orderLines";
 import Button from "../ui/Button";
 
 /** The bottom padding that keeps the end of a list clear of the bar. */
@@ -20,7 +21,7 @@ export default function CartBar({ restaurantId }) {
 	const bottomInset = useBottomInset();
 	const formatPrice = useFormatPrice();
 	const isVisible = useCartStore((cart) => cart.restaurant?.id === restaurantId);
-	const itemCount = useCartStore(selectItemCount);
+	const lines = useCartStore((cart) => cart.lines);
 	const subtotalCents = useCartStore(selectSubtotalCents);
 
 	if (!isVisible) {
@@ -32,7 +33,7 @@ export default function CartBar({ restaurantId }) {
 			style={[styles.bar, { paddingBottom: bottomInset }]}
 		>
 			<Button
-				label={`View cart · ${itemCount} ${itemCount === 1 ? "item" : "items"}`}
+				label={`View cart · ${formatItemCount(lines)}`}
 				trailingLabel={formatPrice(subtotalCents)}
 				onPress={() => navigation.navigate("Checkout", undefined, { pop: true })}
 				style={styles.button}
