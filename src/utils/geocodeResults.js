@@ -9,6 +9,11 @@ export function isApproximate({ precision }) {
 	return precision !== "address";
 }
 
+/** Returns whether the result names a town from GeoNames, whose license requires attribution. */
+export function usesGeoNames({ precision }) {
+	return precision === "town" || precision === "postcode";
+}
+
 /**
  * Returns the device's position as a geocode result. The server has no reverse geocoding, and the
  * address is stored, so it must stay true after the user has moved.

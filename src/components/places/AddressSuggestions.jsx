@@ -2,8 +2,9 @@ import { StyleSheet, View } from "react-native";
 
 import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
-import { isApproximate, splitAddress } from "../../utils/geocodeResults";
+import { isApproximate, splitAddress, usesGeoNames } from "../../utils/geocodeResults";
 import { getErrorMessage } from "../../utils/getErrorMessage";
+import AppText from "../ui/AppText";
 import Badge from "../ui/Badge";
 import Banner from "../ui/Banner";
 import Illustration from "../ui/Illustration";
@@ -41,21 +42,28 @@ export default function AddressSuggestions({ query, onSelect }) {
 		return <NoMatchCard />;
 	}
 	return (
-		<ListCard>
-			{query.data.map((result) => {
-				const { firstLine, secondLine } = splitAddress(result.address);
-				return (
-					<ListRow
-						key={result.address}
-						icon={isApproximate(result) ? "map-outline" : "location-outline"}
-						title={firstLine}
-						subtitle={secondLine}
-						trailing={isApproximate(result) ? <Badge label="Approximate" /> : undefined}
-						onPress={() => onSelect(result)}
-					/>
-				);
-			})}
-		</ListCard>
+		<>
+			<ListCard>
+				{query.data.map((result) => {
+					const { firstLine, secondLine } = splitAddress(result.address);
+					return (
+						<ListRow
+							key={result.address}
+							icon={isApproximate(result) ? "map-outline" : "location-outline"}
+							title={firstLine}
+							subtitle={secondLine}
+							trailing={isApproximate(result) ? <Badge label="Approximate" /> : undefined}
+							onPress={() => onSelect(result)}
+						/>
+					);
+				})}
+			</ListCard>
+			{query.data.some(usesGeoNames) && (
+				<AppText variant="caption" color="textSecondary" align="center">
+					Town data from GeoNames (CC BY 4.0)
+				</AppText>
+			)}
+		</>
 	);
 }
 

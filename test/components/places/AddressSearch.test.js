@@ -49,6 +49,21 @@ test.each([
 	expect(screen.queryAllByText("Approximate")).toHaveLength(expectedCount);
 });
 
+test.each([
+	["address", 0],
+	["postcode", 1],
+	["town", 1],
+])("a result with precision %s has %i GeoNames attributions", async (precision, expectedCount) => {
+	const { user } = await renderAddressSearch({
+		geocodeResults: [buildGeocodeResult({ precision })],
+	});
+
+	await enterSearchText(user, "415 mission");
+
+	await findSuggestion();
+	expect(screen.queryAllByText(/GeoNames \(CC BY 4\.0\)/)).toHaveLength(expectedCount);
+});
+
 test("choosing an approximate result explains what was matched", async () => {
 	const geocodeResults = [buildGeocodeResult({ precision: "postcode" })];
 	const { user } = await renderAddressSearch({ geocodeResults });
