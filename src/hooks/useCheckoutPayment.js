@@ -7,6 +7,7 @@ import { showToast } from "../stores/useToastStore";
 import { areLinesEquivalent } from "../utils/cartLines";
 import { getOrderDifferenceToast } from "../utils/checkoutNotices";
 import { playErrorHaptic, playSuccessHaptic } from "../utils/haptics";
+import { isOrderVoided } from "../utils/orderStatus";
 import {
 	serializeCart,
 	useIsPlacingOrder,
@@ -20,7 +21,7 @@ import { usePaymentMethodsQuery } from "./useWallet";
 /**
  * Pays for the cart, and opens Order status once the order is known to be placed, from either the
  * response or a later lookup. If an earlier request placed other lines than the cart now holds,
- * that order is returned as `earlierOrder` instead, for Checkout to explain.
+ * or its order is voided, that order is returned as `earlierOrder`, for Checkout to explain.
  */
 export function useCheckoutPayment() {
 	const cart = useCartStore();
@@ -35,12 +36,12 @@ export function useCheckoutPayment() {
 	const hasLookupFailed = errorUpdateCount > 0 && !isSuccess;
 	const isUnpaid = submittedOrder?.state === "pending_payment";
 	const placedOrder = isUnpaid ? null : submittedOrder;
-	const isCartPlaced = Boolean(placedOrder) && isOrderOfCart(placedOrder, cart);
+	const isCartPlaced = Boolean(placedOrder) && isPlacedOrderOfCart(placedOrder, cart);
 
 	function completeCheckout(order) {
 		// During the request, the user can leave Checkout and edit the cart, or sign out.
 		const currentCart = useCartStore.getState();
-		if (!isOrderOfCart(order, currentCart)) {
+		if (!isPlacedOrderOfCart(order, currentCart)) {
 			return;
 		}
 		const toast = getOrderDifferenceToast(order, { pickupAt: currentCart.pickupAt, paymentMethod });
@@ -91,6 +92,10 @@ export function useCheckoutPayment() {
 	};
 }
 
-function isOrderOfCart(order, cart) {
-	return order.id === cart.orderId && areLinesEquivalent(order.lines, cart.lines);
+function isPlacedOrderOfCart(order, cart) {
+	return (
+		order.id === cart.orderId &&
+		!isOrderVoided(order) &&
+		areLinesEquivalent(order.lines, cart.lines)
+	);
 }

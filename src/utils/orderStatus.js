@@ -168,3 +168,8 @@ function describeRejection({ rejectionCause, rejectionReason, restaurant }) {
 			};
 	}
 }
+
+/** Returns whether the order ended before acceptance, and so without a charge. */
+export function isOrderVoided({ state }) {
+	return state === "rejected" || state === "cancelled";
+}

@@ -4,6 +4,7 @@ import { useThemedStyles } from "../../hooks/useThemedStyles";
 import { resetToOrderStatus } from "../../navigation/resetToOrderStatus";
 import { useCartStore } from "../../stores/useCartStore";
 import { subtractLines } from "../../utils/cartLines";
+import { isOrderVoided } from "../../utils/orderStatus";
 import OrderLineRow from "../order/OrderLineRow";
 import AppText from "../ui/AppText";
 import Button from "../ui/Button";
@@ -20,7 +21,7 @@ import Screen from "../ui/Screen";
  */
 export default function EarlierOrderView({ order }) {
 	const { lines, removeOrderedLines } = useCartStore();
-	const isVoided = order.state === "rejected" || order.state === "cancelled";
+	const isVoided = isOrderVoided(order);
 	const orderedLines = isVoided ? [] : order.lines;
 	const remainingLines = subtractLines(lines, orderedLines);
 

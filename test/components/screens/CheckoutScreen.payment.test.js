@@ -211,6 +211,16 @@ describe("a cart that was submitted before the app started", () => {
 		expect(useCartStore.getState().lines).toMatchObject([GYOZA_LINE]);
 	});
 
+	test("keeps its unedited lines if the order was rejected", async () => {
+		const api = createApiWithSubmittedOrder({ state: "rejected" });
+		const { user } = await renderCheckout({ api, lines: [] });
+
+		await user.press(await findButton("Continue with my cart"));
+
+		await findButton(PAY_LABEL);
+		expect(useCartStore.getState().lines).toMatchObject([RAMEN_LINE]);
+	});
+
 	test("keeps all of its edited lines if the order was rejected", async () => {
 		const api = createApiWithSubmittedOrder({ state: "rejected" });
 		const { user } = await renderCheckout({ api, lines: [GYOZA_LINE] });
