@@ -11,8 +11,10 @@ from swingby.payments.models import AttemptState, PaymentAttempt
 async def mark_order_placed(context: Context, order: Order) -> None:
     now = context.now
     transition_order(order, OrderState.PLACED, now)
-    # A slow authorization must not shorten the time that staff have to answer.
-    order.due_at = max(order.due_at, now)
+    # A slow authorization must not shorten the time that staff have to answer and to cook.
+    if order.due_at < now:
+        order.promised_at += now - order.due_at
+        order.due_at = now
     await publish_order_changes(context.session, [order])
 
 

@@ -43,6 +43,9 @@ async def reserve_order(context: Context, user: User, request: OrderCreate) -> R
         if open_attempt.request_hash == _hash_request(request):
             return Reservation(order, open_attempt)
         await fail_attempt(context, order, open_attempt, is_declined=False)
+        # Committed on its own: the replaced cart must not be placed even if the new one is refused.
+        await context.session.commit()
+        return await reserve_order(context, user, request)
 
     quote = await build_quote(context, restaurant, request)
     if quote.amounts.total_cents != request.expected_total_cents:

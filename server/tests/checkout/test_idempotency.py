@@ -106,3 +106,14 @@ async def test_authorization_that_returns_after_its_attempt_timed_out_does_not_p
 
     assert read_error(await post) == (409, "payment_superseded")
     assert (await get_order(customer, request))["state"] == "pending_payment"
+
+
+async def test_refused_changed_cart_still_voids_the_open_attempt(customer, menu_item, card_vault, runtime):
+    request = build_order_request(menu_item)
+    fail_next_call(card_vault, "authorize", VAULT_TIMEOUT, takes_effect=True)
+    await customer.post("/orders", json=request)
+
+    await customer.post("/orders", json=request | {"expectedTotalCents": 1})
+    await run_due_work(runtime)
+
+    assert summarize_payments(card_vault) == [(1000, "voided")]
