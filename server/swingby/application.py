@@ -3,6 +3,7 @@ from contextlib import asynccontextmanager
 
 from fastapi import FastAPI
 
+from swingby.account_deletion.router import router as account_deletion_router
 from swingby.accounts.router import router as accounts_router
 from swingby.adapters.interfaces import Adapters
 from swingby.checkout.router import router as checkout_router
@@ -26,6 +27,7 @@ from swingby.notifications.router import router as notifications_router
 from swingby.orders.router import router as orders_router
 from swingby.payments.router import router as payments_router
 from swingby.restaurants.router import router as restaurants_router
+from swingby.rewards.router import router as rewards_router
 
 # Routes are matched in order, so the most requested come first.
 ROUTERS = (
@@ -37,9 +39,11 @@ ROUTERS = (
     memberships_router,
     accounts_router,
     payments_router,
+    rewards_router,
     geocoding_router,
     restaurants_router,
     notifications_router,
+    account_deletion_router,
     events_router,
     health_router,
 )

@@ -8,6 +8,7 @@ from typing import Any
 
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
+from swingby.account_deletion.purge import purge_deleted_users
 from swingby.accounts.sign_in import delete_expired_codes
 from swingby.checkout.cleanup import delete_unpaid_orders, fail_timed_out_attempts
 from swingby.core.context import Context, Runtime
@@ -15,10 +16,16 @@ from swingby.core.events import EVENT_CHANNEL
 from swingby.core.pubsub import run_listener
 from swingby.events.hub import EventHub
 from swingby.fulfillment.order_actions import reject_unanswered_orders
+from swingby.notifications.mail import SendMailTask, send_mail
 from swingby.notifications.push import SendPushTask, send_push
 from swingby.outbox.service import OUTBOX_CHANNEL
 from swingby.outbox.worker import OutboxWorker
 from swingby.payments.attempts import ReleasePaymentTask, release_payment
+from swingby.payments.card_deletion import (
+    DeleteCardTokenTask,
+    delete_card_token,
+    purge_deleted_payment_methods,
+)
 from swingby.rate_limits.service import delete_expired_counters
 
 Job = Callable[[Context], Awaitable[None]]
@@ -27,6 +34,8 @@ Job = Callable[[Context], Awaitable[None]]
 INTERVAL_SECONDS_BY_JOB: dict[Job, int] = {
     reject_unanswered_orders: 5,
     fail_timed_out_attempts: 10,
+    purge_deleted_users: 10,
+    purge_deleted_payment_methods: 10,
     delete_unpaid_orders: 600,
     delete_expired_codes: 600,
     delete_expired_counters: 600,
@@ -36,7 +45,9 @@ INTERVAL_SECONDS_BY_JOB: dict[Job, int] = {
 def create_outbox_workers(runtime: Runtime) -> list[OutboxWorker[Any]]:
     return [
         OutboxWorker(runtime, SendPushTask, send_push),
+        OutboxWorker(runtime, SendMailTask, send_mail),
         OutboxWorker(runtime, ReleasePaymentTask, release_payment),
+        OutboxWorker(runtime, DeleteCardTokenTask, delete_card_token),
     ]
 
 

@@ -28,6 +28,7 @@ export function buildQuote(overrides) {
 		stampRewardCents: 0,
 		totalCents: 1575,
 		promisedAt: buildTimestamp(10),
+		rewardsAvailable: 0,
 		...overrides,
 	};
 }
@@ -56,6 +57,7 @@ export function buildOrder({
 		readyAt: ["ready", "collected"].includes(state) ? buildTimestamp(-2) : null,
 		collectedAt: state === "collected" ? buildTimestamp(-1) : null,
 		refundedAt: null,
+		stampOutcome: null,
 		...overrides,
 	};
 }

@@ -10,3 +10,6 @@ beforeEach(() => {
 	// Responses and events update the app at any time, so tests wait with findBy and waitFor.
 	globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });
+
+// React captures a stack trace for each element, which is slow at Jest's limit of 100 frames.
+Error.stackTraceLimit = 10;

@@ -41,6 +41,7 @@ def upgrade() -> None:
         ),
         sa.Column("name", sa.String(), nullable=False),
         sa.Column("cuisines", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("search_text", sa.String(), nullable=False),
         sa.Column("photo", postgresql.JSONB(), nullable=True),
         sa.Column("address", sa.String(), nullable=False),
         sa.Column("lat", sa.Float(), nullable=False),
@@ -77,6 +78,7 @@ def upgrade() -> None:
             sa.Computed("6371000 * sin(radians(lat))", persisted=True),
             nullable=False,
         ),
+        sa.Column("menu_search_text", sa.Text(), server_default="", nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_restaurants")),
     )
     op.create_index(
@@ -106,9 +108,18 @@ def upgrade() -> None:
             sa.Enum("customer", "admin", "staff", name="userrole", native_enum=False, length=32),
             nullable=False,
         ),
+        sa.Column("notification_settings", postgresql.JSONB(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deletion_requested_at", sa.DateTime(timezone=True), nullable=True),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+    )
+    op.create_index(
+        op.f("ix_users_deletion_requested_at"),
+        "users",
+        ["deletion_requested_at"],
+        unique=False,
+        postgresql_where=sa.text("deletion_requested_at IS NOT NULL"),
     )
     op.create_table(
         "auth_sessions",
@@ -122,12 +133,25 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_auth_sessions_user_id"), "auth_sessions", ["user_id"], unique=False)
     op.create_table(
+        "favorites",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("restaurant_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["restaurant_id"], ["restaurants.id"], name=op.f("fk_favorites_restaurant_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_favorites_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "restaurant_id", name=op.f("pk_favorites")),
+    )
+    op.create_table(
         "menu_items",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("restaurant_id", sa.Uuid(), nullable=False),
         sa.Column("sort_index", sa.Integer(), nullable=False),
         sa.Column("category", sa.String(), nullable=False),
         sa.Column("name", sa.String(), nullable=False),
+        sa.Column("search_text", sa.String(), nullable=False),
         sa.Column("description", sa.String(), nullable=False),
         sa.Column("price_cents", sa.Integer(), nullable=False),
         sa.Column("available", sa.Boolean(), nullable=False),
@@ -190,6 +214,11 @@ def upgrade() -> None:
             nullable=True,
         ),
         sa.Column("rejection_reason", sa.String(), nullable=True),
+        sa.Column(
+            "stamp_outcome",
+            sa.Enum("stamp_added", "reward_earned", name="stampoutcome", native_enum=False, length=32),
+            nullable=True,
+        ),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("placed_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("accepted_at", sa.DateTime(timezone=True), nullable=True),
@@ -221,10 +250,11 @@ def upgrade() -> None:
         postgresql_where=sa.text("state IN ('pending_payment', 'placed')"),
     )
     op.create_index(op.f("ix_orders_user_id_created_at"), "orders", ["user_id", "created_at"], unique=False)
+    op.create_index(op.f("ix_orders_user_id_due_at"), "orders", ["user_id", "due_at"], unique=False)
     op.create_table(
         "payment_methods",
         sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
         sa.Column("provider_ref", sa.String(), nullable=False),
         sa.Column("brand", sa.String(), nullable=False),
         sa.Column("last4", sa.String(), nullable=False),
@@ -238,7 +268,9 @@ def upgrade() -> None:
         sa.Column("is_default", sa.Boolean(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
-        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_payment_methods_user_id")),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_payment_methods_user_id"), ondelete="SET NULL"
+        ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_payment_methods")),
         sa.UniqueConstraint("provider_ref", name=op.f("uq_payment_methods_provider_ref")),
     )
@@ -291,6 +323,27 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("restaurant_id", "user_id", name=op.f("pk_staff_members")),
     )
     op.create_index(op.f("ix_staff_members_user_id"), "staff_members", ["user_id"], unique=False)
+    op.create_table(
+        "stamp_cards",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("restaurant_id", sa.Uuid(), nullable=False),
+        sa.Column("stamps", sa.Integer(), nullable=False),
+        sa.Column("rewards_available", sa.Integer(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "stamps >= 0 AND rewards_available >= 0", name=op.f("ck_stamp_cards_counts_not_negative")
+        ),
+        sa.ForeignKeyConstraint(
+            ["restaurant_id"],
+            ["restaurants.id"],
+            name=op.f("fk_stamp_cards_restaurant_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_stamp_cards_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "restaurant_id", name=op.f("pk_stamp_cards")),
+    )
     op.create_table(
         "device_tokens",
         sa.Column("token", sa.String(), nullable=False),
@@ -368,6 +421,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_device_tokens_user_id"), table_name="device_tokens")
     op.drop_index(op.f("ix_device_tokens_auth_session_id"), table_name="device_tokens")
     op.drop_table("device_tokens")
+    op.drop_table("stamp_cards")
     op.drop_index(op.f("ix_staff_members_user_id"), table_name="staff_members")
     op.drop_table("staff_members")
     op.drop_table("saved_places")
@@ -381,6 +435,7 @@ def downgrade() -> None:
         postgresql_where=sa.text("deleted_at IS NOT NULL"),
     )
     op.drop_table("payment_methods")
+    op.drop_index(op.f("ix_orders_user_id_due_at"), table_name="orders")
     op.drop_index(op.f("ix_orders_user_id_created_at"), table_name="orders")
     op.drop_index(
         op.f("ix_orders_state_due_at"),
@@ -391,8 +446,14 @@ def downgrade() -> None:
     op.drop_table("orders")
     op.drop_index(op.f("ix_menu_items_restaurant_id"), table_name="menu_items")
     op.drop_table("menu_items")
+    op.drop_table("favorites")
     op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
     op.drop_table("auth_sessions")
+    op.drop_index(
+        op.f("ix_users_deletion_requested_at"),
+        table_name="users",
+        postgresql_where=sa.text("deletion_requested_at IS NOT NULL"),
+    )
     op.drop_table("users")
     op.drop_index(op.f("ix_sign_in_codes_expires_at"), table_name="sign_in_codes")
     op.drop_table("sign_in_codes")

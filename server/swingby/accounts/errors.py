@@ -17,3 +17,12 @@ class RoleConflictError(ConflictError):
             f"user {user.id} has role={user.role} and cannot also have role={requested_role}",
             {"role": user.role},
         )
+
+
+class AccountDeletionPendingError(ConflictError):
+    code = "account_deletion_pending"
+
+    def __init__(self, user: User) -> None:
+        super().__init__(
+            f"user {user.id} is being deleted: deletion_requested_at={user.deletion_requested_at}"
+        )

@@ -2,9 +2,10 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID, uuid4
 
-from sqlmodel import Field, UniqueConstraint
+from sqlmodel import Field, Index, UniqueConstraint, text
 
-from swingby.core.tables import Table, build_enum_type
+from swingby.core.schemas import ApiModel
+from swingby.core.tables import Table, ValidatedJson, build_enum_type
 
 
 class UserRole(StrEnum):
@@ -13,15 +14,29 @@ class UserRole(StrEnum):
     STAFF = "staff"
 
 
+class NotificationSettings(ApiModel):
+    """Whether the user wants the pushes of each PushCategory."""
+
+    order_ready: bool = True
+    order_updates: bool = True
+
+
 class User(Table, table=True):
     __tablename__ = "users"
+    __table_args__ = (
+        Index(None, "deletion_requested_at", postgresql_where=text("deletion_requested_at IS NOT NULL")),
+    )
 
     id: UUID = Field(default_factory=uuid4, primary_key=True)
     email: str = Field(unique=True)
     # Empty until the user has chosen one.
     display_name: str = ""
     role: UserRole = Field(default=UserRole.CUSTOMER, sa_type=build_enum_type(UserRole))
+    notification_settings: NotificationSettings = Field(
+        default_factory=NotificationSettings, sa_type=ValidatedJson(NotificationSettings)
+    )
     created_at: datetime
+    deletion_requested_at: datetime | None = None
 
 
 class AuthSession(Table, table=True):

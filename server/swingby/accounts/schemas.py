@@ -4,7 +4,7 @@ from uuid import UUID
 
 from pydantic import StringConstraints
 
-from swingby.accounts.models import PlaceKind, UserRole
+from swingby.accounts.models import NotificationSettings, PlaceKind, UserRole
 from swingby.core.field_types import Address, EmailAddress, Latitude, Longitude, Name, constrain_line
 from swingby.core.schemas import OMITTED, ApiModel
 
@@ -23,11 +23,15 @@ class UserResponse(ApiModel):
     email: str
     display_name: str
     role: UserRole
+    notification_settings: NotificationSettings
     created_at: datetime
 
 
 class UserUpdate(ApiModel):
+    """Only the fields present in the request change, also within notificationSettings."""
+
     display_name: Annotated[str, constrain_line(50, min_length=1)] = OMITTED
+    notification_settings: NotificationSettings = OMITTED
 
 
 class SignInResponse(ApiModel):

@@ -4,7 +4,7 @@ from uuid import UUID
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from swingby.accounts.errors import RoleConflictError
+from swingby.accounts.errors import AccountDeletionPendingError, RoleConflictError
 from swingby.accounts.models import User, UserRole
 from swingby.core.events import EventType, publish_event
 from swingby.core.locking import lock_rows
@@ -15,8 +15,14 @@ async def lock_users(session: AsyncSession, user_ids: Iterable[UUID | None]) -> 
     return await lock_rows(session, select(User).where(col(User.id).in_(user_ids)).order_by(col(User.id)))
 
 
+async def lock_acting_user(session: AsyncSession, user: User) -> None:
+    """Lock the user who makes the request, and refuse if their deletion was requested in the meantime."""
+    if not await lock_users(session, [user.id]) or user.deletion_requested_at:
+        raise AccountDeletionPendingError(user)
+
+
 async def grant_role(session: AsyncSession, user: User, role: UserRole) -> None:
-    await lock_users(session, [user.id])
+    await lock_acting_user(session, user)
     if user.role not in (UserRole.CUSTOMER, role):
         raise RoleConflictError(user, role)
     user.role = role

@@ -8,6 +8,7 @@ from swingby.accounts.authentication import TokenClaims, encode_token
 from swingby.accounts.errors import InvalidCodeError
 from swingby.accounts.models import AuthSession, SignInCode, User
 from swingby.accounts.schemas import SignInRequest, SignInResponse, UserResponse
+from swingby.accounts.service import lock_acting_user
 from swingby.adapters.interfaces import MailMessage
 from swingby.core.context import Context
 from swingby.core.events import EventType, publish_event
@@ -65,6 +66,7 @@ async def sign_in(context: Context, request: SignInRequest, client_ip: str) -> S
     await reset_rate_limit(context, CODES_PER_ADDRESS, request.email)
     await reset_rate_limit(context, ATTEMPTS_PER_ADDRESS, request.email)
     user = await get_or_create_user(context, request.email)
+    await lock_acting_user(context.session, user)
     auth_session = AuthSession(user_id=user.id, created_at=context.now)
     context.session.add(auth_session)
     await context.session.commit()

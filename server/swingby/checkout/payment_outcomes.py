@@ -1,6 +1,8 @@
 """What happens to a locked pending_payment order when its payment succeeds or fails."""
 
+from swingby.accounts.service import lock_users
 from swingby.core.context import Context
+from swingby.orders.discounts import release_discounts
 from swingby.orders.lifecycle import transition_order
 from swingby.orders.models import Order
 from swingby.orders.schemas import OrderState
@@ -35,3 +37,10 @@ async def fail_attempt(context: Context, order: Order, attempt: PaymentAttempt, 
     else:
         enqueue_payment_release(context, order)
     order.payment_attempt_id = None
+    await lock_users(context.session, [order.user_id])
+    await release_discounts(context, order)
+
+
+async def fail_open_attempt(context: Context, order: Order) -> None:
+    attempt = await context.session.get_one(PaymentAttempt, order.payment_attempt_id)
+    await fail_attempt(context, order, attempt, is_declined=False)

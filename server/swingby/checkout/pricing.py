@@ -12,15 +12,18 @@ def calculate_tax_cents(subtotal_cents: int, tax_rate_percent: Decimal) -> int:
     return int((subtotal_cents * tax_rate_percent / 100).quantize(Decimal(1), ROUND_HALF_UP))
 
 
-def calculate_amounts(lines: Sequence[OrderLine], tax_rate_percent: Decimal) -> OrderAmounts:
+def calculate_amounts(
+    lines: Sequence[OrderLine], tax_rate_percent: Decimal, *, reward_value_cents: int
+) -> OrderAmounts:
     subtotal_cents = sum(line.unit_price_cents * line.quantity for line in lines)
     if subtotal_cents > MAX_SUBTOTAL_CENTS:
         raise OrderTooLargeError(subtotal_cents, MAX_SUBTOTAL_CENTS)
     tax_cents = calculate_tax_cents(subtotal_cents, tax_rate_percent)
+    stamp_reward_cents = min(reward_value_cents, subtotal_cents + tax_cents)
     return OrderAmounts(
         subtotal_cents=subtotal_cents,
         tax_cents=tax_cents,
         perk_credit_cents=0,
-        stamp_reward_cents=0,
-        total_cents=subtotal_cents + tax_cents,
+        stamp_reward_cents=stamp_reward_cents,
+        total_cents=subtotal_cents + tax_cents - stamp_reward_cents,
     )

@@ -1,5 +1,6 @@
 from dataclasses import dataclass
 
+from swingby.accounts.models import User
 from swingby.checkout.cart_lines import build_order_lines
 from swingby.checkout.pickup_slots import PickupTimes, schedule_pickup
 from swingby.checkout.pricing import calculate_amounts
@@ -10,6 +11,7 @@ from swingby.menus.service import get_menu_items_by_id
 from swingby.orders.schemas import OrderAmounts, OrderLine
 from swingby.restaurants.availability import require_taking_orders
 from swingby.restaurants.models import Restaurant
+from swingby.rewards.stamps import get_reward_count
 
 
 @dataclass(frozen=True)
@@ -17,9 +19,10 @@ class Quote:
     lines: list[OrderLine]
     amounts: OrderAmounts
     pickup_times: PickupTimes
+    rewards_available: int
 
 
-async def build_quote(context: Context, restaurant: Restaurant, cart: Cart) -> Quote:
+async def build_quote(context: Context, user: User, restaurant: Restaurant, cart: Cart) -> Quote:
     """Validate, schedule and price cart. Both the quote route and placing an order use it."""
     require_taking_orders(restaurant, context.now)
     pickup_times = await schedule_pickup(context, restaurant, cart.pickup_at)
@@ -29,12 +32,24 @@ async def build_quote(context: Context, restaurant: Restaurant, cart: Cart) -> Q
     lines = build_order_lines(
         cart.lines, items_by_id, pickup_times.promised_at.astimezone(restaurant.zone_info)
     )
-    return Quote(lines, calculate_amounts(lines, restaurant.tax_rate_percent), pickup_times)
+    rewards_available = await get_reward_count(context.session, user.id, restaurant.id)
+    uses_reward = cart.use_stamp_reward and rewards_available > 0
+    amounts = calculate_amounts(
+        lines,
+        restaurant.tax_rate_percent,
+        reward_value_cents=restaurant.reward_value_cents if uses_reward else 0,
+    )
+    return Quote(lines, amounts, pickup_times, rewards_available)
 
 
-async def quote_cart(context: Context, cart: Cart) -> QuoteResponse:
+async def quote_cart(context: Context, user: User, cart: Cart) -> QuoteResponse:
     restaurant = await context.session.get(Restaurant, cart.restaurant_id)
     if restaurant is None:
         raise NotFoundError("restaurant", cart.restaurant_id)
-    quote = await build_quote(context, restaurant, cart)
-    return QuoteResponse(**dict(quote.amounts), lines=quote.lines, promised_at=quote.pickup_times.promised_at)
+    quote = await build_quote(context, user, restaurant, cart)
+    return QuoteResponse(
+        **dict(quote.amounts),
+        lines=quote.lines,
+        promised_at=quote.pickup_times.promised_at,
+        rewards_available=quote.rewards_available,
+    )

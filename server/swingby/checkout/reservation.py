@@ -5,13 +5,14 @@ from dataclasses import asdict, dataclass
 from typing import Any
 
 from swingby.accounts.models import User
-from swingby.accounts.service import lock_users
+from swingby.accounts.service import lock_acting_user
 from swingby.checkout.errors import TotalChangedError
 from swingby.checkout.payment_outcomes import fail_attempt, mark_order_placed
 from swingby.checkout.quotes import Quote, build_quote
 from swingby.checkout.schemas import OrderCreate
 from swingby.core.context import Context
 from swingby.core.errors import NotFoundError
+from swingby.orders.discounts import reserve_discounts
 from swingby.orders.models import Order
 from swingby.orders.schemas import OrderState
 from swingby.orders.service import lock_order
@@ -36,7 +37,7 @@ async def reserve_order(context: Context, user: User, request: OrderCreate) -> R
         raise NotFoundError("order", request.id)
     if order and order.state is not OrderState.PENDING_PAYMENT:
         return Reservation(order, attempt=None)
-    await lock_users(context.session, [user.id])
+    await lock_acting_user(context.session, user)
 
     if order and order.payment_attempt_id:
         open_attempt = await context.session.get_one(PaymentAttempt, order.payment_attempt_id)
@@ -47,10 +48,11 @@ async def reserve_order(context: Context, user: User, request: OrderCreate) -> R
         await context.session.commit()
         return await reserve_order(context, user, request)
 
-    quote = await build_quote(context, restaurant, request)
+    quote = await build_quote(context, user, restaurant, request)
     if quote.amounts.total_cents != request.expected_total_cents:
         raise TotalChangedError(request.expected_total_cents, quote.amounts.total_cents)
     order = await _write_order(context, user, order, quote, request)
+    await reserve_discounts(context, order)
 
     if order.total_cents == 0:
         await mark_order_placed(context, order)

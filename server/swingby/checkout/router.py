@@ -3,8 +3,8 @@ from uuid import UUID
 from fastapi import APIRouter
 
 from swingby.accounts.authentication import CurrentUser
-from swingby.checkout import pickup_slots, quotes, service
-from swingby.checkout.schemas import Cart, OrderCreate, PickupSlot, QuoteResponse
+from swingby.checkout import pickup_slots, quotes, reorder, service
+from swingby.checkout.schemas import Cart, OrderCreate, PickupSlot, QuoteResponse, ReorderResponse
 from swingby.core.context import RequestContext
 from swingby.core.pagination import Page
 from swingby.orders.schemas import OrderResponse
@@ -24,9 +24,14 @@ async def list_pickup_slots(
 @router.post("/orders/quote")
 async def quote_order(context: RequestContext, user: CurrentUser, body: Cart) -> QuoteResponse:
     """Price a cart. It fails with the same 409 and 422 errors as placing the order would."""
-    return await quotes.quote_cart(context, body)
+    return await quotes.quote_cart(context, user, body)
 
 
 @router.post("/orders", status_code=201)
 async def place_order(context: RequestContext, user: CurrentUser, body: OrderCreate) -> OrderResponse:
     return await service.place_order(context, user, body)
+
+
+@router.get("/orders/{order_id}/reorder")
+async def prepare_reorder(context: RequestContext, user: CurrentUser, order_id: UUID) -> ReorderResponse:
+    return await reorder.prepare_reorder(context, user, order_id)

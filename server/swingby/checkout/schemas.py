@@ -22,6 +22,7 @@ class Cart(ApiModel):
     restaurant_id: UUID
     lines: Annotated[list[CartLine], Field(min_length=1, max_length=50)]
     pickup_at: Timestamp | None = Field(default=None, description="A pickup slot; null for ASAP.")
+    use_stamp_reward: bool = Field(default=False, description="Has no effect without a reward.")
 
 
 class OrderCreate(Cart):
@@ -34,6 +35,7 @@ class OrderCreate(Cart):
 class QuoteResponse(OrderAmounts):
     lines: list[OrderLine] = Field(description="The cart's lines, in order, at current prices.")
     promised_at: datetime
+    rewards_available: int
 
 
 class LineUnavailableReason(StrEnum):
@@ -42,6 +44,15 @@ class LineUnavailableReason(StrEnum):
     OUTSIDE_TIME_WINDOW = "outside_time_window"
     OPTION_SOLD_OUT = "option_sold_out"
     OPTIONS_CHANGED = "options_changed"
+
+
+class UnavailableLine(OrderLine):
+    reason: LineUnavailableReason
+
+
+class ReorderResponse(ApiModel):
+    lines: list[OrderLine]
+    unavailable_lines: list[UnavailableLine]
 
 
 class PickupSlot(ApiModel):

@@ -16,6 +16,7 @@ class EventType(StrEnum):
     ACCOUNT = "account"
     ORDER = "order"
     QUEUE = "queue"
+    REWARDS = "rewards"
     SESSION_ENDED = "session_ended"
 
 

@@ -1,37 +1,69 @@
 """The SQL of the restaurant search. Building a statement costs more than running it, so each is cached."""
 
 from dataclasses import dataclass
+from enum import StrEnum
 from functools import cache
-from typing import Any
 
-from sqlalchemy import Float, Select, Subquery, Text, Uuid, bindparam, cast, func, select, tuple_
+from sqlalchemy import (
+    ColumnElement,
+    Float,
+    Subquery,
+    Text,
+    Uuid,
+    all_,
+    bindparam,
+    cast,
+    func,
+    null,
+    select,
+    true,
+    tuple_,
+)
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlmodel import col
 
-from swingby.restaurants.models import IS_LISTED, Restaurant
+from swingby.core.rows import AnySelect
+from swingby.discovery.badges import BADGE_COLUMNS
+from swingby.discovery.models import Favorite
+from swingby.menus.models import MenuItem
+from swingby.restaurants.models import IS_LISTED, MENU_SEARCH_TEXT, Restaurant
 from swingby.restaurants.position import POSITION_COLUMNS
 from swingby.restaurants.schemas import RestaurantSummary
+
+_ALL_PATTERNS = all_(bindparam("patterns", type_=ARRAY(Text)))
+
+
+class TextMode(StrEnum):
+    NONE = "none"
+    # LIKE patterns over the name, the cuisines and the menu.
+    EXACT = "exact"
+    # Regular expressions over the name and the cuisines.
+    TYPO = "typo"
 
 
 @dataclass(frozen=True)
 class SearchFilters:
-    """Which optional parameters a statement has."""
+    """Which optional conditions a statement has."""
 
+    text_mode: TextMode
     has_cuisine: bool
-    has_cursor: bool
+    favorites_only: bool
 
 
 @cache
-def build_search_statement(filters: SearchFilters) -> Select[*tuple[Any, ...]]:
+def build_search_statement(filters: SearchFilters) -> AnySelect:
     """Select plain rows, because loading 30 ORM instances would double the cost of the request."""
     page = _build_page_subquery(filters)
     return (
         select(
             *(getattr(Restaurant, name) for name in RestaurantSummary.model_fields),
+            *BADGE_COLUMNS,
             col(Restaurant.status),
             col(Restaurant.paused_until),
             cast(Restaurant.hours, Text).label("hours_json"),
             cast(Restaurant.closed_dates, Text).label("closed_dates_json"),
             page.c.distance,
+            page.c.matching_item,
         )
         .join(page, page.c.id == Restaurant.id)
         .order_by(page.c.distance, page.c.id)
@@ -39,20 +71,65 @@ def build_search_statement(filters: SearchFilters) -> Select[*tuple[Any, ...]]:
 
 
 def _build_page_subquery(filters: SearchFilters) -> Subquery:
+    statement = _select_nearest_first(filters)
+    if filters.text_mode is TextMode.TYPO:
+        statement = statement.where(col(Restaurant.search_text).regexp_match(_ALL_PATTERNS))
+    if filters.text_mode is TextMode.EXACT:
+        statement = _filter_by_name_or_menu_item(statement)
+    else:
+        statement = statement.add_columns(null().label("matching_item"))
+    return statement.limit(bindparam("row_limit")).subquery()
+
+
+def _select_nearest_first(filters: SearchFilters) -> AnySelect:
     """Select only id and distance, which the position index holds without a visit to the table."""
     radius = bindparam("radius", type_=Float)
     axes = [(column, bindparam(column.name, type_=Float)) for column in POSITION_COLUMNS]
     x, y, z = (column - origin for column, origin in axes)
     distance = func.sqrt(x * x + y * y + z * z, type_=Float).label("distance")
+    last_sort_key = tuple_(bindparam("last_distance", type_=Float), bindparam("last_id", type_=Uuid))
 
     statement = select(col(Restaurant.id), distance).where(
         IS_LISTED,
         *(column.between(origin - radius, origin + radius) for column, origin in axes),
         distance <= radius,
+        tuple_(distance, col(Restaurant.id)) > last_sort_key,
     )
     if filters.has_cuisine:
         statement = statement.where(col(Restaurant.cuisines).any_() == bindparam("cuisine", type_=Text))
-    if filters.has_cursor:
-        last_sort_key = tuple_(bindparam("last_distance", type_=Float), bindparam("last_id", type_=Uuid))
-        statement = statement.where(tuple_(distance, col(Restaurant.id)) > last_sort_key)
-    return statement.order_by(distance, col(Restaurant.id)).limit(bindparam("row_limit")).subquery()
+    if filters.favorites_only:
+        statement = statement.join(Favorite).where(col(Favorite.user_id) == bindparam("user_id"))
+    return statement.order_by(distance, col(Restaurant.id))
+
+
+def _filter_by_name_or_menu_item(nearest_first: AnySelect) -> AnySelect:
+    """Keep the restaurants where every pattern matches the name and cuisines plus at most one menu item."""
+    candidates = (
+        nearest_first.add_columns(col(Restaurant.search_text))
+        .where((col(Restaurant.search_text) + MENU_SEARCH_TEXT).like(_ALL_PATTERNS))
+        # OFFSET makes the planner sort first, so that menu items are read only until the page is full.
+        .offset(0)
+        .subquery()
+    )
+    name_matches: ColumnElement[bool] = candidates.c.search_text.like(_ALL_PATTERNS)
+    item_matches = col(MenuItem.search_text).like(_ALL_PATTERNS)
+    both_match_together = ~name_matches & (candidates.c.search_text + MenuItem.search_text).like(
+        _ALL_PATTERNS
+    )
+    matching_item = (
+        select(
+            func.json_build_object(
+                "id", MenuItem.id, "name", MenuItem.name, "price_cents", MenuItem.price_cents
+            ).label("json")
+        )
+        .where(col(MenuItem.restaurant_id) == candidates.c.id, item_matches | both_match_together)
+        .order_by(col(MenuItem.available).desc(), col(MenuItem.sort_index))
+        .limit(1)
+        .lateral()
+    )
+    return (
+        select(candidates.c.id, candidates.c.distance, matching_item.c.json.label("matching_item"))
+        .outerjoin_from(candidates, matching_item, true())
+        .where(name_matches | matching_item.c.json.is_not(None))
+        .order_by(candidates.c.distance, candidates.c.id)
+    )

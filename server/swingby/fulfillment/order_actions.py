@@ -6,6 +6,7 @@ from datetime import timedelta
 
 from sqlmodel import select
 
+from swingby.accounts.service import lock_users
 from swingby.adapters.errors import CaptureFailedError
 from swingby.core.context import Context
 from swingby.fulfillment import transitions
@@ -20,8 +21,9 @@ ACCEPTANCE_TIMEOUT = timedelta(minutes=10)
 
 @asynccontextmanager
 async def _change_order(context: Context, order: Order) -> AsyncIterator[None]:
-    """Lock and refresh order; after the block, publish the change and commit."""
+    """Lock order and its user; after the block, publish the change and commit."""
     await lock_order(context.session, order.id)
+    await lock_users(context.session, [order.user_id])
     yield
     await publish_order_changes(context.session, [order])
     await context.session.commit()
@@ -67,9 +69,9 @@ async def mark_order_ready(context: Context, order: Order, restaurant: Restauran
         await transitions.apply_readiness(context, order, restaurant)
 
 
-async def mark_order_collected(context: Context, order: Order) -> None:
+async def mark_order_collected(context: Context, order: Order, restaurant: Restaurant) -> None:
     async with _change_order(context, order):
-        await transitions.apply_collection(context, order)
+        await transitions.apply_collection(context, order, restaurant)
 
 
 async def reject_unanswered_orders(context: Context) -> None:

@@ -51,5 +51,5 @@ async def mark_order_ready(context: RequestContext, access: CurrentOrderAccess) 
 
 @router.post("/merchant/orders/{order_id}/collect")
 async def mark_order_collected(context: RequestContext, access: CurrentOrderAccess) -> MerchantOrderFields:
-    await order_actions.mark_order_collected(context, access.order)
+    await order_actions.mark_order_collected(context, access.order, access.restaurant)
     return MerchantOrderFields.model_validate(access.order)

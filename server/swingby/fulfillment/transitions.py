@@ -1,16 +1,21 @@
-"""Each transition after placed, with its side effects. The caller holds the order's lock and commits."""
+"""Each transition after placed, with its side effects.
+
+The caller holds the locks on the order and its user, and commits.
+"""
 
 from datetime import timedelta
 
 from swingby.core.context import Context
 from swingby.fulfillment.order_pushes import build_accepted_push, build_ready_push, build_rejected_push
-from swingby.notifications.push import enqueue_push
+from swingby.notifications.push import PushCategory, enqueue_push
+from swingby.orders.discounts import release_discounts
 from swingby.orders.lifecycle import transition_order
 from swingby.orders.models import Order
 from swingby.orders.schemas import OrderState, RejectionCause
 from swingby.orders.service import enqueue_payment_release
 from swingby.payments.attempts import settle_attempts
 from swingby.restaurants.models import Restaurant
+from swingby.rewards.stamps import add_stamp
 
 
 async def apply_acceptance(context: Context, order: Order, restaurant: Restaurant, prep_minutes: int) -> None:
@@ -20,7 +25,9 @@ async def apply_acceptance(context: Context, order: Order, restaurant: Restauran
     order.promised_at = max(now + timedelta(minutes=prep_minutes), order.pickup_at or now)
     if order.payment_attempt_id:
         await settle_attempts(context, [order.payment_attempt_id])
-    await enqueue_push(context, [order.user_id], build_accepted_push(order, restaurant))
+    await enqueue_push(
+        context, [order.user_id], PushCategory.ORDER_UPDATES, build_accepted_push(order, restaurant)
+    )
 
 
 async def apply_rejection(
@@ -30,18 +37,26 @@ async def apply_rejection(
     order.rejection_cause = cause
     order.rejection_reason = reason
     enqueue_payment_release(context, order)
-    await enqueue_push(context, [order.user_id], build_rejected_push(order, restaurant))
+    await release_discounts(context, order)
+    await enqueue_push(
+        context, [order.user_id], PushCategory.ORDER_UPDATES, build_rejected_push(order, restaurant)
+    )
 
 
 async def apply_cancellation(context: Context, order: Order) -> None:
     transition_order(order, OrderState.CANCELLED, context.now)
     enqueue_payment_release(context, order)
+    await release_discounts(context, order)
 
 
 async def apply_readiness(context: Context, order: Order, restaurant: Restaurant) -> None:
     transition_order(order, OrderState.READY, context.now)
-    await enqueue_push(context, [order.user_id], build_ready_push(order, restaurant))
+    await enqueue_push(
+        context, [order.user_id], PushCategory.ORDER_READY, build_ready_push(order, restaurant)
+    )
 
 
-async def apply_collection(context: Context, order: Order) -> None:
+async def apply_collection(context: Context, order: Order, restaurant: Restaurant) -> None:
     transition_order(order, OrderState.COLLECTED, context.now)
+    if restaurant.loyalty_enabled and order.user_id:
+        order.stamp_outcome = await add_stamp(context, order.user_id, restaurant)

@@ -1,8 +1,9 @@
 """Reduces every spelling of a name to one key: "Second Street" and "02ND ST." both become "2nd st"."""
 
 import re
-import unicodedata
 from typing import NamedTuple
+
+from swingby.core.text_folding import fold_text
 
 # fmt: off
 STREET_TYPES = {
@@ -26,9 +27,6 @@ ORDINALS = {
 NAME_PARTS = {"saint": "st", "fort": "ft", "mount": "mt", "doctor": "dr", "junior": "jr"}
 ABBREVIATIONS = STREET_TYPES | DIRECTIONS | ORDINALS | NAME_PARTS
 
-# Letters that Unicode does not decompose, and apostrophes, which do not separate words.
-_REPLACEMENTS = str.maketrans("øłđı", "oldi", "'’‘`ʻ")
-
 
 class KeyRange(NamedTuple):
     """The keys from start (inclusive) to end (exclusive), in code point order."""
@@ -39,9 +37,7 @@ class KeyRange(NamedTuple):
 
 def split_words(text: str) -> list[str]:
     """Return the words of text in lower case, without accents or punctuation."""
-    decomposed_text = unicodedata.normalize("NFKD", text).casefold().translate(_REPLACEMENTS)
-    plain_text = "".join(character for character in decomposed_text if not unicodedata.combining(character))
-    return re.findall(r"[^\W_]+", re.sub(r"\b(mc|o) (?=\w{4})(?!street)", r"\1", plain_text))
+    return re.findall(r"[^\W_]+", re.sub(r"\b(mc|o) (?=\w{4})(?!street)", r"\1", fold_text(text)))
 
 
 def build_key(text: str) -> str:

@@ -17,6 +17,8 @@ class MenuItem(Table, table=True):
     sort_index: int
     category: str
     name: str
+    # The words of name.
+    search_text: str
     description: str
     price_cents: int
     available: bool

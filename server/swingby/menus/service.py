@@ -1,16 +1,19 @@
-from collections.abc import Iterable, Sequence
+from collections.abc import AsyncIterator, Iterable, Sequence
+from contextlib import asynccontextmanager
 from uuid import UUID
 
-from sqlmodel import col, func, select
+from sqlmodel import col, func, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from swingby.core.context import Context
 from swingby.core.errors import NotFoundError
+from swingby.core.text_folding import build_search_text
 from swingby.media.storage import save_photo
 from swingby.menus.errors import MenuFullError
 from swingby.menus.models import MenuItem
 from swingby.menus.modifier_groups import build_modifier_groups
 from swingby.menus.schemas import MenuItemCreate, MenuItemUpdate
+from swingby.restaurants.models import MENU_SEARCH_TEXT, Restaurant
 from swingby.restaurants.service import lock_restaurant
 
 MAX_MENU_ITEMS = 2000
@@ -36,14 +39,24 @@ async def get_menu_items_by_id(
     return {item.id: item for item in await session.exec(statement)}
 
 
-async def begin_menu_change(session: AsyncSession, restaurant_id: UUID) -> None:
-    """Serialize this transaction with checkouts and other edits, and invalidate the cached menu."""
+@asynccontextmanager
+async def change_menu(session: AsyncSession, restaurant_id: UUID) -> AsyncIterator[None]:
+    """Serialize the block with checkouts and other edits; then update the derived data and commit."""
     restaurant = await lock_restaurant(session, restaurant_id)
+    yield
     restaurant.menu_version += 1
+    item_texts = await session.exec(
+        select(MenuItem.search_text).where(MenuItem.restaurant_id == restaurant_id)
+    )
+    await session.exec(
+        update(MENU_SEARCH_TEXT.table)
+        .where(col(Restaurant.id) == restaurant_id)
+        .values({MENU_SEARCH_TEXT: build_search_text(*item_texts)})
+    )
+    await session.commit()
 
 
-async def _begin_item_change(session: AsyncSession, restaurant_id: UUID, menu_item_id: UUID) -> MenuItem:
-    await begin_menu_change(session, restaurant_id)
+async def _get_menu_item(session: AsyncSession, restaurant_id: UUID, menu_item_id: UUID) -> MenuItem:
     item = await session.get(MenuItem, menu_item_id)
     if item is None or item.restaurant_id != restaurant_id:
         raise NotFoundError("menu item", menu_item_id)
@@ -53,38 +66,43 @@ async def _begin_item_change(session: AsyncSession, restaurant_id: UUID, menu_it
 def _build_menu_item(restaurant_id: UUID, sort_index: int, request: MenuItemCreate) -> MenuItem:
     values = dict(request)
     values["modifier_groups"] = build_modifier_groups(request.modifier_groups)
-    return MenuItem(**values, restaurant_id=restaurant_id, sort_index=sort_index)
+    return MenuItem(
+        **values,
+        restaurant_id=restaurant_id,
+        sort_index=sort_index,
+        search_text=build_search_text(request.name),
+    )
 
 
 async def create_menu_items(
     session: AsyncSession, restaurant_id: UUID, requests: Sequence[MenuItemCreate]
 ) -> list[MenuItem]:
-    await begin_menu_change(session, restaurant_id)
-    statement = select(func.count(), func.coalesce(func.max(MenuItem.sort_index), -1)).where(
-        MenuItem.restaurant_id == restaurant_id
-    )
-    item_count, last_sort_index = (await session.exec(statement)).one()
-    if item_count + len(requests) > MAX_MENU_ITEMS:
-        raise MenuFullError(item_count + len(requests), MAX_MENU_ITEMS)
+    async with change_menu(session, restaurant_id):
+        statement = select(func.count(), func.coalesce(func.max(MenuItem.sort_index), -1)).where(
+            MenuItem.restaurant_id == restaurant_id
+        )
+        item_count, last_sort_index = (await session.exec(statement)).one()
+        if item_count + len(requests) > MAX_MENU_ITEMS:
+            raise MenuFullError(item_count + len(requests), MAX_MENU_ITEMS)
 
-    items = [
-        _build_menu_item(restaurant_id, sort_index, request)
-        for sort_index, request in enumerate(requests, start=last_sort_index + 1)
-    ]
-    session.add_all(items)
-    await session.commit()
+        items = [
+            _build_menu_item(restaurant_id, sort_index, request)
+            for sort_index, request in enumerate(requests, start=last_sort_index + 1)
+        ]
+        session.add_all(items)
     return items
 
 
 async def update_menu_item(
     session: AsyncSession, restaurant_id: UUID, menu_item_id: UUID, request: MenuItemUpdate
 ) -> MenuItem:
-    item = await _begin_item_change(session, restaurant_id, menu_item_id)
-    changes = request.get_provided_fields()
-    if "modifier_groups" in changes:
-        changes["modifier_groups"] = build_modifier_groups(request.modifier_groups, item.modifier_groups)
-    item.sqlmodel_update(changes)
-    await session.commit()
+    async with change_menu(session, restaurant_id):
+        item = await _get_menu_item(session, restaurant_id, menu_item_id)
+        changes = request.get_provided_fields()
+        if "modifier_groups" in changes:
+            changes["modifier_groups"] = build_modifier_groups(request.modifier_groups, item.modifier_groups)
+        item.sqlmodel_update(changes)
+        item.search_text = build_search_text(item.name)
     return item
 
 
@@ -93,12 +111,12 @@ async def set_menu_item_photo(
 ) -> MenuItem:
     await context.release_connection()
     photo = await save_photo(context.settings.media_directory, content)
-    item = await _begin_item_change(context.session, restaurant_id, menu_item_id)
-    item.photo = photo
-    await context.session.commit()
+    async with change_menu(context.session, restaurant_id):
+        item = await _get_menu_item(context.session, restaurant_id, menu_item_id)
+        item.photo = photo
     return item
 
 
 async def delete_menu_item(session: AsyncSession, restaurant_id: UUID, menu_item_id: UUID) -> None:
-    await session.delete(await _begin_item_change(session, restaurant_id, menu_item_id))
-    await session.commit()
+    async with change_menu(session, restaurant_id):
+        await session.delete(await _get_menu_item(session, restaurant_id, menu_item_id))

@@ -1,17 +1,28 @@
 from collections.abc import Iterable
 from datetime import datetime, timedelta
+from enum import StrEnum
 from uuid import UUID
 
 from sqlmodel import col, delete, select
+from sqlmodel.ext.asyncio.session import AsyncSession
 
+from swingby.accounts.models import User
 from swingby.adapters.errors import UnregisteredDeviceError
 from swingby.adapters.interfaces import PushMessage
 from swingby.core.context import Context
 from swingby.notifications.models import DeviceToken
+from swingby.outbox.models import OutboxTask
 from swingby.outbox.service import TaskPayload, enqueue_task
 
 # After a longer gateway outage, a push would describe a state that is out of date.
 PUSH_LIFETIME = timedelta(hours=1)
+
+
+class PushCategory(StrEnum):
+    """Each value is a field of NotificationSettings."""
+
+    ORDER_READY = "order_ready"
+    ORDER_UPDATES = "order_updates"
 
 
 class SendPushTask(TaskPayload):
@@ -23,14 +34,29 @@ class SendPushTask(TaskPayload):
     expires_at: datetime
 
 
-async def enqueue_push(context: Context, user_ids: Iterable[UUID | None], message: PushMessage) -> None:
-    """Enqueue message for every device of user_ids."""
-    statement = select(DeviceToken.user_id, DeviceToken.token).where(col(DeviceToken.user_id).in_(user_ids))
+async def enqueue_push(
+    context: Context, user_ids: Iterable[UUID | None], category: PushCategory, message: PushMessage
+) -> None:
+    """Enqueue message for every device of those user_ids who have category enabled."""
+    statement = (
+        select(User.id, col(User.notification_settings), DeviceToken.token)
+        .join(DeviceToken)
+        .where(col(User.id).in_(user_ids))
+    )
     expires_at = context.now + PUSH_LIFETIME
-    for user_id, token in await context.session.exec(statement):
-        enqueue_task(
-            context, SendPushTask(user_id=user_id, token=token, message=message, expires_at=expires_at)
+    for user_id, notification_settings, token in await context.session.exec(statement):
+        if getattr(notification_settings, category):
+            task = SendPushTask(user_id=user_id, token=token, message=message, expires_at=expires_at)
+            enqueue_task(context, task)
+
+
+async def discard_pushes(session: AsyncSession, user_id: UUID) -> None:
+    await session.exec(
+        delete(OutboxTask).where(
+            col(OutboxTask.kind) == SendPushTask.kind,
+            col(OutboxTask.payload).contains({"user_id": str(user_id)}),
         )
+    )
 
 
 async def send_push(context: Context, task: SendPushTask) -> None:

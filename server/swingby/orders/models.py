@@ -6,6 +6,7 @@ from sqlmodel import CheckConstraint, Field, Index, text
 from swingby.core.tables import Table, ValidatedJson, build_enum_type
 from swingby.orders.schemas import OrderLine, OrderState, RejectionCause
 from swingby.payments.schemas import CardSummary
+from swingby.rewards.schemas import StampOutcome
 
 
 class Order(Table, table=True):
@@ -20,6 +21,7 @@ class Order(Table, table=True):
             name="amounts_not_negative",
         ),
         Index(None, "user_id", "created_at"),
+        Index(None, "user_id", "due_at"),
         Index(None, "restaurant_id", "due_at"),
         Index(None, "state", "due_at", postgresql_where=text("state IN ('pending_payment', 'placed')")),
     )
@@ -51,6 +53,7 @@ class Order(Table, table=True):
 
     rejection_cause: RejectionCause | None = Field(default=None, sa_type=build_enum_type(RejectionCause))
     rejection_reason: str | None = None
+    stamp_outcome: StampOutcome | None = Field(default=None, sa_type=build_enum_type(StampOutcome))
     created_at: datetime
     placed_at: datetime | None = None
     accepted_at: datetime | None = None

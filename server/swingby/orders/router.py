@@ -6,8 +6,8 @@ from fastapi import APIRouter, Query
 from swingby.accounts.authentication import CurrentUser
 from swingby.core.context import RequestContext
 from swingby.core.pagination import Page
-from swingby.orders import history
-from swingby.orders.schemas import OrderListQuery, OrderResponse
+from swingby.orders import history, receipts
+from swingby.orders.schemas import OrderListQuery, OrderResponse, ReceiptResponse
 
 router = APIRouter(prefix="/orders", tags=["orders"])
 
@@ -23,3 +23,14 @@ async def list_orders(
 async def get_order(context: RequestContext, user: CurrentUser, order_id: UUID) -> OrderResponse:
     order, restaurant = await history.get_own_order(context, user, order_id)
     return history.build_order_response(order, restaurant, context.now)
+
+
+@router.get("/{order_id}/receipt")
+async def get_receipt(context: RequestContext, user: CurrentUser, order_id: UUID) -> ReceiptResponse:
+    return await receipts.get_receipt(context, user, order_id)
+
+
+@router.post("/{order_id}/receipt/email", status_code=204)
+async def mail_receipt(context: RequestContext, user: CurrentUser, order_id: UUID) -> None:
+    """Send the receipt to the user's own address."""
+    await receipts.mail_receipt(context, user, order_id)

@@ -10,6 +10,7 @@ from swingby.core.schemas import ApiModel
 from swingby.media.schemas import Photo
 from swingby.payments.schemas import CardSummary
 from swingby.restaurants.schemas import RestaurantSummary
+from swingby.rewards.schemas import StampOutcome
 
 
 class OrderState(StrEnum):
@@ -61,6 +62,7 @@ class OrderFields(OrderAmounts):
     card: CardSummary | None = Field(description="Null when totalCents is 0.")
     rejection_cause: RejectionCause | None
     rejection_reason: str | None = Field(description="The staff's own words.")
+    stamp_outcome: StampOutcome | None = Field(description="What collecting the order earned.")
     created_at: datetime
     placed_at: datetime | None
     accepted_at: datetime | None
@@ -76,3 +78,10 @@ class OrderResponse(OrderFields):
 
 class OrderListQuery(PageQuery):
     status: Literal["active", "past"] | None = None
+
+
+class ReceiptResponse(ApiModel):
+    """The receipt as plain text, as it is mailed and shared."""
+
+    title: str
+    text: str

@@ -20,7 +20,7 @@ class PaymentMethod(Table, table=True):
     )
 
     id: UUID = Field(default_factory=uuid4, primary_key=True)
-    user_id: UUID = Field(foreign_key="users.id", index=True)
+    user_id: UUID | None = Field(foreign_key="users.id", ondelete="SET NULL", index=True)
     provider_ref: str = Field(unique=True, repr=False)
     brand: str
     last4: str

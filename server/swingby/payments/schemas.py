@@ -4,7 +4,7 @@ from uuid import UUID
 from pydantic import Field, StringConstraints
 
 from swingby.core.field_types import constrain_line
-from swingby.core.schemas import ApiModel
+from swingby.core.schemas import OMITTED, ApiModel
 from swingby.payments.models import CardLabel
 
 
@@ -16,6 +16,11 @@ class PaymentMethodCreate(ApiModel):
     exp_month: Annotated[int, Field(ge=1, le=12)]
     exp_year: Annotated[int, Field(ge=2000, le=2200)]
     label: CardLabel = CardLabel.PERSONAL
+
+
+class PaymentMethodUpdate(ApiModel):
+    label: CardLabel = OMITTED
+    is_default: bool = OMITTED
 
 
 class CardSummary(ApiModel):

@@ -1,16 +1,17 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlmodel import col, select
+from sqlmodel import col, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import SelectOfScalar
 
 from swingby.accounts.models import User
-from swingby.accounts.service import lock_users
+from swingby.accounts.service import lock_acting_user
 from swingby.core.context import Context
+from swingby.core.errors import NotFoundError
 from swingby.payments.errors import CardAlreadySavedError, PaymentMethodRequiredError, WalletFullError
 from swingby.payments.models import PaymentMethod
-from swingby.payments.schemas import PaymentMethodCreate
+from swingby.payments.schemas import PaymentMethodCreate, PaymentMethodUpdate
 
 MAX_CARDS_PER_USER = 20
 
@@ -40,7 +41,7 @@ async def get_checkout_payment_method(
 
 async def add_payment_method(context: Context, user: User, request: PaymentMethodCreate) -> PaymentMethod:
     """Save a card, as the default if the user has none. A repeat returns the saved card."""
-    await lock_users(context.session, [user.id])
+    await lock_acting_user(context.session, user)
     saved_methods = await list_payment_methods(context.session, user)
 
     statement = select(PaymentMethod).where(PaymentMethod.provider_ref == request.provider_ref)
@@ -59,4 +60,26 @@ async def add_payment_method(context: Context, user: User, request: PaymentMetho
     )
     context.session.add(payment_method)
     await context.session.commit()
+    return payment_method
+
+
+async def lock_payment_method(session: AsyncSession, user: User, payment_method_id: UUID) -> PaymentMethod:
+    await lock_acting_user(session, user)
+    statement = _select_payment_methods(user).where(PaymentMethod.id == payment_method_id)
+    payment_method = (await session.exec(statement)).first()
+    if payment_method is None:
+        raise NotFoundError("payment method", payment_method_id)
+    return payment_method
+
+
+async def update_payment_method(
+    session: AsyncSession, user: User, payment_method_id: UUID, request: PaymentMethodUpdate
+) -> PaymentMethod:
+    payment_method = await lock_payment_method(session, user, payment_method_id)
+    if request.is_default:
+        await session.exec(
+            update(PaymentMethod).where(col(PaymentMethod.user_id) == user.id).values(is_default=False)
+        )
+    payment_method.sqlmodel_update(request.get_provided_fields())
+    await session.commit()
     return payment_method

@@ -4,7 +4,7 @@ from uuid import UUID, uuid4
 from zoneinfo import ZoneInfo
 
 from sqlalchemy.dialects.postgresql import ARRAY
-from sqlmodel import Field, Index, Text, text
+from sqlmodel import Column, Field, Index, Text, text
 
 from swingby.core.approval import ApprovalStatus
 from swingby.core.tables import Table, ValidatedJson, build_enum_type
@@ -14,12 +14,15 @@ from swingby.restaurants.position import POSITION_COLUMNS
 
 # A literal, because the planner cannot match a bound parameter to a partial index.
 IS_LISTED = text(f"restaurants.status = '{ApprovalStatus.APPROVED}'")
+# The words of all menu item names. The menus package keeps it current.
+MENU_SEARCH_TEXT = Column("menu_search_text", Text, nullable=False, server_default="")
+_SEARCH_ONLY_COLUMNS = (*POSITION_COLUMNS, MENU_SEARCH_TEXT)
 
 
 class Restaurant(Table, table=True):
     __tablename__ = "restaurants"
     __table_args__ = (
-        *POSITION_COLUMNS,
+        *_SEARCH_ONLY_COLUMNS,
         Index(
             "ix_restaurants_position",
             *POSITION_COLUMNS,
@@ -27,13 +30,14 @@ class Restaurant(Table, table=True):
             postgresql_where=IS_LISTED,
         ),
     )
-    # Only the search reads these columns.
-    __mapper_args__ = {"exclude_properties": POSITION_COLUMNS}
+    __mapper_args__ = {"exclude_properties": _SEARCH_ONLY_COLUMNS}
 
     id: UUID = Field(default_factory=uuid4, primary_key=True)
     status: ApprovalStatus = Field(sa_type=build_enum_type(ApprovalStatus))
     name: str
     cuisines: list[str] = Field(sa_type=ARRAY(Text))
+    # The words of name and cuisines.
+    search_text: str
     photo: Photo | None = Field(default=None, sa_type=ValidatedJson(Photo))
     address: str
     lat: float

@@ -36,7 +36,7 @@ class OptionalRestaurantFields(ApiModel):
     pickup_instructions: Annotated[str, constrain_text(200)] = ""
     loyalty_enabled: bool = False
     stamps_for_reward: Annotated[int, Field(ge=1, le=20)] = 8
-    reward_value_cents: Cents = 800
+    reward_value_cents: Annotated[Cents, Field(gt=0)] = 800
 
 
 class RestaurantCreate(OptionalRestaurantFields):
@@ -79,7 +79,7 @@ class Availability(ApiModel):
     opens_at: datetime | None = Field(description="Null if open, or closed for the next week.")
 
 
-class RestaurantReference(ApiModel):
+class RestaurantSummary(ApiModel):
     """What another resource, such as an order, shows of its restaurant."""
 
     id: UUID
@@ -91,9 +91,6 @@ class RestaurantReference(ApiModel):
     lng: float
     time_zone: str
     pickup_instructions: str
-
-
-class RestaurantSummary(RestaurantReference):
     prep_minutes_default: int
     accepting_orders: bool
     loyalty_enabled: bool

@@ -11,6 +11,7 @@ from swingby.core.approval import ApprovalStatus, get_submitted_status
 from swingby.core.context import Context
 from swingby.core.errors import NotFoundError
 from swingby.core.locking import lock_rows
+from swingby.core.text_folding import build_search_text
 from swingby.media.storage import save_photo
 from swingby.restaurants.access import StaffAccess, list_staff_user_ids
 from swingby.restaurants.availability import get_availability
@@ -34,7 +35,10 @@ async def lock_restaurant(session: AsyncSession, restaurant_id: UUID) -> Restaur
 async def create_restaurant(context: Context, owner: User, request: RestaurantCreate) -> Restaurant:
     await grant_role(context.session, owner, UserRole.STAFF)
     restaurant = Restaurant(
-        **dict(request), status=get_submitted_status(context.settings), created_at=context.now
+        **dict(request),
+        search_text=build_search_text(request.name, *request.cuisines),
+        status=get_submitted_status(context.settings),
+        created_at=context.now,
     )
     context.session.add(restaurant)
     await context.session.flush()
@@ -44,7 +48,9 @@ async def create_restaurant(context: Context, owner: User, request: RestaurantCr
 
 
 async def update_restaurant(session: AsyncSession, restaurant: Restaurant, request: RestaurantUpdate) -> None:
+    await lock_restaurant(session, restaurant.id)
     restaurant.sqlmodel_update(request.get_provided_fields())
+    restaurant.search_text = build_search_text(restaurant.name, *restaurant.cuisines)
     await publish_restaurant_change(session, restaurant.id)
     await session.commit()
 
@@ -82,6 +88,20 @@ async def set_restaurant_status(
     await publish_restaurant_change(session, restaurant_id)
     await session.commit()
     return restaurant
+
+
+async def suspend_solely_owned_restaurants(session: AsyncSession, owner: User) -> None:
+    ownerships = select(StaffMember.restaurant_id).where(StaffMember.is_owner)
+    statement = select(Restaurant).where(
+        col(Restaurant.id).in_(ownerships.where(StaffMember.user_id == owner.id))
+    )
+    for restaurant in await lock_rows(session, statement.order_by(col(Restaurant.id))):
+        other_ownerships = ownerships.where(
+            StaffMember.restaurant_id == restaurant.id, StaffMember.user_id != owner.id
+        )
+        if not (await session.exec(other_ownerships)).first():
+            restaurant.status = ApprovalStatus.SUSPENDED
+            await publish_restaurant_change(session, restaurant.id)
 
 
 async def publish_restaurant_change(session: AsyncSession, restaurant_id: UUID) -> None:

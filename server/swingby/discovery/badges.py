@@ -1,0 +1,32 @@
+"""The SQL behind RestaurantBadges, shared by the search and the single restaurant."""
+
+from datetime import datetime, timedelta
+
+from sqlalchemy import Uuid, bindparam, exists, func, select
+from sqlmodel import col
+
+from swingby.accounts.models import User
+from swingby.discovery.models import Favorite
+from swingby.restaurants.models import Restaurant
+from swingby.rewards.models import StampCard
+
+NEW_RESTAURANT_DURATION = timedelta(days=30)
+
+_USER_ID = bindparam("user_id", type_=Uuid)
+_IS_OWN_FAVORITE = (col(Favorite.user_id) == _USER_ID) & (col(Favorite.restaurant_id) == Restaurant.id)
+_IS_OWN_STAMP_CARD = (col(StampCard.user_id) == _USER_ID) & (col(StampCard.restaurant_id) == Restaurant.id)
+
+BADGE_COLUMNS = (
+    (col(Restaurant.created_at) > bindparam("new_since")).label("is_new"),
+    exists().where(_IS_OWN_FAVORITE).label("is_favorite"),
+    *(
+        func.coalesce(select(getattr(StampCard, name)).where(_IS_OWN_STAMP_CARD).scalar_subquery(), 0).label(
+            name
+        )
+        for name in ("stamps", "rewards_available")
+    ),
+)
+
+
+def build_badge_parameters(user: User, now: datetime) -> dict[str, object]:
+    return {"user_id": user.id, "new_since": now - NEW_RESTAURANT_DURATION}
