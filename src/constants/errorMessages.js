@@ -17,6 +17,8 @@ export const ERROR_MESSAGES = {
 	unauthenticated: "You've been signed out. Sign in again to continue.",
 	mail_unavailable: "We couldn't send the e-mail. Try again in a moment.",
 	email_rejected: "We can't send e-mail to that address. Check it and try again.",
+	account_deletion_pending:
+		"This account is being deleted. We'll e-mail you when it's done, and then you can sign up again.",
 
 	// Account
 	role_conflict:
@@ -42,6 +44,7 @@ export const ERROR_MESSAGES = {
 	slot_unavailable: "That pickup time is no longer available. Choose another.",
 	total_changed: "The total has changed. Check it before you pay.",
 	invalid_order_transition: "This order has already moved on.",
+	receipt_unavailable: "There's no receipt for this order, because you haven't been charged.",
 	order_too_large: "This order is too large. Remove some items and try again.",
 
 	// Restaurant staff
