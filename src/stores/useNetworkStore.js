@@ -1,11 +1,14 @@
 import { create } from "zustand";
 
-/** The state of the channels through which the server reaches this device. */
+/** The state of the channels between this device and the server. */
 export const useNetworkStore = create((set) => ({
+	/** The latest observation wins, whether it comes from NetInfo or from an API request. */
+	isOffline: false,
 	/** @type {"connecting" | "connected" | "disconnected"} The live-events WebSocket. */
 	connectionState: "connecting",
 	isPushRegistered: false,
 
+	setIsOffline: (isOffline) => set({ isOffline }),
 	setConnectionState: (connectionState) => set({ connectionState }),
 	setIsPushRegistered: (isPushRegistered) => set({ isPushRegistered }),
 }));

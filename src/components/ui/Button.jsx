@@ -1,6 +1,7 @@
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 
 import { useAppTheme } from "../../hooks/useAppTheme";
+import { useIsOffline } from "../../hooks/useIsOffline";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
 import AppPressable from "./AppPressable";
 import AppText from "./AppText";
@@ -28,6 +29,7 @@ const DISABLED_COLORS = { labelColor: "textSecondary", iconColor: "textSecondary
  * @param {string} [props.trailingLabel] Shown at the right edge, such as a price.
  * @param {boolean} [props.isLoading] Shows a spinner and ignores presses.
  * @param {boolean} [props.disabled]
+ * @param {boolean} [props.requiresConnection] Disables the button while offline.
  */
 export default function Button({
 	label,
@@ -37,21 +39,24 @@ export default function Button({
 	trailingLabel,
 	isLoading = false,
 	disabled = false,
+	requiresConnection = false,
 	style,
 	...pressableProps
 }) {
 	const { colors, gradients } = useAppTheme();
 	const styles = useThemedStyles(createStyleSheet);
-	const { labelColor, iconColor } = disabled ? DISABLED_COLORS : VARIANTS[variant];
+	const isOffline = useIsOffline();
+	const isDisabled = disabled || (requiresConnection && isOffline);
+	const { labelColor, iconColor } = isDisabled ? DISABLED_COLORS : VARIANTS[variant];
 	const { isFilled } = VARIANTS[variant];
-	const hasGradient = variant === "primary" && !disabled;
+	const hasGradient = variant === "primary" && !isDisabled;
 	const textVariant = size === "large" && isFilled ? "subheading" : "bodyStrong";
 
 	return (
 		<AppPressable
 			aria-label={trailingLabel ? `${label}, ${trailingLabel}` : label}
 			aria-busy={isLoading}
-			disabled={disabled || isLoading}
+			disabled={isDisabled || isLoading}
 			style={[
 				styles.button,
 				styles[size],

@@ -3,6 +3,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useBottomInset } from "../../hooks/useBottomInset";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
+import OfflineBanner from "./OfflineBanner";
 import ScreenHeader from "./ScreenHeader";
 
 /**
@@ -16,7 +17,9 @@ import ScreenHeader from "./ScreenHeader";
  * @param {import("react").ReactNode} [props.headerAction] Shown at the right of the header.
  * @param {boolean} [props.isScrollable] If true, children scroll, with page margins and a gap
  *   between them. Pass false for a list, which scrolls and pads itself.
- * @param {boolean} [props.hasTopInset] Pass false to draw under the status bar.
+ * @param {boolean} [props.hasTopInset] Pass false to draw under the status bar. The screen then
+ *   renders its own OfflineBanner.
+ * @param {string} [props.offlineMessage] Replaces the default text of OfflineBanner.
  * @param {import("react").ReactNode} [props.background] Drawn behind the header and the content.
  * @param {import("react").ReactNode} [props.footer] Stays above the keyboard and the home bar.
  */
@@ -28,6 +31,7 @@ export default function Screen({
 	headerAction,
 	isScrollable = true,
 	hasTopInset = true,
+	offlineMessage,
 	background,
 	footer,
 	children,
@@ -60,6 +64,7 @@ export default function Screen({
 					action={headerAction}
 				/>
 			)}
+			{hasTopInset && <OfflineBanner message={offlineMessage} style={styles.offlineBanner} />}
 			{isScrollable ? (
 				<ScrollView
 					keyboardShouldPersistTaps="handled"
@@ -82,6 +87,7 @@ export default function Screen({
 function createStyleSheet({ colors, spacing }) {
 	return StyleSheet.create({
 		screen: { flex: 1, backgroundColor: colors.background },
+		offlineBanner: { marginHorizontal: spacing.page, marginVertical: spacing.xs },
 		scrollContainer: { flexGrow: 1 },
 		scrollContent: { flexGrow: 1, gap: spacing.md, padding: spacing.page, paddingTop: spacing.sm },
 		fixedContent: { flex: 1 },

@@ -1,0 +1,20 @@
+import { useIsOffline } from "../../hooks/useIsOffline";
+import Banner from "./Banner";
+
+/**
+ * Renders nothing while online.
+ *
+ * @param {object} props
+ * @param {string} [props.message]
+ */
+export default function OfflineBanner({
+	message = "You're offline. We'll reconnect as soon as we can.",
+	style,
+}) {
+	const isOffline = useIsOffline();
+
+	if (!isOffline) {
+		return null;
+	}
+	return <Banner tone="accent" icon="cloud-offline" message={message} style={style} />;
+}
