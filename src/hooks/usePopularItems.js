@@ -1,0 +1,13 @@
+import { useQuery } from "@tanstack/react-query";
+
+import { listPopularItemIds } from "../services/api/popularItems";
+import { restaurantKeys } from "./useRestaurants";
+import { useServices } from "./useServices";
+
+export function usePopularItemIdsQuery(restaurantId) {
+	const { apiClient } = useServices();
+	return useQuery({
+		queryKey: [...restaurantKeys.detail(restaurantId), "popularItems"],
+		queryFn: () => listPopularItemIds(apiClient, restaurantId),
+	});
+}

@@ -1,0 +1,5 @@
+export const createState = () => ({ stampCards: [] });
+
+export const routes = {
+	"GET /rewards": ({ state }) => ({ stampCards: state.stampCards }),
+};
