@@ -6,6 +6,7 @@ import { createCardVault } from "./src/services/adapters/cardVault";
 import { locationService } from "./src/services/adapters/locationService";
 import MapView from "./src/services/adapters/MapView";
 import { createPushService } from "./src/services/adapters/pushService";
+import { sharingService } from "./src/services/adapters/sharingService";
 import { tokenStorage } from "./src/services/adapters/tokenStorage";
 import { createApiClient } from "./src/services/api/client";
 
@@ -26,6 +27,7 @@ const services = {
 	locationService,
 	MapView,
 	pushService: createPushService(apiClient),
+	sharingService,
 	tokenStorage,
 };
 

@@ -15,11 +15,13 @@ function loadPlatformServices() {
 	if (Platform.OS === "web") {
 		return {
 			MapView: require("./preview/MapView").default,
+			sharingService: require("./preview/sharingService").sharingService,
 			tokenStorage: require("./preview/tokenStorage").tokenStorage,
 		};
 	}
 	return {
 		MapView: require("../src/services/adapters/MapView").default,
+		sharingService: require("../src/services/adapters/sharingService").sharingService,
 		tokenStorage: require("../src/services/adapters/tokenStorage").tokenStorage,
 	};
 }

@@ -1,5 +1,7 @@
 import { randomUUID } from "node:crypto";
 
+import { acceptOrder, markOrderCollected, markOrderReady } from "./merchantQueue";
+
 /** Returns one line of `menuItem`, with the first options that its groups require. */
 export function buildCartLine(menuItem, overrides) {
 	const options = menuItem.modifierGroups.flatMap((group) => group.options.slice(0, group.min));
@@ -24,4 +26,13 @@ export async function placeOrder(customer, { restaurant, menuItems }, cartOverri
 		id: randomUUID(),
 		expectedTotalCents: totalCents,
 	});
+}
+
+/** Places an order as `placeOrder` does, and advances it to collected. */
+export async function placeCollectedOrder(customer, merchant, cartOverrides) {
+	const order = await placeOrder(customer, merchant, cartOverrides);
+	await acceptOrder(merchant.owner, order);
+	await markOrderReady(merchant.owner, order);
+	await markOrderCollected(merchant.owner, order);
+	return order;
 }

@@ -1,14 +1,17 @@
 import {
+	hashKey,
 	keepPreviousData,
 	useIsMutating,
 	useMutation,
 	useQuery,
 	useQueryClient,
 } from "@tanstack/react-query";
+import { useEffect } from "react";
 
 import { listPickupSlots, placeOrder, quoteOrder } from "../services/api/checkout";
 import { getOrder } from "../services/api/orders";
 import { useCartStore } from "../stores/useCartStore";
+import { useIsOffline } from "./useIsOffline";
 import { orderKeys } from "./useOrders";
 import { restaurantKeys } from "./useRestaurants";
 import { useServices } from "./useServices";
@@ -41,11 +44,15 @@ export function usePickupSlotsQuery(restaurantId) {
 /**
  * Quotes the current cart. While a changed cart is quoted, `data` is the previous quote, so
  * `data.isAsap` tells which pickup choice it is for. Only `getCurrentQuote`'s result may be paid.
+ * Offline, the result has only `data`: the stored quote, unless the cart has changed since.
  */
 export function useQuoteQuery() {
 	const { apiClient } = useServices();
-	const cart = serializeCart(useCartStore());
-	return useQuery({
+	const isOffline = useIsOffline();
+	const { lastQuote, setLastQuote, ...cartState } = useCartStore();
+	const cart = serializeCart(cartState);
+	const cartHash = hashKey([cart]);
+	const query = useQuery({
 		queryKey: checkoutKeys.quote(cart),
 		queryFn: async () => ({ ...(await quoteOrder(apiClient, cart)), isAsap: !cart.pickupAt }),
 		enabled: cart.lines.length > 0,
@@ -55,6 +62,18 @@ export function useQuoteQuery() {
 		gcTime: 0,
 		refetchInterval: REFETCH_INTERVAL_MS,
 	});
+
+	const quote = getCurrentQuote(query);
+	useEffect(() => {
+		if (quote) {
+			setLastQuote({ cartHash, quote });
+		}
+	}, [cartHash, quote, setLastQuote]);
+
+	if (isOffline) {
+		return { data: lastQuote?.cartHash === cartHash ? lastQuote.quote : undefined };
+	}
+	return query;
 }
 
 /** Returns null if the quote is of an earlier cart, is old, is invalidated or failed to refetch. */
@@ -66,7 +85,7 @@ export function getCurrentQuote({ data, isSuccess, isPlaceholderData, isStale })
  * Looks up the cart's order id once it has been posted, because the response may have been lost.
  * `data` is null if the server has no such order.
  */
-export function useSubmittedOrderQuery() {
+export function useSubmittedOrderQuery({ shouldPoll }) {
 	const { apiClient } = useServices();
 	const { orderId, isSubmitted } = useCartStore();
 	const isPlacingOrder = useIsPlacingOrder();
@@ -75,7 +94,7 @@ export function useSubmittedOrderQuery() {
 		queryFn: () => findOrder(apiClient, orderId),
 		enabled: isSubmitted && !isPlacingOrder,
 		staleTime: 0,
-		refetchInterval: SUBMITTED_ORDER_POLL_INTERVAL_MS,
+		refetchInterval: shouldPoll && SUBMITTED_ORDER_POLL_INTERVAL_MS,
 		meta: { invalidatedBy: [{ type: "order", id: orderId }] },
 	});
 }
@@ -118,10 +137,11 @@ export function useIsPlacingOrder() {
 }
 
 /** @returns {import("../services/api/schema").Cart} */
-export function serializeCart({ restaurant, lines, pickupAt }) {
+export function serializeCart({ restaurant, lines, pickupAt, shouldUseStampReward }) {
 	return {
 		restaurantId: restaurant?.id,
 		pickupAt,
+		useStampReward: shouldUseStampReward,
 		lines: lines.map(({ menuItemId, quantity, chosenOptions, note }) => ({
 			menuItemId,
 			quantity,

@@ -26,7 +26,11 @@ import { usePaymentMethodsQuery } from "./useWallet";
 export function useCheckoutPayment() {
 	const cart = useCartStore();
 	const { data: paymentMethods } = usePaymentMethodsQuery();
-	const { data: submittedOrder, isSuccess, errorUpdateCount } = useSubmittedOrderQuery();
+	const {
+		data: submittedOrder,
+		isSuccess,
+		errorUpdateCount,
+	} = useSubmittedOrderQuery({ shouldPoll: true });
 	const isPaying = useIsPlacingOrder();
 
 	const paymentMethod = paymentMethods?.find(({ id, isDefault }) =>

@@ -9,6 +9,7 @@ import { createContext, useContext } from "react";
  * @property {import("../services/adapters/locationService").LocationService} locationService
  * @property {import("react").ComponentType<import("../services/adapters/MapView").MapViewProps>} MapView
  * @property {import("../services/adapters/pushService").PushService} pushService
+ * @property {import("../services/adapters/sharingService").SharingService} sharingService
  * @property {import("../services/adapters/tokenStorage").TokenStorage} tokenStorage
  */
 

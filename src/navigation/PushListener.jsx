@@ -3,7 +3,7 @@ import { useEffect } from "react";
 import { usePushRegistration } from "../hooks/usePushRegistration";
 import { useReadyAlerts } from "../hooks/useReadyAlerts";
 import { useServices } from "../hooks/useServices";
-import { navigationRef } from "./navigationRef";
+import { openOrder } from "./openOrder";
 
 /** Handles pushes and ready alerts. It is mounted only while the routes that they open exist. */
 export default function PushListener() {
@@ -21,8 +21,4 @@ function openPushTarget({ orderId }) {
 	if (orderId) {
 		openOrder(orderId);
 	}
-}
-
-function openOrder(orderId) {
-	navigationRef.navigate("OrderStatus", { orderId });
 }

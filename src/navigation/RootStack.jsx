@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 
+import PlacedCartListener from "./PlacedCartListener";
 import PushListener from "./PushListener";
 import { SIGNED_IN_ROUTES } from "./routes";
 import { CUSTOMER_TABS_ROUTE } from "./routes/customerTabs";
@@ -38,7 +39,12 @@ export default function RootStack() {
 					<Stack.Screen key={name} name={name} getComponent={getComponent} options={options} />
 				))}
 			</Stack.Navigator>
-			{(stage === "customer" || stage === "staff") && <PushListener />}
+			{(stage === "customer" || stage === "staff") && (
+				<>
+					<PushListener />
+					<PlacedCartListener />
+				</>
+			)}
 		</>
 	);
 }

@@ -27,13 +27,18 @@ const EMPTY_CART = {
 	restaurant: null,
 	/** @type {CartLine[]} */
 	lines: [],
-	// These four are stored with the cart, so that Pay repeats the identical request after a restart.
+	/** @type {import("../services/api/schema").UnavailableLine[]} The lines that a reorder omitted. */
+	unavailableLines: [],
+	/** @type {{cartHash: string, quote: object} | null} For display while offline. */
+	lastQuote: null,
+	// These five are stored with the cart, so that Pay repeats the identical request after a restart.
 	orderId: null,
 	pickupCode: null,
 	/** Null for ASAP. */
 	pickupAt: null,
 	/** Null for the default card. */
 	paymentMethodId: null,
+	shouldUseStampReward: false,
 	/** True once `orderId` has been posted, after which the server may hold that order. */
 	isSubmitted: false,
 };
@@ -46,7 +51,26 @@ export const useCartStore = create(
 			/** Discards a cart of another restaurant; the caller asks the user first. */
 			addLine(restaurant, line) {
 				const cart = get().restaurant?.id === restaurant.id ? get() : createCart(restaurant, get());
-				set({ ...cart, lines: mergeLines([...cart.lines, createLine(line, randomUUID())]) });
+				set({
+					...cart,
+					lines: mergeLines([...cart.lines, createLine(line, randomUUID())]),
+					unavailableLines: cart.unavailableLines.filter(
+						({ menuItemId }) => menuItemId !== line.menuItemId,
+					),
+				});
+			},
+
+			/** Discards the current cart; the caller asks the user first. */
+			replaceCart(restaurant, { lines, unavailableLines }) {
+				set({
+					...createCart(restaurant, get()),
+					lines: mergeLines(lines.map((line) => createLine(line, randomUUID()))),
+					unavailableLines,
+				});
+			},
+
+			dismissUnavailableLines() {
+				set({ unavailableLines: [] });
 			},
 
 			replaceLine(key, newLine) {
@@ -70,6 +94,14 @@ export const useCartStore = create(
 
 			setPaymentMethodId(paymentMethodId) {
 				set({ paymentMethodId });
+			},
+
+			setShouldUseStampReward(shouldUseStampReward) {
+				set({ shouldUseStampReward });
+			},
+
+			setLastQuote(lastQuote) {
+				set({ lastQuote });
 			},
 
 			markSubmitted() {

@@ -92,3 +92,18 @@ export function getOrderDifferenceToast(order, { pickupAt, paymentMethod }) {
 	}
 	return sentences.length > 0 ? { title: "Check your order", message: sentences.join(" ") } : null;
 }
+
+/**
+ * Returns the user's text for what a stamp reward covers, including any value that `quote` forfeits.
+ * @param {import("../services/api/schema").QuoteResponse} quote
+ * @param {number} rewardValueCents
+ * @param {(amountCents: number) => string} formatPrice
+ */
+export function formatRewardCoverage(quote, rewardValueCents, formatPrice) {
+	const { stampRewardCents, rewardsAvailable } = quote;
+	const coverage = `Covers up to ${formatPrice(rewardValueCents)}`;
+	if (stampRewardCents > 0 && stampRewardCents < rewardValueCents) {
+		return `${coverage}. The ${formatPrice(rewardValueCents - stampRewardCents)} left over isn't kept.`;
+	}
+	return rewardsAvailable > 1 ? `${coverage} · You have ${rewardsAvailable}` : coverage;
+}

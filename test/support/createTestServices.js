@@ -19,6 +19,7 @@ export function createTestServices({ api, storedToken, position, pushPermission,
 			initialPermission: pushPermission,
 			launchPush,
 		}),
+		sharingService: { shareText: jest.fn(async () => {}) },
 		tokenStorage: createTokenStorage(storedToken),
 	};
 }

@@ -2,6 +2,7 @@ import { useEffect } from "react";
 
 import { getCurrentQuote } from "../../hooks/useCheckout";
 import { useFormatPrice } from "../../hooks/useFormatPrice";
+import { useIsOffline } from "../../hooks/useIsOffline";
 import { usePaymentMethodsQuery } from "../../hooks/useWallet";
 import { useCartStore } from "../../stores/useCartStore";
 import { getPaymentNotice, getQuoteNotice } from "../../utils/checkoutNotices";
@@ -58,12 +59,22 @@ export default function CheckoutFooter({
 
 function PayButton({ quoteQuery, payment, onChooseCard }) {
 	const formatPrice = useFormatPrice();
+	const isOffline = useIsOffline();
 	const { data: paymentMethods } = usePaymentMethodsQuery();
 	const { paymentMethod, error, isPaying, payTotal } = payment;
 	const quote = getCurrentQuote(quoteQuery);
 
 	if (isPaying) {
 		return <Button label="Paying" isLoading />;
+	}
+	if (isOffline && quoteQuery.data?.totalCents > 0) {
+		return (
+			<Button
+				icon="lock-closed"
+				label={`Pay ${formatPrice(quoteQuery.data.totalCents)}`}
+				disabled
+			/>
+		);
 	}
 	if (quote?.totalCents === 0) {
 		return <Button label="Place order" onPress={() => payTotal(0)} />;

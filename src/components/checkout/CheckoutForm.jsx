@@ -17,6 +17,8 @@ import PaymentMethodSheet from "./PaymentMethodSheet";
 import PickupCard from "./PickupCard";
 import PickupSlotSheet from "./PickupSlotSheet";
 import QuoteSummary from "./QuoteSummary";
+import StampRewardCard from "./StampRewardCard";
+import UnavailableLinesBanner from "./UnavailableLinesBanner";
 
 /**
  * Checkout for a cart that has lines.
@@ -62,13 +64,14 @@ export default function CheckoutForm({ restaurantId, payment }) {
 	);
 
 	return (
-		<Screen title="Checkout" footer={footer}>
+		<Screen title="Checkout" offlineMessage="You're offline. Your cart is saved." footer={footer}>
 			<QueryBoundary query={restaurantQuery} skeleton={<CheckoutSkeleton />}>
 				{(restaurant) => (
 					<View
 						aria-hidden={payment.isPaying}
 						style={[styles.form, payment.isPaying && styles.disabled]}
 					>
+						<UnavailableLinesBanner />
 						<PickupCard
 							restaurant={restaurant}
 							asapPickupAt={hasAsapQuote ? quoteQuery.data.promisedAt : null}
@@ -79,6 +82,12 @@ export default function CheckoutForm({ restaurantId, payment }) {
 							quoteQuery={quoteQuery}
 							onChooseTime={chooseTime}
 						/>
+						{quoteQuery.data?.rewardsAvailable > 0 && (
+							<StampRewardCard
+								quote={quoteQuery.data}
+								rewardValueCents={restaurant.rewardValueCents}
+							/>
+						)}
 						{quoteQuery.data?.totalCents !== 0 && (
 							<PaymentMethodCard paymentMethod={payment.paymentMethod} onPress={chooseCard} />
 						)}

@@ -1,3 +1,4 @@
+import { useIsOffline } from "../../hooks/useIsOffline";
 import { usePaymentMethodsQuery } from "../../hooks/useWallet";
 import { CARD_LABELS, formatCardName } from "../../utils/paymentMethods";
 import Banner from "../ui/Banner";
@@ -14,8 +15,12 @@ import SkeletonGroup from "../ui/SkeletonGroup";
  * @param {() => void} props.onPress
  */
 export default function PaymentMethodCard({ paymentMethod, onPress }) {
-	const { isPending, isError, refetch } = usePaymentMethodsQuery();
+	const { data: paymentMethods, isPending, isError, refetch } = usePaymentMethodsQuery();
+	const isOffline = useIsOffline();
 
+	if (isOffline && !paymentMethods) {
+		return null;
+	}
 	if (isPending) {
 		return (
 			<SkeletonGroup>
@@ -23,7 +28,7 @@ export default function PaymentMethodCard({ paymentMethod, onPress }) {
 			</SkeletonGroup>
 		);
 	}
-	if (isError && !paymentMethod) {
+	if (isError && !paymentMethods) {
 		return (
 			<Banner
 				tone="danger"

@@ -1,16 +1,31 @@
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { getCurrentQuote } from "../../hooks/useCheckout";
+import { useIsOffline } from "../../hooks/useIsOffline";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
+import { selectSubtotalCents, useCartStore } from "../../stores/useCartStore";
+import AmountRow from "../order/AmountRow";
 import AmountSummary from "../order/AmountSummary";
 import AppText from "../ui/AppText";
 import SkeletonGroup from "../ui/SkeletonGroup";
 import AmountSummarySkeleton from "./AmountSummarySkeleton";
 
-/** The quoted amounts, dimmed while they are out of date. */
+/** The quoted amounts, dimmed while they are refetched. Offline without a quote, the subtotal. */
 export default function QuoteSummary({ quoteQuery }) {
 	const styles = useThemedStyles(createStyleSheet);
+	const isOffline = useIsOffline();
+	const subtotalCents = useCartStore(selectSubtotalCents);
 
+	if (isOffline && !quoteQuery.data) {
+		return (
+			<View style={styles.summary}>
+				<AmountRow label="Subtotal" amountCents={subtotalCents} variant="subheading" />
+				<AppText variant="caption" color="textSecondary">
+					{"You'll see the tax and your total once you're back online."}
+				</AppText>
+			</View>
+		);
+	}
 	if (quoteQuery.isError) {
 		return (
 			<AppText variant="caption" color="textSecondary" align="center">
@@ -28,7 +43,7 @@ export default function QuoteSummary({ quoteQuery }) {
 	return (
 		<AmountSummary
 			amounts={quoteQuery.data}
-			style={[styles.summary, !getCurrentQuote(quoteQuery) && styles.stale]}
+			style={[styles.summary, !isOffline && !getCurrentQuote(quoteQuery) && styles.stale]}
 		/>
 	);
 }

@@ -1,9 +1,8 @@
 import { StyleSheet, View } from "react-native";
 
-import { useFormatPrice } from "../../hooks/useFormatPrice";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
-import AppText from "../ui/AppText";
 import Divider from "../ui/Divider";
+import AmountRow from "./AmountRow";
 
 /**
  * The subtotal, tax, discounts and total of an order or a quote. A discount of 0 is omitted.
@@ -32,24 +31,8 @@ export default function AmountSummary({ amounts, style }) {
 	);
 }
 
-function AmountRow({ label, amountCents, ...textProps }) {
-	const styles = useThemedStyles(createStyleSheet);
-	const formatPrice = useFormatPrice();
-
-	return (
-		<View accessible style={styles.row}>
-			<AppText style={styles.label} {...textProps}>
-				{label}
-			</AppText>
-			<AppText {...textProps}>{formatPrice(amountCents)}</AppText>
-		</View>
-	);
-}
-
 function createStyleSheet({ spacing }) {
 	return StyleSheet.create({
 		summary: { gap: spacing.sm },
-		row: { flexDirection: "row", gap: spacing.md },
-		label: { flex: 1 },
 	});
 }

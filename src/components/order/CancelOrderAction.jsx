@@ -25,7 +25,12 @@ export default function CancelOrderAction({ order }) {
 	return (
 		<>
 			{isCancellable && (
-				<Button label="Cancel order" variant="dangerText" onPress={requestCancellation} />
+				<Button
+					label="Cancel order"
+					variant="dangerText"
+					requiresConnection
+					onPress={requestCancellation}
+				/>
 			)}
 			{isCancelRequested && order.isActive && order.acceptedAt !== null && (
 				<Banner

@@ -5,13 +5,15 @@ import { useFormatPrice } from "../../hooks/useFormatPrice";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
 import { formatLineTitle } from "../../utils/orderLines";
 import { formatOrderDate, formatPaymentStatus, getOrderStatus } from "../../utils/orderStatus";
+import AppPressable from "../ui/AppPressable";
 import AppText from "../ui/AppText";
 import Badge from "../ui/Badge";
 import Card from "../ui/Card";
+import ReorderButton from "./ReorderButton";
 import RestaurantThumbnail from "./RestaurantThumbnail";
 
 /**
- * An inactive order's outcome, lines and payment. A press opens OrderStatus.
+ * An inactive order's outcome, lines and payment, with Reorder. A press on the summary opens OrderStatus.
  *
  * @param {object} props
  * @param {import("../../services/api/schema").OrderResponse} props.order
@@ -24,24 +26,32 @@ export default function PastOrderCard({ order, now }) {
 	const { tone, label } = getOrderStatus(order, now);
 
 	return (
-		<Card
-			style={styles.card}
-			onPress={() => navigation.navigate("OrderStatus", { orderId: order.id })}
-		>
-			<RestaurantThumbnail restaurant={order.restaurant} />
-			<View style={styles.texts}>
-				<View style={styles.titleRow}>
-					<AppText variant="bodyStrong" numberOfLines={2} style={styles.title}>
-						{order.restaurant.name}
+		<Card isPadded={false}>
+			<AppPressable
+				style={styles.summary}
+				onPress={() => navigation.navigate("OrderStatus", { orderId: order.id })}
+			>
+				<RestaurantThumbnail restaurant={order.restaurant} />
+				<View style={styles.texts}>
+					<View style={styles.titleRow}>
+						<AppText variant="bodyStrong" numberOfLines={2} style={styles.title}>
+							{order.restaurant.name}
+						</AppText>
+						<Badge tone={tone} label={label} />
+					</View>
+					<AppText variant="caption" color="textSecondary" numberOfLines={2}>
+						{order.lines.map(formatLineTitle).join(", ")}
 					</AppText>
-					<Badge tone={tone} label={label} />
 				</View>
-				<AppText variant="caption" color="textSecondary" numberOfLines={1}>
-					{order.lines.map(formatLineTitle).join(", ")}
-				</AppText>
-				<AppText variant="caption" color="textSecondary">
-					{formatOrderDate(order, now)} · {formatPaymentStatus(order, formatPrice)}
-				</AppText>
+			</AppPressable>
+			<View style={styles.footer}>
+				<View accessible style={styles.texts}>
+					<AppText variant="captionStrong">{formatPaymentStatus(order, formatPrice)}</AppText>
+					<AppText variant="caption" color="textSecondary">
+						{formatOrderDate(order, now)}
+					</AppText>
+				</View>
+				<ReorderButton order={order} variant="secondary" size="small" />
 			</View>
 		</Card>
 	);
@@ -49,7 +59,19 @@ export default function PastOrderCard({ order, now }) {
 
 function createStyleSheet({ spacing }) {
 	return StyleSheet.create({
-		card: { flexDirection: "row", alignItems: "center", gap: spacing.md },
+		summary: {
+			flexDirection: "row",
+			alignItems: "center",
+			gap: spacing.md,
+			padding: spacing.lg,
+			paddingBottom: spacing.md,
+		},
+		footer: {
+			flexDirection: "row",
+			alignItems: "center",
+			paddingHorizontal: spacing.lg,
+			paddingBottom: spacing.md,
+		},
 		texts: { flex: 1, gap: 2 },
 		titleRow: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
 		title: { flex: 1 },

@@ -4,10 +4,11 @@ import { formatOrderDate } from "../../utils/orderStatus";
 import Button from "../ui/Button";
 import ListCard from "../ui/ListCard";
 import ListRow from "../ui/ListRow";
+import ReorderButton from "./ReorderButton";
 import RestaurantThumbnail from "./RestaurantThumbnail";
 
 /**
- * Links an inactive order to its restaurant and, if the restaurant refused it, to Home.
+ * Reorder and the restaurant's link for an inactive order. A refused order also links to Home.
  *
  * @param {object} props
  * @param {import("../../services/api/schema").OrderResponse} props.order
@@ -16,15 +17,17 @@ import RestaurantThumbnail from "./RestaurantThumbnail";
 export default function PastOrderSection({ order, now }) {
 	const navigation = useNavigation();
 	const { restaurant, rejectionCause } = order;
+	const isRefused = rejectionCause === "staff" || rejectionCause === "timeout";
 
 	return (
 		<>
-			{(rejectionCause === "staff" || rejectionCause === "timeout") && (
+			{isRefused && (
 				<Button
 					label="Find another place"
 					onPress={() => navigation.popTo("CustomerTabs", { screen: "Home" })}
 				/>
 			)}
+			<ReorderButton order={order} variant={isRefused ? "secondary" : "primary"} />
 			<ListCard>
 				<ListRow
 					title={restaurant.name}

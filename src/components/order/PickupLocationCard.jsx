@@ -1,12 +1,10 @@
 import { Linking, StyleSheet, View } from "react-native";
 
 import { getCuisine } from "../../constants/cuisines";
-import { useSavedPlacesQuery } from "../../hooks/usePlaces";
 import { useServices } from "../../hooks/useServices";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
 import { showToast } from "../../stores/useToastStore";
 import { buildDirectionsUrl } from "../../utils/buildDirectionsUrl";
-import { findWalkingOrigin } from "../../utils/findWalkingOrigin";
 import { splitAddress } from "../../utils/geocodeResults";
 import AppText from "../ui/AppText";
 import Badge from "../ui/Badge";
@@ -14,15 +12,15 @@ import Button from "../ui/Button";
 import Card from "../ui/Card";
 
 /**
- * A restaurant's map and address, the walking time from the nearest saved place, and Directions.
+ * A restaurant's map and address, the walking time from origin, and Directions.
  *
  * @param {object} props
  * @param {import("../../services/api/schema").RestaurantSummary} props.restaurant
+ * @param {ReturnType<typeof import("../../utils/findWalkingOrigin").findWalkingOrigin>} props.origin
  */
-export default function PickupLocationCard({ restaurant }) {
+export default function PickupLocationCard({ restaurant, origin }) {
 	const { MapView } = useServices();
 	const styles = useThemedStyles(createStyleSheet);
-	const origin = findWalkingOrigin(useSavedPlacesQuery().data, restaurant);
 	const { id, name, address, lat, lng, cuisines } = restaurant;
 	const { illustration } = getCuisine(cuisines[0]);
 	const { firstLine, secondLine } = splitAddress(address);

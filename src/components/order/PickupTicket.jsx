@@ -1,16 +1,15 @@
 import { StyleSheet, View } from "react-native";
 import QRCode from "react-native-qrcode-svg";
-import Svg, { Line } from "react-native-svg";
 
 import { useAppTheme } from "../../hooks/useAppTheme";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
 import AppText from "../ui/AppText";
 import Gradient from "../ui/Gradient";
+import NotchedDivider from "./NotchedDivider";
 import PickupCode from "./PickupCode";
 
 const QR_CODE_SIZE = 104;
 const QR_CODE_QUIET_ZONE = 14;
-const NOTCH_SIZE = 22;
 
 /**
  * A pickup code in digits and as a QR code, which encodes nothing else.
@@ -21,7 +20,7 @@ const NOTCH_SIZE = 22;
  * @param {string} props.trailingLabel Shown at the right edge, such as the amount paid.
  */
 export default function PickupTicket({ code, label, trailingLabel }) {
-	const { colors, gradients } = useAppTheme();
+	const { gradients } = useAppTheme();
 	const styles = useThemedStyles(createStyleSheet);
 
 	return (
@@ -43,23 +42,7 @@ export default function PickupTicket({ code, label, trailingLabel }) {
 					<QRCode value={code} size={QR_CODE_SIZE} quietZone={QR_CODE_QUIET_ZONE} />
 				</View>
 			</View>
-			<View aria-hidden style={styles.separator}>
-				<View style={styles.notch} />
-				{/* iOS doesn't draw a dashed border on a single side. */}
-				<View style={styles.dashedLine}>
-					<Svg width="100%" height={2}>
-						<Line
-							x2="100%"
-							y1={1}
-							y2={1}
-							stroke={colors.onPrimary}
-							strokeWidth={2}
-							strokeDasharray="6 5"
-						/>
-					</Svg>
-				</View>
-				<View style={styles.notch} />
-			</View>
+			<NotchedDivider color="onPrimary" />
 			<View style={styles.footer}>
 				<AppText variant="bodyStrong" color="onPrimary" style={styles.label}>
 					{label}
@@ -72,7 +55,7 @@ export default function PickupTicket({ code, label, trailingLabel }) {
 	);
 }
 
-function createStyleSheet({ colors, radii, spacing }) {
+function createStyleSheet({ radii, spacing }) {
 	return StyleSheet.create({
 		ticket: { borderRadius: radii.hero, overflow: "hidden" },
 		codeRow: {
@@ -84,19 +67,6 @@ function createStyleSheet({ colors, radii, spacing }) {
 		},
 		codeTexts: { flex: 1 },
 		qrCode: { borderRadius: radii.control, overflow: "hidden" },
-		separator: {
-			flexDirection: "row",
-			alignItems: "center",
-			gap: spacing.sm,
-			marginHorizontal: -NOTCH_SIZE / 2,
-		},
-		notch: {
-			width: NOTCH_SIZE,
-			height: NOTCH_SIZE,
-			borderRadius: radii.pill,
-			backgroundColor: colors.background,
-		},
-		dashedLine: { flex: 1, opacity: 0.3 },
 		footer: {
 			flexDirection: "row",
 			flexWrap: "wrap",

@@ -9,18 +9,32 @@ import PastOrderSection from "../order/PastOrderSection";
 import PickupSection from "../order/PickupSection";
 import StatusGlow from "../order/StatusGlow";
 import StatusHeadline from "../order/StatusHeadline";
+import OrderStampCard from "../rewards/OrderStampCard";
+import Button from "../ui/Button";
 import QueryBoundary from "../ui/QueryBoundary";
 import Screen from "../ui/Screen";
 
-export default function OrderStatusScreen({ route }) {
+export default function OrderStatusScreen({ navigation, route }) {
 	const { orderId } = route.params;
 	const orderQuery = useOrderQuery(orderId);
 	const now = useNow(STATUS_UPDATE_INTERVAL_MS);
 	const status = orderQuery.data && getOrderStatus(orderQuery.data, now);
+	const receiptLink = orderQuery.data?.acceptedAt && (
+		<Button
+			label="Receipt"
+			variant="text"
+			size="small"
+			onPress={() => navigation.navigate("Receipt", { orderId })}
+		/>
+	);
 
 	return (
 		// A push can change orderId on the open screen; the key resets its scroll offset and dialog.
-		<Screen key={orderId} background={status && <StatusGlow tone={status.tone} />}>
+		<Screen
+			key={orderId}
+			headerAction={receiptLink}
+			background={status && <StatusGlow tone={status.tone} />}
+		>
 			<QueryBoundary query={orderQuery} skeleton={<OrderStatusSkeleton />}>
 				{(order) => <OrderStatusContent order={order} status={status} now={now} />}
 			</QueryBoundary>
@@ -36,7 +50,8 @@ function OrderStatusContent({ order, status, now }) {
 		<>
 			<StatusHeadline headline={status.headline} message={status.message} />
 			{hasTimeline && <OrderTimeline order={order} tone={status.tone} />}
-			{isAwaitingPickup && <PickupSection order={order} />}
+			{isAwaitingPickup && <PickupSection order={order} now={now} />}
+			<OrderStampCard order={order} />
 			{!order.isActive && <PastOrderSection order={order} now={now} />}
 			<OrderDetails order={order} />
 			<CancelOrderAction order={order} />

@@ -4,4 +4,9 @@ export const ORDER_ROUTES = [
 		linking: "orders/:orderId",
 		getComponent: () => require("../../components/screens/OrderStatusScreen").default,
 	},
+	{
+		name: "Receipt",
+		linking: "orders/:orderId/receipt",
+		getComponent: () => require("../../components/screens/ReceiptScreen").default,
+	},
 ];

@@ -31,3 +31,13 @@ export function quoteOrder(apiClient, cart) {
 export function placeOrder(apiClient, order) {
 	return apiClient.POST("/orders", { body: order });
 }
+
+/**
+ * Splits an order's lines into those available now, at current prices, and the rest.
+ * @param {ApiClient} apiClient
+ * @param {string} orderId
+ * @returns {Promise<Schema.ReorderResponse>}
+ */
+export function prepareReorder(apiClient, orderId) {
+	return apiClient.GET("/orders/{order_id}/reorder", { params: { path: { order_id: orderId } } });
+}

@@ -2,10 +2,20 @@ import { buildPickupSlot } from "../../../factories/checkout";
 import { buildOrder, buildOrderLine, buildQuote } from "../../../factories/orders";
 import { createList, getRecordById } from "../responses";
 
-export const createState = () => ({ pickupSlots: [buildPickupSlot()], quote: buildQuote() });
+export const createState = () => ({
+	pickupSlots: [buildPickupSlot()],
+	quote: buildQuote(),
+	/** The response to a reorder. Null returns all of the order's lines as available. */
+	reorder: null,
+});
 
 export const routes = {
 	"GET /restaurants/{restaurant_id}/pickup-slots": ({ state }) => createList(state.pickupSlots),
+	"GET /orders/{order_id}/reorder": ({ state, params }) =>
+		state.reorder ?? {
+			lines: getRecordById(state.orders, params.order_id).lines,
+			unavailableLines: [],
+		},
 	"POST /orders/quote": ({ state }) => state.quote,
 	"POST /orders": ({ state, body }) => {
 		const order = buildOrder({
