@@ -2,6 +2,7 @@ import { createCustomer } from "./setup/accounts";
 import { savePlace, SEED_PLACE } from "./setup/places";
 import { createRestaurant } from "./setup/restaurants";
 import { expect, test } from "./support/fixtures";
+import { waitForRoute } from "./support/network";
 
 test("a cuisine chip lists only that cuisine", async ({ api, openApp }) => {
 	const page = await openApp(await createCustomer(api, { place: SEED_PLACE }));
@@ -30,4 +31,25 @@ test("the selected place survives a restart", async ({ api, openApp }) => {
 	await page.reload();
 
 	await expect(page.getByRole("button", { name: "Pickup near 415 Mission St" })).toBeVisible();
+});
+
+test("the current location lists the restaurants near the device", async ({ api, openApp }) => {
+	const page = await openApp(await createCustomer(api), { position: SEED_PLACE });
+	await page.getByRole("button", { name: "Pickup near" }).click();
+
+	await page.getByRole("radio", { name: /Current location/ }).click();
+
+	await expect(page.getByRole("button", { name: /La Esquina/ })).toBeVisible();
+});
+
+test("Favourites lists only the restaurant whose heart was pressed", async ({ api, openApp }) => {
+	const page = await openApp(await createCustomer(api, { place: SEED_PLACE }));
+	await Promise.all([
+		waitForRoute(page, "PUT /restaurants/{id}/favorite"),
+		page.getByRole("checkbox", { name: "Favourite La Esquina" }).click(),
+	]);
+
+	await page.getByRole("checkbox", { name: "Favourites" }).click();
+
+	await expect(page.getByTestId("restaurant-card")).toHaveText([/La Esquina/]);
 });

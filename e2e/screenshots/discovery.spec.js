@@ -1,16 +1,22 @@
 import { createCustomer } from "../setup/accounts";
 import { setClock } from "../setup/clock";
+import { acceptOrder, markOrderCollected, markOrderReady } from "../setup/merchantQueue";
+import { placeOrder } from "../setup/orders";
 import { SEED_PLACE } from "../setup/places";
 import { createRestaurant } from "../setup/restaurants";
 import { captureScreen } from "../support/captureScreen";
 import { expect, test } from "../support/fixtures";
-import { disconnectRoute, holdRoute } from "../support/network";
+import { failRoute, holdRoute } from "../support/network";
 
 test("home, among the seeded restaurants", async ({ api, openApp }) => {
 	const page = await openApp(await createCustomer(api, { place: SEED_PLACE }));
 	const cards = page.getByTestId("restaurant-card");
 	await expect(cards.first()).toBeVisible();
 	await captureScreen(page, "home");
+
+	await page.getByRole("button", { name: "Show map" }).click();
+	await captureScreen(page, "home-map");
+	await page.getByRole("button", { name: "Show list" }).click();
 
 	await page.getByRole("checkbox", { name: "Noodles" }).click();
 	await expect(cards).toHaveCount(2);
@@ -20,7 +26,7 @@ test("home, among the seeded restaurants", async ({ api, openApp }) => {
 	await captureScreen(page, "home-places");
 	await page.getByRole("button", { name: "Close", exact: true }).click();
 
-	await disconnectRoute(page, "GET /restaurants");
+	await failRoute(page, "GET /restaurants");
 	await page.getByRole("checkbox", { name: "Coffee" }).click();
 	await expect(page.getByRole("button", { name: "Try again" })).toBeVisible();
 	await captureScreen(page, "home-failed");
@@ -54,4 +60,34 @@ test("home, with only distant and unavailable restaurants", async ({ api, openAp
 	await widenButton.click();
 	await expect(page.getByTestId("restaurant-card")).toHaveCount(2);
 	await captureScreen(page, "home-closed");
+});
+
+test("home, for a returning customer", async ({ api, openApp }) => {
+	const place = { address: "200 E Santa Clara St, San Jose, CA", lat: 37.338, lng: -121.886 };
+	const merchant = await createRestaurant(api, {
+		loyaltyEnabled: true,
+		lat: 37.34,
+		lng: place.lng,
+	});
+	const customer = await createCustomer(api, { place });
+	const pastOrder = await placeOrder(customer, merchant);
+	await acceptOrder(merchant.owner, pastOrder);
+	await markOrderReady(merchant.owner, pastOrder);
+	await markOrderCollected(merchant.owner, pastOrder);
+	await acceptOrder(merchant.owner, await placeOrder(customer, merchant));
+	const page = await openApp(customer);
+	await page.getByRole("checkbox", { name: "Favourite Kumo Noodle Bar" }).click();
+	await captureScreen(page, "home-returning");
+
+	await page.getByRole("button", { name: /^Search places/ }).click();
+	await page.getByRole("textbox", { name: "Search" }).fill("gyoza");
+	await page.getByRole("button", { name: /Gyoza/ }).click();
+	await page.getByRole("button", { name: /Add to cart/ }).click();
+	await page.getByRole("button", { name: "Back" }).click();
+	await captureScreen(page, "home-cart");
+
+	await page.getByRole("button", { name: "Pickup near" }).click();
+	await page.getByRole("radio", { name: /Current location/ }).click();
+	await expect(page.getByText("Location is off for Swingby")).toBeVisible();
+	await captureScreen(page, "home-location-refused");
 });

@@ -1,9 +1,61 @@
-import { useMutation } from "@tanstack/react-query";
+import { useMutation, useQuery } from "@tanstack/react-query";
 
+import { usePreferencesStore } from "../stores/usePreferencesStore";
+import { showToast } from "../stores/useToastStore";
+import { calculateDistanceMeters } from "../utils/distance";
+import { openLocationSettings } from "../utils/openLocationSettings";
 import { useServices } from "./useServices";
+
+const MIN_DISPLACEMENT_METERS = 75;
+
+const FAILURE_TOASTS = {
+	location_refused: {
+		title: "Location is off for Swingby",
+		message: "We'll use your saved places. Tap to allow it in Settings.",
+		onPress: openLocationSettings,
+	},
+	location_unavailable: {
+		title: "We couldn't find where you are",
+		message: "We'll use your saved places for now.",
+	},
+};
 
 /** Resolves to `{lat, lng}`. `error.code` is `location_refused` or `location_unavailable`. */
 export function useCurrentPositionMutation() {
 	const { locationService } = useServices();
 	return useMutation({ mutationFn: () => locationService.getCurrentPosition() });
+}
+
+/**
+ * Reads the device's position while `isCurrentLocationSelected` is true. A failure resets that
+ * preference, because an automatic refetch would repeat the system's permission prompt.
+ */
+export function useCurrentPositionQuery() {
+	const { locationService } = useServices();
+	const isSelected = usePreferencesStore((state) => state.isCurrentLocationSelected);
+	const setIsSelected = usePreferencesStore((state) => state.setIsCurrentLocationSelected);
+	return useQuery({
+		queryKey: ["currentPosition"],
+		async queryFn() {
+			try {
+				return await locationService.getCurrentPosition();
+			} catch (error) {
+				setIsSelected(false);
+				showToast(FAILURE_TOASTS[error.code] ?? FAILURE_TOASTS.location_unavailable);
+				throw error;
+			}
+		},
+		enabled: isSelected,
+		// Not "always": Android's permission request itself causes a focus event.
+		refetchOnWindowFocus: true,
+		structuralSharing: filterPositionJitter,
+	});
+}
+
+// The position is part of the restaurant list's query key, so each change reloads that list.
+function filterPositionJitter(previousPosition, position) {
+	const isUnchanged =
+		previousPosition &&
+		calculateDistanceMeters(previousPosition, position) < MIN_DISPLACEMENT_METERS;
+	return isUnchanged ? previousPosition : position;
 }

@@ -13,14 +13,22 @@ export const restaurantKeys = {
 	menu: (restaurantId) => [...restaurantKeys.detail(restaurantId), "menu"],
 };
 
-/** @param {{lat: number, lng: number, radius?: number, cuisine?: string}} filters */
+/** @param {import("../utils/restaurantFilters").RestaurantFilters & {lat: number, lng: number}} filters */
 export function useNearbyRestaurantsQuery(filters) {
 	const { apiClient } = useServices();
 	return useInfiniteQuery({
 		...CURSOR_PAGINATION,
 		queryKey: restaurantKeys.list(filters),
 		queryFn: ({ pageParam }) => listRestaurants(apiClient, { ...filters, cursor: pageParam }),
+		// Avoids a skeleton between keystrokes.
+		placeholderData: filters.q ? keepPreviousMatches : undefined,
+		meta: { invalidatedBy: [{ type: "rewards" }] },
 	});
+}
+
+// An empty placeholder would report no matches for a search that is still loading.
+function keepPreviousMatches(previousData) {
+	return previousData?.pages[0].items.length > 0 ? previousData : undefined;
 }
 
 export function useRestaurantQuery(restaurantId) {
@@ -29,6 +37,7 @@ export function useRestaurantQuery(restaurantId) {
 		queryKey: restaurantKeys.detail(restaurantId),
 		queryFn: () => getRestaurant(apiClient, restaurantId),
 		refetchInterval: AVAILABILITY_REFETCH_INTERVAL_MS,
+		meta: { invalidatedBy: [{ type: "rewards" }] },
 	});
 }
 

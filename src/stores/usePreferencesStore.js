@@ -12,7 +12,13 @@ export const usePreferencesStore = create(
 
 			/** @type {"home" | "work"} The saved place around which restaurants are listed. */
 			selectedPlaceKind: "work",
-			setSelectedPlaceKind: (selectedPlaceKind) => set({ selectedPlaceKind }),
+			setSelectedPlaceKind: (selectedPlaceKind) =>
+				set({ selectedPlaceKind, isCurrentLocationSelected: false }),
+
+			/** If true, the device's position takes precedence over `selectedPlaceKind`. */
+			isCurrentLocationSelected: false,
+			setIsCurrentLocationSelected: (isCurrentLocationSelected) =>
+				set({ isCurrentLocationSelected }),
 		}),
 		{ name: "swingby.preferences", storage: createJSONStorage(() => AsyncStorage) },
 	),

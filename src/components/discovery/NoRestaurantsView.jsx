@@ -1,51 +1,65 @@
-import { getCuisine } from "../../constants/cuisines";
+import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { formatDistance } from "../../utils/distance";
+import {
+	getEmptyResultMessage,
+	hasAttributeFilter,
+	WIDE_RADIUS_METERS,
+} from "../../utils/restaurantFilters";
 import EmptyStateView from "../ui/EmptyStateView";
-import { WIDE_RADIUS_METERS } from "./searchRadius";
 
 /**
- * The empty result, with the smallest change that can fill it: the radius, the cuisine, the address.
+ * The empty result, with the smallest change that can fill it: the radius, the other filters, the
+ * search text, the address.
  *
  * @param {object} props
- * @param {"home" | "work"} props.placeKind
- * @param {number} props.radiusMeters
- * @param {string} [props.cuisineId]
- * @param {(radiusMeters: number) => void} props.onRadiusChange
- * @param {() => void} props.onClearCuisine
+ * @param {import("../../hooks/useSelectedPlace").SelectedPlace} props.place
+ * @param {import("../../utils/restaurantFilters").RestaurantFilters} props.filters
+ * @param {(changes: object) => void} props.onFiltersChange
+ * @param {() => void} [props.onClearText] Required if `filters.q` is set.
  * @param {() => void} props.onChangeAddress
  */
 export default function NoRestaurantsView({
-	placeKind,
-	radiusMeters,
-	cuisineId,
-	onRadiusChange,
-	onClearCuisine,
+	place,
+	filters,
+	onFiltersChange,
+	onClearText,
 	onChangeAddress,
 }) {
-	const area = `within ${formatDistance(radiusMeters)} of ${placeKind}`;
-	const message = cuisineId
-		? `We found nothing for “${getCuisine(cuisineId).label}” ${area}.`
-		: `We found nothing ${area}.`;
+	const message = getEmptyResultMessage(filters, place);
+	useAnnouncement(message);
 
-	if (radiusMeters < WIDE_RADIUS_METERS) {
+	if (filters.radius < WIDE_RADIUS_METERS) {
 		return (
 			<EmptyStateView
 				illustration="magnifying-glass-tilted-left"
 				title={"No places match —\nwiden the area"}
 				message={message}
 				actionLabel={`Search within ${formatDistance(WIDE_RADIUS_METERS)}`}
-				onAction={() => onRadiusChange(WIDE_RADIUS_METERS)}
+				onAction={() => onFiltersChange({ radius: WIDE_RADIUS_METERS })}
 			/>
 		);
 	}
-	if (cuisineId) {
+	if (hasAttributeFilter(filters)) {
 		return (
 			<EmptyStateView
-				illustration={getCuisine(cuisineId).illustration}
+				illustration={filters.favoritesOnly ? "red-heart" : "fork-and-knife-with-plate"}
+				title={filters.favoritesOnly ? "Tap a heart to save a place" : "Fancy something else?"}
+				message={message}
+				actionLabel="Clear filters"
+				onAction={() =>
+					onFiltersChange({ cuisine: undefined, openNow: undefined, favoritesOnly: undefined })
+				}
+			/>
+		);
+	}
+	if (filters.q) {
+		return (
+			<EmptyStateView
+				illustration="fork-and-knife-with-plate"
 				title="Fancy something else?"
 				message={message}
-				actionLabel="Show all cuisines"
-				onAction={onClearCuisine}
+				actionLabel="Start a new search"
+				onAction={onClearText}
 			/>
 		);
 	}

@@ -1,6 +1,6 @@
 import { formatDistance } from "../../utils/distance";
+import { DEFAULT_RADIUS_METERS, WIDE_RADIUS_METERS } from "../../utils/restaurantFilters";
 import Chip from "../ui/Chip";
-import { DEFAULT_RADIUS_METERS, WIDE_RADIUS_METERS } from "./searchRadius";
 
 /**
  * Shows the search radius, and toggles it between the default and the wide one.

@@ -1,78 +1,69 @@
+import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { getCuisine } from "../../constants/cuisines";
 import { useMediaUrl } from "../../hooks/useMediaUrl";
-import { useNow } from "../../hooks/useNow";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
-import { formatDistance } from "../../utils/distance";
-import { getOpeningStatus } from "../../utils/openingStatus";
+import FavoriteButton from "../restaurant/FavoriteButton";
 import AppText from "../ui/AppText";
 import Badge from "../ui/Badge";
 import Card from "../ui/Card";
 import CoverImage from "../ui/CoverImage";
 import Icon from "../ui/Icon";
+import RestaurantSummary from "./RestaurantSummary";
 
 export const COVER_HEIGHT = 150;
-const STATUS_INTERVAL_MS = 60_000;
 
 /**
  * @param {object} props
  * @param {import("../../services/api/schema").RestaurantListItem} props.restaurant
- * @param {(restaurantId: string) => void} props.onPress
  */
-function RestaurantCard({ restaurant, onPress }) {
+function RestaurantCard({ restaurant }) {
+	const navigation = useNavigation();
 	const styles = useThemedStyles(createStyleSheet);
-	const { id, name, cuisines, distanceMeters, isOpen, photo, prepMinutesDefault } = restaurant;
+	const { id, cuisines, isOpen, photo, prepMinutesDefault } = restaurant;
 	const photoUrl = useMediaUrl(photo?.headerPath);
 
 	return (
-		<Card testID="restaurant-card" isPadded={false} onPress={() => onPress(id)}>
-			<CoverImage seed={id} uri={photoUrl} cuisineId={cuisines[0]} height={COVER_HEIGHT} />
-			<View style={styles.details}>
-				<AppText variant="subheading" numberOfLines={2}>
-					{name}
-				</AppText>
-				<AppText variant="caption" color="textSecondary">
-					{`${getCuisine(cuisines[0]).label} · ${formatDistance(distanceMeters)} · `}
-					<OpeningStatusText restaurant={restaurant} />
-				</AppText>
+		<View>
+			<Card
+				testID="restaurant-card"
+				isPadded={false}
+				onPress={() => navigation.navigate("Restaurant", { restaurantId: id })}
+			>
+				<CoverImage seed={id} uri={photoUrl} cuisineId={cuisines[0]} height={COVER_HEIGHT} />
+				<RestaurantSummary restaurant={restaurant} style={styles.summary} />
+				{/* Drawn over the cover, but last, so that screen readers start with the name. */}
+				{restaurant.unavailableReason ? (
+					<View style={styles.unavailableOverlay}>
+						<Icon name={isOpen ? "pause-circle" : "moon"} size={24} color="onOverlay" />
+						<AppText variant="bodyStrong" color="onOverlay">
+							{isOpen ? "Unavailable right now" : "Closed"}
+						</AppText>
+					</View>
+				) : (
+					<Badge
+						tone="overlay"
+						icon="time-outline"
+						label={`Ready in ${prepMinutesDefault} min`}
+						style={styles.prepBadge}
+					/>
+				)}
+			</Card>
+			{/* A sibling of the card, because screen readers can't reach a control inside a button. */}
+			<View style={styles.favoriteButton}>
+				<FavoriteButton restaurant={restaurant} variant="overlay" />
 			</View>
-			{/* Drawn over the cover, but last, so that screen readers start with the name. */}
-			{restaurant.unavailableReason ? (
-				<View style={styles.unavailableOverlay}>
-					<Icon name={isOpen ? "pause-circle" : "moon"} size={24} color="onOverlay" />
-					<AppText variant="bodyStrong" color="onOverlay">
-						{isOpen ? "Unavailable right now" : "Closed"}
-					</AppText>
-				</View>
-			) : (
-				<Badge
-					tone="overlay"
-					icon="time-outline"
-					label={`Ready in ${prepMinutesDefault} min`}
-					style={styles.prepBadge}
-				/>
-			)}
-		</Card>
+		</View>
 	);
 }
 
 export default memo(RestaurantCard);
 
-function OpeningStatusText({ restaurant }) {
-	const { label, color } = getOpeningStatus(restaurant, useNow(STATUS_INTERVAL_MS));
-
-	return (
-		<AppText variant="caption" color={color}>
-			{label}
-		</AppText>
-	);
-}
-
 function createStyleSheet({ colors, spacing }) {
 	return StyleSheet.create({
-		details: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+		summary: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+		favoriteButton: { position: "absolute", top: spacing.sm, right: spacing.sm },
 		prepBadge: { position: "absolute", top: spacing.md, left: spacing.md },
 		unavailableOverlay: {
 			position: "absolute",

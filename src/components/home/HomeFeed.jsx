@@ -1,71 +1,77 @@
-import { useNavigation, useScrollToTop } from "@react-navigation/native";
-import { useCallback, useRef, useState } from "react";
+import { useScrollToTop } from "@react-navigation/native";
+import { useRef } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { getCuisine } from "../../constants/cuisines";
-import { useNearbyRestaurantsQuery } from "../../hooks/useRestaurants";
+import { useActiveOrdersQuery } from "../../hooks/useOrders";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
+import { getOriginName } from "../../utils/restaurantFilters";
 import CuisineFilter from "../discovery/CuisineFilter";
-import NoRestaurantsView from "../discovery/NoRestaurantsView";
-import RadiusChip from "../discovery/RadiusChip";
+import FilterBar from "../discovery/FilterBar";
 import RestaurantCard from "../discovery/RestaurantCard";
 import RestaurantListSkeleton from "../discovery/RestaurantListSkeleton";
-import { DEFAULT_RADIUS_METERS } from "../discovery/searchRadius";
+import ActiveOrderCard from "../order/ActiveOrderCard";
+import ReorderStrip from "../order/ReorderStrip";
 import PagedList from "../ui/PagedList";
+import QueryRefreshControl from "../ui/QueryRefreshControl";
 import SectionHeader from "../ui/SectionHeader";
 
 /**
- * The scrolling content of Home: its sections, then the restaurants near place.
+ * The scrolling content of Home. Its sections are in the list's header, which mounts before the
+ * restaurants have loaded, so all requests run in parallel.
  *
- * @param {object} props
- * @param {import("../../services/api/schema").SavedPlaceResponse} props.place
- * @param {() => void} props.onChangeAddress
+ * @param {import("./HomeContent").HomeViewProps} props
  */
-export default function HomeFeed({ place, onChangeAddress }) {
+export default function HomeFeed({
+	place,
+	restaurantsQuery,
+	filters,
+	onFiltersChange,
+	emptyState,
+}) {
 	const styles = useThemedStyles(createStyleSheet);
-	const navigation = useNavigation();
 	const listRef = useRef(null);
-	const [cuisineId, setCuisineId] = useState();
-	const [radiusMeters, setRadiusMeters] = useState(DEFAULT_RADIUS_METERS);
-	const restaurantsQuery = useNearbyRestaurantsQuery({
-		lat: place.lat,
-		lng: place.lng,
-		radius: radiusMeters,
-		cuisine: cuisineId,
-	});
+	const activeOrdersQuery = useActiveOrdersQuery();
+	const { cuisine } = filters;
 	useScrollToTop(listRef);
 
-	const openRestaurant = useCallback(
-		(restaurantId) => navigation.navigate("Restaurant", { restaurantId }),
-		[navigation],
-	);
+	function refetchFeed() {
+		activeOrdersQuery.refetch();
+		return restaurantsQuery.refetch();
+	}
 
 	return (
 		<PagedList
 			ref={listRef}
 			testID="home-feed"
 			query={restaurantsQuery}
-			renderItem={({ item }) => <RestaurantCard restaurant={item} onPress={openRestaurant} />}
+			renderItem={({ item }) => <RestaurantCard restaurant={item} />}
+			refreshControl={<QueryRefreshControl query={{ refetch: refetchFeed }} />}
 			ListHeaderComponent={
 				<View style={styles.sections}>
-					<CuisineFilter cuisineId={cuisineId} onChange={setCuisineId} />
-					<SectionHeader
-						title={cuisineId ? getCuisine(cuisineId).label : `Near ${place.kind}`}
-						action={<RadiusChip radiusMeters={radiusMeters} onChange={setRadiusMeters} />}
+					<CuisineFilter
+						cuisineId={cuisine}
+						onChange={(value) => onFiltersChange({ cuisine: value })}
 					/>
+					{activeOrdersQuery.data?.map((order) => (
+						<ActiveOrderCard key={order.id} order={order} />
+					))}
+					{!cuisine && <ReorderStrip />}
+					<View>
+						<SectionHeader
+							title={cuisine ? getCuisine(cuisine).label : `Near ${getOriginName(place)}`}
+						/>
+						<FilterBar
+							filters={filters}
+							onChange={onFiltersChange}
+							hasCuisineChip={false}
+							style={styles.filterBar}
+						/>
+					</View>
 				</View>
 			}
 			skeleton={<RestaurantListSkeleton />}
-			emptyState={
-				<NoRestaurantsView
-					placeKind={place.kind}
-					radiusMeters={radiusMeters}
-					cuisineId={cuisineId}
-					onRadiusChange={setRadiusMeters}
-					onClearCuisine={() => setCuisineId(undefined)}
-					onChangeAddress={onChangeAddress}
-				/>
-			}
+			emptyState={emptyState}
 		/>
 	);
 }
@@ -73,6 +79,7 @@ export default function HomeFeed({ place, onChangeAddress }) {
 function createStyleSheet({ spacing }) {
 	return StyleSheet.create({
 		// The chips' touch targets already leave space above and below.
-		sections: { gap: spacing.xs, marginVertical: -spacing.xs },
+		sections: { gap: spacing.md, marginVertical: -spacing.xs },
+		filterBar: { marginTop: spacing.xs, marginHorizontal: -spacing.page },
 	});
 }

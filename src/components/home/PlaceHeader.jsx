@@ -1,6 +1,8 @@
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { PLACE_KIND_OPTIONS } from "../../constants/placeKinds";
+import { useCurrentPositionQuery } from "../../hooks/useCurrentPosition";
+import { usePlaceActions, useSelectedPlace } from "../../hooks/useSelectedPlace";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
 import { splitAddress } from "../../utils/geocodeResults";
 import AppPressable from "../ui/AppPressable";
@@ -14,13 +16,14 @@ const TOGGLE_WIDTH = 128;
  * The address around which restaurants are listed, and the toggle between saved places.
  *
  * @param {object} props
- * @param {import("../../services/api/schema").SavedPlaceResponse} [props.place]
  * @param {() => void} props.onAddressPress
- * @param {(kind: string) => void} props.onSelect
  */
-export default function PlaceHeader({ place, onAddressPress, onSelect }) {
+export default function PlaceHeader({ onAddressPress }) {
 	const styles = useThemedStyles(createStyleSheet);
 	const { fontScale } = useWindowDimensions();
+	const place = useSelectedPlace();
+	const { selectPlace } = usePlaceActions();
+	const { isLoading: isLocating } = useCurrentPositionQuery();
 	const addressLabel = place ? splitAddress(place.address).firstLine : "No address yet";
 
 	return (
@@ -31,7 +34,7 @@ export default function PlaceHeader({ place, onAddressPress, onSelect }) {
 				style={styles.addressButton}
 			>
 				<AppText variant="overline" color="textSecondary">
-					Pickup near
+					{isLocating ? "Finding you…" : "Pickup near"}
 				</AppText>
 				<View style={styles.addressRow}>
 					<AppText variant="subheading" numberOfLines={1} style={styles.address}>
@@ -44,7 +47,7 @@ export default function PlaceHeader({ place, onAddressPress, onSelect }) {
 				label="Saved place"
 				options={PLACE_KIND_OPTIONS}
 				value={place?.kind}
-				onChange={onSelect}
+				onChange={selectPlace}
 				style={{ width: TOGGLE_WIDTH * Math.max(1, fontScale) }}
 			/>
 		</View>

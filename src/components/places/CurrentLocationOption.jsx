@@ -1,11 +1,10 @@
-import { openSettings } from "expo-linking";
 import { ActivityIndicator } from "react-native";
 
 import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useAppTheme } from "../../hooks/useAppTheme";
 import { useCurrentPositionMutation } from "../../hooks/useCurrentPosition";
-import { showToast } from "../../stores/useToastStore";
 import { getErrorMessage } from "../../utils/getErrorMessage";
+import { openLocationSettings } from "../../utils/openLocationSettings";
 import Banner from "../ui/Banner";
 import ListCard from "../ui/ListCard";
 import ListRow from "../ui/ListRow";
@@ -30,7 +29,7 @@ export default function CurrentLocationOption({ onSuccess, onError }) {
 				<Banner
 					message={errorMessage}
 					actionLabel="Open Settings"
-					onAction={error.code === "location_refused" ? openSystemSettings : undefined}
+					onAction={error.code === "location_refused" ? openLocationSettings : undefined}
 				/>
 			)}
 			<ListCard>
@@ -45,14 +44,5 @@ export default function CurrentLocationOption({ onSuccess, onError }) {
 				/>
 			</ListCard>
 		</>
-	);
-}
-
-function openSystemSettings() {
-	openSettings().catch(() =>
-		showToast({
-			title: "Couldn't open Settings",
-			message: "Allow location for Swingby in your phone's settings.",
-		}),
 	);
 }

@@ -1,8 +1,19 @@
 export const RESTAURANT_ROUTES = [
 	{
+		name: "Search",
+		linking: "search",
+		getComponent: () => require("../../components/screens/SearchScreen").default,
+	},
+	{
 		name: "Restaurant",
 		linking: "restaurants/:restaurantId",
 		getComponent: () => require("../../components/screens/RestaurantScreen").default,
+	},
+	{
+		name: "MenuSearch",
+		linking: "restaurants/:restaurantId/search",
+		getComponent: () => require("../../components/screens/MenuSearchScreen").default,
+		options: { animation: "fade" },
 	},
 	{
 		name: "Item",

@@ -111,6 +111,15 @@ describe("filters", () => {
 		expect(await screen.findByText("Kumo Noodle Bar")).toBeOnTheScreen();
 	});
 
+	test("Favourites lists only the favorite restaurants", async () => {
+		const restaurants = [buildRestaurant(), buildRestaurant({ name: "Tide", isFavorite: true })];
+		const { user } = await renderApp({ state: { restaurants } });
+
+		await user.press(screen.getByRole("checkbox", { name: "Favourites" }));
+
+		expect(await screen.findByTestId("restaurant-card")).toHaveTextContent(/Tide/);
+	});
+
 	test.each(["Search within 10 km", "Within 3 km"])("%p widens the radius", async (name) => {
 		const { api, user } = await renderApp();
 
@@ -119,12 +128,12 @@ describe("filters", () => {
 		await expectLatestSearch(api, { radius: "10000" });
 	});
 
-	test("an empty cuisine within 10 km offers all cuisines", async () => {
+	test("an empty cuisine within 10 km offers to clear the filters", async () => {
 		const { user } = await renderApp({ state: { restaurants: [buildRestaurant()] } });
 		await user.press(screen.getByRole("checkbox", { name: "Sushi" }));
 		await user.press(screen.getByRole("button", { name: "Within 3 km" }));
 
-		await user.press(await screen.findByRole("button", { name: "Show all cuisines" }));
+		await user.press(await screen.findByRole("button", { name: "Clear filters" }));
 
 		expect(await screen.findByText("Kumo Noodle Bar")).toBeOnTheScreen();
 	});

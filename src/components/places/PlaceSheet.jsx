@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { PLACE_KINDS } from "../../constants/placeKinds";
 import { useSavedPlacesQuery } from "../../hooks/usePlaces";
+import { usePlaceActions, useSelectedPlace } from "../../hooks/useSelectedPlace";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
 import BottomSheet from "../modals/BottomSheet";
 import IconButton from "../ui/IconButton";
@@ -11,23 +12,21 @@ import ListRow from "../ui/ListRow";
 import OptionRow from "../ui/OptionRow";
 
 /**
- * Lists the saved places, to select, edit or add one.
+ * Selects the current location or a saved place, and edits or adds saved places.
  *
  * @param {object} props
  * @param {boolean} props.isVisible
- * @param {string} [props.selectedKind]
- * @param {(kind: string) => void} props.onSelect
- * @param {(kind: string) => void} props.onEdit Called once the sheet is hidden, because a field
- *   under a modal can't take the focus.
  * @param {() => void} props.onClose
  */
-export default function PlaceSheet({ isVisible, selectedKind, onSelect, onEdit, onClose }) {
+export default function PlaceSheet({ isVisible, onClose }) {
 	const styles = useThemedStyles(createStyleSheet);
 	const { data: savedPlaces } = useSavedPlacesQuery();
+	const selectedKind = useSelectedPlace()?.kind;
+	const { selectPlace, editPlace } = usePlaceActions();
 	const [kindToEdit, setKindToEdit] = useState(null);
 
 	function handleSelect(kind) {
-		onSelect(kind);
+		selectPlace(kind);
 		onClose();
 	}
 
@@ -36,10 +35,11 @@ export default function PlaceSheet({ isVisible, selectedKind, onSelect, onEdit, 
 		onClose();
 	}
 
+	// EditPlace opens after the exit animation, because a field under a modal can't take the focus.
 	function handleHidden() {
 		if (kindToEdit) {
 			setKindToEdit(null);
-			onEdit(kindToEdit);
+			editPlace(kindToEdit);
 		}
 	}
 
@@ -83,7 +83,19 @@ export default function PlaceSheet({ isVisible, selectedKind, onSelect, onEdit, 
 			onClose={onClose}
 			onHidden={handleHidden}
 		>
-			<ListCard>{PLACE_KINDS.map(renderRow)}</ListCard>
+			<ListCard>
+				<View style={styles.row}>
+					<View style={styles.option}>
+						<OptionRow
+							label="Current location"
+							description="Only checked while Swingby is open"
+							isSelected={selectedKind === "current"}
+							onPress={() => handleSelect("current")}
+						/>
+					</View>
+				</View>
+				{PLACE_KINDS.map(renderRow)}
+			</ListCard>
 		</BottomSheet>
 	);
 }

@@ -1,2 +1,0 @@
-export const DEFAULT_RADIUS_METERS = 3_000;
-export const WIDE_RADIUS_METERS = 10_000;

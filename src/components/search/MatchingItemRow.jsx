@@ -1,0 +1,42 @@
+import { useNavigation } from "@react-navigation/native";
+import { StyleSheet } from "react-native";
+
+import { useFormatPrice } from "../../hooks/useFormatPrice";
+import { useThemedStyles } from "../../hooks/useThemedStyles";
+import AppPressable from "../ui/AppPressable";
+import AppText from "../ui/AppText";
+import Icon from "../ui/Icon";
+
+/**
+ * The menu item that matches the search text. A press opens Item.
+ *
+ * @param {object} props
+ * @param {string} props.restaurantId
+ * @param {import("../../services/api/schema").MatchingMenuItem} props.menuItem
+ */
+export default function MatchingItemRow({ restaurantId, menuItem }) {
+	const navigation = useNavigation();
+	const styles = useThemedStyles(createStyleSheet);
+	const formatPrice = useFormatPrice();
+
+	return (
+		<AppPressable
+			onPress={() => navigation.navigate("Item", { restaurantId, menuItemId: menuItem.id })}
+			style={styles.row}
+		>
+			<Icon name="restaurant" size={16} color="accent" />
+			<AppText variant="bodyStrong" color="accent" numberOfLines={2} style={styles.name}>
+				{menuItem.name}
+			</AppText>
+			<AppText variant="bodyStrong">{formatPrice(menuItem.priceCents)}</AppText>
+			<Icon name="chevron-forward" size={16} color="textSecondary" />
+		</AppPressable>
+	);
+}
+
+function createStyleSheet({ spacing }) {
+	return StyleSheet.create({
+		row: { flexDirection: "row", alignItems: "center", gap: spacing.sm, padding: spacing.md },
+		name: { flex: 1 },
+	});
+}

@@ -1,0 +1,55 @@
+import { useNavigation } from "@react-navigation/native";
+import { StyleSheet, View } from "react-native";
+
+import { useThemedStyles } from "../../hooks/useThemedStyles";
+import IconButton from "../ui/IconButton";
+import TextField from "../ui/TextField";
+import { SEARCH_PLACEHOLDER } from "./searchPlaceholder";
+
+const MAX_SEARCH_TEXT_LENGTH = 100;
+
+/** The back button and the search field. Props go to TextField. */
+export default function SearchHeader(textFieldProps) {
+	const navigation = useNavigation();
+	const styles = useThemedStyles(createStyleSheet);
+
+	return (
+		<View style={styles.header}>
+			<IconButton
+				icon="chevron-back"
+				iconSize={24}
+				label="Back"
+				onPress={() => navigation.goBack()}
+			/>
+			<TextField
+				label="Search"
+				placeholder={SEARCH_PLACEHOLDER}
+				icon="search"
+				isLabelHidden
+				isClearable
+				autoFocus
+				maxLength={MAX_SEARCH_TEXT_LENGTH}
+				autoCapitalize="none"
+				autoComplete="off"
+				autoCorrect={false}
+				enterKeyHint="search"
+				style={styles.field}
+				{...textFieldProps}
+			/>
+		</View>
+	);
+}
+
+function createStyleSheet({ spacing }) {
+	return StyleSheet.create({
+		header: {
+			flexDirection: "row",
+			alignItems: "center",
+			paddingTop: spacing.sm,
+			paddingRight: spacing.page,
+			paddingBottom: spacing.xs,
+			paddingLeft: spacing.xs,
+		},
+		field: { flex: 1 },
+	});
+}

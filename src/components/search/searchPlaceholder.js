@@ -1,0 +1,1 @@
+export const SEARCH_PLACEHOLDER = "Places, dishes or cuisines";
