@@ -28,6 +28,34 @@ export function disconnectRoute(page, route) {
 	return interceptRoute(page, route, (interception) => interception.abort());
 }
 
+/** Fails every API request, also after a reload, until the returned function is called. */
+export async function disconnectServer(page) {
+	const isApiUrl = (url) => url.origin !== PREVIEW_URL;
+	await page.route(isApiUrl, (interception) => interception.abort());
+	return () => page.unroute(isApiUrl);
+}
+
+/**
+ * Disconnects the server and reports "no network" to NetInfo, also after a reload, until the returned
+ * function is called. `context.setOffline` would also block the bundle and assets that a phone has.
+ */
+export async function enableAirplaneMode(page) {
+	const reconnectServer = await disconnectServer(page);
+	const initScript = await page.addInitScript(setNavigatorOnline, false);
+	await page.evaluate(setNavigatorOnline, false);
+
+	return async () => {
+		await reconnectServer();
+		await initScript.dispose();
+		await page.evaluate(setNavigatorOnline, true);
+	};
+}
+
+function setNavigatorOnline(isOnline) {
+	Object.defineProperty(navigator, "onLine", { value: isOnline, configurable: true });
+	navigator.connection.dispatchEvent(new Event("change"));
+}
+
 /** Refuses the live-events WebSocket. It takes effect at the next page load. */
 export function blockLiveEvents(page) {
 	return page.routeWebSocket(/\/events$/, (socket) => socket.close());

@@ -2,22 +2,25 @@ import { focusManager, useQueryClient } from "@tanstack/react-query";
 import { useEffect } from "react";
 
 import { subscribeToLiveEvents } from "../services/liveEvents";
+import { restartQueries } from "../services/queryClient";
 import { useNetworkStore } from "../stores/useNetworkStore";
 import { useSessionStore } from "../stores/useSessionStore";
+import { useIsOffline } from "./useIsOffline";
 import { useServices } from "./useServices";
 
 /**
- * Keeps the WebSocket open while signed in. A query subscribes to events in its options:
+ * Keeps the WebSocket open while signed in and online. A query subscribes to events in its options:
  * `meta: { invalidatedBy: [{ type: "order", id: orderId }] }`. Without `id`, any id matches.
  */
 export function useLiveEvents() {
 	const { apiClient, createWebSocket } = useServices();
 	const queryClient = useQueryClient();
 	const token = useSessionStore((state) => state.token);
+	const isOffline = useIsOffline();
 	const setConnectionState = useNetworkStore((state) => state.setConnectionState);
 
 	useEffect(() => {
-		if (!token) {
+		if (!token || isOffline) {
 			return undefined;
 		}
 
@@ -50,7 +53,7 @@ export function useLiveEvents() {
 			closeConnection();
 			setConnectionState("connecting");
 		};
-	}, [apiClient, createWebSocket, queryClient, setConnectionState, token]);
+	}, [apiClient, createWebSocket, isOffline, queryClient, setConnectionState, token]);
 }
 
 /**
@@ -58,10 +61,8 @@ export function useLiveEvents() {
  * @param {import("@tanstack/react-query").QueryClient} queryClient
  * @param {import("../services/liveEvents").LiveEvent} event
  */
-export async function invalidateQueriesForEvent(queryClient, event) {
+export function invalidateQueriesForEvent(queryClient, event) {
 	const matchesEvent = ({ type, id }) => type === event.type && (!id || id === event.id);
 	const filters = { predicate: (query) => query.meta?.invalidatedBy?.some(matchesEvent) ?? false };
-	// Invalidation alone would reuse a query's first request, whose response may predate the event.
-	await queryClient.cancelQueries(filters);
-	await queryClient.invalidateQueries(filters);
+	return restartQueries(queryClient, filters);
 }

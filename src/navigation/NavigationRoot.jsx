@@ -8,7 +8,9 @@ import ToastHost from "../components/ui/ToastHost";
 import { FONT_ASSETS } from "../constants/fonts";
 import { useAppFocus } from "../hooks/useAppFocus";
 import { useAppTheme } from "../hooks/useAppTheme";
+import { useConnectivityMonitor } from "../hooks/useConnectivityMonitor";
 import { useLiveEvents } from "../hooks/useLiveEvents";
+import { useQueryPersistence } from "../hooks/useQueryPersistence";
 import { useSessionLifecycle } from "../hooks/useSessionLifecycle";
 import { useSessionStore } from "../stores/useSessionStore";
 import { linking } from "./linking";
@@ -21,8 +23,10 @@ export default function NavigationRoot() {
 	const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
 	const isSessionRestored = useSessionStore((state) => state.isRestored);
 
+	useQueryPersistence();
 	useSessionLifecycle();
 	useAppFocus();
+	useConnectivityMonitor();
 	useLiveEvents();
 
 	// After a font error the app continues with the system font.

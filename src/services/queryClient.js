@@ -24,6 +24,17 @@ function isTransientError(error) {
 	return error.code === "network_unreachable" || error.status >= 500;
 }
 
+/**
+ * Invalidates the queries that match `filters`, or all of them. Invalidation alone would reuse a
+ * query's first request, whose response may be out of date or may never arrive.
+ * @param {QueryClient} queryClient
+ * @param {import("@tanstack/react-query").QueryFilters} [filters]
+ */
+export async function restartQueries(queryClient, filters) {
+	await queryClient.cancelQueries(filters);
+	await queryClient.invalidateQueries(filters);
+}
+
 /** `useInfiniteQuery` options for a route that returns `{items, nextCursor}`. */
 export const CURSOR_PAGINATION = {
 	initialPageParam: undefined,

@@ -2,7 +2,6 @@ import { create } from "zustand";
 
 /** The state of the channels between this device and the server. */
 export const useNetworkStore = create((set) => ({
-	/** The latest observation wins, whether it comes from NetInfo or from an API request. */
 	isOffline: false,
 	/** @type {"connecting" | "connected" | "disconnected"} The live-events WebSocket. */
 	connectionState: "connecting",

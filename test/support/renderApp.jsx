@@ -1,9 +1,11 @@
 import "./asyncEnvironment";
 
-import { act, render, userEvent, waitFor } from "@testing-library/react-native";
+import { act, render, screen, userEvent, waitFor } from "@testing-library/react-native";
 
 import App from "../../src/App";
 import { navigationRef } from "../../src/navigation/navigationRef";
+import { useNetworkStore } from "../../src/stores/useNetworkStore";
+import { useSessionStore } from "../../src/stores/useSessionStore";
 import { SESSION_TOKEN } from "../factories/account";
 import { createInMemoryApi } from "./api/createInMemoryApi";
 import { createTestServices } from "./createTestServices";
@@ -46,6 +48,14 @@ export async function renderApp({
 		await act(async () => navigationRef.navigate(route.name, route.params));
 	}
 	return { api, services, user: userEvent.setup() };
+}
+
+/** Mounts the app again with an empty query cache and the same AsyncStorage, like a cold start. */
+export function restartApp(options) {
+	screen.unmount();
+	useSessionStore.setState(useSessionStore.getInitialState());
+	useNetworkStore.setState(useNetworkStore.getInitialState());
+	return renderApp(options);
 }
 
 /** Returns the focused `{name, params}`. */

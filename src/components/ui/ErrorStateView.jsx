@@ -1,8 +1,10 @@
+import { ERROR_MESSAGES } from "../../constants/errorMessages";
+import { useIsOffline } from "../../hooks/useIsOffline";
 import { getErrorMessage } from "../../utils/getErrorMessage";
 import EmptyStateView from "./EmptyStateView";
 
 /**
- * Fills its container with the user-facing text for error and a retry button.
+ * Fills its container with the user-facing text for error, or the offline text, and a retry button.
  *
  * @param {object} props
  * @param {unknown} props.error
@@ -11,11 +13,13 @@ import EmptyStateView from "./EmptyStateView";
  * @param {boolean} [props.isRetrying]
  */
 export default function ErrorStateView({ error, onRetry, title = "That didn't load", isRetrying }) {
+	const isOffline = useIsOffline();
+
 	return (
 		<EmptyStateView
 			illustration="satellite-antenna"
-			title={title}
-			message={getErrorMessage(error)}
+			title={isOffline ? "This needs a connection" : title}
+			message={isOffline ? ERROR_MESSAGES.network_unreachable : getErrorMessage(error)}
 			actionLabel="Try again"
 			onAction={onRetry}
 			isActionLoading={isRetrying}

@@ -7,10 +7,7 @@ import Banner from "./Banner";
  * @param {object} props
  * @param {string} [props.message]
  */
-export default function OfflineBanner({
-	message = "You're offline. We'll reconnect as soon as we can.",
-	style,
-}) {
+export default function OfflineBanner({ message = "You're offline. We'll keep trying.", style }) {
 	const isOffline = useIsOffline();
 
 	if (!isOffline) {

@@ -2,6 +2,8 @@ import { Image } from "expo-image";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 
+import { useIsOffline } from "../../hooks/useIsOffline";
+
 const FADE_DURATION_MS = 150;
 
 /**
@@ -12,9 +14,12 @@ const FADE_DURATION_MS = 150;
  * @param {import("react").ReactNode} props.fallback Rendered if uri is missing or fails to load.
  */
 export default function Photo({ uri, fallback }) {
-	const [failedUri, setFailedUri] = useState(null);
+	const isOffline = useIsOffline();
+	const [failure, setFailure] = useState(null);
+	// A change of connectivity loads a failed image again.
+	const hasFailed = failure?.uri === uri && failure?.isOffline === isOffline;
 
-	if (!uri || uri === failedUri) {
+	if (!uri || hasFailed) {
 		return fallback;
 	}
 	return (
@@ -24,7 +29,7 @@ export default function Photo({ uri, fallback }) {
 			source={{ uri }}
 			contentFit="cover"
 			transition={FADE_DURATION_MS}
-			onError={() => setFailedUri(uri)}
+			onError={() => setFailure({ uri, isOffline })}
 			style={StyleSheet.absoluteFill}
 		/>
 	);

@@ -13,8 +13,13 @@ export function createInMemoryApi(initialState) {
 	const state = structuredClone({ ...createDefaultState(), ...initialState });
 	const handlers = { ...ROUTE_HANDLERS };
 	const requests = [];
+	const events = createEventServer();
+	let isReachable = true;
 
 	async function handleRequest(httpRequest) {
+		if (!isReachable) {
+			throw new NetworkError("the server is disconnected");
+		}
 		const url = new URL(httpRequest.url);
 		const { operation, params } = findOperation(httpRequest.method, url.pathname);
 		const { route, successStatus } = operation;
@@ -46,7 +51,7 @@ export function createInMemoryApi(initialState) {
 
 	return {
 		state,
-		events: createEventServer(),
+		events,
 		overrideRoute,
 
 		fetch: (request) =>
@@ -65,6 +70,16 @@ export function createInMemoryApi(initialState) {
 		/** Fails like a lost connection until the returned function is called. */
 		disconnectRoute: (route) =>
 			overrideRoute(route, () => Promise.reject(new NetworkError(`${route} is disconnected`))),
+
+		/** Fails every route and the WebSocket until the returned function is called. */
+		disconnectServer() {
+			isReachable = false;
+			events.stop();
+			return () => {
+				isReachable = true;
+				events.start();
+			};
+		},
 
 		/** Leaves requests unanswered until the returned function is called. */
 		holdRoute(route) {

@@ -1,0 +1,41 @@
+import { hashKey } from "@tanstack/react-query";
+
+import { accountKeys } from "../../hooks/useAccount";
+import { orderKeys } from "../../hooks/useOrders";
+import { placeKeys } from "../../hooks/usePlaces";
+import { restaurantKeys } from "../../hooks/useRestaurants";
+
+/** This entry also restores each active order's own query, so a finished order leaves no entry. */
+export const ACTIVE_ORDERS_KEY = orderKeys.list("active");
+
+// The app needs these to start and to show a pickup code, so they are never evicted.
+const REQUIRED_KEYS = [accountKeys.all, placeKeys.saved, ACTIVE_ORDERS_KEY];
+
+/** Returns true if the query is stored on the device. */
+export function isPersistedKey(queryKey) {
+	return includesKey(REQUIRED_KEYS, queryKey) || isRestaurantKey(queryKey);
+}
+
+/** Returns true for a restaurant, a menu, and a restaurant list without search text. */
+export function isRestaurantKey(queryKey) {
+	const parameter = getKeyParameter(queryKey);
+	const { list, detail, menu } = restaurantKeys;
+	return (
+		!parameter?.q && includesKey([list(parameter), detail(parameter), menu(parameter)], queryKey)
+	);
+}
+
+/** Returns the order's id if `queryKey` is the key of one order, and null otherwise. */
+export function getOrderIdFromKey(queryKey) {
+	const parameter = getKeyParameter(queryKey);
+	return includesKey([orderKeys.detail(parameter)], queryKey) ? parameter : null;
+}
+
+// A key has the form [resource, kind, id or filters, ...].
+function getKeyParameter(queryKey) {
+	return queryKey[2];
+}
+
+function includesKey(keys, queryKey) {
+	return keys.map(hashKey).includes(hashKey(queryKey));
+}

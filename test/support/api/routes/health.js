@@ -1,0 +1,3 @@
+export const routes = {
+	"GET /health": () => ({ status: "ok" }),
+};
