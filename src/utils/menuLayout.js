@@ -24,6 +24,16 @@ export function groupByCategory(menuItems) {
 	return [...sections.values()];
 }
 
+/** @returns {MenuSection | null} The items in the order of `popularItemIds`, or null if the menu has none. */
+export function createPopularSection(menuItems, popularItemIds) {
+	const popularItems = popularItemIds.flatMap((itemId) =>
+		menuItems.filter(({ id }) => id === itemId),
+	);
+	return popularItems.length > 0
+		? { key: "popular", title: "Popular", menuItems: popularItems }
+		: null;
+}
+
 export function hasImage({ photo, illustration }) {
 	return Boolean(photo || illustration);
 }
@@ -81,7 +91,7 @@ export function findSectionIndex(sectionOffsets, scrollOffset) {
 	return Math.max(index, 0);
 }
 
-function calculateItemRowHeight(menuItem, theme, fontScale) {
+export function calculateItemRowHeight(menuItem, theme, fontScale) {
 	const { spacing, typography } = theme;
 	const textHeight = getTextLineCount(menuItem) * typography.bodyStrong.lineHeight * fontScale;
 	const contentHeight = textHeight + spacing.xs + getPriceLineHeight(theme, fontScale);

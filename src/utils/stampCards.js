@@ -53,7 +53,8 @@ export function formatRemainingStamps(stampCard, formatPrice) {
 		return `${remainingCount} more to the next one`;
 	}
 	const noun = remainingCount === 1 ? "stamp" : "stamps";
-	return `${remainingCount} more ${noun} to ${formatRewardValue(stampCard.restaurant, formatPrice)}`;
+	const quantity = stampCard.stamps > 0 ? `${remainingCount} more` : remainingCount;
+	return `${quantity} ${noun} to ${formatRewardValue(stampCard.restaurant, formatPrice)}`;
 }
 
 /** Returns the `{title, message}` for what collecting one more order adds to `stampCard`. */
@@ -66,6 +67,29 @@ export function describeNextStamp(stampCard, formatPrice) {
 				title: "This order earns a stamp",
 				message: `Then ${remainingCount} more to ${rewardValue}`,
 			};
+}
+
+/** Describes the earned rewards or, without any, the nearest one. `stampCards` must not be empty. */
+export function summarizeStampCards(stampCards, formatPrice) {
+	const earnedCents = stampCards.reduce(
+		(sum, { restaurant, rewardsAvailable }) => sum + rewardsAvailable * restaurant.rewardValueCents,
+		0,
+	);
+	if (earnedCents > 0) {
+		return {
+			overline: "Your free food",
+			headline: formatPrice(earnedCents),
+			message: "Use each reward at checkout, where you earned it",
+		};
+	}
+	const remainingCounts = stampCards.map(countRemainingStamps);
+	const remainingCount = Math.min(...remainingCounts);
+	const { restaurant } = stampCards[remainingCounts.indexOf(remainingCount)];
+	return {
+		overline: "Your next reward",
+		headline: `${remainingCount} to go`,
+		message: `${formatRewardValue(restaurant, formatPrice)} at ${restaurant.name}`,
+	};
 }
 
 function countRemainingStamps(stampCard) {

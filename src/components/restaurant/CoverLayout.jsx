@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { LinearGradient } from "expo-linear-gradient";
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated, { interpolate, useAnimatedStyle } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -8,6 +9,7 @@ import { useAppTheme } from "../../hooks/useAppTheme";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
 import AppText from "../ui/AppText";
 import IconButton from "../ui/IconButton";
+import OfflineBanner from "../ui/OfflineBanner";
 import Screen from "../ui/Screen";
 
 /** The height of the cover between the title bar and the content, before any scrolling. */
@@ -27,6 +29,7 @@ const BACK_BUTTON = { icon: "chevron-back", label: "Back" };
  * @param {(style: {height: number, paddingTop: number}) => import("react").ReactNode} [props.renderCover]
  * @param {import("react-native-reanimated").SharedValue<number>} props.scrollY
  * @param {{icon: string, label: string}} [props.backButton]
+ * @param {import("react").ReactNode} [props.actions] Shown at the right of the title bar.
  * @param {import("react").ReactNode} [props.footer]
  */
 export default function CoverLayout({
@@ -34,11 +37,14 @@ export default function CoverLayout({
 	renderCover,
 	scrollY,
 	backButton = BACK_BUTTON,
+	actions,
 	footer,
 	children,
 }) {
 	const navigation = useNavigation();
 	const styles = useThemedStyles(createStyleSheet);
+	const insets = useSafeAreaInsets();
+	const [bannerHeight, setBannerHeight] = useState(0);
 	const collapseOffset = renderCover ? EXPOSED_COVER_HEIGHT : 0;
 	const fadeInStyle = useAnimatedStyle(() => ({
 		opacity: interpolate(scrollY.get() - collapseOffset, [0, FADE_DISTANCE], [0, 1], "clamp"),
@@ -48,10 +54,15 @@ export default function CoverLayout({
 		<Screen
 			headerVariant="none"
 			isScrollable={false}
-			background={renderCover && <ParallaxCover renderCover={renderCover} scrollY={scrollY} />}
+			hasTopInset={false}
+			background={
+				renderCover && (
+					<ParallaxCover renderCover={renderCover} scrollY={scrollY} bannerHeight={bannerHeight} />
+				)
+			}
 			footer={footer}
 		>
-			<View style={styles.titleBar}>
+			<View style={[styles.titleBar, { marginTop: insets.top }]}>
 				<IconButton
 					{...backButton}
 					variant={renderCover ? "overlay" : "filled"}
@@ -62,18 +73,25 @@ export default function CoverLayout({
 						{title}
 					</AppText>
 				</Animated.View>
+				{actions}
 				<Animated.View style={[styles.border, fadeInStyle]} />
+			</View>
+			<View onLayout={({ nativeEvent }) => setBannerHeight(nativeEvent.layout.height)}>
+				<OfflineBanner
+					message="You're offline. You can still fill your cart."
+					style={styles.banner}
+				/>
 			</View>
 			{children}
 		</Screen>
 	);
 }
 
-function ParallaxCover({ renderCover, scrollY }) {
+function ParallaxCover({ renderCover, scrollY, bannerHeight }) {
 	const { colors, radii } = useAppTheme();
 	const styles = useThemedStyles(createStyleSheet);
 	const insets = useSafeAreaInsets();
-	const height = insets.top + TITLE_BAR_HEIGHT + EXPOSED_COVER_HEIGHT + radii.hero;
+	const height = insets.top + TITLE_BAR_HEIGHT + bannerHeight + EXPOSED_COVER_HEIGHT + radii.hero;
 	const parallaxStyle = useAnimatedStyle(() => {
 		const offset = scrollY.get();
 		return {
@@ -105,11 +123,12 @@ function createStyleSheet({ colors, spacing }) {
 		titleBar: {
 			flexDirection: "row",
 			alignItems: "center",
-			gap: spacing.md,
+			gap: spacing.sm,
 			height: TITLE_BAR_HEIGHT,
 			paddingHorizontal: spacing.page,
 		},
-		title: { flex: 1 },
+		title: { flex: 1, marginLeft: spacing.xs },
+		banner: { marginHorizontal: spacing.page, marginVertical: spacing.xs },
 		border: {
 			position: "absolute",
 			right: 0,

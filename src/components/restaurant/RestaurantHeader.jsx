@@ -6,6 +6,7 @@ import { useNow } from "../../hooks/useNow";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
 import { splitAddress } from "../../utils/geocodeResults";
 import { getOpeningStatus } from "../../utils/openingStatus";
+import RestaurantStampCard from "../rewards/RestaurantStampCard";
 import AppPressable from "../ui/AppPressable";
 import AppText from "../ui/AppText";
 import Banner from "../ui/Banner";
@@ -57,6 +58,7 @@ export default function RestaurantHeader({ restaurant }) {
 					style={styles.banner}
 				/>
 			)}
+			<RestaurantStampCard restaurant={restaurant} />
 			<RestaurantInfoSheet
 				restaurant={restaurant}
 				now={now}
@@ -78,6 +80,6 @@ function createStyleSheet({ sizes, spacing }) {
 			minHeight: sizes.touchTarget,
 		},
 		address: { flex: 1, marginRight: spacing.sm },
-		banner: { marginBottom: spacing.xs },
+		banner: { marginBottom: spacing.sm },
 	});
 }

@@ -1,17 +1,20 @@
-import { useCallback, useMemo } from "react";
 import { useSharedValue } from "react-native-reanimated";
 
 import { useMediaUrl } from "../../hooks/useMediaUrl";
+import { useMenuSections } from "../../hooks/useMenuSections";
+import { useOpenItem } from "../../hooks/useOpenItem";
+import { usePopularItemIdsQuery } from "../../hooks/usePopularItems";
 import { useRestaurantWithMenuQuery } from "../../hooks/useRestaurants";
-import { groupByCategory } from "../../utils/menuLayout";
 import MenuList from "../menu/MenuList";
 import CartBar from "../restaurant/CartBar";
 import CoverLayout from "../restaurant/CoverLayout";
 import CoverOverlap from "../restaurant/CoverOverlap";
+import FavoriteButton from "../restaurant/FavoriteButton";
 import RestaurantHeader from "../restaurant/RestaurantHeader";
 import RestaurantSkeleton from "../restaurant/RestaurantSkeleton";
 import CoverImage from "../ui/CoverImage";
 import EmptyStateView from "../ui/EmptyStateView";
+import IconButton from "../ui/IconButton";
 import QueryBoundary from "../ui/QueryBoundary";
 import QueryRefreshControl from "../ui/QueryRefreshControl";
 import Screen from "../ui/Screen";
@@ -19,10 +22,18 @@ import Screen from "../ui/Screen";
 /** Route params: `restaurantId`. */
 export default function RestaurantScreen({ navigation, route }) {
 	const { restaurantId } = route.params;
+	const popularItemIdsQuery = usePopularItemIdsQuery(restaurantId);
 	const query = useRestaurantWithMenuQuery(restaurantId);
 
 	if (query.data) {
-		return <RestaurantContent key={restaurantId} query={query} navigation={navigation} />;
+		return (
+			<RestaurantContent
+				key={restaurantId}
+				query={query}
+				popularItemIdsQuery={popularItemIdsQuery}
+				navigation={navigation}
+			/>
+		);
 	}
 	return (
 		<Screen>
@@ -31,15 +42,12 @@ export default function RestaurantScreen({ navigation, route }) {
 	);
 }
 
-function RestaurantContent({ query, navigation }) {
+function RestaurantContent({ query, popularItemIdsQuery, navigation }) {
 	const { restaurant, menuItems } = query.data;
 	const photoUrl = useMediaUrl(restaurant.photo?.headerPath);
 	const scrollY = useSharedValue(0);
-	const sections = useMemo(() => groupByCategory(menuItems), [menuItems]);
-	const openItem = useCallback(
-		(menuItemId) => navigation.navigate("Item", { restaurantId: restaurant.id, menuItemId }),
-		[navigation, restaurant.id],
-	);
+	const sections = useMenuSections(menuItems, popularItemIdsQuery);
+	const openItem = useOpenItem(restaurant.id);
 
 	return (
 		<CoverLayout
@@ -54,6 +62,19 @@ function RestaurantContent({ query, navigation }) {
 				/>
 			)}
 			scrollY={scrollY}
+			actions={
+				<>
+					{menuItems.length > 0 && (
+						<IconButton
+							icon="search"
+							label="Search the menu"
+							variant="overlay"
+							onPress={() => navigation.navigate("MenuSearch", { restaurantId: restaurant.id })}
+						/>
+					)}
+					<FavoriteButton restaurant={restaurant} variant="overlay" />
+				</>
+			}
 		>
 			<MenuList
 				sections={sections}

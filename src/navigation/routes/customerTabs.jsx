@@ -18,6 +18,13 @@ const TABS = [
 		getComponent: () => require("../../components/screens/OrdersScreen").default,
 	},
 	{
+		name: "Rewards",
+		title: "Rewards",
+		icon: "gift",
+		linking: "rewards",
+		getComponent: () => require("../../components/screens/RewardsScreen").default,
+	},
+	{
 		name: "Account",
 		title: "Account",
 		icon: "person-circle",
