@@ -24,3 +24,12 @@ export async function typeCard(page, number) {
 	await page.getByLabel("Card number").click();
 	await page.keyboard.type(`${number}${expiry}123`, { delay: 50 });
 }
+
+/** Drags the Wallet card `cardName` to the left. The swipe ends with `page.mouse.up()`. */
+export async function dragCardLeft(page, cardName) {
+	const cardText = page.getByText(cardName, { exact: true });
+	await cardText.hover();
+	const { x, y } = await cardText.boundingBox();
+	await page.mouse.down();
+	await page.mouse.move(x, y, { steps: 10 });
+}

@@ -25,6 +25,8 @@ export function useUpdateAccountMutation() {
 	const { apiClient } = useServices();
 	const queryClient = useQueryClient();
 	return useMutation({
+		// Serializes the requests, because each response replaces the whole cached account.
+		scope: { id: "account" },
 		mutationFn: (changes) => updateAccount(apiClient, changes),
 		onSuccess: (account) => queryClient.setQueryData(accountKeys.all, account),
 	});

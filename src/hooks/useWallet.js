@@ -1,7 +1,13 @@
-import { useQuery, useQueryClient } from "@tanstack/react-query";
+import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 import { useRef } from "react";
 
-import { createPaymentMethod, listPaymentMethods } from "../services/api/wallet";
+import {
+	createPaymentMethod,
+	deletePaymentMethod,
+	listPaymentMethods,
+	updatePaymentMethod,
+} from "../services/api/wallet";
+import { replacePaymentMethod } from "../utils/paymentMethods";
 import { useServices } from "./useServices";
 
 export const walletKeys = { paymentMethods: ["wallet", "paymentMethods"] };
@@ -44,4 +50,41 @@ export function useAddCard() {
 		await queryClient.invalidateQueries({ queryKey: walletKeys.paymentMethods });
 		return paymentMethod;
 	};
+}
+
+/** Variables: `{label}` or `{isDefault}`. */
+export function useUpdatePaymentMethodMutation(paymentMethodId) {
+	const { apiClient } = useServices();
+	const queryClient = useQueryClient();
+	return useMutation({
+		// Serializes the requests, so that the cache and the server agree on the default card.
+		scope: { id: "wallet" },
+		mutationFn: (changes) => updatePaymentMethod(apiClient, paymentMethodId, changes),
+		onSuccess: (updatedMethod) =>
+			updateCachedPaymentMethods(queryClient, (paymentMethods) =>
+				replacePaymentMethod(paymentMethods, updatedMethod),
+			),
+	});
+}
+
+/** Variables: the card's id. */
+export function useDeletePaymentMethodMutation() {
+	const { apiClient } = useServices();
+	const queryClient = useQueryClient();
+	return useMutation({
+		mutationFn: (paymentMethodId) => deletePaymentMethod(apiClient, paymentMethodId),
+		onSuccess: (_, paymentMethodId) =>
+			updateCachedPaymentMethods(queryClient, (paymentMethods) =>
+				paymentMethods.filter(({ id }) => id !== paymentMethodId),
+			),
+	});
+}
+
+async function updateCachedPaymentMethods(queryClient, updateList) {
+	// A fetch in flight could overwrite the update with an older list.
+	await queryClient.cancelQueries({ queryKey: walletKeys.paymentMethods });
+	queryClient.setQueryData(
+		walletKeys.paymentMethods,
+		(paymentMethods) => paymentMethods && updateList(paymentMethods),
+	);
 }

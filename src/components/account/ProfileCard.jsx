@@ -4,25 +4,33 @@ import { useThemedStyles } from "../../hooks/useThemedStyles";
 import AppText from "../ui/AppText";
 import Avatar from "../ui/Avatar";
 import Card from "../ui/Card";
+import Icon from "../ui/Icon";
 
-/** @param {{account: {displayName: string, email: string}}} props */
-export default function ProfileCard({ account }) {
+/**
+ * @param {object} props
+ * @param {{displayName: string, email: string}} props.account
+ * @param {() => void} props.onEdit
+ */
+export default function ProfileCard({ account, onEdit }) {
 	const styles = useThemedStyles(createStyleSheet);
 
 	return (
-		<Card style={styles.card}>
+		<Card accessibilityHint="Edits your profile" onPress={onEdit} style={styles.card}>
 			<Avatar name={account.displayName} size={56} />
 			<View style={styles.texts}>
 				<AppText variant="heading">{account.displayName}</AppText>
-				<AppText color="textSecondary">{account.email}</AppText>
+				<AppText variant="caption" color="textSecondary">
+					{account.email}
+				</AppText>
 			</View>
+			<Icon name="create-outline" color="accent" />
 		</Card>
 	);
 }
 
 function createStyleSheet({ spacing }) {
 	return StyleSheet.create({
-		card: { flexDirection: "row", alignItems: "center", gap: spacing.lg },
+		card: { flexDirection: "row", alignItems: "center", gap: spacing.md },
 		texts: { flex: 1 },
 	});
 }

@@ -43,7 +43,12 @@ export default function EmailForm({ onCodeSent }) {
 				enterKeyHint="send"
 				onSubmitEditing={codeMutation.isPending ? undefined : submitForm}
 			/>
-			<Button label="Send me a code" isLoading={codeMutation.isPending} onPress={submitForm} />
+			<Button
+				label="Send me a code"
+				requiresConnection
+				isLoading={codeMutation.isPending}
+				onPress={submitForm}
+			/>
 		</>
 	);
 }

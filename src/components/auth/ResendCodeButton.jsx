@@ -38,6 +38,7 @@ export default function ResendCodeButton({ email, shouldSkipCooldown, onSent }) 
 				variant="text"
 				size="small"
 				disabled={isInCooldown}
+				requiresConnection
 				isLoading={codeMutation.isPending}
 				onPress={() => codeMutation.mutate(email, { onSuccess: handleSent })}
 			/>

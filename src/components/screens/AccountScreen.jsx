@@ -1,13 +1,15 @@
 import { useAccountQuery } from "../../hooks/useAccount";
 import { useSavedPlacesQuery } from "../../hooks/usePlaces";
+import AccountRow from "../account/AccountRow";
 import ProfileCard from "../account/ProfileCard";
 import SavedPlacesCard from "../account/SavedPlacesCard";
-import SignOutButton from "../account/SignOutButton";
+import SignOutRow from "../account/SignOutRow";
+import ThemeSetting from "../account/ThemeSetting";
+import WalletRow from "../account/WalletRow";
 import ListCard from "../ui/ListCard";
 import ListRow from "../ui/ListRow";
 import Screen from "../ui/Screen";
 import SectionHeader from "../ui/SectionHeader";
-import Thumbnail from "../ui/Thumbnail";
 
 export default function AccountScreen({ navigation }) {
 	const { data: account } = useAccountQuery();
@@ -15,23 +17,50 @@ export default function AccountScreen({ navigation }) {
 
 	return (
 		<Screen title="Account" headerVariant="large">
-			<ProfileCard account={account} />
+			<ProfileCard account={account} onEdit={() => navigation.navigate("EditProfile")} />
+			<ListCard>
+				<WalletRow onPress={() => navigation.navigate("Wallet")} />
+			</ListCard>
+
 			{account.role === "staff" && (
-				<ListCard>
-					<ListRow
-						leading={<Thumbnail name="Restaurant" illustration="convenience-store" size={44} />}
-						title="Switch to your restaurant"
-						subtitle="Accept and hand over orders"
-						onPress={() => navigation.popTo("MerchantTabs")}
-					/>
-				</ListCard>
+				<>
+					<SectionHeader title="For business" />
+					<ListCard>
+						<AccountRow
+							illustration="convenience-store"
+							title="Switch to your restaurant"
+							subtitle="Accept and hand over orders"
+							onPress={() => navigation.popTo("MerchantTabs")}
+						/>
+					</ListCard>
+				</>
 			)}
+
 			<SectionHeader title="Saved places" />
 			<SavedPlacesCard
 				savedPlaces={savedPlaces}
 				onEdit={(kind) => navigation.navigate("EditPlace", { kind })}
 			/>
-			<SignOutButton />
+
+			<SectionHeader title="Settings" />
+			<ListCard>
+				<AccountRow
+					illustration="bell"
+					title="Notifications"
+					subtitle="Choose what we tell you about"
+					onPress={() => navigation.navigate("NotificationSettings")}
+				/>
+				<ThemeSetting />
+			</ListCard>
+			<ListCard>
+				<SignOutRow />
+				<ListRow
+					icon="trash-outline"
+					title="Request data deletion"
+					isDestructive
+					onPress={() => navigation.navigate("DataDeletion")}
+				/>
+			</ListCard>
 		</Screen>
 	);
 }

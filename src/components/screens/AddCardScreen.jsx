@@ -53,7 +53,12 @@ export default function AddCardScreen({ navigation, route }) {
 	const footer = (
 		<>
 			{errors.root && <Banner tone="danger" message={errors.root.message} />}
-			<Button label="Save card" isLoading={isSubmitting} onPress={handleSubmit(saveCard)} />
+			<Button
+				label="Save card"
+				requiresConnection
+				isLoading={isSubmitting}
+				onPress={handleSubmit(saveCard)}
+			/>
 		</>
 	);
 

@@ -1,6 +1,8 @@
 import { StyleSheet, View } from "react-native";
 
 import { useThemedStyles } from "../../hooks/useThemedStyles";
+import { useDeletionNoticeStore } from "../../stores/useDeletionNoticeStore";
+import DeletionNotice from "../auth/DeletionNotice";
 import EmailForm from "../auth/EmailForm";
 import SignInHero from "../auth/SignInHero";
 import AppText from "../ui/AppText";
@@ -8,7 +10,11 @@ import Screen from "../ui/Screen";
 
 export default function SignInScreen({ navigation }) {
 	const styles = useThemedStyles(createStyleSheet);
+	const isDeletionNoticeVisible = useDeletionNoticeStore((state) => state.isVisible);
 
+	if (isDeletionNoticeVisible) {
+		return <DeletionNotice />;
+	}
 	return (
 		<Screen headerVariant="none">
 			<SignInHero />

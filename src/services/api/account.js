@@ -17,3 +17,8 @@ export function getAccount(apiClient) {
 export function updateAccount(apiClient, changes) {
 	return apiClient.PATCH("/account", { body: changes });
 }
+
+/** @param {ApiClient} apiClient */
+export function requestAccountDeletion(apiClient) {
+	return apiClient.POST("/account/deletion");
+}

@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
+import { usePreferencesStore } from "../../../src/stores/usePreferencesStore";
 import { buildAccount } from "../../factories/account";
 import { expectRoute, renderApp } from "../../support/renderApp";
 
@@ -56,4 +57,12 @@ test("confirming Sign out ends the session", async () => {
 
 	await expectRoute("SignIn");
 	expect(api.getRequests("POST /auth/sign-out")).toHaveLength(1);
+});
+
+test("the Dark segment sets themePreference", async () => {
+	const { user } = await renderAccountScreen();
+
+	await user.press(screen.getByRole("tab", { name: "Dark" }));
+
+	expect(usePreferencesStore.getState().themePreference).toBe("dark");
 });

@@ -7,5 +7,9 @@ export const routes = {
 	"POST /auth/verify": ({ state }) => ({ token: SESSION_TOKEN, user: state.account }),
 	"POST /auth/sign-out": () => undefined,
 	"GET /account": ({ state }) => state.account,
-	"PATCH /account": ({ state, body }) => Object.assign(state.account, body),
+	"PATCH /account": ({ state: { account }, body }) =>
+		Object.assign(account, body, {
+			notificationSettings: { ...account.notificationSettings, ...body.notificationSettings },
+		}),
+	"POST /account/deletion": () => undefined,
 };

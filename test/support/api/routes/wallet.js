@@ -1,5 +1,5 @@
 import { buildPaymentMethod } from "../../../factories/wallet";
-import { createList } from "../responses";
+import { createList, getRecordById } from "../responses";
 
 export const createState = () => ({ paymentMethods: [buildPaymentMethod()] });
 
@@ -12,5 +12,11 @@ export const routes = {
 		});
 		state.paymentMethods.push(paymentMethod);
 		return paymentMethod;
+	},
+	"PATCH /payment-methods/{payment_method_id}": ({ state, params, body }) =>
+		Object.assign(getRecordById(state.paymentMethods, params.payment_method_id), body),
+	"DELETE /payment-methods/{payment_method_id}": ({ state, params }) => {
+		const paymentMethod = getRecordById(state.paymentMethods, params.payment_method_id);
+		state.paymentMethods = state.paymentMethods.filter((method) => method !== paymentMethod);
 	},
 };

@@ -2,20 +2,15 @@ import { useState } from "react";
 
 import { useSignOutMutation } from "../../hooks/useAuth";
 import ConfirmDialog from "../modals/ConfirmDialog";
-import Button from "../ui/Button";
+import ListRow from "../ui/ListRow";
 
-export default function SignOutButton() {
+export default function SignOutRow() {
 	const [isDialogVisible, setIsDialogVisible] = useState(false);
 	const signOutMutation = useSignOutMutation();
 
 	return (
 		<>
-			<Button
-				label="Sign out"
-				variant="dangerText"
-				icon="log-out-outline"
-				onPress={() => setIsDialogVisible(true)}
-			/>
+			<ListRow title="Sign out" icon="log-out-outline" onPress={() => setIsDialogVisible(true)} />
 			<ConfirmDialog
 				isVisible={isDialogVisible}
 				title="Sign out?"

@@ -1,0 +1,29 @@
+import ListCard from "../ui/ListCard";
+import ListRow from "../ui/ListRow";
+
+export default function DeletionSummary() {
+	return (
+		<ListCard>
+			<ListRow
+				icon="trash-outline"
+				title="What we delete"
+				subtitle="Your name, e-mail address, saved places, cards, favourites, order history and notes, and your stamps and unused rewards."
+			/>
+			<ListRow
+				icon="close-circle-outline"
+				title="What we cancel"
+				subtitle="Orders that a restaurant hasn't accepted yet. You won't be charged for them."
+			/>
+			<ListRow
+				icon="bag-handle-outline"
+				title="What goes ahead"
+				subtitle="Accepted orders are still made and paid for. Collect them first, as you'll lose their pickup codes."
+			/>
+			<ListRow
+				icon="archive-outline"
+				title="What we keep"
+				subtitle="Each order's items and total, for the restaurant's books, with no link to you."
+			/>
+		</ListCard>
+	);
+}

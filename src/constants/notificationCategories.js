@@ -1,0 +1,15 @@
+/** One switch each on Notifications. `key` is a field of the account's `notificationSettings`. */
+export const NOTIFICATION_CATEGORIES = [
+	{
+		key: "orderReady",
+		icon: "bag-check-outline",
+		title: "Ready for pickup",
+		description: "The moment your order is on the counter",
+	},
+	{
+		key: "orderUpdates",
+		icon: "receipt-outline",
+		title: "Order updates",
+		description: "When a restaurant accepts your order, or can't take it",
+	},
+];

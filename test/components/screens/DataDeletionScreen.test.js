@@ -1,0 +1,56 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { screen } from "@testing-library/react-native";
+
+import { useCartStore } from "../../../src/stores/useCartStore";
+import { useReadyAlertStore } from "../../../src/stores/useReadyAlertStore";
+import { SESSION_TOKEN } from "../../factories/account";
+import { expectRoute, renderApp } from "../../support/renderApp";
+import { findButton, RAMEN_LINE, RESTAURANT } from "../../support/renderCheckout";
+
+const DELETION_ROUTE = "POST /account/deletion";
+
+async function renderConfirmation() {
+	const app = await renderApp({ route: { name: "DataDeletion" } });
+	await app.user.press(await findButton("Delete my data"));
+	return app;
+}
+
+test("acceptance check 12: data deletion asks for confirmation before any request", async () => {
+	const { api } = await renderConfirmation();
+
+	expect(await screen.findByText("Delete your account and data?")).toBeOnTheScreen();
+	expect(api.getRequests(DELETION_ROUTE)).toEqual([]);
+});
+
+test("acceptance check 12: confirming signs the user out and says what follows", async () => {
+	const { api, user } = await renderConfirmation();
+
+	await user.press(await findButton("Yes, delete my account"));
+
+	await expectRoute("SignIn");
+	expect(screen.getByText(/We'll send one last e-mail/)).toBeOnTheScreen();
+	expect(api.getRequests(DELETION_ROUTE)).toHaveLength(1);
+});
+
+test("confirming clears the device", async () => {
+	useCartStore.getState().addLine(RESTAURANT, RAMEN_LINE);
+	useReadyAlertStore.getState().addAlertedOrder("order-id");
+	const { services, user } = await renderConfirmation();
+
+	await user.press(await findButton("Yes, delete my account"));
+
+	await expectRoute("SignIn");
+	expect(await services.tokenStorage.getToken()).toBeNull();
+	expect(await AsyncStorage.getAllKeys()).toEqual([]);
+	expect(useReadyAlertStore.getState().alertedOrderIds).toEqual([]);
+});
+
+test("a 500 shows the error and leaves the user signed in", async () => {
+	const { api, services, user } = await renderConfirmation();
+	api.failRoute(DELETION_ROUTE);
+
+	await user.press(await findButton("Yes, delete my account"));
+
+	expect(await screen.findByText(/Something went wrong/)).toBeOnTheScreen();
+	expect(await services.tokenStorage.getToken()).toBe(SESSION_TOKEN);
+});
