@@ -4,6 +4,7 @@ import { usePreferencesStore } from "../stores/usePreferencesStore";
 import { showToast } from "../stores/useToastStore";
 import { calculateDistanceMeters } from "../utils/distance";
 import { openLocationSettings } from "../utils/openLocationSettings";
+import { useIsOffline } from "./useIsOffline";
 import { useServices } from "./useServices";
 
 const MIN_DISPLACEMENT_METERS = 75;
@@ -32,6 +33,7 @@ export function useCurrentPositionMutation() {
  */
 export function useCurrentPositionQuery() {
 	const { locationService } = useServices();
+	const isOffline = useIsOffline();
 	const isSelected = usePreferencesStore((state) => state.isCurrentLocationSelected);
 	const setIsSelected = usePreferencesStore((state) => state.setIsCurrentLocationSelected);
 	return useQuery({
@@ -45,7 +47,8 @@ export function useCurrentPositionQuery() {
 				throw error;
 			}
 		},
-		enabled: isSelected,
+		// While offline, a new position would replace a cached restaurant list with an error.
+		enabled: isSelected && !isOffline,
 		// Not "always": Android's permission request itself causes a focus event.
 		refetchOnWindowFocus: true,
 		structuralSharing: filterPositionJitter,

@@ -29,12 +29,14 @@ export default function RestaurantSummary({ restaurant, style }) {
 				<AppText variant="subheading" numberOfLines={2} style={styles.name}>
 					{name}
 				</AppText>
-				{isNew && <Badge tone="info" icon="sparkles" label="New" />}
-				{stampBadge && (
-					<View role="img" aria-label={stampBadge.description}>
-						<Badge tone={stampBadge.tone} icon={stampBadge.icon} label={stampBadge.label} />
-					</View>
-				)}
+				<View style={styles.badges}>
+					{isNew && <Badge tone="info" icon="sparkles" label="New" />}
+					{stampBadge && (
+						<View role="img" aria-label={stampBadge.description}>
+							<Badge tone={stampBadge.tone} icon={stampBadge.icon} label={stampBadge.label} />
+						</View>
+					)}
+				</View>
 			</View>
 			<AppText variant="caption" color="textSecondary">
 				{`${getCuisine(cuisines[0]).label} · ${formatDistance(distanceMeters)} · `}
@@ -49,7 +51,13 @@ export default function RestaurantSummary({ restaurant, style }) {
 function createStyleSheet({ spacing }) {
 	return StyleSheet.create({
 		summary: { gap: spacing.xs },
-		titleRow: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: spacing.xs },
+		titleRow: {
+			flexDirection: "row",
+			flexWrap: "wrap",
+			alignItems: "center",
+			columnGap: spacing.xs,
+		},
+		badges: { flexDirection: "row", gap: spacing.xs },
 		name: { flexGrow: 1, flexShrink: 1 },
 	});
 }

@@ -2,6 +2,7 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { PLACE_KINDS } from "../../constants/placeKinds";
+import { useIsOffline } from "../../hooks/useIsOffline";
 import { useSavedPlacesQuery } from "../../hooks/usePlaces";
 import { usePlaceActions, useSelectedPlace } from "../../hooks/useSelectedPlace";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
@@ -21,6 +22,7 @@ import OptionRow from "../ui/OptionRow";
 export default function PlaceSheet({ isVisible, onClose }) {
 	const styles = useThemedStyles(createStyleSheet);
 	const { data: savedPlaces } = useSavedPlacesQuery();
+	const isOffline = useIsOffline();
 	const selectedKind = useSelectedPlace()?.kind;
 	const { selectPlace, editPlace } = usePlaceActions();
 	const [kindToEdit, setKindToEdit] = useState(null);
@@ -90,6 +92,7 @@ export default function PlaceSheet({ isVisible, onClose }) {
 							label="Current location"
 							description="Only checked while Swingby is open"
 							isSelected={selectedKind === "current"}
+							disabled={isOffline}
 							onPress={() => handleSelect("current")}
 						/>
 					</View>

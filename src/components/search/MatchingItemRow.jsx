@@ -1,7 +1,7 @@
-import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
 
 import { useFormatPrice } from "../../hooks/useFormatPrice";
+import { useOpenItem } from "../../hooks/useOpenItem";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
 import AppPressable from "../ui/AppPressable";
 import AppText from "../ui/AppText";
@@ -15,15 +15,12 @@ import Icon from "../ui/Icon";
  * @param {import("../../services/api/schema").MatchingMenuItem} props.menuItem
  */
 export default function MatchingItemRow({ restaurantId, menuItem }) {
-	const navigation = useNavigation();
+	const openItem = useOpenItem(restaurantId);
 	const styles = useThemedStyles(createStyleSheet);
 	const formatPrice = useFormatPrice();
 
 	return (
-		<AppPressable
-			onPress={() => navigation.navigate("Item", { restaurantId, menuItemId: menuItem.id })}
-			style={styles.row}
-		>
+		<AppPressable onPress={() => openItem(menuItem.id)} style={styles.row}>
 			<Icon name="restaurant" size={16} color="accent" />
 			<AppText variant="bodyStrong" color="accent" numberOfLines={2} style={styles.name}>
 				{menuItem.name}
