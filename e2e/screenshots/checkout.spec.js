@@ -7,12 +7,12 @@ import {
 	updateMenuItem,
 } from "../setup/checkout";
 import { setClock } from "../setup/clock";
-import { placeOrder } from "../setup/orders";
+import { placeCollectedOrder, placeOrder } from "../setup/orders";
 import { createRestaurant } from "../setup/restaurants";
 import { addCard, typeCard } from "../setup/wallet";
 import { captureScreen } from "../support/captureScreen";
 import { expect, test } from "../support/fixtures";
-import { disconnectRoute, holdRoute } from "../support/network";
+import { disconnectRoute, enableAirplaneMode, holdRoute } from "../support/network";
 
 test.use({ isSeeded: false });
 
@@ -134,4 +134,26 @@ test("checkout, waiting for the server", async ({ api, openApp }) => {
 	await holdRoute(page, "POST /orders");
 	await getPayButton(page).click();
 	await captureWhenVisible(getButton(page, "Paying"), "checkout-paying");
+});
+
+test("checkout with a stamp reward, then offline", async ({ api, openApp }) => {
+	const merchant = await createRestaurant(api, { loyaltyEnabled: true, stampsForReward: 1 });
+	const customer = await createCustomer(api);
+	await placeCollectedOrder(customer, merchant);
+	const page = await openApp(customer, { path: null });
+	await openCheckout(page, customer, { ...merchant, menuItems: [merchant.menuItems[1]] });
+	await page.getByRole("switch", { name: "Use stamp reward" }).click();
+	await captureWhenVisible(getButton(page, "Place order"), "checkout-reward-free");
+
+	await getButton(page, "Increase Gyoza").click();
+	await captureWhenVisible(getPayButton(page), "checkout-reward");
+
+	await enableAirplaneMode(page);
+	await captureWhenVisible(
+		page.getByText("You're offline. Your cart is saved."),
+		"checkout-offline",
+	);
+
+	await getButton(page, "Increase Gyoza").click();
+	await captureWhenVisible(getButton(page, "Pay"), "checkout-offline-edited");
 });

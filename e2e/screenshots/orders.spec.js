@@ -1,4 +1,5 @@
 import { createCustomer } from "../setup/accounts";
+import { getPayButton, updateMenuItem } from "../setup/checkout";
 import { setClock } from "../setup/clock";
 import {
 	acceptOrder,
@@ -6,7 +7,7 @@ import {
 	markOrderReady,
 	rejectOrder,
 } from "../setup/merchantQueue";
-import { buildCartLine, placeOrder } from "../setup/orders";
+import { buildCartLine, placeCollectedOrder, placeOrder } from "../setup/orders";
 import { createRestaurant } from "../setup/restaurants";
 import { captureScreen } from "../support/captureScreen";
 import { expect, test } from "../support/fixtures";
@@ -61,6 +62,9 @@ test("order status, from placed to collected", async ({ api, openApp }) => {
 
 	await markOrderCollected(merchant.owner, order);
 	await captureWithHeading(page, "Order collected", "order-status-collected");
+
+	await page.getByRole("button", { name: "Receipt" }).click();
+	await captureWithHeading(page, "Receipt", "receipt");
 });
 
 test("order status, from loading to cancelled", async ({ api, openApp }) => {
@@ -144,4 +148,30 @@ test("orders", async ({ api, openApp }) => {
 		heading: "Order not accepted",
 		name: "order-status-rejected",
 	});
+});
+
+test("reorder", async ({ api, openApp }) => {
+	const noodleBar = await createRestaurant(api);
+	const [ramen, gyoza] = noodleBar.menuItems;
+	const customer = await createCustomer(api);
+	await placeCollectedOrder(customer, noodleBar, { lines: [buildCartLine(gyoza)] });
+	await placeCollectedOrder(customer, await createRestaurant(api, TAQUERIA));
+	await placeCollectedOrder(customer, noodleBar, {
+		lines: [buildCartLine(ramen), buildCartLine(gyoza)],
+	});
+	await updateMenuItem(noodleBar, gyoza, { available: false });
+	const page = await openApp(customer);
+	await captureWithHeading(page, "Reorder", "reorder-strip");
+
+	await page.getByRole("button", { name: "Reorder Tonkotsu ramen" }).click();
+	await getPayButton(page).waitFor();
+	await captureScreen(page, "checkout-reorder-flagged");
+
+	await page.getByRole("button", { name: "Back" }).click();
+	await page.getByRole("button", { name: "Reorder Al pastor taco" }).click();
+	await captureWithHeading(page, "Replace your cart?", "reorder-replace-cart");
+
+	await page.getByRole("button", { name: "Keep my cart" }).click();
+	await page.getByRole("button", { name: "Reorder Gyoza" }).click();
+	await captureWithHeading(page, "That order isn't available", "reorder-unavailable");
 });

@@ -60,7 +60,7 @@ export function useReorder() {
 		} else if (subtractLines(cart.lines, reorder.lines).length > 0) {
 			openDialog({
 				title: "Replace your cart?",
-				message: `This order will replace the ${formatItemCount(cart.lines)} from ${cart.restaurant.name} in your cart.`,
+				message: `You have ${formatItemCount(cart.lines)} from ${cart.restaurant.name} in your cart. Reordering starts a new one.`,
 				confirmLabel: "Replace cart",
 				cancelLabel: "Keep my cart",
 				isDestructive: true,

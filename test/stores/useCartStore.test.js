@@ -144,3 +144,31 @@ test("selectSubtotalCents sums quantity times unit price over the lines", () => 
 
 	expect(selectSubtotalCents(getCart())).toBe(4200);
 });
+
+test("replaceCart turns off the previous cart's stamp reward", () => {
+	addLine();
+	getCart().setShouldUseStampReward(true);
+
+	getCart().replaceCart(RESTAURANT, { lines: [LINE], unavailableLines: [] });
+
+	expect(getCart().shouldUseStampReward).toBe(false);
+});
+
+test("replaceCart keeps a submitted order id", () => {
+	addLine();
+	getCart().markSubmitted();
+	const { orderId } = getCart();
+
+	getCart().replaceCart(RESTAURANT, { lines: [LINE], unavailableLines: [] });
+
+	expect(getCart()).toMatchObject({ orderId, isSubmitted: true });
+});
+
+test("addLine removes its menu item from unavailableLines", () => {
+	const unavailableLines = [{ ...LINE, reason: "options_changed" }];
+	getCart().replaceCart(RESTAURANT, { lines: [buildOrderLine()], unavailableLines });
+
+	addLine();
+
+	expect(getCart().unavailableLines).toEqual([]);
+});

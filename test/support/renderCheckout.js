@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 
 import { useCartStore } from "../../src/stores/useCartStore";
 import { buildMenuItem } from "../factories/menus";
-import { buildOrderLine, buildQuote } from "../factories/orders";
+import { buildOrder, buildOrderLine, buildQuote } from "../factories/orders";
 import { buildRestaurant } from "../factories/restaurants";
 import { createInMemoryApi } from "./api/createInMemoryApi";
 import { renderApp } from "./renderApp";
@@ -18,6 +18,20 @@ export function createCheckoutApi(state) {
 		quote: buildQuote({ lines: [RAMEN_LINE] }),
 		...state,
 	});
+}
+
+/** Fills the cart, and returns an API that holds its order, as after a lost response. */
+export function createApiWithSubmittedOrder(overrides) {
+	useCartStore.getState().addLine(RESTAURANT, RAMEN_LINE);
+	useCartStore.getState().markSubmitted();
+	const { orderId } = useCartStore.getState();
+	const order = buildOrder({
+		id: orderId,
+		restaurant: RESTAURANT,
+		lines: [RAMEN_LINE],
+		...overrides,
+	});
+	return createCheckoutApi({ orders: [order] });
 }
 
 /** Adds `lines` to the cart and opens Checkout. */

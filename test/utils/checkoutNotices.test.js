@@ -1,8 +1,10 @@
 import {
+	formatRewardCoverage,
 	getLineNotice,
 	getOrderDifferenceToast,
 	getQuoteNotice,
 } from "../../src/utils/checkoutNotices";
+import { formatPrice } from "../../src/utils/formatPrice";
 import { buildOrder } from "../factories/orders";
 import { buildPaymentMethod } from "../factories/wallet";
 
@@ -37,4 +39,17 @@ test.each([
 	const choices = { pickupAt: SLOT_TIME, paymentMethod: buildPaymentMethod(), ...overrides };
 
 	expect(getOrderDifferenceToast(order, choices)?.message).toBe(expected);
+});
+
+test.each([
+	[{ stampRewardCents: 0, rewardsAvailable: 1 }, "Covers up to $8.00"],
+	[{ stampRewardCents: 800, rewardsAvailable: 2 }, "Covers up to $8.00 · You have 2"],
+	[
+		{ stampRewardCents: 715, rewardsAvailable: 1 },
+		"Covers up to $8.00. The $0.85 left over isn't kept.",
+	],
+])("formatRewardCoverage describes the quote %j", (quote, expectedText) => {
+	const formatDollars = (amountCents) => formatPrice(amountCents, "USD");
+
+	expect(formatRewardCoverage(quote, 800, formatDollars)).toBe(expectedText);
 });

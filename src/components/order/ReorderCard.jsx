@@ -58,14 +58,9 @@ export default function ReorderCard({ order, style }) {
 							{options}
 						</AppText>
 					) : null}
-					<View style={styles.details}>
-						<AppText variant="caption" color="textSecondary" numberOfLines={1} style={styles.name}>
-							{restaurant.name}
-						</AppText>
-						<AppText variant="caption" color="textSecondary">
-							· {price}
-						</AppText>
-					</View>
+					<AppText variant="caption" color="textSecondary" numberOfLines={1}>
+						{price} · {restaurant.name}
+					</AppText>
 				</View>
 				{isPending ? (
 					<ActivityIndicator aria-hidden color={colors.accent} />
@@ -82,7 +77,5 @@ function createStyleSheet({ spacing }) {
 	return StyleSheet.create({
 		card: { flexDirection: "row", alignItems: "center", gap: spacing.md, padding: spacing.md },
 		texts: { flex: 1 },
-		details: { flexDirection: "row", gap: spacing.xs },
-		name: { flexShrink: 1 },
 	});
 }

@@ -6,7 +6,7 @@ import { selectReorderSuggestions } from "../../utils/reorder";
 import SectionHeader from "../ui/SectionHeader";
 import ReorderCard from "./ReorderCard";
 
-const CARD_WIDTH = 280;
+const CARD_WIDTH = 288;
 
 /**
  * The distinct recent collected orders, or nothing if there are none. The cards scroll into the

@@ -2,13 +2,13 @@ import { screen } from "@testing-library/react-native";
 
 import { navigationRef } from "../../../src/navigation/navigationRef";
 import { useCartStore } from "../../../src/stores/useCartStore";
-import { buildOrder, buildQuote } from "../../factories/orders";
+import { buildQuote } from "../../factories/orders";
 import { buildPaymentMethod } from "../../factories/wallet";
 import { NetworkError } from "../../support/api/responses";
 import { ROUTE_HANDLERS } from "../../support/api/routeRegistry";
 import { expectRoute } from "../../support/renderApp";
 import {
-	createCheckoutApi,
+	createApiWithSubmittedOrder,
 	findButton,
 	GYOZA_LINE,
 	RAMEN_LINE,
@@ -76,6 +76,16 @@ describe("Pay", () => {
 
 		expect(await findButton(expectedLabel)).toBeEnabled();
 		expect(screen.queryByRole("button", { name: /^Pay/ })).toBeNull();
+	});
+
+	test("asks for a card instead of using the default one if the selected card was deleted", async () => {
+		const deletedCard = buildPaymentMethod({ isDefault: false });
+		useCartStore.getState().addLine(RESTAURANT, RAMEN_LINE);
+		useCartStore.getState().setPaymentMethodId(deletedCard.id);
+
+		await renderCheckout({ lines: [] });
+
+		expect(await findButton("Choose a card")).toBeEnabled();
 	});
 });
 
@@ -159,24 +169,13 @@ describe("a payment without a response", () => {
 });
 
 describe("a cart that was submitted before the app started", () => {
-	function createApiWithSubmittedOrder(overrides) {
-		useCartStore.getState().addLine(RESTAURANT, RAMEN_LINE);
-		useCartStore.getState().markSubmitted();
-		const { orderId } = useCartStore.getState();
-		const order = buildOrder({
-			id: orderId,
-			restaurant: RESTAURANT,
-			lines: [RAMEN_LINE],
-			...overrides,
-		});
-		return createCheckoutApi({ orders: [order] });
-	}
-
 	test("opens its order, even if the quote now fails", async () => {
 		const api = createApiWithSubmittedOrder();
 		api.failRoute("POST /orders/quote", { status: 409, code: "restaurant_unavailable" });
-
+		const releaseLookup = api.holdRoute("GET /orders/{order_id}");
 		await renderCheckout({ api, lines: [] });
+
+		releaseLookup();
 
 		await expectRoute("OrderStatus", { orderId: api.state.orders[0].id });
 	});

@@ -158,3 +158,37 @@ test("Try again after a failed quote enables Pay", async () => {
 
 	expect(await findButton("Pay $15.75")).toBeEnabled();
 });
+
+describe("Use stamp reward", () => {
+	const findSwitch = () => screen.findByRole("switch", { name: /Use stamp reward/ });
+	const renderWithReward = () =>
+		renderCheckout({ state: { quote: buildQuote({ rewardsAvailable: 1 }) } });
+
+	test("is absent without a reward", async () => {
+		await renderCheckout();
+
+		await findButton("Pay $15.75");
+		expect(screen.queryByRole("switch")).toBeNull();
+	});
+
+	test("is off by default", async () => {
+		await renderWithReward();
+
+		expect(await findSwitch()).not.toBeChecked();
+	});
+
+	test("is sent with the discounted total when it is on", async () => {
+		const { api, user } = await renderWithReward();
+		const rewardSwitch = await findSwitch();
+		Object.assign(api.state.quote, { stampRewardCents: 800, totalCents: 775 });
+		await user.press(rewardSwitch);
+
+		await user.press(await findButton("Pay $7.75"));
+
+		await expectRoute("OrderStatus");
+		expect(api.getRequests("POST /orders")[0].body).toMatchObject({
+			useStampReward: true,
+			expectedTotalCents: 775,
+		});
+	});
+});

@@ -12,7 +12,8 @@ function findHeading(name) {
 }
 
 describe("loading", () => {
-	const order = buildOrder();
+	// An active order would be restored from storage.
+	const order = buildOrder({ state: "collected" });
 	const route = { name: "OrderStatus", params: { orderId: order.id } };
 
 	test("shows a skeleton until the order arrives", async () => {
@@ -33,7 +34,7 @@ describe("loading", () => {
 
 		await user.press(retryButton);
 
-		expect(await findHeading("Order placed")).toBeOnTheScreen();
+		expect(await findHeading("Order collected")).toBeOnTheScreen();
 	});
 });
 
@@ -118,4 +119,10 @@ describe("navigation", () => {
 
 		await expectRoute("Restaurant", { restaurantId: order.restaurantId });
 	});
+});
+
+test("an accepted order says when to leave", async () => {
+	await renderOrderStatus(buildOrder({ state: "accepted" }));
+
+	expect(screen.getByText(/^Leave Work at .* to arrive as it's ready/)).toBeOnTheScreen();
 });
