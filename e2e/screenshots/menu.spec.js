@@ -42,7 +42,7 @@ test("restaurant and item", async ({ api, openApp }) => {
 	const page = await openApp(customer, { path: await findSeededRestaurantPath(customer, "Kumo") });
 	await expect(page.getByRole("tab", { name: "Rice" })).toBeVisible();
 
-	await page.getByRole("button", { name: "Tonkotsu ramen" }).click();
+	await page.getByRole("button", { name: "Tonkotsu ramen" }).first().click();
 	await captureScreen(page, "item-incomplete");
 
 	await page.getByRole("radio", { name: "Large" }).click();
@@ -60,8 +60,16 @@ test("restaurant and item", async ({ api, openApp }) => {
 	await page.getByRole("tab", { name: "Rice" }).click();
 	await captureScreen(page, "restaurant-scrolled");
 
+	await page.getByRole("button", { name: "Search the menu" }).click();
+	await page.getByRole("checkbox", { name: "Vegetarian" }).click();
+	await captureScreen(page, "menu-search");
+
+	await page.getByRole("textbox", { name: "Search the menu" }).fill("pizza");
+	await expect(page.getByText("No dishes match")).toBeVisible();
+	await captureScreen(page, "menu-search-empty");
+
 	await page.goto(await findSeededRestaurantPath(customer, "Early Bird"));
-	await page.getByRole("button", { name: "Butter croissant" }).click();
+	await page.getByRole("button", { name: "Butter croissant" }).first().click();
 	await page.getByRole("button", { name: "Add to cart" }).click();
 	await captureScreen(page, "item-new-cart");
 });

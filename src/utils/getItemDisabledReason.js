@@ -13,15 +13,24 @@ const MAX_CART_LINE_COUNT = 50;
  * @param {string[]} context.optionIds
  * @param {{restaurant: {id: string} | null, lines: object[]}} context.cart
  * @param {boolean} context.isEditing True if the save replaces a line instead of adding one.
+ * @param {boolean} context.isOffline
  */
-export function getItemDisabledReason({ restaurant, menuItem, optionIds, cart, isEditing }) {
+export function getItemDisabledReason({
+	restaurant,
+	menuItem,
+	optionIds,
+	cart,
+	isEditing,
+	isOffline,
+}) {
 	const isCartFull =
 		cart.restaurant?.id === restaurant.id && cart.lines.length >= MAX_CART_LINE_COUNT;
 
 	if (isSoldOut(menuItem)) {
 		return "Sorry, this is sold out right now";
 	}
-	if (!isEditing && restaurant.unavailableReason) {
+	// A cached unavailableReason may be hours old, and checkout validates it again.
+	if (!isEditing && !isOffline && restaurant.unavailableReason) {
 		return ERROR_MESSAGES.restaurant_unavailable;
 	}
 	if (!isEditing && isCartFull) {

@@ -79,7 +79,7 @@ export function summarizeStampCards(stampCards, formatPrice) {
 		return {
 			overline: "Your free food",
 			headline: formatPrice(earnedCents),
-			message: "Use each reward at checkout, where you earned it",
+			message: "Ready to use at checkout",
 		};
 	}
 	const remainingCounts = stampCards.map(countRemainingStamps);

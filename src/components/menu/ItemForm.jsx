@@ -3,6 +3,7 @@ import { useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
 
 import { useDiscardConfirmation } from "../../hooks/useDiscardConfirmation";
+import { useIsOffline } from "../../hooks/useIsOffline";
 import { useCartStore } from "../../stores/useCartStore";
 import { getItemDisabledReason } from "../../utils/getItemDisabledReason";
 import { playImpactHaptic } from "../../utils/haptics";
@@ -26,6 +27,7 @@ const MAX_NOTE_LENGTH = 140;
  */
 export default function ItemForm({ restaurant, menuItem, lineKey }) {
 	const navigation = useNavigation();
+	const isOffline = useIsOffline();
 	const cart = useCartStore();
 	const editedLine = cart.lines.find(({ key }) => key === lineKey);
 	const defaultValues = {
@@ -62,7 +64,14 @@ export default function ItemForm({ restaurant, menuItem, lineKey }) {
 		<ItemFooter
 			line={line}
 			submitLabel={isEditing ? "Update cart" : "Add to cart"}
-			disabledReason={getItemDisabledReason({ restaurant, menuItem, optionIds, cart, isEditing })}
+			disabledReason={getItemDisabledReason({
+				restaurant,
+				menuItem,
+				optionIds,
+				cart,
+				isEditing,
+				isOffline,
+			})}
 			onQuantityChange={(value) => setValue("quantity", value)}
 			onSubmit={hasOtherCart ? () => setIsNewCartDialogVisible(true) : saveLine}
 		/>

@@ -92,6 +92,8 @@ function ParallaxCover({ renderCover, scrollY, bannerHeight }) {
 	const styles = useThemedStyles(createStyleSheet);
 	const insets = useSafeAreaInsets();
 	const height = insets.top + TITLE_BAR_HEIGHT + bannerHeight + EXPOSED_COVER_HEIGHT + radii.hero;
+	// An illustration fits between the title bar's buttons, but the banner would cover it.
+	const paddingTop = insets.top + (bannerHeight > 0 ? TITLE_BAR_HEIGHT + bannerHeight / 2 : 0);
 	const parallaxStyle = useAnimatedStyle(() => {
 		const offset = scrollY.get();
 		return {
@@ -107,7 +109,7 @@ function ParallaxCover({ renderCover, scrollY, bannerHeight }) {
 	return (
 		<>
 			<Animated.View style={[styles.cover, parallaxStyle]}>
-				{renderCover({ height, paddingTop: insets.top })}
+				{renderCover({ height, paddingTop })}
 			</Animated.View>
 			{/* Keeps the status bar, whose color follows the theme, legible over any photo. */}
 			<LinearGradient

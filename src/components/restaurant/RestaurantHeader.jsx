@@ -2,6 +2,7 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { ERROR_MESSAGES } from "../../constants/errorMessages";
+import { useIsOffline } from "../../hooks/useIsOffline";
 import { useNow } from "../../hooks/useNow";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
 import { splitAddress } from "../../utils/geocodeResults";
@@ -19,6 +20,7 @@ const CLOCK_INTERVAL_MS = 60_000;
 export default function RestaurantHeader({ restaurant }) {
 	const styles = useThemedStyles(createStyleSheet);
 	const now = useNow(CLOCK_INTERVAL_MS);
+	const isOffline = useIsOffline();
 	const [isInfoVisible, setIsInfoVisible] = useState(false);
 	const status = getOpeningStatus(restaurant, now);
 	const isTakingOrders = !restaurant.unavailableReason;
@@ -50,7 +52,7 @@ export default function RestaurantHeader({ restaurant }) {
 				</AppText>
 				<Icon name="chevron-forward" size={14} color="accent" />
 			</AppPressable>
-			{!isTakingOrders && (
+			{!isTakingOrders && !isOffline && (
 				<Banner
 					tone="accent"
 					icon="time-outline"

@@ -31,7 +31,7 @@ export default function RestaurantStampCard({ restaurant }) {
 				<Banner
 					tone="success"
 					icon="gift"
-					message={`${formatRewardCount(rewardsAvailable)}: ${formatRewardValue(restaurant, formatPrice)} at checkout`}
+					message={`${formatRewardCount(rewardsAvailable)}: ${formatRewardValue(restaurant, formatPrice)} ${rewardsAvailable > 1 ? "each" : "at checkout"}`}
 					style={styles.banner}
 				/>
 			)}

@@ -37,7 +37,7 @@ export default function RewardsScreen({ navigation }) {
 							<EmptyStateView
 								illustration="wrapped-gift"
 								title="No stamps yet"
-								message="Collect an order from a place with a stamp card. Fill the card, and you get free food."
+								message="Order from places with a stamp card, and every full card earns free food."
 								actionLabel="Find a place"
 								onAction={() => navigation.navigate("Home")}
 							/>
