@@ -20,10 +20,12 @@ export function useConnectivityMonitor() {
 
 	useEffect(() => {
 		const monitor = startConnectivityMonitor(apiClient, (isOffline) => {
-			useNetworkStore.getState().setIsOffline(isOffline);
 			if (!isOffline) {
+				// restartQueries invalidates asynchronously, which would enable Pay for one render.
+				queryClient.invalidateQueries({ refetchType: "none" });
 				restartQueries(queryClient);
 			}
+			useNetworkStore.getState().setIsOffline(isOffline);
 		});
 
 		function handleCacheEvent({ action }) {

@@ -32,7 +32,7 @@ export function useLiveEvents() {
 				onConnect() {
 					setConnectionState("connected");
 					// The server doesn't replay the events from before this connection.
-					queryClient.invalidateQueries();
+					queryClient.invalidateQueries({ predicate: ({ meta }) => Boolean(meta?.invalidatedBy) });
 				},
 				onDisconnect: () => setConnectionState("disconnected"),
 				onEvent: (event) => invalidateQueriesForEvent(queryClient, event),

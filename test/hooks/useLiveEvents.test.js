@@ -39,7 +39,7 @@ test("an event refetches the queries that subscribe to its type", async () => {
 	await expectRoute("PlacesSetup");
 });
 
-test("a reconnect refetches the active queries", async () => {
+test("a reconnect refetches the queries that subscribe to events", async () => {
 	const api = await renderWithStaleCache();
 
 	api.events.stop();

@@ -1,0 +1,47 @@
+import { createCustomer } from "../setup/accounts";
+import { getPayButton } from "../setup/checkout";
+import { getOfflineBanner, openCheckoutFromMenu, openMenuFromHome } from "../setup/offline";
+import { placeOrder } from "../setup/orders";
+import { createRestaurant } from "../setup/restaurants";
+import { captureScreen } from "../support/captureScreen";
+import { expect, test } from "../support/fixtures";
+import { enableAirplaneMode } from "../support/network";
+
+test.use({ isSeeded: false });
+
+async function captureOfflineScreen(page, name) {
+	await expect(getOfflineBanner(page)).toBeVisible();
+	await captureScreen(page, name);
+}
+
+function pressBack(page) {
+	return page.getByRole("button", { name: "Back" }).click();
+}
+
+test("offline", async ({ api, openApp }) => {
+	const customer = await createCustomer(api);
+	await placeOrder(customer, await createRestaurant(api));
+	await createRestaurant(api, { name: "Ninth Pleat" });
+	const page = await openApp(customer);
+	await openMenuFromHome(page);
+	await openCheckoutFromMenu(page);
+	await expect(getPayButton(page)).toBeEnabled();
+
+	await enableAirplaneMode(page);
+	await captureOfflineScreen(page, "offline-checkout");
+
+	await pressBack(page);
+	await captureOfflineScreen(page, "offline-restaurant");
+
+	await pressBack(page);
+	await captureOfflineScreen(page, "offline-home");
+
+	await page.getByRole("button", { name: /Order placed/ }).click();
+	await expect(page.getByTestId("pickup-code")).toBeVisible();
+	await captureOfflineScreen(page, "offline-order-status");
+
+	await pressBack(page);
+	await page.getByTestId("restaurant-card").last().click();
+	await expect(page.getByRole("heading", { name: "This needs a connection" })).toBeVisible();
+	await captureScreen(page, "offline-nothing-cached");
+});

@@ -1,0 +1,21 @@
+/** Returns the focused screen's banner. The screens below it stay mounted with their own. */
+export function getOfflineBanner(page) {
+	return page.getByText(/^You're offline/).filter({ visible: true });
+}
+
+/** Opens the default test restaurant from Home, and resolves once its menu is shown. */
+export async function openMenuFromHome(page) {
+	await page.getByTestId("restaurant-card").first().click();
+	await getGyozaRow(page).waitFor();
+}
+
+function getGyozaRow(page) {
+	return page.getByTestId("menu-list").getByText("Gyoza", { exact: true }).first();
+}
+
+/** Adds one item from the open menu and continues to Checkout, without a page load. */
+export async function openCheckoutFromMenu(page) {
+	await getGyozaRow(page).click();
+	await page.getByRole("button", { name: /^Add to cart/ }).click();
+	await page.getByRole("button", { name: /^View cart/ }).click();
+}
