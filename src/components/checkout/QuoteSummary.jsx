@@ -21,7 +21,7 @@ export default function QuoteSummary({ quoteQuery }) {
 			<View style={styles.summary}>
 				<AmountRow label="Subtotal" amountCents={subtotalCents} variant="subheading" />
 				<AppText variant="caption" color="textSecondary">
-					{"You'll see the tax and your total once you're back online."}
+					{"You'll see your total once you're back online."}
 				</AppText>
 			</View>
 		);

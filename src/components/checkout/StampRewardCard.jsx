@@ -1,4 +1,5 @@
 import { useFormatPrice } from "../../hooks/useFormatPrice";
+import { useIsOffline } from "../../hooks/useIsOffline";
 import { useCartStore } from "../../stores/useCartStore";
 import { formatRewardCoverage } from "../../utils/checkoutNotices";
 import ListCard from "../ui/ListCard";
@@ -13,6 +14,7 @@ import SwitchRow from "../ui/SwitchRow";
  */
 export default function StampRewardCard({ quote, rewardValueCents }) {
 	const formatPrice = useFormatPrice();
+	const isOffline = useIsOffline();
 	const { shouldUseStampReward, setShouldUseStampReward } = useCartStore();
 
 	return (
@@ -22,6 +24,7 @@ export default function StampRewardCard({ quote, rewardValueCents }) {
 				title="Use stamp reward"
 				subtitle={formatRewardCoverage(quote, rewardValueCents, formatPrice)}
 				value={shouldUseStampReward}
+				disabled={isOffline}
 				onChange={setShouldUseStampReward}
 			/>
 		</ListCard>
