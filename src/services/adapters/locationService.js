@@ -13,7 +13,7 @@ const POSITION_TIMEOUT_MS = 15_000;
 /** @type {LocationService} */
 export const locationService = {
 	async getCurrentPosition() {
-		const { granted, status } = await Location.requestForegroundPermissionsAsync();
+		const { granted, status } = await getOrRequestPermission();
 		if (!granted) {
 			throw new LocationError("location_refused", `location permission status is ${status}`);
 		}
@@ -25,6 +25,12 @@ export const locationService = {
 		}
 	},
 };
+
+// On Android, a request can pause the activity, and the focus event on resume refetches the position.
+async function getOrRequestPermission() {
+	const permission = await Location.getForegroundPermissionsAsync();
+	return permission.granted ? permission : Location.requestForegroundPermissionsAsync();
+}
 
 // expo-location has no timeout option, and can wait indefinitely indoors.
 function getPositionWithTimeout() {

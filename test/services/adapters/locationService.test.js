@@ -5,10 +5,16 @@ import { locationService } from "../../../src/services/adapters/locationService"
 jest.mock("expo-location", () => ({
 	Accuracy: { Balanced: 3 },
 	getCurrentPositionAsync: jest.fn(),
+	getForegroundPermissionsAsync: jest.fn(),
 	requestForegroundPermissionsAsync: jest.fn(),
 }));
 
 beforeEach(() => {
+	jest.clearAllMocks();
+	Location.getForegroundPermissionsAsync.mockResolvedValue({
+		granted: false,
+		status: "undetermined",
+	});
 	Location.requestForegroundPermissionsAsync.mockResolvedValue({
 		granted: true,
 		status: "granted",
@@ -21,6 +27,15 @@ test("getCurrentPosition returns lat and lng", async () => {
 	});
 
 	expect(await locationService.getCurrentPosition()).toEqual({ lat: 37.79, lng: -122.4 });
+});
+
+test("getCurrentPosition does not request a permission that is already granted", async () => {
+	Location.getForegroundPermissionsAsync.mockResolvedValue({ granted: true, status: "granted" });
+	Location.getCurrentPositionAsync.mockResolvedValue({ coords: { latitude: 0, longitude: 0 } });
+
+	await locationService.getCurrentPosition();
+
+	expect(Location.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
 });
 
 test("getCurrentPosition throws location_refused without the permission", async () => {
