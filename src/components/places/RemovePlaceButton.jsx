@@ -21,7 +21,13 @@ export default function RemovePlaceButton({ kind, isLastPlace, onRemoved }) {
 
 	return (
 		<>
-			<Button label="Remove" variant="dangerText" size="small" onPress={openDialog} />
+			<Button
+				label="Remove"
+				variant="dangerText"
+				size="small"
+				requiresConnection
+				onPress={openDialog}
+			/>
 			<ConfirmDialog
 				isVisible={isDialogVisible}
 				title={`Remove your ${kind} address?`}

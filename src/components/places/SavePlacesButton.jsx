@@ -20,6 +20,7 @@ export default function SavePlacesButton({ label, places, onSaved }) {
 			<Button
 				label={label}
 				isLoading={saveMutation.isPending}
+				requiresConnection
 				onPress={() => saveMutation.mutate(places, { onSuccess: onSaved })}
 			/>
 		</>

@@ -1,3 +1,4 @@
+import { useIsOffline } from "../../hooks/useIsOffline";
 import { getMerchantStatus } from "../../utils/merchantStatus";
 import Banner from "../ui/Banner";
 
@@ -11,12 +12,13 @@ import Banner from "../ui/Banner";
  * @param {() => void} props.onDismissNotice
  */
 export default function QueueBanners({ restaurant, queueQuery, noticeMessage, onDismissNotice }) {
+	const isOffline = useIsOffline();
 	const { explanation, tone } = getMerchantStatus(restaurant);
 
 	return (
 		<>
 			{explanation ? <Banner tone={tone} message={explanation} /> : null}
-			{queueQuery.isRefetchError && (
+			{queueQuery.isRefetchError && !isOffline && (
 				<Banner
 					tone="accent"
 					icon="cloud-offline"

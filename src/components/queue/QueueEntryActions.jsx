@@ -76,6 +76,7 @@ export default function QueueEntryActions({
 					variant="danger"
 					size="small"
 					disabled={acceptMutation.isPending}
+					requiresConnection
 					onPress={() => onReject(entry)}
 					style={styles.rejectButton}
 				/>
@@ -101,6 +102,7 @@ function TransitionButton({ entry, label, mutation, variables, onError, ...butto
 			aria-label={`${label}, order ${entry.pickupCode}`}
 			size="small"
 			isLoading={mutation.isPending}
+			requiresConnection
 			onPress={sendTransition}
 			{...buttonProps}
 		/>

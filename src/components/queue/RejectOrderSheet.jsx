@@ -92,6 +92,7 @@ export default function RejectOrderSheet({ entry, isVisible, onClose, onConflict
 						label="Reject order"
 						variant="danger"
 						isLoading={rejectMutation.isPending}
+						requiresConnection
 						onPress={submitForm}
 					/>
 				</>

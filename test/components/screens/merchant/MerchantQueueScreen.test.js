@@ -3,6 +3,7 @@ import { screen } from "@testing-library/react-native";
 import { buildQueueEntry } from "../../../factories/merchantQueue";
 import { buildOrderLine } from "../../../factories/orders";
 import { buildRestaurant } from "../../../factories/restaurants";
+import { enableAirplaneMode } from "../../../support/network";
 import { expectRoute, renderApp } from "../../../support/renderApp";
 import { createStaffApi, publishQueue, renderQueue } from "../../../support/renderQueue";
 
@@ -105,6 +106,27 @@ test("a failed refetch shows a warning above the cached entries", async () => {
 
 	expect(await screen.findByText(/can't check for new orders/)).toBeOnTheScreen();
 	expect(screen.getByTestId("queue-entry")).toBeOnTheScreen();
+});
+
+test("the offline banner replaces the failed refetch warning", async () => {
+	const { api } = await renderQueue([buildQueueEntry()]);
+	api.disconnectRoute(QUEUE_ROUTE);
+	publishQueue(api, []);
+	await screen.findByText(/can't check for new orders/);
+
+	enableAirplaneMode(api);
+
+	expect(await screen.findByText(/You're offline/)).toBeOnTheScreen();
+	expect(screen.queryByText(/can't check for new orders/)).not.toBeOnTheScreen();
+});
+
+test("Accept and Reject are disabled while offline", async () => {
+	const { api } = await renderQueue([buildQueueEntry()]);
+
+	enableAirplaneMode(api);
+
+	expect(screen.getByRole("button", { name: /^Accept/ })).toBeDisabled();
+	expect(screen.getByRole("button", { name: /^Reject/ })).toBeDisabled();
 });
 
 test("a skeleton shows while the queue loads", async () => {
