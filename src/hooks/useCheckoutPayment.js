@@ -8,6 +8,7 @@ import { areLinesEquivalent } from "../utils/cartLines";
 import { getOrderDifferenceToast } from "../utils/checkoutNotices";
 import { playErrorHaptic, playSuccessHaptic } from "../utils/haptics";
 import { isOrderVoided } from "../utils/orderStatus";
+import { findCheckoutPaymentMethod } from "../utils/paymentMethods";
 import {
 	serializeCart,
 	useIsPlacingOrder,
@@ -25,7 +26,7 @@ import { usePaymentMethodsQuery } from "./useWallet";
  */
 export function useCheckoutPayment() {
 	const cart = useCartStore();
-	const { data: paymentMethods } = usePaymentMethodsQuery();
+	const { data: paymentMethods = [] } = usePaymentMethodsQuery();
 	const {
 		data: submittedOrder,
 		isSuccess,
@@ -33,9 +34,7 @@ export function useCheckoutPayment() {
 	} = useSubmittedOrderQuery({ shouldPoll: true });
 	const isPaying = useIsPlacingOrder();
 
-	const paymentMethod = paymentMethods?.find(({ id, isDefault }) =>
-		cart.paymentMethodId ? id === cart.paymentMethodId : isDefault,
-	);
+	const paymentMethod = findCheckoutPaymentMethod(paymentMethods, cart.paymentMethodId);
 	// Unlike isError, this stays true while the lookup is repeated.
 	const hasLookupFailed = errorUpdateCount > 0 && !isSuccess;
 	const isUnpaid = submittedOrder?.state === "pending_payment";

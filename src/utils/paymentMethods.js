@@ -23,6 +23,13 @@ export function isCardExpired({ expMonth, expYear }, now = new Date()) {
 	return now >= new Date(expYear, expMonth);
 }
 
+/** Returns the card with `selectedId`, or the default card without one, unless it has expired. */
+export function findCheckoutPaymentMethod(paymentMethods, selectedId) {
+	return paymentMethods
+		.filter((method) => !isCardExpired(method))
+		.find(({ id, isDefault }) => (selectedId ? id === selectedId : isDefault));
+}
+
 /** Returns `paymentMethods` with `updatedMethod` in it, and with at most one default card. */
 export function replacePaymentMethod(paymentMethods, updatedMethod) {
 	return paymentMethods.map((method) =>

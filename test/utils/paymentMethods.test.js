@@ -1,4 +1,5 @@
 import {
+	findCheckoutPaymentMethod,
 	formatCardDetails,
 	getCardDeletionMessage,
 	isCardExpired,
@@ -43,3 +44,19 @@ test.each([
 		expect(getCardDeletionMessage({ isDefault }, cardCount)).toContain(expected);
 	},
 );
+
+test("findCheckoutPaymentMethod returns no card when the default card has expired", () => {
+	const paymentMethods = [
+		buildPaymentMethod({ expYear: 2024 }),
+		buildPaymentMethod({ isDefault: false }),
+	];
+
+	expect(findCheckoutPaymentMethod(paymentMethods, null)).toBeUndefined();
+});
+
+test("findCheckoutPaymentMethod returns no card when the selected card has expired", () => {
+	const expiredMethod = buildPaymentMethod({ expYear: 2024, isDefault: false });
+	const paymentMethods = [buildPaymentMethod(), expiredMethod];
+
+	expect(findCheckoutPaymentMethod(paymentMethods, expiredMethod.id)).toBeUndefined();
+});

@@ -1,11 +1,11 @@
 import { usePaymentMethodsQuery } from "../../hooks/useWallet";
-import { formatCardName } from "../../utils/paymentMethods";
+import { findCheckoutPaymentMethod, formatCardName } from "../../utils/paymentMethods";
 import AccountRow from "./AccountRow";
 
 /** @param {{onPress: () => void}} props */
 export default function WalletRow({ onPress }) {
-	const { data: paymentMethods } = usePaymentMethodsQuery();
-	const defaultMethod = paymentMethods?.find(({ isDefault }) => isDefault);
+	const { data: paymentMethods = [] } = usePaymentMethodsQuery();
+	const defaultMethod = findCheckoutPaymentMethod(paymentMethods);
 
 	return (
 		<AccountRow

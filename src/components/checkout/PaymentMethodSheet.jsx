@@ -1,6 +1,6 @@
 import { View } from "react-native";
 
-import { formatCardDetails, formatCardName } from "../../utils/paymentMethods";
+import { formatCardDetails, formatCardName, isCardExpired } from "../../utils/paymentMethods";
 import BottomSheet from "../modals/BottomSheet";
 import Button from "../ui/Button";
 import OptionRow from "../ui/OptionRow";
@@ -37,6 +37,7 @@ export default function PaymentMethodSheet({
 						description={formatCardDetails(paymentMethod)}
 						trailingLabel={paymentMethod.isDefault ? "Default" : undefined}
 						isSelected={paymentMethod.id === selectedId}
+						disabled={isCardExpired(paymentMethod)}
 						onPress={() => onSelect(paymentMethod.id)}
 					/>
 				))}
