@@ -120,6 +120,18 @@ test("order status, overdue", async ({ api, openApp }) => {
 	});
 });
 
+test("receipt, before the order is accepted", async ({ api, openApp }) => {
+	const customer = await createCustomer(api);
+	const order = await placeOrder(customer, await createRestaurant(api));
+	const page = await openApp(customer, { path: null });
+	const releaseRequest = await holdRoute(page, "GET /orders/{id}");
+	await page.goto(`/orders/${order.id}/receipt`);
+	await captureWithHeading(page, "Receipt", "receipt-loading");
+
+	releaseRequest();
+	await captureWithHeading(page, "No receipt for this order", "receipt-empty");
+});
+
 test("orders", async ({ api, openApp }) => {
 	const noodleBar = await createRestaurant(api);
 	const taqueria = await createRestaurant(api, TAQUERIA);
