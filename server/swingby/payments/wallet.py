@@ -40,7 +40,7 @@ async def get_checkout_payment_method(
 
 
 async def add_payment_method(context: Context, user: User, request: PaymentMethodCreate) -> PaymentMethod:
-    """Save a card, as the default if the user has none. A repeat returns the saved card."""
+    """Save a card, as the default if the user has no valid one. A repeat returns the saved card."""
     await lock_acting_user(context.session, user)
     saved_methods = await list_payment_methods(context.session, user)
 
@@ -52,10 +52,16 @@ async def add_payment_method(context: Context, user: User, request: PaymentMetho
     if len(saved_methods) >= MAX_CARDS_PER_USER:
         raise WalletFullError(MAX_CARDS_PER_USER)
 
+    current_month = (context.now.year, context.now.month)
+    has_valid_default = any(
+        method.is_default and (method.exp_year, method.exp_month) >= current_month for method in saved_methods
+    )
+    if not has_valid_default:
+        await _clear_default(context.session, user)
     payment_method = PaymentMethod(
         **request.model_dump(),
         user_id=user.id,
-        is_default=not any(method.is_default for method in saved_methods),
+        is_default=not has_valid_default,
         created_at=context.now,
     )
     context.session.add(payment_method)
@@ -77,9 +83,13 @@ async def update_payment_method(
 ) -> PaymentMethod:
     payment_method = await lock_payment_method(session, user, payment_method_id)
     if request.is_default:
-        await session.exec(
-            update(PaymentMethod).where(col(PaymentMethod.user_id) == user.id).values(is_default=False)
-        )
+        await _clear_default(session, user)
     payment_method.sqlmodel_update(request.get_provided_fields())
     await session.commit()
     return payment_method
+
+
+async def _clear_default(session: AsyncSession, user: User) -> None:
+    await session.exec(
+        update(PaymentMethod).where(col(PaymentMethod.user_id) == user.id).values(is_default=False)
+    )

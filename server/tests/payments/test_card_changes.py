@@ -76,3 +76,11 @@ async def test_vault_token_is_deleted_once_no_authorization_is_open(
     await run_due_work(runtime)
 
     assert card_vault.deleted_refs == {card_vault.payments[0].provider_ref}
+
+
+async def test_new_card_replaces_an_expired_default(owner):
+    await add_card(owner, expMonth=12, expYear=2026)
+
+    await add_card(owner, "1881")
+
+    assert await list_default_card_digits(owner) == ["1881"]

@@ -34,9 +34,16 @@ export function persistQueries(queryClient, storage) {
 		}
 	}
 
-	function storeQuery(query) {
+	async function storeQuery(query) {
 		if (getOrderIdFromKey(query.queryKey)) {
-			updateActiveOrders(queryClient, query.state.data);
+			// Merging into a list that is still being restored would drop the other stored orders.
+			const listQuery = queryCache.find({ queryKey: ACTIVE_ORDERS_KEY });
+			if (listQuery && listQuery.state.data === undefined) {
+				await restoreQuery(listQuery);
+			}
+			if (selectIsSignedIn(useSessionStore.getState())) {
+				updateActiveOrders(queryClient, query.state.data);
+			}
 		} else if (isPersistedKey(query.queryKey)) {
 			storage.writeQuery(query);
 		}
