@@ -17,6 +17,7 @@ from swingby.core.settings import Settings
 from swingby.discovery.router import router as discovery_router
 from swingby.events.hub import EventHub
 from swingby.events.router import router as events_router
+from swingby.fulfillment.merchant_router import router as merchant_fulfillment_router
 from swingby.fulfillment.router import router as fulfillment_router
 from swingby.geocoding.router import router as geocoding_router
 from swingby.jobs import run_background_work
@@ -28,6 +29,8 @@ from swingby.orders.router import router as orders_router
 from swingby.payments.router import router as payments_router
 from swingby.restaurants.router import router as restaurants_router
 from swingby.rewards.router import router as rewards_router
+from swingby.runs.router import router as runs_router
+from swingby.teams.router import router as teams_router
 
 # Routes are matched in order, so the most requested come first.
 ROUTERS = (
@@ -35,11 +38,14 @@ ROUTERS = (
     discovery_router,
     menus_router,
     checkout_router,
+    runs_router,
+    merchant_fulfillment_router,
     fulfillment_router,
     memberships_router,
     accounts_router,
     payments_router,
     rewards_router,
+    teams_router,
     geocoding_router,
     restaurants_router,
     notifications_router,

@@ -16,6 +16,7 @@ from swingby.core.events import EVENT_CHANNEL
 from swingby.core.pubsub import run_listener
 from swingby.events.hub import EventHub
 from swingby.fulfillment.order_actions import reject_unanswered_orders
+from swingby.fulfillment.run_closing import send_due_runs
 from swingby.notifications.mail import SendMailTask, send_mail
 from swingby.notifications.push import SendPushTask, send_push
 from swingby.outbox.service import OUTBOX_CHANNEL
@@ -32,6 +33,7 @@ Job = Callable[[Context], Awaitable[None]]
 
 # A job queries for due rows and rechecks each under its lock, so every process may run it at once.
 INTERVAL_SECONDS_BY_JOB: dict[Job, int] = {
+    send_due_runs: 1,
     reject_unanswered_orders: 5,
     fail_timed_out_attempts: 10,
     purge_deleted_users: 10,

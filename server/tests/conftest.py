@@ -12,8 +12,9 @@ from swingby.all_tables import metadata
 from swingby.application import create_app
 from swingby.core.context import Runtime
 from tests.support.clock import NEW_YORK, FrozenClock
-from tests.support.orders import accept_order, mark_order_collected, mark_order_ready, place_order
+from tests.support.orders import accept_order, build_line, mark_order_collected, mark_order_ready, place_order
 from tests.support.restaurants import build_modifier_group, create_menu_item, create_restaurant
+from tests.support.runs import create_team, send_run, start_run
 from tests.support.users import add_card, create_user_client
 
 # A Wednesday.
@@ -132,3 +133,37 @@ async def ready_order(owner, accepted_order):
 @pytest.fixture
 async def collected_order(owner, ready_order):
     return ready_order | await mark_order_collected(owner, ready_order)
+
+
+@pytest.fixture
+async def runner(app):
+    client = await create_user_client(app, "Maya Okafor")
+    await add_card(client)
+    return client
+
+
+@pytest.fixture
+async def team(runner, customer, other_customer):
+    return await create_team(runner, customer, other_customer)
+
+
+@pytest.fixture
+async def open_run(runner, team, restaurant):
+    """Has a cutoff of 10 minutes."""
+    return await start_run(runner, team, restaurant)
+
+
+@pytest.fixture
+async def run_orders(customer, other_customer, open_run, menu_item):
+    """An order of 1,000 cents by customer and one of 2,000 cents by other_customer."""
+    return [
+        await place_order(
+            client, menu_item, runId=open_run["id"], lines=[build_line(menu_item, quantity=quantity)]
+        )
+        for client, quantity in ((customer, 1), (other_customer, 2))
+    ]
+
+
+@pytest.fixture
+async def sent_run(runner, open_run, run_orders):
+    return await send_run(runner, open_run)

@@ -47,10 +47,23 @@ export const ERROR_MESSAGES = {
 	receipt_unavailable: "There's no receipt for this order, because you haven't been charged.",
 	order_too_large: "This order is too large. Remove some items and try again.",
 
+	// Teams, runs and points
+	invalid_invite_code: "No team has that code. Check it, or ask for a new one.",
+	run_closed: "This run has closed, so your order can't join it.",
+	run_full: "This run is full. You can still order on your own.",
+	run_restaurant_mismatch: "This run is going to a different place.",
+	already_ordered: "You already have an order in this run. Cancel it to order something else.",
+	cutoff_too_late: "They close too soon for that cutoff. Choose an earlier one.",
+	runner_required: "Only the runner can do that.",
+	gift_not_allowed: "You can give points once your order has been collected.",
+	gift_already_given: "You've already given points for this run.",
+	insufficient_points: "You don't have enough points for that.",
+	points_not_accepted: "This place doesn't take points.",
+
 	// Restaurant staff
 	capture_failed:
 		"The customer's payment didn't go through, so the order was rejected. Don't make it.",
-	owner_required: "Only the restaurant's owner can do that.",
+	owner_required: "Only the owner can do that.",
 	menu_full: "Your menu is full. Remove a dish to add another.",
 	invalid_image: "That file isn't a photo we can use. Choose another.",
 };

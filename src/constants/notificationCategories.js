@@ -12,4 +12,10 @@ export const NOTIFICATION_CATEGORIES = [
 		title: "Order updates",
 		description: "When a restaurant accepts your order, or can't take it",
 	},
+	{
+		key: "teamRuns",
+		icon: "people-outline",
+		title: "Team runs",
+		description: "When a colleague starts a run, or thanks you for one",
+	},
 ];

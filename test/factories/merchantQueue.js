@@ -15,6 +15,9 @@ export function buildQueueEntry(overrides) {
 		autoRejectAt: buildTimestamp(9),
 		promisedAt: buildTimestamp(11),
 		readyAt: null,
+		rejectionCause: null,
+		runId: null,
+		runOrders: [],
 		...overrides,
 	};
 }

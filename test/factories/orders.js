@@ -43,6 +43,7 @@ export function buildOrder({
 		...buildQuote(),
 		id: randomUUID(),
 		restaurantId: restaurant.id,
+		runId: null,
 		restaurant,
 		state,
 		isActive: ["placed", "accepted", "ready"].includes(state),

@@ -1,3 +1,4 @@
+from datetime import timedelta
 from pathlib import Path
 
 from dev.seed.restaurant_files import RestaurantFile, load_restaurant_files
@@ -5,6 +6,9 @@ from dev.seed.users import create_user
 from swingby.core.context import Context
 from swingby.menus.service import create_menu_items, set_menu_item_photo
 from swingby.restaurants.service import create_restaurant, set_restaurant_photo
+
+NEW_RESTAURANT_NAMES = ("La Esquina", "Forno")
+ESTABLISHED_RESTAURANT_AGE = timedelta(days=365)
 
 
 async def seed_restaurants(context: Context, photo_directory: Path | None) -> None:
@@ -15,6 +19,8 @@ async def seed_restaurants(context: Context, photo_directory: Path | None) -> No
 async def _seed_restaurant(context: Context, file: RestaurantFile, photo_directory: Path | None) -> None:
     owner = await create_user(context, file.owner.email, file.owner.display_name)
     restaurant = await create_restaurant(context, owner, file.restaurant)
+    if restaurant.name not in NEW_RESTAURANT_NAMES:
+        restaurant.created_at -= ESTABLISHED_RESTAURANT_AGE
     menu_items = await create_menu_items(context.session, restaurant.id, file.menu_items)
 
     if content := _read_photo(photo_directory, file.restaurant_photo_name):

@@ -7,7 +7,8 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from dev.seed.addresses import seed_addresses
 from dev.seed.restaurants import seed_restaurants
-from dev.seed.users import seed_customer
+from dev.seed.teams import seed_team
+from dev.seed.users import seed_customers
 from swingby.core.context import Context, Runtime
 from swingby.restaurants.models import Restaurant
 
@@ -21,7 +22,8 @@ async def seed_database(runtime: Runtime, photo_directory: Path | None) -> None:
         print("Seeding the database", flush=True)
         await seed_addresses(context)
         await seed_restaurants(context, photo_directory)
-        await seed_customer(context)
+        customers = await seed_customers(context)
+        await seed_team(context, customers)
 
 
 @asynccontextmanager

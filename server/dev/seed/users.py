@@ -8,7 +8,12 @@ from swingby.core.context import Context
 from swingby.payments.schemas import PaymentMethodCreate
 from swingby.payments.wallet import add_payment_method
 
-CUSTOMER_EMAIL = "sam@example.com"
+CUSTOMER_NAMES_BY_EMAIL = {
+    "sam@example.com": "Sam Rivera",
+    "maya@example.com": "Maya Okafor",
+    "priya@example.com": "Priya Nair",
+    "jon@example.com": "Jon Keller",
+}
 WORK_PLACE = SavedPlaceRequest(
     address="415 Mission St, San Francisco, CA 94105", lat=37.79002, lng=-122.39681
 )
@@ -23,8 +28,12 @@ async def create_user(context: Context, email: str, display_name: str) -> User:
     return user
 
 
-async def seed_customer(context: Context) -> None:
-    customer = await create_user(context, CUSTOMER_EMAIL, "Sam Rivera")
+async def seed_customers(context: Context) -> list[User]:
+    return [await create_customer(context, email, name) for email, name in CUSTOMER_NAMES_BY_EMAIL.items()]
+
+
+async def create_customer(context: Context, email: str, display_name: str) -> User:
+    customer = await create_user(context, email, display_name)
     await save_place(context.session, customer, PlaceKind.WORK, WORK_PLACE)
     await save_place(context.session, customer, PlaceKind.HOME, HOME_PLACE)
     card = PaymentMethodCreate(
@@ -35,3 +44,4 @@ async def seed_customer(context: Context) -> None:
         exp_year=context.now.year + 4,
     )
     await add_payment_method(context, customer, card)
+    return customer

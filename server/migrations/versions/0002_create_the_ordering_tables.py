@@ -58,6 +58,7 @@ def upgrade() -> None:
         sa.Column("loyalty_enabled", sa.Boolean(), nullable=False),
         sa.Column("stamps_for_reward", sa.Integer(), nullable=False),
         sa.Column("reward_value_cents", sa.Integer(), nullable=False),
+        sa.Column("accepts_points", sa.Boolean(), nullable=False),
         sa.Column("menu_version", sa.Integer(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column(
@@ -98,6 +99,15 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("email", name=op.f("pk_sign_in_codes")),
     )
     op.create_index(op.f("ix_sign_in_codes_expires_at"), "sign_in_codes", ["expires_at"], unique=False)
+    op.create_table(
+        "teams",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.String(), nullable=False),
+        sa.Column("invite_code", sa.String(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_teams")),
+        sa.UniqueConstraint("invite_code", name=op.f("uq_teams_invite_code")),
+    )
     op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -172,86 +182,6 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_menu_items_restaurant_id"), "menu_items", ["restaurant_id"], unique=False)
     op.create_table(
-        "orders",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("user_id", sa.Uuid(), nullable=True),
-        sa.Column("restaurant_id", sa.Uuid(), nullable=False),
-        sa.Column(
-            "state",
-            sa.Enum(
-                "pending_payment",
-                "placed",
-                "accepted",
-                "ready",
-                "collected",
-                "rejected",
-                "cancelled",
-                name="orderstate",
-                native_enum=False,
-                length=32,
-            ),
-            nullable=False,
-        ),
-        sa.Column("lines", postgresql.JSONB(), nullable=False),
-        sa.Column("pickup_code", sa.String(), nullable=False),
-        sa.Column("subtotal_cents", sa.Integer(), nullable=False),
-        sa.Column("tax_cents", sa.Integer(), nullable=False),
-        sa.Column("perk_credit_cents", sa.Integer(), nullable=False),
-        sa.Column("stamp_reward_cents", sa.Integer(), nullable=False),
-        sa.Column("total_cents", sa.Integer(), nullable=False),
-        sa.Column("card", postgresql.JSONB(), nullable=True),
-        sa.Column("payment_attempt_id", sa.Uuid(), nullable=True),
-        sa.Column("payment_intent_id", sa.String(), nullable=True),
-        sa.Column("pickup_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("slot_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("promised_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column(
-            "rejection_cause",
-            sa.Enum(
-                "staff", "timeout", "capture_failed", name="rejectioncause", native_enum=False, length=32
-            ),
-            nullable=True,
-        ),
-        sa.Column("rejection_reason", sa.String(), nullable=True),
-        sa.Column(
-            "stamp_outcome",
-            sa.Enum("stamp_added", "reward_earned", name="stampoutcome", native_enum=False, length=32),
-            nullable=True,
-        ),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("placed_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("accepted_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("ready_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("collected_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("refunded_at", sa.DateTime(timezone=True), nullable=True),
-        sa.CheckConstraint(
-            "least(subtotal_cents, tax_cents, perk_credit_cents, stamp_reward_cents, total_cents) >= 0",
-            name=op.f("ck_orders_amounts_not_negative"),
-        ),
-        sa.CheckConstraint(
-            "total_cents = subtotal_cents + tax_cents - perk_credit_cents - stamp_reward_cents",
-            name=op.f("ck_orders_amounts_add_up"),
-        ),
-        sa.ForeignKeyConstraint(["restaurant_id"], ["restaurants.id"], name=op.f("fk_orders_restaurant_id")),
-        sa.ForeignKeyConstraint(
-            ["user_id"], ["users.id"], name=op.f("fk_orders_user_id"), ondelete="SET NULL"
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_orders")),
-    )
-    op.create_index(
-        op.f("ix_orders_restaurant_id_due_at"), "orders", ["restaurant_id", "due_at"], unique=False
-    )
-    op.create_index(
-        op.f("ix_orders_state_due_at"),
-        "orders",
-        ["state", "due_at"],
-        unique=False,
-        postgresql_where=sa.text("state IN ('pending_payment', 'placed')"),
-    )
-    op.create_index(op.f("ix_orders_user_id_created_at"), "orders", ["user_id", "created_at"], unique=False)
-    op.create_index(op.f("ix_orders_user_id_due_at"), "orders", ["user_id", "due_at"], unique=False)
-    op.create_table(
         "payment_methods",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=True),
@@ -289,6 +219,80 @@ def upgrade() -> None:
         unique=True,
         postgresql_where=sa.text("is_default"),
     )
+    op.create_table(
+        "points_balances",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("points", sa.Integer(), nullable=False),
+        sa.CheckConstraint("points >= 0", name=op.f("ck_points_balances_points_not_negative")),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_points_balances_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_points_balances")),
+    )
+    op.create_table(
+        "runs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("team_id", sa.Uuid(), nullable=True),
+        sa.Column("runner_id", sa.Uuid(), nullable=True),
+        sa.Column("restaurant_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "open",
+                "sent",
+                "ready",
+                "collected",
+                "cancelled",
+                name="runstate",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("pickup_code", sa.String(), nullable=False),
+        sa.Column("drop_off_note", sa.String(), nullable=False),
+        sa.Column(
+            "cancellation_cause",
+            sa.Enum(
+                "runner",
+                "no_colleague_orders",
+                "no_orders_remain",
+                name="runcancellationcause",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("detached_order_id", sa.Uuid(), nullable=True),
+        sa.Column("awarded_points", sa.Integer(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("cutoff_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("ready_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("collected_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["restaurant_id"], ["restaurants.id"], name=op.f("fk_runs_restaurant_id")),
+        sa.ForeignKeyConstraint(
+            ["runner_id"], ["users.id"], name=op.f("fk_runs_runner_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(["team_id"], ["teams.id"], name=op.f("fk_runs_team_id"), ondelete="SET NULL"),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_runs")),
+    )
+    op.create_index(
+        op.f("ix_runs_cutoff_at"),
+        "runs",
+        ["cutoff_at"],
+        unique=False,
+        postgresql_where=sa.text("runs.state = 'open'"),
+    )
+    op.create_index(
+        op.f("ix_runs_restaurant_id"),
+        "runs",
+        ["restaurant_id"],
+        unique=False,
+        postgresql_where=sa.text("runs.state = 'open'"),
+    )
+    op.create_index(op.f("ix_runs_runner_id"), "runs", ["runner_id"], unique=False)
+    op.create_index(op.f("ix_runs_team_id_created_at"), "runs", ["team_id", "created_at"], unique=False)
     op.create_table(
         "saved_places",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -345,6 +349,21 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", "restaurant_id", name=op.f("pk_stamp_cards")),
     )
     op.create_table(
+        "team_members",
+        sa.Column("team_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("is_owner", sa.Boolean(), nullable=False),
+        sa.Column("joined_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["team_id"], ["teams.id"], name=op.f("fk_team_members_team_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_team_members_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("team_id", "user_id", name=op.f("pk_team_members")),
+    )
+    op.create_index(op.f("ix_team_members_user_id"), "team_members", ["user_id"], unique=False)
+    op.create_table(
         "device_tokens",
         sa.Column("token", sa.String(), nullable=False),
         sa.Column(
@@ -369,6 +388,160 @@ def upgrade() -> None:
         op.f("ix_device_tokens_auth_session_id"), "device_tokens", ["auth_session_id"], unique=False
     )
     op.create_index(op.f("ix_device_tokens_user_id"), "device_tokens", ["user_id"], unique=False)
+    op.create_table(
+        "orders",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("restaurant_id", sa.Uuid(), nullable=False),
+        sa.Column("run_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "pending_payment",
+                "placed",
+                "accepted",
+                "ready",
+                "collected",
+                "rejected",
+                "cancelled",
+                name="orderstate",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("lines", postgresql.JSONB(), nullable=False),
+        sa.Column("pickup_code", sa.String(), nullable=False),
+        sa.Column("subtotal_cents", sa.Integer(), nullable=False),
+        sa.Column("tax_cents", sa.Integer(), nullable=False),
+        sa.Column("perk_credit_cents", sa.Integer(), nullable=False),
+        sa.Column("stamp_reward_cents", sa.Integer(), nullable=False),
+        sa.Column("total_cents", sa.Integer(), nullable=False),
+        sa.Column("card", postgresql.JSONB(), nullable=True),
+        sa.Column("payment_attempt_id", sa.Uuid(), nullable=True),
+        sa.Column("payment_intent_id", sa.String(), nullable=True),
+        sa.Column("pickup_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("slot_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("promised_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "rejection_cause",
+            sa.Enum(
+                "staff", "timeout", "capture_failed", name="rejectioncause", native_enum=False, length=32
+            ),
+            nullable=True,
+        ),
+        sa.Column("rejection_reason", sa.String(), nullable=True),
+        sa.Column(
+            "stamp_outcome",
+            sa.Enum("stamp_added", "reward_earned", name="stampoutcome", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("placed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("queued_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("accepted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("ready_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("collected_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("refunded_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "least(subtotal_cents, tax_cents, perk_credit_cents, stamp_reward_cents, total_cents) >= 0",
+            name=op.f("ck_orders_amounts_not_negative"),
+        ),
+        sa.CheckConstraint(
+            "total_cents = subtotal_cents + tax_cents - perk_credit_cents - stamp_reward_cents",
+            name=op.f("ck_orders_amounts_add_up"),
+        ),
+        sa.ForeignKeyConstraint(["restaurant_id"], ["restaurants.id"], name=op.f("fk_orders_restaurant_id")),
+        sa.ForeignKeyConstraint(["run_id"], ["runs.id"], name=op.f("fk_orders_run_id")),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_orders_user_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_orders")),
+    )
+    op.create_index(
+        op.f("ix_orders_restaurant_id_due_at"), "orders", ["restaurant_id", "due_at"], unique=False
+    )
+    op.create_index(op.f("ix_orders_run_id"), "orders", ["run_id"], unique=False)
+    op.create_index(
+        op.f("ix_orders_state_due_at"),
+        "orders",
+        ["state", "due_at"],
+        unique=False,
+        postgresql_where=sa.text("state IN ('pending_payment', 'placed')"),
+    )
+    op.create_index(op.f("ix_orders_user_id_created_at"), "orders", ["user_id", "created_at"], unique=False)
+    op.create_index(op.f("ix_orders_user_id_due_at"), "orders", ["user_id", "due_at"], unique=False)
+    op.create_table(
+        "points_entries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("amount", sa.Integer(), nullable=False),
+        sa.Column(
+            "source",
+            sa.Enum(
+                "platform_run",
+                "colleague_gift",
+                "redemption",
+                name="pointssource",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("restaurant_id", sa.Uuid(), nullable=False),
+        sa.Column("run_id", sa.Uuid(), nullable=True),
+        sa.Column("colleague_count", sa.Integer(), nullable=True),
+        sa.Column("from_user_id", sa.Uuid(), nullable=True),
+        sa.Column("to_user_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["from_user_id"], ["users.id"], name=op.f("fk_points_entries_from_user_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["restaurant_id"], ["restaurants.id"], name=op.f("fk_points_entries_restaurant_id")
+        ),
+        sa.ForeignKeyConstraint(["run_id"], ["runs.id"], name=op.f("fk_points_entries_run_id")),
+        sa.ForeignKeyConstraint(
+            ["to_user_id"], ["users.id"], name=op.f("fk_points_entries_to_user_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_points_entries_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_points_entries")),
+        sa.UniqueConstraint(
+            "run_id", "from_user_id", "user_id", name=op.f("uq_points_entries_run_id_from_user_id_user_id")
+        ),
+    )
+    op.create_index(op.f("ix_points_entries_from_user_id"), "points_entries", ["from_user_id"], unique=False)
+    op.create_index(op.f("ix_points_entries_to_user_id"), "points_entries", ["to_user_id"], unique=False)
+    op.create_index(
+        op.f("ix_points_entries_user_id_created_at"),
+        "points_entries",
+        ["user_id", "created_at"],
+        unique=False,
+    )
+    op.create_index(
+        "uq_points_entries_run_award",
+        "points_entries",
+        ["run_id"],
+        unique=True,
+        postgresql_where=sa.text("source = 'platform_run'"),
+    )
+    op.create_table(
+        "run_participants",
+        sa.Column("run_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("joined_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["run_id"], ["runs.id"], name=op.f("fk_run_participants_run_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_run_participants_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("run_id", "user_id", name=op.f("pk_run_participants")),
+    )
+    op.create_index(op.f("ix_run_participants_user_id"), "run_participants", ["user_id"], unique=False)
     op.create_table(
         "payment_attempts",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -418,13 +591,46 @@ def downgrade() -> None:
         postgresql_where=sa.text("settled_at IS NULL"),
     )
     op.drop_table("payment_attempts")
+    op.drop_index(op.f("ix_run_participants_user_id"), table_name="run_participants")
+    op.drop_table("run_participants")
+    op.drop_index(
+        "uq_points_entries_run_award",
+        table_name="points_entries",
+        postgresql_where=sa.text("source = 'platform_run'"),
+    )
+    op.drop_index(op.f("ix_points_entries_user_id_created_at"), table_name="points_entries")
+    op.drop_index(op.f("ix_points_entries_to_user_id"), table_name="points_entries")
+    op.drop_index(op.f("ix_points_entries_from_user_id"), table_name="points_entries")
+    op.drop_table("points_entries")
+    op.drop_index(op.f("ix_orders_user_id_due_at"), table_name="orders")
+    op.drop_index(op.f("ix_orders_user_id_created_at"), table_name="orders")
+    op.drop_index(
+        op.f("ix_orders_state_due_at"),
+        table_name="orders",
+        postgresql_where=sa.text("state IN ('pending_payment', 'placed')"),
+    )
+    op.drop_index(op.f("ix_orders_run_id"), table_name="orders")
+    op.drop_index(op.f("ix_orders_restaurant_id_due_at"), table_name="orders")
+    op.drop_table("orders")
     op.drop_index(op.f("ix_device_tokens_user_id"), table_name="device_tokens")
     op.drop_index(op.f("ix_device_tokens_auth_session_id"), table_name="device_tokens")
     op.drop_table("device_tokens")
+    op.drop_index(op.f("ix_team_members_user_id"), table_name="team_members")
+    op.drop_table("team_members")
     op.drop_table("stamp_cards")
     op.drop_index(op.f("ix_staff_members_user_id"), table_name="staff_members")
     op.drop_table("staff_members")
     op.drop_table("saved_places")
+    op.drop_index(op.f("ix_runs_team_id_created_at"), table_name="runs")
+    op.drop_index(op.f("ix_runs_runner_id"), table_name="runs")
+    op.drop_index(
+        op.f("ix_runs_restaurant_id"), table_name="runs", postgresql_where=sa.text("runs.state = 'open'")
+    )
+    op.drop_index(
+        op.f("ix_runs_cutoff_at"), table_name="runs", postgresql_where=sa.text("runs.state = 'open'")
+    )
+    op.drop_table("runs")
+    op.drop_table("points_balances")
     op.drop_index(
         "uq_payment_methods_default", table_name="payment_methods", postgresql_where=sa.text("is_default")
     )
@@ -435,15 +641,6 @@ def downgrade() -> None:
         postgresql_where=sa.text("deleted_at IS NOT NULL"),
     )
     op.drop_table("payment_methods")
-    op.drop_index(op.f("ix_orders_user_id_due_at"), table_name="orders")
-    op.drop_index(op.f("ix_orders_user_id_created_at"), table_name="orders")
-    op.drop_index(
-        op.f("ix_orders_state_due_at"),
-        table_name="orders",
-        postgresql_where=sa.text("state IN ('pending_payment', 'placed')"),
-    )
-    op.drop_index(op.f("ix_orders_restaurant_id_due_at"), table_name="orders")
-    op.drop_table("orders")
     op.drop_index(op.f("ix_menu_items_restaurant_id"), table_name="menu_items")
     op.drop_table("menu_items")
     op.drop_table("favorites")
@@ -455,6 +652,7 @@ def downgrade() -> None:
         postgresql_where=sa.text("deletion_requested_at IS NOT NULL"),
     )
     op.drop_table("users")
+    op.drop_table("teams")
     op.drop_index(op.f("ix_sign_in_codes_expires_at"), table_name="sign_in_codes")
     op.drop_table("sign_in_codes")
     op.drop_index(

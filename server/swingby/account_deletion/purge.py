@@ -3,8 +3,9 @@
 Foreign keys to users cascade or become null, so only personal data that they do not reach is handled here.
 """
 
-from sqlmodel import col, delete, exists, select
+from sqlmodel import col, delete, select, update
 
+from swingby.account_deletion.service import cancel_open_activity
 from swingby.accounts.models import SignInCode, User
 from swingby.accounts.service import lock_users
 from swingby.adapters.interfaces import MailMessage
@@ -16,6 +17,8 @@ from swingby.orders.lifecycle import build_active_condition
 from swingby.orders.models import Order
 from swingby.payments.card_deletion import delete_all_payment_methods
 from swingby.restaurants.service import suspend_solely_owned_restaurants
+from swingby.runs.models import Run
+from swingby.teams.members import remove_from_all_teams
 
 CONFIRMATION_SUBJECT = "Your Swingby data has been deleted"
 CONFIRMATION_TEXT = (
@@ -26,15 +29,20 @@ CONFIRMATION_TEXT = (
 
 
 async def purge_deleted_users(context: Context) -> None:
-    has_active_order = exists().where(col(Order.user_id) == User.id, build_active_condition(context.now))
-    statement = select(User).where(col(User.deletion_requested_at).is_not(None), ~has_active_order)
+    statement = select(User).where(col(User.deletion_requested_at).is_not(None))
     for user in (await context.session.exec(statement)).all():
-        await _purge_user(context, user)
+        # Finishes the cancellations of a request that was interrupted.
+        await cancel_open_activity(context, user)
+        active_orders = select(Order.id).where(Order.user_id == user.id, build_active_condition(context.now))
+        if not (await context.session.exec(active_orders)).first():
+            await _purge_user(context, user)
         await context.session.commit()
 
 
 async def _purge_user(context: Context, user: User) -> None:
+    await remove_from_all_teams(context.session, user.id)
     await suspend_solely_owned_restaurants(context.session, user)
+    await context.session.exec(update(Run).where(col(Run.runner_id) == user.id).values(drop_off_note=""))
     await _anonymize_orders(context, user)
     is_already_purged = not await lock_users(context.session, [user.id])
     if is_already_purged:

@@ -1,4 +1,4 @@
-from fastapi import APIRouter, Request
+from fastapi import APIRouter
 
 from swingby.accounts import saved_places, sign_in
 from swingby.accounts.authentication import CurrentClaims, CurrentUser
@@ -12,25 +12,21 @@ from swingby.accounts.schemas import (
 )
 from swingby.core.context import RequestContext
 from swingby.core.pagination import Page
+from swingby.rate_limits.client_ip import ClientIp
 
 router = APIRouter(tags=["accounts"])
 
 
-def _get_client_ip(request: Request) -> str:
-    # Behind a proxy, uvicorn sets request.client from X-Forwarded-For (--forwarded-allow-ips).
-    return request.client.host if request.client else "unknown"
-
-
 @router.post("/auth/code", status_code=204)
-async def send_sign_in_code(context: RequestContext, request: Request, body: SignInCodeRequest) -> None:
-    await sign_in.send_sign_in_code(context, body.email, _get_client_ip(request))
+async def send_sign_in_code(context: RequestContext, client_ip: ClientIp, body: SignInCodeRequest) -> None:
+    await sign_in.send_sign_in_code(context, body.email, client_ip)
 
 
 @router.post("/auth/verify")
 async def verify_sign_in_code(
-    context: RequestContext, request: Request, body: SignInRequest
+    context: RequestContext, client_ip: ClientIp, body: SignInRequest
 ) -> SignInResponse:
-    return await sign_in.sign_in(context, body, _get_client_ip(request))
+    return await sign_in.sign_in(context, body, client_ip)
 
 
 @router.post("/auth/sign-out", status_code=204)

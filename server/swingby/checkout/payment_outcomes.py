@@ -6,8 +6,9 @@ from swingby.orders.discounts import release_discounts
 from swingby.orders.lifecycle import transition_order
 from swingby.orders.models import Order
 from swingby.orders.schemas import OrderState
-from swingby.orders.service import enqueue_payment_release, publish_order_changes
+from swingby.orders.service import enqueue_payment_release, publish_order_changes, submit_to_queue
 from swingby.payments.models import AttemptState, PaymentAttempt
+from swingby.runs.participation import add_participant
 
 
 async def mark_order_placed(context: Context, order: Order) -> None:
@@ -17,7 +18,11 @@ async def mark_order_placed(context: Context, order: Order) -> None:
     if order.due_at < now:
         order.promised_at += now - order.due_at
         order.due_at = now
-    await publish_order_changes(context.session, [order])
+    if order.run_id and order.user_id:
+        await add_participant(context, order.run_id, order.user_id)
+        await publish_order_changes(context.session, [order])
+    else:
+        await submit_to_queue(context, [order])
 
 
 async def approve_attempt(

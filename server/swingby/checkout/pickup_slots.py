@@ -10,6 +10,7 @@ from swingby.orders.lifecycle import build_active_condition
 from swingby.orders.models import Order
 from swingby.restaurants.availability import get_availability, get_prep_duration
 from swingby.restaurants.models import Restaurant
+from swingby.runs.models import Run
 
 SLOT_INTERVAL = timedelta(minutes=15)
 MAX_LEAD_TIME = timedelta(hours=12)
@@ -73,6 +74,12 @@ async def schedule_pickup(
     if slot is None:
         raise SlotUnavailableError(requested_slot, "full")
     return PickupTimes(pickup_at=slot, slot_at=slot, due_at=slot - prep_duration, promised_at=slot)
+
+
+def schedule_run_pickup(restaurant: Restaurant, run: Run) -> PickupTimes:
+    """Estimate from the cutoff; sending the run sets the final times. A run uses no slot capacity."""
+    promised_at = run.cutoff_at + get_prep_duration(restaurant)
+    return PickupTimes(pickup_at=None, slot_at=None, due_at=run.cutoff_at, promised_at=promised_at)
 
 
 async def _find_full_slots(context: Context, restaurant: Restaurant) -> set[datetime | None]:

@@ -20,6 +20,7 @@ from swingby.payments.models import PaymentAttempt
 from swingby.payments.schemas import CardSummary
 from swingby.payments.wallet import get_checkout_payment_method
 from swingby.restaurants.service import lock_restaurant
+from swingby.runs.access import lock_visible_run
 from swingby.runs.pickup_codes import allocate_pickup_code
 
 
@@ -32,6 +33,7 @@ class Reservation:
 
 async def reserve_order(context: Context, user: User, request: OrderCreate) -> Reservation:
     restaurant = await lock_restaurant(context.session, request.restaurant_id)
+    run = await lock_visible_run(context.session, user, request.run_id) if request.run_id else None
     order = await lock_order(context.session, request.id)
     if order and order.user_id != user.id:
         raise NotFoundError("order", request.id)
@@ -48,10 +50,13 @@ async def reserve_order(context: Context, user: User, request: OrderCreate) -> R
         await context.session.commit()
         return await reserve_order(context, user, request)
 
-    quote = await build_quote(context, user, restaurant, request)
+    quote = await build_quote(context, user, restaurant, run, request)
     if quote.amounts.total_cents != request.expected_total_cents:
         raise TotalChangedError(request.expected_total_cents, quote.amounts.total_cents)
-    order = await _write_order(context, user, order, quote, request)
+    pickup_code = (
+        run.pickup_code if run else await allocate_pickup_code(context, restaurant.id, request.pickup_code)
+    )
+    order = await _write_order(context, user, order, quote, request, pickup_code)
     await reserve_discounts(context, order)
 
     if order.total_cents == 0:
@@ -66,15 +71,21 @@ def _hash_request(request: OrderCreate) -> str:
 
 
 async def _write_order(
-    context: Context, user: User, unpaid_order: Order | None, quote: Quote, request: OrderCreate
+    context: Context,
+    user: User,
+    unpaid_order: Order | None,
+    quote: Quote,
+    request: OrderCreate,
+    pickup_code: str,
 ) -> Order:
     """Insert the order, or overwrite the unpaid_order that an earlier post of the same id left."""
     values: dict[str, Any] = {
         **dict(quote.amounts),
         **asdict(quote.pickup_times),
         "restaurant_id": request.restaurant_id,
+        "run_id": request.run_id,
         "lines": quote.lines,
-        "pickup_code": await allocate_pickup_code(context, request.restaurant_id, request.pickup_code),
+        "pickup_code": pickup_code,
         "card": None,
         "created_at": context.now,
     }

@@ -4,7 +4,13 @@ from fastapi import APIRouter
 
 from swingby.accounts.authentication import CurrentUser
 from swingby.checkout import pickup_slots, quotes, reorder, service
-from swingby.checkout.schemas import Cart, OrderCreate, PickupSlot, QuoteResponse, ReorderResponse
+from swingby.checkout.schemas import (
+    OrderCreate,
+    PickupSlot,
+    QuoteRequest,
+    QuoteResponse,
+    ReorderResponse,
+)
 from swingby.core.context import RequestContext
 from swingby.core.pagination import Page
 from swingby.orders.schemas import OrderResponse
@@ -22,7 +28,7 @@ async def list_pickup_slots(
 
 
 @router.post("/orders/quote")
-async def quote_order(context: RequestContext, user: CurrentUser, body: Cart) -> QuoteResponse:
+async def quote_order(context: RequestContext, user: CurrentUser, body: QuoteRequest) -> QuoteResponse:
     """Price a cart. It fails with the same 409 and 422 errors as placing the order would."""
     return await quotes.quote_cart(context, user, body)
 

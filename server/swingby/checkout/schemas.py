@@ -3,12 +3,12 @@ from enum import StrEnum
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field, StringConstraints
+from pydantic import Field
 
 from swingby.core.field_types import Timestamp, constrain_text
 from swingby.core.schemas import ApiModel
 from swingby.menus.schemas import MAX_GROUPS_PER_ITEM, MAX_OPTIONS_PER_GROUP
-from swingby.orders.schemas import OrderAmounts, OrderLine
+from swingby.orders.schemas import OrderAmounts, OrderLine, PickupCode
 
 
 class CartLine(ApiModel):
@@ -20,15 +20,23 @@ class CartLine(ApiModel):
 
 class Cart(ApiModel):
     restaurant_id: UUID
+    run_id: UUID | None = None
     lines: Annotated[list[CartLine], Field(min_length=1, max_length=50)]
-    pickup_at: Timestamp | None = Field(default=None, description="A pickup slot; null for ASAP.")
+    pickup_at: Timestamp | None = Field(default=None, description="A slot; null for ASAP. Ignored in a run.")
     use_stamp_reward: bool = Field(default=False, description="Has no effect without a reward.")
+
+
+class QuoteRequest(Cart):
+    id: UUID | None = Field(
+        default=None,
+        description="The cart's order id. What its open payment attempt reserves counts as available.",
+    )
 
 
 class OrderCreate(Cart):
     id: UUID = Field(description="Chosen by the client. Posting it again never places a second order.")
     payment_method_id: UUID | None = Field(default=None, description="Null for the default card.")
-    pickup_code: Annotated[str, StringConstraints(pattern=r"^[0-9]{4}$")] | None = None
+    pickup_code: PickupCode | None = None
     expected_total_cents: Annotated[int, Field(ge=0, le=2**31)]
 
 

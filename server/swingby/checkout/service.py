@@ -12,6 +12,9 @@ from swingby.orders.service import lock_order
 from swingby.payments.attempts import authorize_attempt
 from swingby.payments.models import PaymentAttempt
 from swingby.restaurants.models import Restaurant
+from swingby.runs.access import lock_run
+from swingby.runs.errors import RunClosedError
+from swingby.runs.schemas import RunState
 
 
 async def place_order(context: Context, user: User, request: OrderCreate) -> OrderResponse:
@@ -24,22 +27,28 @@ async def place_order(context: Context, user: User, request: OrderCreate) -> Ord
     if reservation.attempt:
         payment_intent_id = await authorize_attempt(context, reservation.attempt)
         await _confirm_attempt(context, order, reservation.attempt, payment_intent_id)
-        await context.session.commit()
-        if order.state is OrderState.PENDING_PAYMENT:
-            raise CardDeclinedError if payment_intent_id is None else PaymentSupersededError(order.id)
     return build_order_response(order, restaurant, context.now)
 
 
 async def _confirm_attempt(
     context: Context, order: Order, attempt: PaymentAttempt, payment_intent_id: str | None
 ) -> None:
+    """Record the vault's answer, and raise the reason if the order is still unpaid afterwards."""
+    run = await lock_run(context.session, order.run_id) if order.run_id else None
     await lock_order(context.session, order.id)
+    closed_run = run if run and run.state is not RunState.OPEN else None
+
     is_still_authorizing = (
         order.state is OrderState.PENDING_PAYMENT and order.payment_attempt_id == attempt.id
     )
-    if not is_still_authorizing:
-        return
-    if payment_intent_id is None:
-        await fail_attempt(context, order, attempt, is_declined=True)
-    else:
-        await approve_attempt(context, order, attempt, payment_intent_id)
+    if is_still_authorizing:
+        if payment_intent_id is None or closed_run:
+            await fail_attempt(context, order, attempt, is_declined=payment_intent_id is None)
+        else:
+            await approve_attempt(context, order, attempt, payment_intent_id)
+    await context.session.commit()
+
+    if order.state is OrderState.PENDING_PAYMENT:
+        if payment_intent_id is None:
+            raise CardDeclinedError
+        raise RunClosedError(closed_run) if closed_run else PaymentSupersededError(order.id)

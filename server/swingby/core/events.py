@@ -17,6 +17,8 @@ class EventType(StrEnum):
     ORDER = "order"
     QUEUE = "queue"
     REWARDS = "rewards"
+    RUN = "run"
+    TEAM = "team"
     SESSION_ENDED = "session_ended"
 
 
@@ -35,3 +37,14 @@ def publish_event(
         batch = recipient_ids[start : start + RECIPIENTS_PER_MESSAGE]
         message = EventMessage(type=event_type, id=resource_id, recipient_ids=batch)
         notify_on_commit(session, EVENT_CHANNEL, message.model_dump_json())
+
+
+def publish_events(
+    session: AsyncSession, event_type: EventType, recipients: Iterable[tuple[UUID, UUID]]
+) -> None:
+    """Publish one event per resource, given (resource_id, user_id) pairs."""
+    user_ids_by_resource_id: dict[UUID, list[UUID]] = {}
+    for resource_id, user_id in recipients:
+        user_ids_by_resource_id.setdefault(resource_id, []).append(user_id)
+    for resource_id, user_ids in user_ids_by_resource_id.items():
+        publish_event(session, event_type, resource_id, user_ids)

@@ -19,3 +19,7 @@ def format_date(local_date: date) -> str:
 def format_clock_time(local_time: datetime) -> str:
     """Return local_time as, for example, "12:05 pm"."""
     return local_time.strftime("%I:%M %p").lstrip("0").lower()
+
+
+def format_count(count: int, noun: str) -> str:
+    return f"{count} {noun}" if count == 1 else f"{count} {noun}s"

@@ -7,10 +7,15 @@ from sqlmodel.sql.expression import SelectOfScalar
 RowT = TypeVar("RowT")
 
 
-async def lock_rows(session: AsyncSession, statement: SelectOfScalar[RowT]) -> Sequence[RowT]:
+async def lock_rows(
+    session: AsyncSession, statement: SelectOfScalar[RowT], *, skip_locked: bool = False
+) -> Sequence[RowT]:
     """Run statement FOR NO KEY UPDATE, and refresh the instances that the session already holds.
 
-    To prevent deadlocks, every transaction locks in this order: restaurant, run, orders by id, users by id.
+    To prevent deadlocks, every transaction locks in this order:
+    team, restaurant, run, orders by id, users by id.
     """
-    locking_statement = statement.with_for_update(key_share=True).execution_options(populate_existing=True)
+    locking_statement = statement.with_for_update(key_share=True, skip_locked=skip_locked).execution_options(
+        populate_existing=True
+    )
     return (await session.exec(locking_statement)).all()

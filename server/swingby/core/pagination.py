@@ -8,11 +8,11 @@ from uuid import UUID
 from fastapi import Query
 from pydantic import Field, TypeAdapter
 from pydantic_core import to_json
-from sqlalchemy import Select, literal, tuple_
+from sqlalchemy import Select, func, literal, tuple_
 from sqlalchemy.orm import Mapped
 
 from swingby.core.errors import ValidationFailedError
-from swingby.core.field_types import Timestamp
+from swingby.core.field_types import SINGLE_LINE_PATTERN, Timestamp
 from swingby.core.schemas import ApiModel
 
 ItemT = TypeVar("ItemT")
@@ -21,6 +21,7 @@ SortKeyT = TypeVar("SortKeyT")
 SelectT = TypeVar("SelectT", bound=Select[*tuple[Any, ...]])
 
 _TIME_SORT_KEY = TypeAdapter(tuple[Timestamp, UUID])
+_TEXT_SORT_KEY = TypeAdapter(tuple[Annotated[str, Field(pattern=SINGLE_LINE_PATTERN)], UUID])
 
 
 class Page(ApiModel, Generic[ItemT]):
@@ -67,3 +68,15 @@ def paginate_newest_first(
             tuple_(time_column, id_column) < tuple_(literal(last_time), literal(last_id))
         )
     return statement.order_by(time_column.desc(), id_column.desc()).limit(query.limit + 1)
+
+
+def paginate_alphabetically(
+    statement: SelectT, query: PageQuery, text_column: Mapped[str], id_column: Mapped[UUID]
+) -> SelectT:
+    """Restrict statement to the rows that build_page needs, for the sort key (text_column, id_column)."""
+    if query.cursor:
+        last_text, last_id = decode_cursor(query.cursor, _TEXT_SORT_KEY)
+        statement = statement.where(
+            tuple_(func.lower(text_column), id_column) > tuple_(func.lower(last_text), literal(last_id))
+        )
+    return statement.order_by(func.lower(text_column), id_column).limit(query.limit + 1)

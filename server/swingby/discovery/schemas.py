@@ -18,6 +18,7 @@ class RestaurantSearchQuery(PageQuery):
     cuisine: Cuisine | None = None
     open_now: bool = False
     favorites_only: bool = False
+    accepts_points: bool = False
 
 
 class RestaurantBadges(ApiModel):
@@ -33,6 +34,7 @@ class MatchingMenuItem(ApiModel):
     id: UUID
     name: str
     price_cents: int
+    available: bool
 
 
 class RestaurantListItem(RestaurantSummary, Availability, RestaurantBadges):

@@ -82,7 +82,10 @@ async def _fetch_batch(
     context: Context, user: User, query: RestaurantSearchQuery, cursor: SearchCursor, row_limit: int
 ) -> Sequence[AnyRow]:
     filters = SearchFilters(
-        cursor.text_mode, has_cuisine=bool(query.cuisine), favorites_only=query.favorites_only
+        cursor.text_mode,
+        has_cuisine=bool(query.cuisine),
+        favorites_only=query.favorites_only,
+        accepts_points=query.accepts_points,
     )
     build_pattern = build_typo_pattern if cursor.text_mode is TextMode.TYPO else build_like_pattern
     parameters = {

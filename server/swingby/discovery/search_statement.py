@@ -48,6 +48,7 @@ class SearchFilters:
     text_mode: TextMode
     has_cuisine: bool
     favorites_only: bool
+    accepts_points: bool
 
 
 @cache
@@ -97,6 +98,8 @@ def _select_nearest_first(filters: SearchFilters) -> AnySelect:
     )
     if filters.has_cuisine:
         statement = statement.where(col(Restaurant.cuisines).any_() == bindparam("cuisine", type_=Text))
+    if filters.accepts_points:
+        statement = statement.where(col(Restaurant.accepts_points))
     if filters.favorites_only:
         statement = statement.join(Favorite).where(col(Favorite.user_id) == bindparam("user_id"))
     return statement.order_by(distance, col(Restaurant.id))
@@ -119,7 +122,14 @@ def _filter_by_name_or_menu_item(nearest_first: AnySelect) -> AnySelect:
     matching_item = (
         select(
             func.json_build_object(
-                "id", MenuItem.id, "name", MenuItem.name, "price_cents", MenuItem.price_cents
+                "id",
+                MenuItem.id,
+                "name",
+                MenuItem.name,
+                "price_cents",
+                MenuItem.price_cents,
+                "available",
+                MenuItem.available,
             ).label("json")
         )
         .where(col(MenuItem.restaurant_id) == candidates.c.id, item_matches | both_match_together)

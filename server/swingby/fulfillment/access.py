@@ -1,39 +1,47 @@
-from dataclasses import dataclass
 from typing import Annotated
 from uuid import UUID
 
 from fastapi import Depends
+from sqlalchemy import ColumnElement
 from sqlmodel import col, select
 
 from swingby.accounts.authentication import CurrentUser
-from swingby.accounts.models import UserRole
-from swingby.core.context import RequestContext
+from swingby.accounts.models import User, UserRole
+from swingby.core.context import Context, RequestContext
 from swingby.core.errors import NotFoundError
+from swingby.fulfillment.order_batch import OrderBatch
+from swingby.orders.lifecycle import IS_QUEUED
 from swingby.orders.models import Order
-from swingby.orders.schemas import OrderState
 from swingby.restaurants.models import Restaurant, StaffMember
 
 
-@dataclass(frozen=True)
-class OrderAccess:
-    order: Order
-    restaurant: Restaurant
-
-
-async def get_order_access(context: RequestContext, user: CurrentUser, order_id: UUID) -> OrderAccess:
-    """Require that order_id has reached the queue of a restaurant where user is staff."""
+async def _find_staff_batch(
+    context: Context, user: User, condition: ColumnElement[bool]
+) -> OrderBatch | None:
+    """Return the orders that match condition and were queued at a restaurant where user is staff."""
     statement = (
         select(Order, Restaurant)
         .join(Restaurant)
         .join(StaffMember, col(StaffMember.restaurant_id) == Restaurant.id)
-        .where(
-            Order.id == order_id, Order.state != OrderState.PENDING_PAYMENT, StaffMember.user_id == user.id
-        )
+        .where(condition, IS_QUEUED, StaffMember.user_id == user.id)
     )
-    row = (await context.session.exec(statement)).first()
-    if row is None or user.role is not UserRole.STAFF:
-        raise NotFoundError("order", order_id)
-    return OrderAccess(*row)
+    rows = (await context.session.exec(statement)).all()
+    if not rows or user.role is not UserRole.STAFF:
+        return None
+    return OrderBatch(restaurant=rows[0][1], orders=[order for order, _ in rows])
 
 
-CurrentOrderAccess = Annotated[OrderAccess, Depends(get_order_access)]
+async def get_staff_order(context: RequestContext, user: CurrentUser, order_id: UUID) -> OrderBatch:
+    if batch := await _find_staff_batch(context, user, col(Order.id) == order_id):
+        return batch
+    raise NotFoundError("order", order_id)
+
+
+async def get_staff_run(context: RequestContext, user: CurrentUser, run_id: UUID) -> OrderBatch:
+    if batch := await _find_staff_batch(context, user, col(Order.run_id) == run_id):
+        return batch
+    raise NotFoundError("run", run_id)
+
+
+StaffOrder = Annotated[OrderBatch, Depends(get_staff_order)]
+StaffRun = Annotated[OrderBatch, Depends(get_staff_run)]

@@ -9,6 +9,8 @@ from swingby.restaurants.models import Restaurant
 
 def _build_push(order: Order, push_type: str, title: str, body: str) -> PushMessage:
     data = {"type": push_type, "orderId": str(order.id)}
+    if order.run_id:
+        data["runId"] = str(order.run_id)
     return PushMessage(title, body, data, collapse_id=f"{push_type}:{order.id}")
 
 

@@ -6,7 +6,7 @@ from pydantic import Field
 
 from swingby.core.field_types import constrain_line
 from swingby.core.schemas import ApiModel
-from swingby.orders.schemas import OrderLine, OrderState
+from swingby.orders.schemas import OrderLine, OrderState, RejectionCause
 from swingby.restaurants.schemas import PrepMinutes
 
 
@@ -20,6 +20,7 @@ class RejectRequest(ApiModel):
 
 class MerchantOrderFields(ApiModel):
     id: UUID
+    run_id: UUID | None
     state: OrderState
     pickup_code: str
     lines: list[OrderLine]
@@ -27,8 +28,22 @@ class MerchantOrderFields(ApiModel):
     due_at: datetime = Field(description="When the kitchen has to start.")
     promised_at: datetime
     ready_at: datetime | None
+    rejection_cause: RejectionCause | None
+
+
+class RunOrder(ApiModel):
+    id: UUID
+    state: OrderState
+    customer_name: str
+    lines: list[OrderLine]
 
 
 class QueueEntry(MerchantOrderFields):
+    """An order or, if runId is set, a run.
+
+    A run's entry has the run's id, the runner's name, the state of its least advanced order, and no lines.
+    """
+
+    run_orders: list[RunOrder]
     customer_name: str
     auto_reject_at: datetime = Field(description="When the entry is rejected if it is still placed.")

@@ -51,6 +51,9 @@ async def apply_cancellation(context: Context, order: Order) -> None:
 
 async def apply_readiness(context: Context, order: Order, restaurant: Restaurant) -> None:
     transition_order(order, OrderState.READY, context.now)
+    # The members of a run are told once all of its orders are ready.
+    if order.run_id:
+        return
     await enqueue_push(
         context, [order.user_id], PushCategory.ORDER_READY, build_ready_push(order, restaurant)
     )

@@ -5,6 +5,7 @@ from uuid import UUID
 
 from sqlmodel import col, delete, select
 from sqlmodel.ext.asyncio.session import AsyncSession
+from sqlmodel.sql.expression import SelectOfScalar
 
 from swingby.accounts.models import User
 from swingby.adapters.errors import UnregisteredDeviceError
@@ -23,6 +24,7 @@ class PushCategory(StrEnum):
 
     ORDER_READY = "order_ready"
     ORDER_UPDATES = "order_updates"
+    TEAM_RUNS = "team_runs"
 
 
 class SendPushTask(TaskPayload):
@@ -35,7 +37,10 @@ class SendPushTask(TaskPayload):
 
 
 async def enqueue_push(
-    context: Context, user_ids: Iterable[UUID | None], category: PushCategory, message: PushMessage
+    context: Context,
+    user_ids: Iterable[UUID | None] | SelectOfScalar[UUID],
+    category: PushCategory,
+    message: PushMessage,
 ) -> None:
     """Enqueue message for every device of those user_ids who have category enabled."""
     statement = (

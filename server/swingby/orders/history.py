@@ -23,7 +23,9 @@ _SELECT_OWN_ORDER = (
 )
 
 
-def build_order_response(order: Order, restaurant: Restaurant, now: datetime) -> OrderResponse:
+def build_order_response(
+    order: Order, restaurant: Restaurant | RestaurantSummary, now: datetime
+) -> OrderResponse:
     return OrderResponse(
         **OrderFields.read_fields(order),
         restaurant=RestaurantSummary.model_validate(restaurant),

@@ -12,6 +12,7 @@ from swingby.orders.schemas import OrderState
 ACTIVE_DURATION = timedelta(hours=12)
 IN_PROGRESS_STATES = (OrderState.PLACED, OrderState.ACCEPTED, OrderState.READY)
 
+IS_QUEUED = col(Order.queued_at).is_not(None)
 # The restaurant accepted the order and has not refunded it.
 IS_SALE = and_(col(Order.accepted_at).is_not(None), col(Order.refunded_at).is_(None))
 

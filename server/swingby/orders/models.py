@@ -30,6 +30,7 @@ class Order(Table, table=True):
     id: UUID = Field(primary_key=True)
     user_id: UUID | None = Field(foreign_key="users.id", ondelete="SET NULL")
     restaurant_id: UUID = Field(foreign_key="restaurants.id")
+    run_id: UUID | None = Field(foreign_key="runs.id", index=True)
     state: OrderState = Field(default=OrderState.PENDING_PAYMENT, sa_type=build_enum_type(OrderState))
     lines: list[OrderLine] = Field(sa_type=ValidatedJson(list[OrderLine]))
     pickup_code: str
@@ -56,6 +57,8 @@ class Order(Table, table=True):
     stamp_outcome: StampOutcome | None = Field(default=None, sa_type=build_enum_type(StampOutcome))
     created_at: datetime
     placed_at: datetime | None = None
+    # When staff first saw the order: on being placed or, in a run, when the run was sent.
+    queued_at: datetime | None = None
     accepted_at: datetime | None = None
     ready_at: datetime | None = None
     collected_at: datetime | None = None

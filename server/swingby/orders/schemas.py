@@ -1,9 +1,9 @@
 from datetime import datetime
 from enum import StrEnum
-from typing import Literal
+from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import Field, StringConstraints
 
 from swingby.core.pagination import PageQuery
 from swingby.core.schemas import ApiModel
@@ -11,6 +11,8 @@ from swingby.media.schemas import Photo
 from swingby.payments.schemas import CardSummary
 from swingby.restaurants.schemas import RestaurantSummary
 from swingby.rewards.schemas import StampOutcome
+
+PickupCode = Annotated[str, StringConstraints(pattern=r"^[0-9]{4}$")]
 
 
 class OrderState(StrEnum):
@@ -54,6 +56,7 @@ class OrderAmounts(ApiModel):
 class OrderFields(OrderAmounts):
     id: UUID
     restaurant_id: UUID
+    run_id: UUID | None
     state: OrderState
     lines: list[OrderLine]
     pickup_code: str

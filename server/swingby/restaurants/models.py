@@ -54,6 +54,7 @@ class Restaurant(Table, table=True):
     loyalty_enabled: bool
     stamps_for_reward: int
     reward_value_cents: int
+    accepts_points: bool
     # Incremented by every menu change; it keys the menu cache and the ETag.
     menu_version: int = 0
     created_at: datetime

@@ -37,6 +37,7 @@ class OptionalRestaurantFields(ApiModel):
     loyalty_enabled: bool = False
     stamps_for_reward: Annotated[int, Field(ge=1, le=20)] = 8
     reward_value_cents: Annotated[Cents, Field(gt=0)] = 800
+    accepts_points: bool = False
 
 
 class RestaurantCreate(OptionalRestaurantFields):
@@ -96,6 +97,7 @@ class RestaurantSummary(ApiModel):
     loyalty_enabled: bool
     stamps_for_reward: int
     reward_value_cents: int
+    accepts_points: bool
 
 
 class RestaurantSettings(RestaurantSummary):

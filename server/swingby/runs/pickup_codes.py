@@ -7,16 +7,20 @@ from swingby.core.context import Context
 from swingby.orders.lifecycle import build_active_condition
 from swingby.orders.models import Order
 from swingby.runs.errors import PickupCodesExhaustedError
+from swingby.runs.models import IS_OPEN, Run
 
 PICKUP_CODE_COUNT = 10_000
 
 
 async def allocate_pickup_code(context: Context, restaurant_id: UUID, proposed_code: str | None) -> str:
     """Return proposed_code if it is free, otherwise a random free code. Requires the restaurant's lock."""
-    statement = select(Order.pickup_code).where(
+    order_codes = select(Order.pickup_code).where(
         Order.restaurant_id == restaurant_id, build_active_condition(context.now)
     )
-    used_codes = set(await context.session.exec(statement))
+    run_codes = select(Run.pickup_code).where(Run.restaurant_id == restaurant_id, IS_OPEN)
+    used_codes = set(
+        await context.session.exec(select(order_codes.union_all(run_codes).subquery().c.pickup_code))
+    )
     if len(used_codes) >= PICKUP_CODE_COUNT:
         raise PickupCodesExhaustedError(restaurant_id)
 

@@ -7,6 +7,7 @@ from tests.support.account_deletion import purge_user
 from tests.support.orders import build_line, complete_order, place_order
 from tests.support.responses import read_json
 from tests.support.restaurants import ORIGIN, create_restaurant, update_restaurant
+from tests.support.runs import complete_run, create_team
 from tests.support.users import add_card, create_user_client
 
 # Every text that the user enters contains this marker.
@@ -14,7 +15,7 @@ MARKER = "zebulon"
 
 
 @pytest.fixture
-async def user_with_all_records(app, anonymous_client, owner, restaurant, menu_item):
+async def user_with_all_records(app, anonymous_client, owner, customer, restaurant, menu_item):
     client = await create_user_client(app, MARKER, f"{MARKER}@example.com")
     read_json(await anonymous_client.post("/auth/code", json={"email": client.email}))
     read_json(await client.put("/account/places/home", json=ORIGIN | {"address": f"1 {MARKER} St"}))
@@ -25,6 +26,10 @@ async def user_with_all_records(app, anonymous_client, owner, restaurant, menu_i
     await complete_order(
         owner, await place_order(client, menu_item, lines=[build_line(menu_item, note=MARKER)])
     )
+    team = await create_team(client, customer)
+    await complete_run(owner, client, [customer], team, menu_item, dropOffNote=MARKER)
+    run = await complete_run(owner, customer, [client], team, menu_item)
+    read_json(await client.post(f"/runs/{run['id']}/points", json={"amount": 1}))
     return client
 
 

@@ -2,7 +2,9 @@ import asyncio
 
 import pytest
 
+from tests.support.faults import fail_next_call
 from tests.support.orders import build_order_request, get_quote, place_order, post_order, reject_order
+from tests.support.payments import VAULT_TIMEOUT
 from tests.support.restaurants import update_menu_item, update_restaurant
 from tests.support.rewards import earn_reward, get_stamp_counts
 from tests.support.users import add_card
@@ -74,3 +76,23 @@ async def test_concurrent_orders_cannot_share_one_reward(customer, menu_item):
     responses = await asyncio.gather(*(customer.post("/orders", json=request) for request in requests))
 
     assert sorted(response.status_code for response in responses) == [201, 409]
+
+
+@pytest.fixture
+async def timed_out_request(customer, menu_item, card_vault):
+    request = build_order_request(menu_item, useStampReward=True, expectedTotalCents=200)
+    fail_next_call(card_vault, "authorize", VAULT_TIMEOUT)
+    await customer.post("/orders", json=request)
+    return request
+
+
+async def test_quote_counts_the_reward_reserved_by_the_carts_own_attempt(customer, timed_out_request):
+    response = await customer.post("/orders/quote", json=timed_out_request)
+
+    assert response.json()["totalCents"] == 200
+
+
+async def test_quote_leaves_the_reward_of_an_open_attempt_reserved(customer, timed_out_request):
+    await customer.post("/orders/quote", json=timed_out_request)
+
+    assert await get_stamp_counts(customer) == [(0, 0)]

@@ -3,7 +3,7 @@ from PIL import Image
 
 from dev.seed.restaurant_files import load_restaurant_files
 from dev.seed.seeding import seed_database
-from dev.seed.users import CUSTOMER_EMAIL, WORK_PLACE
+from dev.seed.users import WORK_PLACE
 from dev.settings import SERVER_DIRECTORY
 from swingby.all_tables import metadata
 from swingby.media.errors import InvalidImageError
@@ -17,7 +17,7 @@ APP_CONSTANTS_DIRECTORY = SERVER_DIRECTORY.parent / "src" / "constants"
 @pytest.fixture
 async def seeded_customer(app, runtime):
     await seed_database(runtime, None)
-    return await create_user_client(app, email=CUSTOMER_EMAIL)
+    return await create_user_client(app, email="sam@example.com")
 
 
 async def list_restaurants(client, radius=3000):

@@ -25,7 +25,9 @@ export default function MatchingItemRow({ restaurantId, menuItem }) {
 			<AppText variant="bodyStrong" color="accent" numberOfLines={2} style={styles.name}>
 				{menuItem.name}
 			</AppText>
-			<AppText variant="bodyStrong">{formatPrice(menuItem.priceCents)}</AppText>
+			<AppText variant="bodyStrong">
+				{menuItem.available ? formatPrice(menuItem.priceCents) : "Sold out"}
+			</AppText>
 			<Icon name="chevron-forward" size={16} color="textSecondary" />
 		</AppPressable>
 	);

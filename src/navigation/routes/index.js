@@ -2,6 +2,9 @@ import { ACCOUNT_ROUTES } from "./account";
 import { CHECKOUT_ROUTES } from "./checkout";
 import { ORDER_ROUTES } from "./orders";
 import { RESTAURANT_ROUTES } from "./restaurants";
+import { REWARD_ROUTES } from "./rewards";
+import { RUN_ROUTES } from "./runs";
+import { TEAM_ROUTES } from "./teams";
 import { WALLET_ROUTES } from "./wallet";
 
 /**
@@ -19,5 +22,8 @@ export const SIGNED_IN_ROUTES = [
 	...CHECKOUT_ROUTES,
 	...ORDER_ROUTES,
 	...RESTAURANT_ROUTES,
+	...REWARD_ROUTES,
+	...RUN_ROUTES,
+	...TEAM_ROUTES,
 	...WALLET_ROUTES,
 ];

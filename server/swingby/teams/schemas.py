@@ -1,0 +1,42 @@
+from datetime import datetime
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import Field, StringConstraints
+
+from swingby.core.field_types import Name
+from swingby.core.schemas import ApiModel
+
+InviteCode = Annotated[
+    str, StringConstraints(strip_whitespace=True, to_upper=True, pattern=r"^[A-Za-z0-9]{6}$")
+]
+
+
+class InviteCodeProposal(ApiModel):
+    invite_code: InviteCode | None = Field(default=None, description="Replaced if it is missing or taken.")
+
+
+class TeamCreate(InviteCodeProposal):
+    name: Name
+
+
+class TeamJoinRequest(ApiModel):
+    invite_code: InviteCode
+
+
+class TeamFields(ApiModel):
+    id: UUID
+    name: str
+    invite_code: str
+
+
+class TeamResponse(TeamFields):
+    member_count: int
+    is_owner: bool
+
+
+class TeamMemberResponse(ApiModel):
+    user_id: UUID
+    display_name: str
+    is_owner: bool
+    joined_at: datetime

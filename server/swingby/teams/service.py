@@ -1,0 +1,83 @@
+from uuid import UUID
+
+from sqlmodel import col, func, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from swingby.accounts.models import User
+from swingby.core.context import Context
+from swingby.core.errors import NotFoundError
+from swingby.core.locking import lock_rows
+from swingby.teams import members
+from swingby.teams.errors import InvalidInviteCodeError, TeamOwnerRequiredError
+from swingby.teams.invite_codes import allocate_invite_code
+from swingby.teams.models import Team, TeamMember
+from swingby.teams.schemas import TeamCreate, TeamFields, TeamResponse
+
+
+async def list_teams(session: AsyncSession, user: User, team_id: UUID | None = None) -> list[TeamResponse]:
+    member_count = select(func.count()).where(TeamMember.team_id == Team.id).correlate(Team).scalar_subquery()
+    statement = (
+        select(Team, TeamMember.is_owner, member_count).join(TeamMember).where(TeamMember.user_id == user.id)
+    )
+    if team_id:
+        statement = statement.where(Team.id == team_id)
+    return [
+        TeamResponse(**TeamFields.read_fields(team), is_owner=is_owner, member_count=count)
+        for team, is_owner, count in await session.exec(
+            statement.order_by(func.lower(Team.name), col(Team.id))
+        )
+    ]
+
+
+async def get_team(session: AsyncSession, user: User, team_id: UUID) -> TeamResponse:
+    teams = await list_teams(session, user, team_id)
+    if not teams:
+        raise NotFoundError("team", team_id)
+    return teams[0]
+
+
+async def add_team(context: Context, owner: User, request: TeamCreate) -> Team:
+    invite_code = await allocate_invite_code(context.session, request.invite_code)
+    team = Team(name=request.name, invite_code=invite_code, created_at=context.now)
+    context.session.add(team)
+    await members.add_member(context, team, owner.id, is_owner=True)
+    return team
+
+
+async def create_team(context: Context, owner: User, request: TeamCreate) -> TeamResponse:
+    team = await add_team(context, owner, request)
+    await context.session.commit()
+    return await get_team(context.session, owner, team.id)
+
+
+async def join_team(context: Context, user: User, invite_code: str) -> TeamResponse:
+    teams = await lock_rows(context.session, select(Team).where(Team.invite_code == invite_code))
+    if not teams:
+        raise InvalidInviteCodeError
+    await members.add_member(context, teams[0], user.id)
+    await context.session.commit()
+    return await get_team(context.session, user, teams[0].id)
+
+
+async def rotate_invite_code(
+    session: AsyncSession, user: User, team_id: UUID, proposed_code: str | None
+) -> TeamResponse:
+    team = await _lock_team(session, user, team_id, requires_owner=True)
+    team.invite_code = await allocate_invite_code(session, proposed_code)
+    await members.publish_team_change(session, team_id)
+    await session.commit()
+    return await get_team(session, user, team_id)
+
+
+async def remove_team_member(session: AsyncSession, user: User, team_id: UUID, member_user_id: UUID) -> None:
+    team = await _lock_team(session, user, team_id, requires_owner=member_user_id != user.id)
+    await members.remove_member(session, team, member_user_id)
+    await session.commit()
+
+
+async def _lock_team(session: AsyncSession, user: User, team_id: UUID, *, requires_owner: bool) -> Team:
+    teams = await lock_rows(session, select(Team).where(Team.id == team_id))
+    membership = await members.get_membership(session, team_id, user.id)
+    if requires_owner and not membership.is_owner:
+        raise TeamOwnerRequiredError(team_id)
+    return teams[0]
