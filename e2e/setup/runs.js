@@ -1,0 +1,43 @@
+import { placeOrder } from "./orders";
+
+export function startRun(runner, team, { restaurant }, overrides) {
+	return runner.api.post("/runs", {
+		teamId: team.id,
+		restaurantId: restaurant.id,
+		cutoffMinutes: 10,
+		...overrides,
+	});
+}
+
+export function joinRun(member, run) {
+	return member.api.post(`/runs/${run.id}/join`);
+}
+
+/** Places an order in `run`, as `placeOrder` does. */
+export function placeRunOrder(member, merchant, run, cartOverrides) {
+	return placeOrder(member, merchant, { runId: run.id, ...cartOverrides });
+}
+
+export function sendRun(runner, run) {
+	return runner.api.post(`/runs/${run.id}/send`);
+}
+
+export function cancelRun(runner, run) {
+	return runner.api.post(`/runs/${run.id}/cancel`);
+}
+
+export function acceptRun(staff, run, prepMinutes = 12) {
+	return staff.api.post(`/merchant/runs/${run.id}/accept`, { prepMinutes });
+}
+
+export function rejectRun(staff, run, reason = "Too busy right now") {
+	return staff.api.post(`/merchant/runs/${run.id}/reject`, { reason });
+}
+
+export function markRunReady(staff, run) {
+	return staff.api.post(`/merchant/runs/${run.id}/ready`);
+}
+
+export function markRunCollected(staff, run) {
+	return staff.api.post(`/merchant/runs/${run.id}/collect`);
+}
