@@ -1,16 +1,22 @@
 import { useNavigation } from "@react-navigation/native";
 import { useMutation } from "@tanstack/react-query";
-import { useState } from "react";
 
 import { prepareReorder } from "../services/api/checkout";
 import { useCartStore } from "../stores/useCartStore";
 import { showToast } from "../stores/useToastStore";
 import { subtractLines } from "../utils/cartLines";
 import { getErrorMessage } from "../utils/getErrorMessage";
+import { getReplaceCartDialog } from "../utils/getReplaceCartDialog";
 import { playImpactHaptic } from "../utils/haptics";
-import { formatItemCount } from "../utils/orderLines";
-import { formatUnavailableLines } from "../utils/reorder";
+import { describeUnavailableOrder } from "../utils/reorder";
+import { useConfirmDialog } from "./useConfirmDialog";
 import { useServices } from "./useServices";
+
+/** Variables: the id of the order to repeat. */
+export function usePrepareReorderMutation() {
+	const { apiClient } = useServices();
+	return useMutation({ mutationFn: (orderId) => prepareReorder(apiClient, orderId) });
+}
 
 /**
  * `startReorder(order)` copies an order's available lines into the cart at their current prices and
@@ -19,23 +25,8 @@ import { useServices } from "./useServices";
  */
 export function useReorder() {
 	const navigation = useNavigation();
-	const { apiClient } = useServices();
-	const mutation = useMutation({ mutationFn: (orderId) => prepareReorder(apiClient, orderId) });
-	const [dialogProps, setDialogProps] = useState(null);
-
-	function openDialog({ onConfirm, ...content }) {
-		// The content is kept, so that the dialog shows it while it fades out.
-		const closeDialog = () => setDialogProps((props) => ({ ...props, isVisible: false }));
-		setDialogProps({
-			...content,
-			isVisible: true,
-			onCancel: closeDialog,
-			onConfirm() {
-				closeDialog();
-				onConfirm();
-			},
-		});
-	}
+	const mutation = usePrepareReorderMutation();
+	const { openDialog, dialogProps } = useConfirmDialog();
 
 	function openCheckout(restaurant, reorder) {
 		useCartStore.getState().replaceCart(restaurant, reorder);
@@ -51,19 +42,14 @@ export function useReorder() {
 		const cart = useCartStore.getState();
 		if (reorder.lines.length === 0) {
 			openDialog({
-				title: "That order isn't available",
-				message: formatUnavailableLines(reorder.unavailableLines),
+				...describeUnavailableOrder(reorder),
 				confirmLabel: "See the menu",
 				cancelLabel: "Not now",
 				onConfirm: () => navigation.navigate("Restaurant", { restaurantId: restaurant.id }),
 			});
 		} else if (subtractLines(cart.lines, reorder.lines).length > 0) {
 			openDialog({
-				title: "Replace your cart?",
-				message: `You have ${formatItemCount(cart.lines)} from ${cart.restaurant.name} in your cart. Reordering starts a new one.`,
-				confirmLabel: "Replace cart",
-				cancelLabel: "Keep my cart",
-				isDestructive: true,
+				...getReplaceCartDialog(cart, "Reordering"),
 				onConfirm: () => openCheckout(restaurant, reorder),
 			});
 		} else {

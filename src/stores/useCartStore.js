@@ -22,9 +22,17 @@ export const MAX_LINE_QUANTITY = 20;
  * @property {number} unitPriceCents For display only; the server prices the order.
  */
 
+/**
+ * The fields of a run that the ordering screens show, stored so that they also work offline.
+ * @typedef {Pick<import("../services/api/schema").RunSummary,
+ *   "id" | "restaurantId" | "runnerName" | "isRunner" | "cutoffAt" | "dropOffNote">} CartRun
+ */
+
 const EMPTY_CART = {
 	/** @type {{id: string, name: string} | null} */
 	restaurant: null,
+	/** @type {CartRun | null} Unlike `restaurant`, it can be set while there are no lines. */
+	run: null,
 	/** @type {CartLine[]} */
 	lines: [],
 	/** @type {import("../services/api/schema").UnavailableLine[]} The lines that a reorder omitted. */
@@ -53,6 +61,7 @@ export const useCartStore = create(
 				const cart = get().restaurant?.id === restaurant.id ? get() : createCart(restaurant, get());
 				set({
 					...cart,
+					run: selectRun(get(), restaurant.id),
 					lines: mergeLines([...cart.lines, createLine(line, randomUUID())]),
 					unavailableLines: cart.unavailableLines.filter(
 						({ menuItemId }) => menuItemId !== line.menuItemId,
@@ -60,13 +69,30 @@ export const useCartStore = create(
 				});
 			},
 
-			/** Discards the current cart; the caller asks the user first. */
+			/** Discards the current cart and its run; the caller asks the user first. */
 			replaceCart(restaurant, { lines, unavailableLines }) {
 				set({
 					...createCart(restaurant, get()),
 					lines: mergeLines(lines.map((line) => createLine(line, randomUUID()))),
 					unavailableLines,
 				});
+			},
+
+			/** Adds only what the cart lacks, so that a repeated call doesn't double the order. */
+			addReorder(restaurant, { lines, unavailableLines }) {
+				subtractLines(lines, get().lines).forEach((line) => get().addLine(restaurant, line));
+				set({ unavailableLines });
+			},
+
+			/** Discards a cart of another restaurant; the caller asks the user first. */
+			attachRun({ id, restaurantId, runnerName, isRunner, cutoffAt, dropOffNote }) {
+				const cart = get().restaurant?.id === restaurantId ? get() : createEmptyCart(get());
+				const run = { id, restaurantId, runnerName, isRunner, cutoffAt, dropOffNote };
+				set({ ...cart, run, pickupAt: null });
+			},
+
+			detachRun() {
+				set({ run: null });
 			},
 
 			dismissUnavailableLines() {
@@ -85,7 +111,7 @@ export const useCartStore = create(
 				const lines = get()
 					.lines.map((line) => (line.key === key ? { ...line, quantity } : line))
 					.filter((line) => line.quantity > 0);
-				set(lines.length > 0 ? { lines } : { ...EMPTY_CART, ...getSubmission(get()) });
+				set(lines.length > 0 ? { lines } : { ...createEmptyCart(get()), run: get().run });
 			},
 
 			setPickupAt(pickupAt) {
@@ -123,6 +149,8 @@ export const useCartStore = create(
 		{
 			name: "swingby.cart",
 			storage: createJSONStorage(() => AsyncStorage),
+			// A run without lines isn't stored, so that it can't affect a visit on another day.
+			partialize: (cart) => (cart.lines.length > 0 ? cart : { ...cart, run: null }),
 			// `useSessionLifecycle` hydrates the cart behind the splash screen.
 			skipHydration: true,
 		},
@@ -131,6 +159,14 @@ export const useCartStore = create(
 
 export const selectSubtotalCents = ({ lines }) =>
 	lines.reduce((sum, line) => sum + line.quantity * line.unitPriceCents, 0);
+
+/** @returns {CartRun | null} The cart's run, if it goes to `restaurantId`. */
+export const selectRun = ({ run }, restaurantId) =>
+	run?.restaurantId === restaurantId ? run : null;
+
+function createEmptyCart(previousCart) {
+	return { ...EMPTY_CART, ...getSubmission(previousCart) };
+}
 
 function createCart({ id, name }, previousCart) {
 	return {

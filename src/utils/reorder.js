@@ -43,3 +43,8 @@ export function formatUnavailableLines(unavailableLines) {
 	);
 	return [...new Set(sentences)].join("\n");
 }
+
+/** Returns the user's text for a reorder that has no available line. */
+export function describeUnavailableOrder({ unavailableLines }) {
+	return { title: "That order isn't available", message: formatUnavailableLines(unavailableLines) };
+}
