@@ -1,5 +1,6 @@
 import { randomUUID } from "expo-crypto";
 
+import { READY_PUSH_TYPES } from "../../src/constants/pushTypes";
 import { deleteDevice, registerDevice } from "../../src/services/api/devices";
 
 const POLL_INTERVAL_MS = 2_000;
@@ -14,7 +15,7 @@ const POLL_INTERVAL_MS = 2_000;
 export function createFakePushService(apiClient, initialPermission) {
 	const deviceToken = `fake_${randomUUID()}`;
 	const readyHandlers = new Set();
-	const deliveredOrderIds = new Set();
+	const deliveredPushKeys = new Set();
 	let permission = initialPermission;
 	let pollTimer;
 
@@ -24,8 +25,9 @@ export function createFakePushService(apiClient, initialPermission) {
 			// The next poll delivers what an unreachable server could not.
 			.catch(() => ({ items: [] }));
 		for (const { data } of items) {
-			if (data.type === "order_ready" && !deliveredOrderIds.has(data.orderId)) {
-				deliveredOrderIds.add(data.orderId);
+			const pushKey = `${data.type}:${data.runId ?? data.orderId}`;
+			if (READY_PUSH_TYPES.includes(data.type) && !deliveredPushKeys.has(pushKey)) {
+				deliveredPushKeys.add(pushKey);
 				readyHandlers.forEach((handler) => handler(data));
 			}
 		}

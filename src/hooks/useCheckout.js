@@ -14,6 +14,7 @@ import { useCartStore } from "../stores/useCartStore";
 import { useIsOffline } from "./useIsOffline";
 import { orderKeys } from "./useOrders";
 import { restaurantKeys } from "./useRestaurants";
+import { useRunQuery } from "./useRuns";
 import { useServices } from "./useServices";
 import { walletKeys } from "./useWallet";
 
@@ -26,7 +27,8 @@ const SUBMITTED_ORDER_POLL_INTERVAL_MS = 5_000;
 export const checkoutKeys = {
 	all: ["checkout"],
 	pickupSlots: (restaurantId) => ["checkout", "pickupSlots", restaurantId],
-	quote: (cart) => ["checkout", "quote", cart],
+	quotes: ["checkout", "quote"],
+	quote: (cart) => [...checkoutKeys.quotes, cart],
 	submittedOrder: (orderId) => ["checkout", "submittedOrder", orderId],
 	placeOrder: ["checkout", "placeOrder"],
 };
@@ -79,6 +81,21 @@ export function useQuoteQuery() {
 /** Returns null if the quote is of an earlier cart, is old, is invalidated or failed to refetch. */
 export function getCurrentQuote({ data, isSuccess, isPlaceholderData, isStale }) {
 	return isSuccess && !isPlaceholderData && !isStale ? data : null;
+}
+
+/** Returns the live state of the cart's run, and has the cart quoted again when the run closes. */
+export function useCartRunState(runId) {
+	const queryClient = useQueryClient();
+	const state = useRunQuery(runId).data?.state ?? "open";
+
+	// Invalidating on every run event would disable Pay each time a colleague joins.
+	useEffect(() => {
+		if (state !== "open") {
+			queryClient.invalidateQueries({ queryKey: checkoutKeys.quotes });
+		}
+	}, [queryClient, state]);
+
+	return state;
 }
 
 /**
@@ -136,10 +153,12 @@ export function useIsPlacingOrder() {
 	return useIsMutating({ mutationKey: checkoutKeys.placeOrder }) > 0;
 }
 
-/** @returns {import("../services/api/schema").Cart} */
-export function serializeCart({ restaurant, lines, pickupAt, shouldUseStampReward }) {
+/** @returns {import("../services/api/schema").QuoteRequest} */
+export function serializeCart({ orderId, restaurant, run, lines, pickupAt, shouldUseStampReward }) {
 	return {
+		id: orderId,
 		restaurantId: restaurant?.id,
+		runId: run?.id,
 		pickupAt,
 		useStampReward: shouldUseStampReward,
 		lines: lines.map(({ menuItemId, quantity, chosenOptions, note }) => ({

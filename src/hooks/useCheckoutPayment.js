@@ -1,7 +1,7 @@
 import { hashKey } from "@tanstack/react-query";
 import { useEffect, useEffectEvent } from "react";
 
-import { resetToOrderStatus } from "../navigation/resetToOrderStatus";
+import { resetToPlacedOrder } from "../navigation/resetToPlacedOrder";
 import { useCartStore } from "../stores/useCartStore";
 import { showToast } from "../stores/useToastStore";
 import { areLinesEquivalent } from "../utils/cartLines";
@@ -20,7 +20,7 @@ import { usePaymentMethodsQuery } from "./useWallet";
 /** @typedef {ReturnType<typeof useCheckoutPayment>} CheckoutPayment */
 
 /**
- * Pays for the cart, and opens Order status once the order is known to be placed, from either the
+ * Pays for the cart, and opens the order or its run once it is known to be placed, from either the
  * response or a later lookup. If an earlier request placed other lines than the cart now holds,
  * or its order is voided, that order is returned as `earlierOrder`, for Checkout to explain.
  */
@@ -47,12 +47,12 @@ export function useCheckoutPayment() {
 		if (!isPlacedOrderOfCart(order, currentCart)) {
 			return;
 		}
-		const toast = getOrderDifferenceToast(order, { pickupAt: currentCart.pickupAt, paymentMethod });
+		const toast = getOrderDifferenceToast(order, { ...currentCart, paymentMethod });
 		if (toast) {
 			showToast(toast);
 		}
 		playSuccessHaptic();
-		resetToOrderStatus(order.id);
+		resetToPlacedOrder(order);
 		currentCart.clearCart();
 	}
 
@@ -68,7 +68,6 @@ export function useCheckoutPayment() {
 	function buildRequest(expectedTotalCents) {
 		return {
 			...serializeCart(cart),
-			id: cart.orderId,
 			pickupCode: cart.pickupCode,
 			paymentMethodId: paymentMethod?.id ?? null,
 			expectedTotalCents,

@@ -2,8 +2,10 @@ import { useEffect } from "react";
 
 import { usePushRegistration } from "../hooks/usePushRegistration";
 import { useReadyAlerts } from "../hooks/useReadyAlerts";
+import { useRunAlerts } from "../hooks/useRunAlerts";
 import { useServices } from "../hooks/useServices";
 import { openOrder } from "./openOrder";
+import { openRun } from "./openRun";
 
 /** Handles pushes and ready alerts. It is mounted only while the routes that they open exist. */
 export default function PushListener() {
@@ -11,14 +13,17 @@ export default function PushListener() {
 
 	usePushRegistration();
 	useReadyAlerts(openOrder);
+	useRunAlerts(openRun);
 	useEffect(() => pushService.onOpen(openPushTarget), [pushService]);
 
 	return null;
 }
 
 /** @param {import("../services/adapters/pushService").PushData} data */
-function openPushTarget({ orderId }) {
-	if (orderId) {
+function openPushTarget({ orderId, runId }) {
+	if (runId) {
+		openRun(runId);
+	} else if (orderId) {
 		openOrder(orderId);
 	}
 }

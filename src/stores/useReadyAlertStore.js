@@ -2,19 +2,17 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { create } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
 
-const MAX_STORED_ORDER_COUNT = 100;
+import { playSuccessHaptic } from "../utils/haptics";
+import { showToast } from "./useToastStore";
 
-/** The orders whose ready alert was shown, persisted so that a restart doesn't repeat one. */
+const MAX_STORED_KEY_COUNT = 100;
+
+/** The order and run alerts that were shown, persisted so that a restart doesn't repeat one. */
 export const useReadyAlertStore = create(
 	persist(
-		(set, get) => ({
+		() => ({
 			/** @type {string[]} */
-			alertedOrderIds: [],
-
-			addAlertedOrder: (orderId) =>
-				set({
-					alertedOrderIds: [...get().alertedOrderIds, orderId].slice(-MAX_STORED_ORDER_COUNT),
-				}),
+			shownAlertKeys: [],
 		}),
 		{
 			name: "swingby.readyAlerts",
@@ -24,3 +22,21 @@ export const useReadyAlertStore = create(
 		},
 	),
 );
+
+/**
+ * Shows `toast` with a haptic and returns true, unless an alert with `alertKey` was shown before.
+ * @param {string} alertKey
+ * @param {import("./useToastStore").Toast} toast
+ */
+export function showAlertOnce(alertKey, toast) {
+	const { shownAlertKeys } = useReadyAlertStore.getState();
+	if (shownAlertKeys.includes(alertKey)) {
+		return false;
+	}
+	useReadyAlertStore.setState({
+		shownAlertKeys: [...shownAlertKeys, alertKey].slice(-MAX_STORED_KEY_COUNT),
+	});
+	playSuccessHaptic();
+	showToast({ ...toast, tone: "success" });
+	return true;
+}

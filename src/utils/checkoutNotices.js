@@ -6,7 +6,7 @@ import { formatTime } from "./time";
 /**
  * @typedef {object} CheckoutNotice
  * @property {string} message
- * @property {"retry" | "chooseTime" | "edit" | "remove"} [action] What resolves the notice.
+ * @property {"retry" | "chooseTime" | "edit" | "remove" | "detachRun"} [action] What resolves the notice.
  */
 
 export const NOTICE_ACTION_LABELS = {
@@ -14,7 +14,10 @@ export const NOTICE_ACTION_LABELS = {
 	chooseTime: "Change time",
 	edit: "Edit",
 	remove: "Remove",
+	detachRun: "Order on my own",
 };
+
+const RUN_ERROR_CODES = ["run_closed", "run_full", "already_ordered"];
 
 const UNAVAILABLE_LINE_NOTICE = { message: "No longer available", action: "remove" };
 const LINE_NOTICES_BY_REASON = {
@@ -26,12 +29,27 @@ const LINE_NOTICES_BY_REASON = {
 };
 
 /** @returns {CheckoutNotice | null} The notice for the cart line at `lineIndex`. */
-export function getLineNotice(quoteError, lineIndex) {
+export function getLineNotice(quoteError, lineIndex, isInRun) {
 	const refusedLine = quoteError?.details?.lines?.find(({ index }) => index === lineIndex);
 	if (!refusedLine) {
 		return null;
 	}
-	return LINE_NOTICES_BY_REASON[refusedLine.reason] ?? UNAVAILABLE_LINE_NOTICE;
+	const notice = LINE_NOTICES_BY_REASON[refusedLine.reason] ?? UNAVAILABLE_LINE_NOTICE;
+	return isInRun && notice.action === "chooseTime"
+		? { message: "Not served at the time of this run", action: "remove" }
+		: notice;
+}
+
+/** @returns {CheckoutNotice | null} The notice if `error` means that the cart's run refuses it. */
+export function getRunNotice(error) {
+	if (RUN_ERROR_CODES.includes(error?.code)) {
+		return { message: getErrorMessage(error), action: "detachRun" };
+	}
+	// The user has left the run's team, or was removed from it.
+	if (error?.code === "not_found") {
+		return { message: "You can no longer order in this run.", action: "detachRun" };
+	}
+	return null;
 }
 
 /** @returns {CheckoutNotice} The notice for a failed quote of a cart with `pickupAt`. */
@@ -78,12 +96,19 @@ export function getPaymentNotice({ error, expectedTotalCents, isUnconfirmed }, f
 }
 
 /**
- * Returns a toast if `order` has another pickup time or card than Checkout showed. That happens when
- * an earlier request placed it, or when ASAP moved to a later slot.
+ * Returns a toast if `order` has another run, pickup time or card than Checkout showed. That happens
+ * when an earlier request placed it, or when ASAP moved to a later slot.
  * @returns {import("../stores/useToastStore").Toast | null}
  */
-export function getOrderDifferenceToast(order, { pickupAt, paymentMethod }) {
+export function getOrderDifferenceToast(order, { run, pickupAt, paymentMethod }) {
 	const sentences = [];
+	if (order.runId !== (run?.id ?? null)) {
+		sentences.push(
+			order.runId
+				? "It had already joined this run."
+				: "It isn't part of the run, so you collect it.",
+		);
+	}
 	if (!isSamePickupTime(order.pickupAt, pickupAt)) {
 		sentences.push(`Pickup is at ${formatTime(order.promisedAt, order.restaurant.timeZone)}.`);
 	}

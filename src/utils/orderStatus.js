@@ -32,7 +32,8 @@ export function getOrderStatus(order, now) {
 			message: `${order.restaurant.name} refunded this order in full.`,
 		};
 	}
-	return order.isActive ? getActiveStatus(order, now) : getInactiveStatus(order);
+	const status = order.isActive ? getActiveStatus(order, now) : getInactiveStatus(order);
+	return order.runId ? { ...status, ...getRunOrderText(order) } : status;
 }
 
 /**
@@ -88,6 +89,23 @@ function getActiveStatus(order, now) {
 		default:
 			return getPreparingStatus(order, now);
 	}
+}
+
+// The runner collects an order in a run, so its text never sends the user to the restaurant.
+function getRunOrderText({ state, isActive, restaurant }) {
+	if (state === "collected") {
+		return { message: `It left ${restaurant.name} with the rest of the run. Enjoy!` };
+	}
+	if (isActive && state === "placed") {
+		return { message: `${restaurant.name} makes it together with the rest of the run.` };
+	}
+	if (isActive && state === "ready") {
+		return {
+			headline: "Ready for the runner",
+			message: "It's collected with the rest of the run.",
+		};
+	}
+	return {};
 }
 
 function getPreparingStatus(order, now) {

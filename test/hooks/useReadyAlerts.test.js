@@ -88,7 +88,7 @@ test("an order that became ready while the app was closed shows the toast", asyn
 
 test("a restart doesn't repeat an alert", async () => {
 	const order = buildOrder({ state: "ready" });
-	const storedAlerts = { state: { alertedOrderIds: [order.id] }, version: 0 };
+	const storedAlerts = { state: { shownAlertKeys: [order.id] }, version: 0 };
 	await AsyncStorage.setItem("swingby.readyAlerts", JSON.stringify(storedAlerts));
 
 	await renderApp({ state: { orders: [order] } });

@@ -1,6 +1,7 @@
 import { waitFor } from "@testing-library/react-native";
 
 import { buildOrder } from "../factories/orders";
+import { buildRun } from "../factories/runs";
 import { DEVICE_TOKEN } from "../support/createFakePushService";
 import { expectRoute, renderApp } from "../support/renderApp";
 
@@ -43,4 +44,25 @@ test("the push that started the app opens its order", async () => {
 	});
 
 	await expectRoute("OrderStatus", { orderId: order.id });
+});
+
+test("a tap on a push about an order in a run opens the run", async () => {
+	const run = buildRun();
+	const { services } = await renderApp({ state: { runs: [run] } });
+
+	services.pushService.emitOpen({
+		type: "order_rejected",
+		orderId: buildOrder().id,
+		runId: run.id,
+	});
+
+	await expectRoute("RunDetail", { runId: run.id });
+});
+
+test("the push that started the app opens its run", async () => {
+	const run = buildRun();
+
+	await renderApp({ state: { runs: [run] }, launchPush: { type: "run_started", runId: run.id } });
+
+	await expectRoute("RunDetail", { runId: run.id });
 });

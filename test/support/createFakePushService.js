@@ -2,7 +2,7 @@ import { deleteDevice, registerDevice } from "../../src/services/api/devices";
 
 export const DEVICE_TOKEN = "test-device-token";
 
-/** A PushService whose events a test fires with `emitReady`, `emitOpen` and `emitTokenChange`. */
+/** A PushService whose events a test fires with its `emit…` methods. */
 export function createFakePushService(apiClient, { initialPermission, launchPush }) {
 	const ready = createEmitter();
 	const open = createEmitter();
@@ -32,6 +32,7 @@ export function createFakePushService(apiClient, { initialPermission, launchPush
 		},
 
 		emitReady: (orderId) => ready.emit({ type: "order_ready", orderId }),
+		emitRunPush: (type, runId) => ready.emit({ type, runId }),
 		emitOpen: open.emit,
 		emitTokenChange: tokenChange.emit,
 	};

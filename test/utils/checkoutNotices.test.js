@@ -53,3 +53,18 @@ test.each([
 
 	expect(formatRewardCoverage(quote, 800, formatDollars)).toBe(expectedText);
 });
+
+test("getLineNotice in a run offers removal instead of another time", () => {
+	const error = { details: { lines: [{ index: 0, reason: "outside_time_window" }] } };
+
+	expect(getLineNotice(error, 0, true).action).toBe("remove");
+});
+
+test.each([
+	["run-1", null, "It had already joined this run."],
+	[null, { id: "run-1" }, "It isn't part of the run, so you collect it."],
+])("getOrderDifferenceToast reports runId %s for a cart with run %j", (runId, run, expected) => {
+	expect(getOrderDifferenceToast(buildOrder({ runId }), { run, pickupAt: null }).message).toBe(
+		expected,
+	);
+});

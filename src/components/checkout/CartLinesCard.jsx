@@ -13,7 +13,7 @@ import NoticeBanner from "./NoticeBanner";
 /** The cart's lines at their quoted prices, each flagged if the quote refused it. */
 export default function CartLinesCard({ restaurantId, quoteQuery, onChooseTime }) {
 	const navigation = useNavigation();
-	const { lines, setLineQuantity } = useCartStore();
+	const { lines, run, setLineQuantity } = useCartStore();
 	// The line outlives isDialogVisible, so that the dialog keeps its title while it fades out.
 	const [lineToRemove, setLineToRemove] = useState(null);
 	const [isDialogVisible, setIsDialogVisible] = useState(false);
@@ -48,7 +48,7 @@ export default function CartLinesCard({ restaurantId, quoteQuery, onChooseTime }
 						onRemove={() => requestRemoval(line)}
 					>
 						<NoticeBanner
-							notice={getLineNotice(quoteQuery.error, index)}
+							notice={getLineNotice(quoteQuery.error, index, run !== null)}
 							actionHandlers={{
 								chooseTime: onChooseTime,
 								edit: () => editLine(line),

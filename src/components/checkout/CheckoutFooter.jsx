@@ -5,7 +5,7 @@ import { useFormatPrice } from "../../hooks/useFormatPrice";
 import { useIsOffline } from "../../hooks/useIsOffline";
 import { usePaymentMethodsQuery } from "../../hooks/useWallet";
 import { useCartStore } from "../../stores/useCartStore";
-import { getPaymentNotice, getQuoteNotice } from "../../utils/checkoutNotices";
+import { getPaymentNotice, getQuoteNotice, getRunNotice } from "../../utils/checkoutNotices";
 import AppText from "../ui/AppText";
 import Button from "../ui/Button";
 import NoticeBanner from "./NoticeBanner";
@@ -28,11 +28,13 @@ export default function CheckoutFooter({
 	onChooseCard,
 }) {
 	const formatPrice = useFormatPrice();
-	const pickupAt = useCartStore((state) => state.pickupAt);
+	const { pickupAt, run, detachRun } = useCartStore();
 	const { error: paymentError, clearError } = payment;
-	const notice = quoteQuery.isError
+	const runNotice = run && getRunNotice(quoteQuery.error ?? paymentError);
+	const cartNotice = quoteQuery.isError
 		? getQuoteNotice(quoteQuery.error, pickupAt)
 		: getPaymentNotice(payment, formatPrice);
+	const notice = runNotice ?? cartNotice;
 
 	// The quote takes over a refusal that it repeats, so that the notice ends with its cause.
 	useEffect(() => {
@@ -45,7 +47,7 @@ export default function CheckoutFooter({
 		<>
 			<NoticeBanner
 				notice={notice}
-				actionHandlers={{ retry: quoteQuery.refetch, chooseTime: onChooseTime }}
+				actionHandlers={{ retry: quoteQuery.refetch, chooseTime: onChooseTime, detachRun }}
 			/>
 			{!notice && quoteQuery.data?.totalCents !== 0 && (
 				<AppText variant="caption" color="textSecondary" align="center" numberOfLines={2}>

@@ -7,6 +7,7 @@ import { useRestaurantQuery } from "../../hooks/useRestaurants";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
 import { usePaymentMethodsQuery } from "../../hooks/useWallet";
 import { useCartStore } from "../../stores/useCartStore";
+import RunCartBanner from "../run/RunCartBanner";
 import QueryBoundary from "../ui/QueryBoundary";
 import Screen from "../ui/Screen";
 import CartLinesCard from "./CartLinesCard";
@@ -17,6 +18,7 @@ import PaymentMethodSheet from "./PaymentMethodSheet";
 import PickupCard from "./PickupCard";
 import PickupSlotSheet from "./PickupSlotSheet";
 import QuoteSummary from "./QuoteSummary";
+import RunPickupCard from "./RunPickupCard";
 import StampRewardCard from "./StampRewardCard";
 import UnavailableLinesBanner from "./UnavailableLinesBanner";
 
@@ -33,6 +35,7 @@ export default function CheckoutForm({ restaurantId, payment }) {
 	const restaurantQuery = useRestaurantQuery(restaurantId);
 	const quoteQuery = useQuoteQuery();
 	const { data: paymentMethods = [] } = usePaymentMethodsQuery();
+	const run = useCartStore((state) => state.run);
 	const setPaymentMethodId = useCartStore((state) => state.setPaymentMethodId);
 	const [isSlotSheetVisible, setIsSlotSheetVisible] = useState(false);
 	const [isCardSheetVisible, setIsCardSheetVisible] = useState(false);
@@ -71,12 +74,17 @@ export default function CheckoutForm({ restaurantId, payment }) {
 						aria-hidden={payment.isPaying}
 						style={[styles.form, payment.isPaying && styles.disabled]}
 					>
+						<RunCartBanner restaurantId={restaurantId} />
 						<UnavailableLinesBanner />
-						<PickupCard
-							restaurant={restaurant}
-							asapPickupAt={hasAsapQuote ? quoteQuery.data.promisedAt : null}
-							onChooseTime={chooseTime}
-						/>
+						{run ? (
+							<RunPickupCard run={run} restaurant={restaurant} />
+						) : (
+							<PickupCard
+								restaurant={restaurant}
+								asapPickupAt={hasAsapQuote ? quoteQuery.data.promisedAt : null}
+								onChooseTime={chooseTime}
+							/>
+						)}
 						<CartLinesCard
 							restaurantId={restaurantId}
 							quoteQuery={quoteQuery}

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
 import { useThemedStyles } from "../../hooks/useThemedStyles";
-import { resetToOrderStatus } from "../../navigation/resetToOrderStatus";
+import { resetToPlacedOrder } from "../../navigation/resetToPlacedOrder";
 import { useCartStore } from "../../stores/useCartStore";
 import { subtractLines } from "../../utils/cartLines";
 import { isOrderVoided } from "../../utils/orderStatus";
@@ -26,7 +26,7 @@ export default function EarlierOrderView({ order }) {
 	const remainingLines = subtractLines(lines, orderedLines);
 
 	function openOrder() {
-		resetToOrderStatus(order.id);
+		resetToPlacedOrder(order);
 		removeOrderedLines(orderedLines);
 	}
 

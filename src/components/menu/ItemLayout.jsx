@@ -56,6 +56,7 @@ export default function ItemLayout({ menuItem, restaurant, footer, children }) {
 
 	return (
 		<CoverLayout
+			restaurantId={restaurant.id}
 			title={name}
 			renderCover={hasImage(menuItem) ? renderCover : undefined}
 			scrollY={scrollY}

@@ -1,9 +1,12 @@
 import { useDeferredValue, useMemo, useState } from "react";
+import { StyleSheet } from "react-native";
 
 import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useIsKeyboardVisible } from "../../hooks/useIsKeyboardVisible";
+import { useThemedStyles } from "../../hooks/useThemedStyles";
 import { listDietaryTags, searchMenu } from "../../utils/menuSearch";
 import CartBar from "../restaurant/CartBar";
+import RunCartBanner from "../run/RunCartBanner";
 import SearchHeader from "../search/SearchHeader";
 import EmptyStateView from "../ui/EmptyStateView";
 import Screen from "../ui/Screen";
@@ -19,6 +22,7 @@ const NO_MATCH_TITLE = "No dishes match";
  * @param {import("../../services/api/schema").MenuItemResponse[]} props.menuItems
  */
 export default function MenuSearch({ restaurant, menuItems }) {
+	const styles = useThemedStyles(createStyleSheet);
 	const isKeyboardVisible = useIsKeyboardVisible();
 	const [filters, setFilters] = useState(EMPTY_FILTERS);
 	const deferredFilters = useDeferredValue(filters);
@@ -36,6 +40,7 @@ export default function MenuSearch({ restaurant, menuItems }) {
 				value={filters.text}
 				onChangeText={(text) => setFilters({ ...filters, text })}
 			/>
+			<RunCartBanner restaurantId={restaurant.id} style={styles.banner} />
 			<DietaryFilter
 				tags={listDietaryTags(menuItems)}
 				selectedTags={filters.dietaryTags}
@@ -57,4 +62,10 @@ export default function MenuSearch({ restaurant, menuItems }) {
 			{!isKeyboardVisible && <CartBar restaurantId={restaurant.id} />}
 		</Screen>
 	);
+}
+
+function createStyleSheet({ spacing }) {
+	return StyleSheet.create({
+		banner: { marginHorizontal: spacing.page, marginVertical: spacing.xs },
+	});
 }

@@ -11,6 +11,7 @@ import Badge from "../ui/Badge";
 import Card from "../ui/Card";
 import ReorderButton from "./ReorderButton";
 import RestaurantThumbnail from "./RestaurantThumbnail";
+import RunLinkRow from "./RunLinkRow";
 
 /**
  * An inactive order's outcome, lines and payment, with Reorder. A press on the summary opens OrderStatus.
@@ -53,6 +54,7 @@ export default function PastOrderCard({ order, now }) {
 				</View>
 				<ReorderButton order={order} variant="secondary" size="small" />
 			</View>
+			{order.runId && <RunLinkRow runId={order.runId} />}
 		</Card>
 	);
 }

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useAppTheme } from "../../hooks/useAppTheme";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
+import RunCartBanner from "../run/RunCartBanner";
 import AppText from "../ui/AppText";
 import IconButton from "../ui/IconButton";
 import OfflineBanner from "../ui/OfflineBanner";
@@ -25,6 +26,7 @@ const BACK_BUTTON = { icon: "chevron-back", label: "Back" };
  * offset to scrollY and, if there is a cover, starts with CoverOverlap.
  *
  * @param {object} props
+ * @param {string} props.restaurantId
  * @param {string} props.title Appears once the content's own heading has scrolled away.
  * @param {(style: {height: number, paddingTop: number}) => import("react").ReactNode} [props.renderCover]
  * @param {import("react-native-reanimated").SharedValue<number>} props.scrollY
@@ -33,6 +35,7 @@ const BACK_BUTTON = { icon: "chevron-back", label: "Back" };
  * @param {import("react").ReactNode} [props.footer]
  */
 export default function CoverLayout({
+	restaurantId,
 	title,
 	renderCover,
 	scrollY,
@@ -77,6 +80,7 @@ export default function CoverLayout({
 				<Animated.View style={[styles.border, fadeInStyle]} />
 			</View>
 			<View onLayout={({ nativeEvent }) => setBannerHeight(nativeEvent.layout.height)}>
+				<RunCartBanner restaurantId={restaurantId} style={styles.banner} />
 				<OfflineBanner
 					message="You're offline. You can still fill your cart."
 					style={styles.banner}

@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -5,12 +6,14 @@ import { ERROR_MESSAGES } from "../../constants/errorMessages";
 import { useIsOffline } from "../../hooks/useIsOffline";
 import { useNow } from "../../hooks/useNow";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
+import { selectRun, useCartStore } from "../../stores/useCartStore";
 import { splitAddress } from "../../utils/geocodeResults";
 import { getOpeningStatus } from "../../utils/openingStatus";
 import RestaurantStampCard from "../rewards/RestaurantStampCard";
 import AppPressable from "../ui/AppPressable";
 import AppText from "../ui/AppText";
 import Banner from "../ui/Banner";
+import Button from "../ui/Button";
 import Icon from "../ui/Icon";
 import RestaurantInfoSheet from "./RestaurantInfoSheet";
 
@@ -18,25 +21,38 @@ const CLOCK_INTERVAL_MS = 60_000;
 
 /** @param {{restaurant: import("../../services/api/schema").RestaurantResponse}} props */
 export default function RestaurantHeader({ restaurant }) {
+	const navigation = useNavigation();
 	const styles = useThemedStyles(createStyleSheet);
 	const now = useNow(CLOCK_INTERVAL_MS);
 	const isOffline = useIsOffline();
+	const isInRun = useCartStore((cart) => selectRun(cart, restaurant.id) !== null);
 	const [isInfoVisible, setIsInfoVisible] = useState(false);
 	const status = getOpeningStatus(restaurant, now);
 	const isTakingOrders = !restaurant.unavailableReason;
 
 	return (
 		<View style={styles.header}>
-			<View style={styles.titles}>
-				<AppText role="heading" variant="title">
-					{restaurant.name}
-				</AppText>
-				<AppText variant="caption" color="textSecondary">
-					{isTakingOrders ? "Ready" : "Usually ready"} in {restaurant.prepMinutesDefault} min ·{" "}
-					<AppText variant="caption" color={status.color}>
-						{status.label}
+			<View style={styles.titleRow}>
+				<View style={styles.titles}>
+					<AppText role="heading" variant="title">
+						{restaurant.name}
 					</AppText>
-				</AppText>
+					<AppText variant="caption" color="textSecondary">
+						{isTakingOrders ? "Ready" : "Usually ready"} in {restaurant.prepMinutesDefault} min ·{" "}
+						<AppText variant="caption" color={status.color}>
+							{status.label}
+						</AppText>
+					</AppText>
+				</View>
+				{isTakingOrders && !isInRun && (
+					<Button
+						label="Start run"
+						icon="people"
+						variant="secondary"
+						size="small"
+						onPress={() => navigation.navigate("StartRun", { restaurantId: restaurant.id })}
+					/>
+				)}
 			</View>
 			<AppPressable
 				aria-label={`Hours and map, ${restaurant.address}`}
@@ -74,7 +90,8 @@ export default function RestaurantHeader({ restaurant }) {
 function createStyleSheet({ sizes, spacing }) {
 	return StyleSheet.create({
 		header: { paddingHorizontal: spacing.page },
-		titles: { gap: spacing.xs },
+		titleRow: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+		titles: { flex: 1, gap: spacing.xs },
 		infoButton: {
 			flexDirection: "row",
 			alignItems: "center",

@@ -3,6 +3,7 @@ import { useOrderQuery } from "../../hooks/useOrders";
 import { getOrderStatus, STATUS_UPDATE_INTERVAL_MS } from "../../utils/orderStatus";
 import CancelOrderAction from "../order/CancelOrderAction";
 import OrderDetails from "../order/OrderDetails";
+import OrderRunSection from "../order/OrderRunSection";
 import OrderStatusSkeleton from "../order/OrderStatusSkeleton";
 import OrderTimeline from "../order/OrderTimeline";
 import PastOrderSection from "../order/PastOrderSection";
@@ -50,7 +51,8 @@ function OrderStatusContent({ order, status, now }) {
 		<>
 			<StatusHeadline headline={status.headline} message={status.message} />
 			{hasTimeline && <OrderTimeline order={order} tone={status.tone} />}
-			{isAwaitingPickup && <PickupSection order={order} now={now} />}
+			{order.runId && <OrderRunSection order={order} isAwaitingPickup={isAwaitingPickup} />}
+			{!order.runId && isAwaitingPickup && <PickupSection order={order} now={now} />}
 			<OrderStampCard order={order} />
 			{!order.isActive && <PastOrderSection order={order} now={now} />}
 			<OrderDetails order={order} />

@@ -51,6 +51,7 @@ function RestaurantContent({ query, popularItemIdsQuery, navigation }) {
 
 	return (
 		<CoverLayout
+			restaurantId={restaurant.id}
 			title={restaurant.name}
 			renderCover={({ height, paddingTop }) => (
 				<CoverImage

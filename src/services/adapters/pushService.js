@@ -1,6 +1,7 @@
 import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
 
+import { READY_PUSH_TYPES } from "../../constants/pushTypes";
 import { deleteDevice, registerDevice } from "../api/devices";
 
 // Must equal `defaultChannel` in app.config.js.
@@ -8,7 +9,7 @@ const ANDROID_CHANNEL_ID = "orders";
 
 /**
  * @typedef {"undetermined" | "granted" | "refused"} PushPermission
- * @typedef {{type: string, orderId?: string}} PushData
+ * @typedef {{type: string, orderId?: string, runId?: string}} PushData
  *
  * @typedef {object} PushService Each `on…` method returns a function that removes the handler.
  * @property {() => Promise<PushPermission>} getPermission
@@ -17,8 +18,8 @@ const ANDROID_CHANNEL_ID = "orders";
  * @property {(token: string) => Promise<void>} register Links `token` to the current session.
  * @property {() => Promise<void>} unregister
  * @property {(handler: (token: string) => void) => () => void} onTokenChange
- * @property {(handler: (data: PushData) => void) => () => void} onReady An `order_ready` push
- *   arrived in the foreground.
+ * @property {(handler: (data: PushData) => void) => () => void} onReady A push of one of the
+ *   `READY_PUSH_TYPES` arrived in the foreground.
  * @property {(handler: (data: PushData) => void) => () => void} onOpen The user tapped a push,
  *   including the one that started the app.
  */
@@ -89,10 +90,10 @@ function getPushData(notification) {
 }
 
 function isReadyNotification(notification) {
-	return getPushData(notification).type === "order_ready";
+	return READY_PUSH_TYPES.includes(getPushData(notification).type);
 }
 
-// The app shows its own toast for a ready order, so the system's banner would be a duplicate.
+// The app shows its own toast for a ready push, so the system's banner would be a duplicate.
 async function getForegroundBehavior(notification) {
 	const shouldShow = !isReadyNotification(notification);
 	return {

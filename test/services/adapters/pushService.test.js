@@ -77,14 +77,18 @@ test("unregister stops delivery on the device when the server is unreachable", a
 	expect(Notifications.unregisterForNotificationsAsync).toHaveBeenCalled();
 });
 
-test("onReady fires for order_ready pushes only", () => {
+test.each([
+	READY_DATA,
+	{ type: "run_ready", runId: "run-1" },
+	{ type: "run_collected", runId: "run-1" },
+])("onReady fires for $type and not for order_rejected", (readyData) => {
 	const handler = jest.fn();
 	pushService.onReady(handler);
 	const [listener] = Notifications.addNotificationReceivedListener.mock.lastCall;
 
-	[REJECTED_DATA, READY_DATA].forEach((data) => listener(buildNotification(data)));
+	[REJECTED_DATA, readyData].forEach((data) => listener(buildNotification(data)));
 
-	expect(handler.mock.calls).toEqual([[READY_DATA]]);
+	expect(handler.mock.calls).toEqual([[readyData]]);
 });
 
 test("onOpen fires for the push that started the app", () => {

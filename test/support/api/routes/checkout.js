@@ -21,6 +21,7 @@ export const routes = {
 		const order = buildOrder({
 			...state.quote,
 			id: body.id,
+			runId: body.runId ?? null,
 			restaurant: getRecordById(state.restaurants, body.restaurantId),
 			lines: body.lines.map((line) => buildOrderLine(line)),
 			card: state.paymentMethods.find(({ id }) => id === body.paymentMethodId) ?? null,

@@ -4,13 +4,19 @@ import { MERCHANT_TABS_ROUTE } from "./routes/merchantTabs";
 
 const TAB_ROUTE_NAMES = [CUSTOMER_TABS_ROUTE.name, MERCHANT_TABS_ROUTE.name];
 
-/** Replaces every screen above the tabs with Order status, so that Back can't return to Checkout. */
-export function resetToOrderStatus(orderId) {
+/**
+ * Replaces every screen above the tabs with the order's run or its Order status, so that Back can't
+ * return to Checkout.
+ */
+export function resetToPlacedOrder({ id: orderId, runId }) {
+	const route = runId
+		? { name: "RunDetail", params: { runId } }
+		: { name: "OrderStatus", params: { orderId } };
 	const tabRoutes = navigationRef
 		.getRootState()
 		.routes.filter(({ name }) => TAB_ROUTE_NAMES.includes(name));
 	navigationRef.resetRoot({
 		index: tabRoutes.length,
-		routes: [...tabRoutes, { name: "OrderStatus", params: { orderId } }],
+		routes: [...tabRoutes, route],
 	});
 }

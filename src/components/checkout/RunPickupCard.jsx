@@ -1,0 +1,29 @@
+import { describeRunPickup } from "../../utils/runOrdering";
+import ListCard from "../ui/ListCard";
+import ListRow from "../ui/ListRow";
+
+/**
+ * Who collects an order in a run, and where it is dropped off.
+ *
+ * @param {object} props
+ * @param {import("../../stores/useCartStore").CartRun} props.run
+ * @param {import("../../services/api/schema").RestaurantResponse} props.restaurant
+ */
+export default function RunPickupCard({ run, restaurant }) {
+	return (
+		<ListCard>
+			<ListRow accessible icon="walk" {...describeRunPickup(run, restaurant)} />
+			{run.dropOffNote ? (
+				<ListRow accessible icon="location-outline" title="Drop-off" subtitle={run.dropOffNote} />
+			) : null}
+			{run.isRunner && (
+				<ListRow
+					accessible
+					icon="information-circle-outline"
+					title="If nobody else orders"
+					subtitle="Your order goes ahead on its own, with no points."
+				/>
+			)}
+		</ListCard>
+	);
+}

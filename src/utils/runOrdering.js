@@ -1,0 +1,61 @@
+import { getRunnerName } from "./runSummary";
+import { formatCountdown, formatTime } from "./time";
+
+/** @import { CartRun } from "../stores/useCartStore" */
+
+/** @param {CartRun} run */
+export function formatRunName({ isRunner, runnerName }) {
+	return isRunner ? "Your run" : `${getRunnerName({ runnerName })}'s run`;
+}
+
+/**
+ * Returns the user's text for the time that is left to order in a run.
+ * @param {{state: import("../services/api/schema").RunState, cutoffAt: string}} run
+ * @param {number} now Epoch milliseconds.
+ */
+export function getOrderingStatus({ state, cutoffAt }, now) {
+	const remainingMs = Date.parse(cutoffAt) - now;
+	if (state === "open" && remainingMs > 0) {
+		return { isOpen: true, label: `${formatCountdown(remainingMs)} left` };
+	}
+	return { isOpen: false, label: state === "cancelled" ? "Cancelled" : "Closed" };
+}
+
+/**
+ * Returns the user's text for who collects the orders of `run`, and when.
+ * @param {CartRun} run
+ */
+export function describeRunPickup({ isRunner, runnerName, cutoffAt }, { name, timeZone }) {
+	const subject = isRunner ? "You collect" : `${getRunnerName({ runnerName })} collects`;
+	return {
+		title: `${subject} from ${name}`,
+		subtitle: `Orders go to the kitchen by ${formatTime(cutoffAt, timeZone)}`,
+	};
+}
+
+/**
+ * Returns the toast text for the state of `run`, or null if the user needs no alert.
+ * @param {import("../services/api/schema").RunSummary} run
+ */
+export function getRunAlert({ state, isRunner, hasOrdered, runnerName, restaurant, dropOffNote }) {
+	if (isRunner) {
+		return state === "ready"
+			? { title: "Your run is ready", message: "Tap for the pickup code and the list of bags." }
+			: null;
+	}
+	const firstName = getRunnerName({ runnerName });
+	if (hasOrdered && state === "ready") {
+		return {
+			title: "Your food is ready",
+			message: `${firstName} will collect it from ${restaurant.name}.`,
+		};
+	}
+	if (hasOrdered && state === "collected") {
+		const dropOff = dropOffNote ? ` Drop-off: ${dropOffNote}` : "";
+		return {
+			title: "Your food is on its way",
+			message: `${firstName} has collected it.${dropOff}`,
+		};
+	}
+	return null;
+}
