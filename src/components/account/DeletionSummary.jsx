@@ -7,12 +7,17 @@ export default function DeletionSummary() {
 			<ListRow
 				icon="trash-outline"
 				title="What we delete"
-				subtitle="Your name, e-mail address, saved places, cards, favourites, order history and notes, and your stamps and unused rewards."
+				subtitle="Your name, e-mail address, saved places, cards, favourites, order history and notes, and your stamps, points and unused rewards."
 			/>
 			<ListRow
 				icon="close-circle-outline"
 				title="What we cancel"
-				subtitle="Orders that a restaurant hasn't accepted yet. You won't be charged for them."
+				subtitle="Orders that a restaurant hasn't accepted yet, and your open runs with everyone's orders in them. Nobody is charged for them."
+			/>
+			<ListRow
+				icon="people-outline"
+				title="Your teams"
+				subtitle="You leave them all. A team you own passes to whoever has been in it longest, or is deleted if it's only you."
 			/>
 			<ListRow
 				icon="bag-handle-outline"

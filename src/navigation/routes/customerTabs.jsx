@@ -18,6 +18,13 @@ const TABS = [
 		getComponent: () => require("../../components/screens/OrdersScreen").default,
 	},
 	{
+		name: "Teams",
+		title: "Teams",
+		icon: "people",
+		linking: "teams",
+		getComponent: () => require("../../components/screens/TeamsScreen").default,
+	},
+	{
 		name: "Rewards",
 		title: "Rewards",
 		icon: "gift",

@@ -1,0 +1,58 @@
+import { StyleSheet } from "react-native";
+
+import { usePlaceActions, useSelectedPlace } from "../../hooks/useSelectedPlace";
+import AppModal from "../modals/AppModal";
+import NoPlaceView from "../places/NoPlaceView";
+import Screen from "../ui/Screen";
+import RestaurantPickerList from "./RestaurantPickerList";
+
+/**
+ * A full-screen modal that searches the restaurants near the selected place.
+ *
+ * @param {object} props
+ * @param {boolean} props.isVisible
+ * @param {string} props.title
+ * @param {boolean} [props.requiresAvailability] Hides closed restaurants and disables paused ones.
+ * @param {(restaurant: import("../../services/api/schema").RestaurantListItem) => void} props.onSelect
+ * @param {() => void} props.onClose Also called after a selection.
+ */
+export default function RestaurantPicker({
+	isVisible,
+	title,
+	requiresAvailability = false,
+	onSelect,
+	onClose,
+}) {
+	const place = useSelectedPlace();
+	const { editPlace } = usePlaceActions();
+
+	function selectRestaurant(restaurant) {
+		onSelect(restaurant);
+		onClose();
+	}
+
+	function addAddress() {
+		onClose();
+		editPlace("work");
+	}
+
+	return (
+		<AppModal isVisible={isVisible} onClose={onClose} style={styles.modal}>
+			<Screen title={title} isScrollable={false} onBack={onClose}>
+				{place ? (
+					<RestaurantPickerList
+						place={place}
+						requiresAvailability={requiresAvailability}
+						onSelect={selectRestaurant}
+					/>
+				) : (
+					<NoPlaceView onAddAddress={addAddress} />
+				)}
+			</Screen>
+		</AppModal>
+	);
+}
+
+const styles = StyleSheet.create({
+	modal: { margin: 0 },
+});

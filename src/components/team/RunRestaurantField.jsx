@@ -1,0 +1,61 @@
+import { useState } from "react";
+import { useController } from "react-hook-form";
+
+import { useNow } from "../../hooks/useNow";
+import { getOpeningStatus } from "../../utils/openingStatus";
+import RestaurantPicker from "../discovery/RestaurantPicker";
+import RestaurantThumbnail from "../order/RestaurantThumbnail";
+import AppText from "../ui/AppText";
+import FieldError from "../ui/FieldError";
+import ListCard from "../ui/ListCard";
+import ListRow from "../ui/ListRow";
+import Thumbnail from "../ui/Thumbnail";
+
+const STATUS_INTERVAL_MS = 60_000;
+const RULES = { required: "Choose where you're going" };
+
+/** Edits the `restaurant` field of StartRunForm. */
+export default function RunRestaurantField({ control }) {
+	const {
+		field: { value: restaurant, onChange },
+		fieldState,
+	} = useController({ control, name: "restaurant", rules: RULES });
+	const now = useNow(STATUS_INTERVAL_MS);
+	const [isPickerVisible, setIsPickerVisible] = useState(false);
+	const openPicker = () => setIsPickerVisible(true);
+
+	return (
+		<>
+			<ListCard isHighlighted={!restaurant}>
+				{restaurant ? (
+					<ListRow
+						leading={<RestaurantThumbnail restaurant={restaurant} />}
+						title={restaurant.name}
+						subtitle={getOpeningStatus(restaurant, now).label}
+						trailing={
+							<AppText variant="bodyStrong" color="accent">
+								Change
+							</AppText>
+						}
+						onPress={openPicker}
+					/>
+				) : (
+					<ListRow
+						leading={<Thumbnail name="restaurant" illustration="convenience-store" />}
+						title="Choose a place"
+						subtitle="See what's open nearby"
+						onPress={openPicker}
+					/>
+				)}
+			</ListCard>
+			<FieldError message={fieldState.error?.message} />
+			<RestaurantPicker
+				isVisible={isPickerVisible}
+				title="Where are you going?"
+				requiresAvailability
+				onSelect={onChange}
+				onClose={() => setIsPickerVisible(false)}
+			/>
+		</>
+	);
+}
