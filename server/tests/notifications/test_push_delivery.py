@@ -7,7 +7,7 @@ from dev.background_work import run_due_work
 from swingby.adapters.errors import PushUnavailableError, UnregisteredDeviceError
 from swingby.adapters.interfaces import PushMessage
 from swingby.notifications.models import DeviceToken
-from swingby.notifications.push import enqueue_push
+from swingby.notifications.push import PushCategory, enqueue_push
 from swingby.outbox.models import OutboxTask
 from tests.support.faults import fail_next_call
 from tests.support.responses import read_error, read_json
@@ -30,7 +30,7 @@ async def register_device(client, token):
 
 async def enqueue_message(runtime, client, message=MESSAGE):
     async with runtime.open_context() as context:
-        await enqueue_push(context, [UUID(client.user_id)], message)
+        await enqueue_push(context, [UUID(client.user_id)], PushCategory.ORDER_READY, message)
         await context.session.commit()
 
 
