@@ -14,6 +14,11 @@ export function isRunFinished({ state }) {
 	return state === "collected" || state === "cancelled";
 }
 
+/** Returns whether the user leads `run` or has an order in it. */
+export function isUserInvolved({ isRunner, hasOrdered }) {
+	return isRunner || hasOrdered;
+}
+
 export function getFirstName(displayName) {
 	return displayName.trim().split(/\s+/)[0];
 }

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { getCuisine } from "../../constants/cuisines";
 import { useActiveOrdersQuery } from "../../hooks/useOrders";
+import { useActiveRunsQuery } from "../../hooks/useRuns";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
 import { getOriginName } from "../../utils/restaurantFilters";
 import CuisineFilter from "../discovery/CuisineFilter";
@@ -15,6 +16,7 @@ import ReorderStrip from "../order/ReorderStrip";
 import PagedList from "../ui/PagedList";
 import QueryRefreshControl from "../ui/QueryRefreshControl";
 import SectionHeader from "../ui/SectionHeader";
+import ActiveRunCard from "./ActiveRunCard";
 
 /**
  * The scrolling content of Home. Its sections are in the list's header, which mounts before the
@@ -32,11 +34,18 @@ export default function HomeFeed({
 	const styles = useThemedStyles(createStyleSheet);
 	const listRef = useRef(null);
 	const activeOrdersQuery = useActiveOrdersQuery();
+	const activeRunsQuery = useActiveRunsQuery();
+	const runs = activeRunsQuery.data ?? [];
+	// A run's card stands for the user's order in it.
+	const orders = activeOrdersQuery.data?.filter(
+		({ runId }) => !runs.some(({ id }) => id === runId),
+	);
 	const { cuisine } = filters;
 	useScrollToTop(listRef);
 
 	function refetchFeed() {
 		activeOrdersQuery.refetch();
+		activeRunsQuery.refetch();
 		return restaurantsQuery.refetch();
 	}
 
@@ -53,7 +62,10 @@ export default function HomeFeed({
 						cuisineId={cuisine}
 						onChange={(value) => onFiltersChange({ cuisine: value })}
 					/>
-					{activeOrdersQuery.data?.map((order) => (
+					{runs.map((run) => (
+						<ActiveRunCard key={run.id} run={run} />
+					))}
+					{orders?.map((order) => (
 						<ActiveOrderCard key={order.id} order={order} />
 					))}
 					{!cuisine && <ReorderStrip />}

@@ -1,1 +1,7 @@
-export const RUN_ROUTES = [];
+export const RUN_ROUTES = [
+	{
+		name: "RunDetail",
+		linking: "runs/:runId",
+		getComponent: () => require("../../components/screens/RunDetailScreen").default,
+	},
+];

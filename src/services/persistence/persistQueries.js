@@ -1,7 +1,12 @@
 import { hashKey, replaceEqualDeep } from "@tanstack/react-query";
 
 import { selectIsSignedIn, useSessionStore } from "../../stores/useSessionStore";
-import { ACTIVE_ORDERS_KEY, getOrderIdFromKey, isPersistedKey } from "./persistedQueries";
+import {
+	ACTIVE_ORDERS_KEY,
+	getOrderIdFromKey,
+	isObsoleteRunQuery,
+	isPersistedKey,
+} from "./persistedQueries";
 
 // Makes restored data stale, and distinguishes it from data that has to be written.
 const RESTORED_UPDATED_AT = 1;
@@ -44,6 +49,8 @@ export function persistQueries(queryClient, storage) {
 			if (selectIsSignedIn(useSessionStore.getState())) {
 				updateActiveOrders(queryClient, query.state.data);
 			}
+		} else if (isObsoleteRunQuery(query)) {
+			storage.removeQuery(query.queryHash);
 		} else if (isPersistedKey(query.queryKey)) {
 			storage.writeQuery(query);
 		}

@@ -4,16 +4,23 @@ import { accountKeys } from "../../hooks/useAccount";
 import { orderKeys } from "../../hooks/useOrders";
 import { placeKeys } from "../../hooks/usePlaces";
 import { restaurantKeys } from "../../hooks/useRestaurants";
+import { runKeys } from "../../hooks/useRuns";
+import { isRunFinished, isUserInvolved } from "../../utils/runSummary";
 
 /** This entry also restores each active order's own query, so a finished order leaves no entry. */
 export const ACTIVE_ORDERS_KEY = orderKeys.list("active");
 
 // The app needs these to start and to show a pickup code, so they are never evicted.
-const REQUIRED_KEYS = [accountKeys.all, placeKeys.saved, ACTIVE_ORDERS_KEY];
+const REQUIRED_KEYS = [accountKeys.all, placeKeys.saved, ACTIVE_ORDERS_KEY, runKeys.active];
 
 /** Returns true if the query is stored on the device. */
 export function isPersistedKey(queryKey) {
-	return includesKey(REQUIRED_KEYS, queryKey) || isRestaurantKey(queryKey);
+	return includesKey(REQUIRED_KEYS, queryKey) || isRestaurantKey(queryKey) || isRunKey(queryKey);
+}
+
+/** Returns true for the query of a run that has finished, or that doesn't involve the user. */
+export function isObsoleteRunQuery({ queryKey, state }) {
+	return isRunKey(queryKey) && (isRunFinished(state.data) || !isUserInvolved(state.data));
 }
 
 /** Returns true for a restaurant, a menu, and a restaurant list without search text. */
@@ -31,7 +38,12 @@ export function getOrderIdFromKey(queryKey) {
 	return includesKey([orderKeys.detail(parameter)], queryKey) ? parameter : null;
 }
 
-// A key has the form [resource, kind, id or filters, ...].
+function isRunKey(queryKey) {
+	const runId = queryKey.at(-1);
+	return Boolean(runId) && includesKey([runKeys.detail(runId)], queryKey);
+}
+
+// A restaurant or order key has the form [resource, kind, id or filters, ...].
 function getKeyParameter(queryKey) {
 	return queryKey[2];
 }

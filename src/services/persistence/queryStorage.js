@@ -79,6 +79,8 @@ export function createQueryStorage({ appVersion, isEvictable }) {
 		writeQuery: ({ queryKey, queryHash, state }) =>
 			enqueueOperation(() => persister.persistQuery({ queryKey, queryHash, state })),
 
+		removeQuery: (queryHash) => enqueueOperation(() => removeItem(`${KEY_PREFIX}-${queryHash}`)),
+
 		removeQueries: () => enqueueOperation(() => persister.removeQueries()),
 	};
 }

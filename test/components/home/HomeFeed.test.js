@@ -7,10 +7,11 @@ import { createInMemoryApi } from "../../support/api/createInMemoryApi";
 import { addToCart } from "../../support/menuScreens";
 import { expectRoute, renderApp } from "../../support/renderApp";
 
-test("restaurants, active orders and past orders are requested in parallel", async () => {
+test("restaurants, runs, active orders and past orders are requested in parallel", async () => {
 	const api = createInMemoryApi();
 	api.holdRoute("GET /restaurants");
 	api.holdRoute("GET /orders");
+	api.holdRoute("GET /runs");
 
 	await renderApp({ api });
 
@@ -18,6 +19,7 @@ test("restaurants, active orders and past orders are requested in parallel", asy
 		const statuses = api.getRequests("GET /orders").map(({ query }) => query.status);
 		expect(new Set(statuses)).toEqual(new Set(["active", "past"]));
 		expect(api.getRequests("GET /restaurants")).not.toHaveLength(0);
+		expect(api.getRequests("GET /runs")).not.toHaveLength(0);
 	});
 });
 

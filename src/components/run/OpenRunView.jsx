@@ -1,0 +1,69 @@
+import { useHasPassed } from "../../hooks/useHasPassed";
+import { useRunClosing } from "../../hooks/useRunClosing";
+import { useShareRun } from "../../hooks/useShareRun";
+import { listColleagues } from "../../utils/runParticipants";
+import ConfirmDialog from "../modals/ConfirmDialog";
+import Button from "../ui/Button";
+import IconButton from "../ui/IconButton";
+import Screen from "../ui/Screen";
+import DropOffCard from "./DropOffCard";
+import EmptyRunCard from "./EmptyRunCard";
+import OwnRunOrder from "./OwnRunOrder";
+import ParticipantList from "./ParticipantList";
+import RunCountdownCard from "./RunCountdownCard";
+import RunOrderButtons from "./RunOrderButtons";
+
+/**
+ * RunDetail while the run is open.
+ *
+ * @param {{run: import("../../services/api/schema").RunResponse, title: string}} props
+ */
+export default function OpenRunView({ run, title }) {
+	const hasCutoffPassed = useHasPassed(run.cutoffAt);
+	const closing = useRunClosing(run);
+	const shareRun = useShareRun(run);
+	const canClose = run.isRunner && !hasCutoffPassed;
+	const canOrder = !run.hasOrdered && !hasCutoffPassed;
+
+	const sendButton = canClose && (
+		<Button
+			label="Send order"
+			requiresConnection
+			isLoading={closing.isSending}
+			disabled={closing.isCancelling}
+			onPress={closing.requestSend}
+		/>
+	);
+	const orderButtons = canOrder && <RunOrderButtons run={run} />;
+
+	return (
+		<Screen
+			title={title}
+			headerAction={
+				!hasCutoffPassed && <IconButton icon="share-outline" label="Share run" onPress={shareRun} />
+			}
+			offlineMessage="You're offline. The run still closes at its cutoff."
+			footer={run.isRunner ? sendButton : orderButtons}
+		>
+			<RunCountdownCard run={run} hasCutoffPassed={hasCutoffPassed} />
+			{run.isRunner && orderButtons}
+			<ParticipantList run={run} />
+			{listColleagues(run).length === 0 && !hasCutoffPassed && (
+				<EmptyRunCard run={run} onShare={shareRun} />
+			)}
+			<DropOffCard run={run} />
+			{run.myOrder?.isActive && <OwnRunOrder order={run.myOrder} />}
+			{canClose && (
+				<Button
+					label="Cancel run"
+					variant="dangerText"
+					requiresConnection
+					isLoading={closing.isCancelling}
+					disabled={closing.isSending}
+					onPress={closing.requestCancellation}
+				/>
+			)}
+			{closing.dialogProps && <ConfirmDialog {...closing.dialogProps} />}
+		</Screen>
+	);
+}

@@ -1,0 +1,37 @@
+import { useSavedPlacesQuery } from "../../hooks/usePlaces";
+import { findWalkingOrigin } from "../../utils/findWalkingOrigin";
+import { formatShortName } from "../../utils/formatShortName";
+import { getDepartureMessage } from "../../utils/getDepartureMessage";
+import { formatPaidOrderCount } from "../../utils/runParticipants";
+import { toCombinedOrder } from "../../utils/runStatus";
+import PickupLocationCard from "../order/PickupLocationCard";
+import PickupTicket from "../order/PickupTicket";
+import Banner from "../ui/Banner";
+import DropOffCard from "./DropOffCard";
+import RunOrderChecklist from "./RunOrderChecklist";
+
+/**
+ * What the runner needs to collect a sent or ready run.
+ *
+ * @param {object} props
+ * @param {import("../../services/api/schema").RunResponse} props.run
+ * @param {number} props.now Epoch milliseconds.
+ */
+export default function RunPickupSection({ run, now }) {
+	const origin = findWalkingOrigin(useSavedPlacesQuery().data, run.restaurant);
+	const departureMessage = getDepartureMessage(toCombinedOrder(run), origin, now);
+
+	return (
+		<>
+			{departureMessage && <Banner icon="walk" message={departureMessage} />}
+			<PickupTicket
+				code={run.pickupCode}
+				label={formatShortName(run.runnerName)}
+				trailingLabel={formatPaidOrderCount(run)}
+			/>
+			<RunOrderChecklist run={run} />
+			<PickupLocationCard restaurant={run.restaurant} origin={origin} />
+			<DropOffCard run={run} />
+		</>
+	);
+}

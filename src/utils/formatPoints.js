@@ -1,0 +1,3 @@
+export function formatPoints(points) {
+	return points === 1 ? "1 point" : `${points} points`;
+}
