@@ -69,8 +69,8 @@ export default function JoinTeamScreen({ navigation, route }) {
 			</AppText>
 			<AppText color="textSecondary">
 				{linkedCode
-					? "You opened an invite. Join if you know who sent it."
-					: "Ask a colleague for the team's code or invite link."}
+					? "You've been invited to order together. Only join if you know who sent the link."
+					: "Ask a colleague for the code or link."}
 			</AppText>
 			<FormTextField
 				control={control}

@@ -51,7 +51,7 @@ export default function TeamsScreen({ navigation }) {
 			title="Teams"
 			headerVariant="large"
 			isScrollable={false}
-			footer={hasTeams && startRunButton}
+			footer={teamsQuery.data && (hasTeams ? startRunButton : teamActions)}
 		>
 			<FlatList
 				data={teamsQuery.data}
@@ -63,7 +63,7 @@ export default function TeamsScreen({ navigation }) {
 						{() => <TeamsIntroduction />}
 					</QueryBoundary>
 				}
-				ListFooterComponent={teamsQuery.data ? teamActions : null}
+				ListFooterComponent={hasTeams ? teamActions : null}
 				contentContainerStyle={styles.content}
 			/>
 			<CreateTeamSheet

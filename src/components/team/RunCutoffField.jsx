@@ -11,7 +11,12 @@ import Card from "../ui/Card";
 import Chip from "../ui/Chip";
 import Stepper from "../ui/Stepper";
 
-const PRESET_MINUTES = [MIN_CUTOFF_MINUTES, 15, 30, MAX_CUTOFF_MINUTES];
+const PRESETS = [
+	{ minutes: 5, label: "5 min" },
+	{ minutes: 15, label: "15 min" },
+	{ minutes: 30, label: "30 min" },
+	{ minutes: 60, label: "1 hr" },
+];
 const CLOCK_INTERVAL_MS = 5000;
 
 /**
@@ -48,11 +53,11 @@ export default function RunCutoffField({ control, timeZone }) {
 				/>
 			</View>
 			<View role="radiogroup" aria-label="Common cutoffs" style={styles.row}>
-				{PRESET_MINUTES.map((minutes) => (
+				{PRESETS.map(({ minutes, label }) => (
 					<Chip
 						key={minutes}
 						role="radio"
-						label={`${minutes} min`}
+						label={label}
 						isSelected={minutes === cutoffMinutes}
 						onPress={() => onChange(minutes)}
 					/>

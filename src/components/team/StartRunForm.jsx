@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useEffect } from "react";
 import { useForm, useWatch } from "react-hook-form";
+import { shallow } from "zustand/shallow";
 
 import { useDiscardConfirmation } from "../../hooks/useDiscardConfirmation";
 import { useStartRunMutation } from "../../hooks/useRuns";
@@ -37,9 +38,17 @@ export default function StartRunForm({ teams, initialTeamId, initialRestaurant }
 			dropOffNote: "",
 		},
 	});
-	const [restaurant, dropOffNote] = useWatch({ control, name: ["restaurant", "dropOffNote"] });
+	const { teamId, restaurant, cutoffMinutes, dropOffNote } = useWatch({ control });
+	const runFields = {
+		teamId,
+		restaurantId: restaurant?.id,
+		cutoffMinutes,
+		dropOffNote: dropOffNote.trim(),
+	};
+	// An error no longer applies once the fields differ from the submitted ones.
+	const hasError = startMutation.isError && shallow(startMutation.variables, runFields);
 	const runId = startMutation.data?.id;
-	const { dialogProps } = useDiscardConfirmation(dropOffNote.trim() !== "" && !runId);
+	const { dialogProps } = useDiscardConfirmation(runFields.dropOffNote !== "" && !runId);
 
 	// In onSuccess, the discard confirmation would still be active and would intercept the navigation.
 	useEffect(() => {
@@ -49,24 +58,15 @@ export default function StartRunForm({ teams, initialTeamId, initialRestaurant }
 		}
 	}, [navigation, runId]);
 
-	const submitForm = handleSubmit(({ teamId, cutoffMinutes }) =>
-		startMutation.mutate({
-			teamId,
-			restaurantId: restaurant.id,
-			cutoffMinutes,
-			dropOffNote: dropOffNote.trim(),
-		}),
-	);
-
-	function applyCutoff(cutoffMinutes) {
-		setValue("cutoffMinutes", cutoffMinutes);
-		startMutation.reset();
-	}
+	const submitForm = handleSubmit(() => startMutation.mutate(runFields));
 
 	const footer = (
 		<>
-			{startMutation.isError ? (
-				<StartRunErrorBanner error={startMutation.error} onApplyCutoff={applyCutoff} />
+			{hasError ? (
+				<StartRunErrorBanner
+					error={startMutation.error}
+					onApplyCutoff={(minutes) => setValue("cutoffMinutes", minutes)}
+				/>
 			) : (
 				<AppText variant="caption" color="textSecondary" align="center">
 					{"We'll tell the team. Everyone pays for their own."}
