@@ -1,6 +1,7 @@
 import { createCustomer } from "./setup/accounts";
 import { setClock } from "./setup/clock";
 import { placeOrder } from "./setup/orders";
+import { createSentRun } from "./setup/queuedRuns";
 import { createRestaurant } from "./setup/restaurants";
 import { listPayments } from "./setup/wallet";
 import { expect, test } from "./support/fixtures";
@@ -80,4 +81,24 @@ test("an unanswered order is rejected and staff are told", async ({ api, openApp
 
 	await expect(page.getByRole("alert")).toContainText("Nobody accepted it in time");
 	expect(await getOrder()).toMatchObject({ state: "rejected", rejectionCause: "timeout" });
+});
+
+test("staff reject one order of a run and accept the other", async ({ api, openApp }) => {
+	const merchant = await createRestaurant(api);
+	const members = [
+		await createCustomer(api, { displayName: "Jon Park" }),
+		await createCustomer(api, { displayName: "Priya Nair" }),
+	];
+	await createSentRun(await createCustomer(api), members, merchant);
+	const page = await openApp(merchant.owner);
+
+	await page.getByRole("button", { name: "Reject the bag for Jon P." }).click();
+	await page.getByRole("radio", { name: "An item is sold out" }).click();
+	await page.getByRole("button", { name: "Reject bag" }).click();
+	await page.getByRole("button", { name: "Accept all" }).click();
+
+	await expect(page.getByRole("tab", { name: "Preparing 1" })).toBeVisible();
+	await expect
+		.poll(async () => (await listPayments(api)).slice(-2))
+		.toMatchObject([{ state: "voided" }, { state: "captured" }]);
 });

@@ -2,10 +2,14 @@ import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 
 import {
 	acceptOrder,
+	acceptRun,
 	getQueue,
 	markOrderCollected,
 	markOrderReady,
+	markRunCollected,
+	markRunReady,
 	rejectOrder,
+	rejectRun,
 } from "../services/api/merchantQueue";
 import { useServices } from "./useServices";
 
@@ -15,6 +19,7 @@ export const QUEUE_POLL_INTERVAL_MS = 30_000;
 export const queueKeys = {
 	all: ["queue"],
 	detail: (restaurantId) => ["queue", restaurantId],
+	transition: (transitionName) => ["queue", transitionName],
 };
 
 export function useQueueQuery(restaurantId) {
@@ -27,41 +32,50 @@ export function useQueueQuery(restaurantId) {
 	});
 }
 
-/** Variables: `{orderId, prepMinutes}`. */
+/** Variables: `{orderId, prepMinutes}` or `{runId, prepMinutes}`. */
 export function useAcceptOrderMutation() {
-	return useOrderTransitionMutation(acceptOrder);
+	return useTransitionMutation("accept", acceptOrder, acceptRun);
 }
 
-/** Variables: `{orderId, reason}`. */
+/** Variables: `{orderId, reason}` or `{runId, reason}`. */
 export function useRejectOrderMutation() {
-	return useOrderTransitionMutation(rejectOrder);
+	return useTransitionMutation("reject", rejectOrder, rejectRun);
 }
 
-/** Variables: `{orderId}`. */
+/** Variables: `{orderId}` or `{runId}`. */
 export function useMarkOrderReadyMutation() {
-	return useOrderTransitionMutation(markOrderReady);
+	return useTransitionMutation("ready", markOrderReady, markRunReady);
 }
 
-/** Variables: `{orderId}`. */
+/** Variables: `{orderId}` or `{runId}`. */
 export function useMarkOrderCollectedMutation() {
-	return useOrderTransitionMutation(markOrderCollected);
+	return useTransitionMutation("collect", markOrderCollected, markRunCollected);
 }
 
-/** Returns whether this device has a pending or successful transition of `orderId`. */
-export function hasLocalTransition(queryClient, orderId) {
+/**
+ * Returns whether this device has a pending or successful transition of the order or run
+ * `targetId`. Without `transitionName`, any transition matches.
+ */
+export function hasLocalTransition(queryClient, targetId, transitionName) {
 	return queryClient
 		.getMutationCache()
-		.findAll({ mutationKey: queueKeys.all })
-		.some(({ state }) => state.variables.orderId === orderId && state.status !== "error");
+		.findAll({ mutationKey: transitionName ? queueKeys.transition(transitionName) : queueKeys.all })
+		.some(
+			({ state: { status, variables } }) =>
+				(variables.runId ?? variables.orderId) === targetId && status !== "error",
+		);
 }
 
-function useOrderTransitionMutation(sendTransition) {
+function useTransitionMutation(transitionName, sendOrderTransition, sendRunTransition) {
 	const { apiClient } = useServices();
 	const queryClient = useQueryClient();
 	const invalidateQueue = () => queryClient.invalidateQueries({ queryKey: queueKeys.all });
 	return useMutation({
-		mutationKey: queueKeys.all,
-		mutationFn: (transition) => sendTransition(apiClient, transition),
+		mutationKey: queueKeys.transition(transitionName),
+		mutationFn(transition) {
+			const sendTransition = transition.runId ? sendRunTransition : sendOrderTransition;
+			return sendTransition(apiClient, transition);
+		},
 		// Returning the promise keeps the mutation pending until the queue shows the new state.
 		onSuccess: invalidateQueue,
 		onError() {

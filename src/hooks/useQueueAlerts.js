@@ -5,7 +5,14 @@ import { useClockStore } from "../stores/useClockStore";
 import { showToast } from "../stores/useToastStore";
 import { getErrorMessage } from "../utils/getErrorMessage";
 import { playErrorHaptic, playSuccessHaptic } from "../utils/haptics";
-import { getConflictMessage, getRemovalMessage } from "../utils/queueMessages";
+import {
+	formatTargetName,
+	getCaptureFailureMessage,
+	getConflictMessage,
+	getRemovalMessage,
+	getRunOrderRemovalMessage,
+} from "../utils/queueMessages";
+import { labelRunOrders } from "../utils/queueRuns";
 import { hasLocalTransition } from "./useMerchantQueue";
 import { useQueueChanges } from "./useQueueChanges";
 
@@ -19,28 +26,46 @@ export function useQueueAlerts(queueQuery, onNewOrder) {
 	const queryClient = useQueryClient();
 	const clockOffsetMs = useClockStore((state) => state.offsetMs);
 	const [notices, setNotices] = useState([]);
+	const updatedAtMs = queueQuery.dataUpdatedAt + clockOffsetMs;
 
-	// An order keeps its first notice: a refusal is more specific than the removal that follows it.
-	const addNotice = useCallback((orderId, message) => {
-		setNotices((current) =>
-			current.some((notice) => notice.orderId === orderId)
-				? current
-				: [{ orderId, message }, ...current],
-		);
+	// A response is more specific than a removal, so its notice wins whichever arrives first.
+	const addResponseNotice = useCallback((targets, message) => {
+		const key = buildNoticeKey(targets);
+		setNotices((current) => [{ key, message }, ...current.filter((notice) => notice.key !== key)]);
 	}, []);
 
+	function addRemovalNotice(targets, message) {
+		const key = buildNoticeKey(targets);
+		setNotices((current) =>
+			current.some((notice) => notice.key === key) ? current : [{ key, message }, ...current],
+		);
+	}
+
 	const reportTransitionError = useCallback(
-		(entry, error) => {
+		(target, error) => {
 			playErrorHaptic();
-			const conflictMessage = getConflictMessage(entry, error);
+			const conflictMessage = getConflictMessage(target, error);
 			if (conflictMessage) {
-				addNotice(entry.id, conflictMessage);
+				addResponseNotice([target], conflictMessage);
 			} else {
-				const title = `Couldn't update order ${entry.pickupCode}`;
+				const title = `Couldn't update ${formatTargetName(target)}`;
 				showToast({ tone: "danger", title, message: getErrorMessage(error) });
 			}
 		},
-		[addNotice],
+		[addResponseNotice],
+	);
+
+	const reportFailedCaptures = useCallback(
+		(entry, updatedOrders) => {
+			const failedOrders = labelRunOrders(entry).filter(({ id }) =>
+				updatedOrders.some((order) => order.id === id && order.rejectionCause === "capture_failed"),
+			);
+			if (failedOrders.length > 0) {
+				playErrorHaptic();
+				addResponseNotice(failedOrders, getCaptureFailureMessage(entry, failedOrders));
+			}
+		},
+		[addResponseNotice],
 	);
 
 	useQueueChanges(queueQuery, {
@@ -50,7 +75,19 @@ export function useQueueAlerts(queueQuery, onNewOrder) {
 		},
 		onRemove(entry) {
 			if (!hasLocalTransition(queryClient, entry.id)) {
-				addNotice(entry.id, getRemovalMessage(entry, queueQuery.dataUpdatedAt + clockOffsetMs));
+				addRemovalNotice([entry], getRemovalMessage(entry, updatedAtMs));
+			}
+		},
+		onRunOrdersRemove(entry, runOrders) {
+			// A local acceptance doesn't suppress this notice: its response may be lost or an error.
+			const unexpectedOrders = runOrders.filter(
+				(runOrder) =>
+					!hasLocalTransition(queryClient, runOrder.id, "reject") &&
+					!hasLocalTransition(queryClient, entry.id, "reject"),
+			);
+			if (unexpectedOrders.length > 0) {
+				const message = getRunOrderRemovalMessage(entry, unexpectedOrders, updatedAtMs);
+				addRemovalNotice(unexpectedOrders, message);
 			}
 		},
 	});
@@ -59,5 +96,10 @@ export function useQueueAlerts(queueQuery, onNewOrder) {
 		noticeMessage: notices[0]?.message,
 		dismissNotice: () => setNotices((current) => current.slice(1)),
 		reportTransitionError,
+		reportFailedCaptures,
 	};
+}
+
+function buildNoticeKey(targets) {
+	return targets.map(({ id }) => id).join();
 }

@@ -21,3 +21,34 @@ export function buildQueueEntry(overrides) {
 		...overrides,
 	};
 }
+
+export function buildRunQueueEntry({
+	customerNames = ["Jon Park", "Maya Okafor", "Priya Nair"],
+	state = "placed",
+	...overrides
+} = {}) {
+	const runId = randomUUID();
+	return buildQueueEntry({
+		id: runId,
+		runId,
+		state,
+		pickupCode: "1906",
+		customerName: "Maya Okafor",
+		lines: [],
+		runOrders: customerNames.map((customerName) => ({
+			id: randomUUID(),
+			state,
+			customerName,
+			lines: [buildOrderLine()],
+		})),
+		...overrides,
+	});
+}
+
+/** Only the last order, Priya's, is still placed. */
+export function buildPartlyAcceptedRunEntry() {
+	const entry = buildRunQueueEntry();
+	entry.runOrders[0].state = "accepted";
+	entry.runOrders[1].state = "accepted";
+	return entry;
+}

@@ -6,6 +6,7 @@ import { useQueueQuery } from "../../hooks/useMerchantQueue";
 import { useQueueAlerts } from "../../hooks/useQueueAlerts";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
 import { showToast } from "../../stores/useToastStore";
+import { formatTargetName } from "../../utils/queueMessages";
 import QueryBoundary from "../ui/QueryBoundary";
 import QueueBanners from "./QueueBanners";
 import QueueColumn from "./QueueColumn";
@@ -23,16 +24,14 @@ export default function QueueBoard({ restaurant }) {
 	const styles = useThemedStyles(createStyleSheet);
 	const navigation = useNavigation();
 	const [selectedState, setSelectedState] = useState("placed");
-	const [entryToReject, setEntryToReject] = useState(null);
+	const [rejectionTarget, setRejectionTarget] = useState(null);
 	const [isRejectSheetVisible, setIsRejectSheetVisible] = useState(false);
 	const queueQuery = useQueueQuery(restaurant.id);
-	const { noticeMessage, dismissNotice, reportTransitionError } = useQueueAlerts(
-		queueQuery,
-		handleNewOrder,
-	);
+	const { noticeMessage, dismissNotice, reportTransitionError, reportFailedCaptures } =
+		useQueueAlerts(queueQuery, handleNewOrder);
 
-	const openRejectSheet = useCallback((entry) => {
-		setEntryToReject(entry);
+	const openRejectSheet = useCallback((target) => {
+		setRejectionTarget(target);
 		setIsRejectSheetVisible(true);
 	}, []);
 
@@ -41,12 +40,12 @@ export default function QueueBoard({ restaurant }) {
 		navigation.popTo("MerchantTabs", { screen: "MerchantQueue" });
 	}
 
-	function handleNewOrder({ pickupCode }) {
+	function handleNewOrder(entry) {
 		const isEntryVisible = navigation.isFocused() && selectedState === "placed";
 		if (!isEntryVisible) {
 			showToast({
 				tone: "accent",
-				title: `New order ${pickupCode}`,
+				title: `New ${formatTargetName(entry)}`,
 				message: "Tap to see it.",
 				onPress: showNewOrders,
 			});
@@ -76,12 +75,13 @@ export default function QueueBoard({ restaurant }) {
 						restaurant={restaurant}
 						queueQuery={queueQuery}
 						onReject={openRejectSheet}
+						onRunAccept={reportFailedCaptures}
 						onTransitionError={reportTransitionError}
 					/>
-					{entryToReject && (
+					{rejectionTarget && (
 						<RejectOrderSheet
-							key={entryToReject.id}
-							entry={entryToReject}
+							key={rejectionTarget.id}
+							target={rejectionTarget}
 							isVisible={isRejectSheetVisible}
 							onClose={() => setIsRejectSheetVisible(false)}
 							onConflict={reportTransitionError}

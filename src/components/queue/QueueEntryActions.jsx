@@ -8,6 +8,8 @@ import {
 } from "../../hooks/useMerchantQueue";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
 import { playImpactHaptic } from "../../utils/haptics";
+import { formatTargetName } from "../../utils/queueMessages";
+import { getTransitionVariables, isPartlyAccepted } from "../../utils/queueRuns";
 import Button from "../ui/Button";
 import PrepMinutesStepper from "./PrepMinutesStepper";
 
@@ -18,12 +20,14 @@ import PrepMinutesStepper from "./PrepMinutesStepper";
  * @param {import("../../services/api/schema").QueueEntry} props.entry
  * @param {number} props.defaultPrepMinutes
  * @param {(entry: object) => void} props.onReject
+ * @param {(entry: object, updatedOrders: object[]) => void} props.onRunAccept
  * @param {(entry: object, error: Error) => void} props.onTransitionError
  */
 export default function QueueEntryActions({
 	entry,
 	defaultPrepMinutes,
 	onReject,
+	onRunAccept,
 	onTransitionError,
 }) {
 	const styles = useThemedStyles(createStyleSheet);
@@ -64,15 +68,16 @@ export default function QueueEntryActions({
 			</View>
 			<View style={styles.buttons}>
 				<TransitionButton
-					label="Accept"
+					label={getAcceptLabel(entry)}
 					mutation={acceptMutation}
 					variables={{ prepMinutes }}
+					onSuccess={entry.runId ? onRunAccept : undefined}
 					style={styles.acceptButton}
 					{...transitionProps}
 				/>
 				<Button
 					label="Reject"
-					aria-label={`Reject, order ${entry.pickupCode}`}
+					aria-label={`Reject, ${formatTargetName(entry)}`}
 					variant="danger"
 					size="small"
 					disabled={acceptMutation.isPending}
@@ -85,12 +90,31 @@ export default function QueueEntryActions({
 	);
 }
 
-function TransitionButton({ entry, label, mutation, variables, onError, ...buttonProps }) {
+function getAcceptLabel(entry) {
+	if (!entry.runId) {
+		return "Accept";
+	}
+	return isPartlyAccepted(entry) ? "Accept the rest" : "Accept all";
+}
+
+function TransitionButton({
+	entry,
+	label,
+	mutation,
+	variables,
+	onSuccess,
+	onError,
+	...buttonProps
+}) {
 	// A live event can unmount the card before the response arrives, which cancels mutate's callbacks.
 	async function sendTransition() {
 		try {
-			await mutation.mutateAsync({ orderId: entry.id, ...variables });
+			const response = await mutation.mutateAsync({
+				...getTransitionVariables(entry),
+				...variables,
+			});
 			playImpactHaptic();
+			onSuccess?.(entry, response);
 		} catch (error) {
 			onError(entry, error);
 		}
@@ -99,7 +123,7 @@ function TransitionButton({ entry, label, mutation, variables, onError, ...butto
 	return (
 		<Button
 			label={label}
-			aria-label={`${label}, order ${entry.pickupCode}`}
+			aria-label={`${label}, ${formatTargetName(entry)}`}
 			size="small"
 			isLoading={mutation.isPending}
 			requiresConnection

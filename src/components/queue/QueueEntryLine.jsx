@@ -19,7 +19,7 @@ export default function QueueEntryLine({ line }) {
 					<AppText
 						variant="bodyStrong"
 						color="onPrimary"
-						style={quantity === 1 && styles.singleQuantityLabel}
+						style={[styles.quantityLabel, quantity === 1 && styles.singleQuantityLabel]}
 					>
 						{quantity}×
 					</AppText>
@@ -59,6 +59,7 @@ function createStyleSheet({ colors, radii, spacing, tones }) {
 			backgroundColor: tones.accent.tint,
 		},
 		multipleQuantity: { backgroundColor: colors.primary },
+		quantityLabel: { fontVariant: ["tabular-nums"] },
 		singleQuantityLabel: { color: tones.accent.text },
 		texts: { flex: 1 },
 		note: {

@@ -2,9 +2,9 @@ import { useController, useForm } from "react-hook-form";
 import { View } from "react-native";
 
 import { useRejectOrderMutation } from "../../hooks/useMerchantQueue";
-import { formatShortName } from "../../utils/formatShortName";
 import { getErrorMessage } from "../../utils/getErrorMessage";
-import { getConflictMessage } from "../../utils/queueMessages";
+import { describeRejection, formatTargetName, getConflictMessage } from "../../utils/queueMessages";
+import { getTransitionVariables } from "../../utils/queueRuns";
 import BottomSheet from "../modals/BottomSheet";
 import AppText from "../ui/AppText";
 import Banner from "../ui/Banner";
@@ -24,16 +24,17 @@ const REASON_OPTIONS = [
 ];
 
 /**
- * Asks for a reason and rejects entry.
+ * Asks for a reason and rejects target.
  *
  * @param {object} props
- * @param {import("../../services/api/schema").QueueEntry} props.entry
+ * @param {import("../../utils/queueRuns").TransitionTarget} props.target
  * @param {boolean} props.isVisible
  * @param {() => void} props.onClose
- * @param {(entry: object, error: Error) => void} props.onConflict Called if entry is no longer placed.
+ * @param {(target: object, error: Error) => void} props.onConflict Called if target is no longer placed.
  */
-export default function RejectOrderSheet({ entry, isVisible, onClose, onConflict }) {
+export default function RejectOrderSheet({ target, isVisible, onClose, onConflict }) {
 	const rejectMutation = useRejectOrderMutation();
+	const { consequence, confirmLabel } = describeRejection(target);
 	const { control, handleSubmit } = useForm({ defaultValues: { option: "", customReason: "" } });
 	const { field: optionField, fieldState: optionState } = useController({
 		control,
@@ -44,16 +45,16 @@ export default function RejectOrderSheet({ entry, isVisible, onClose, onConflict
 	const submitForm = handleSubmit(({ option, customReason }) => {
 		const reason = option === CUSTOM_REASON_OPTION ? customReason.trim() : option;
 		rejectMutation.mutate(
-			{ orderId: entry.id, reason },
+			{ ...getTransitionVariables(target), reason },
 			{ onSuccess: onClose, onError: handleError },
 		);
 	});
 
 	function handleError(error) {
-		if (getConflictMessage(entry, error)) {
+		if (getConflictMessage(target, error)) {
 			rejectMutation.reset();
 			onClose();
-			onConflict(entry, error);
+			onConflict(target, error);
 		}
 	}
 
@@ -66,7 +67,7 @@ export default function RejectOrderSheet({ entry, isVisible, onClose, onConflict
 	return (
 		<BottomSheet
 			isVisible={isVisible}
-			title={`Reject order ${entry.pickupCode}?`}
+			title={`Reject ${formatTargetName(target)}?`}
 			onClose={handleClose}
 			footer={
 				<>
@@ -89,7 +90,7 @@ export default function RejectOrderSheet({ entry, isVisible, onClose, onConflict
 						<Banner tone="danger" message={getErrorMessage(rejectMutation.error)} />
 					)}
 					<Button
-						label="Reject order"
+						label={confirmLabel}
 						variant="danger"
 						isLoading={rejectMutation.isPending}
 						requiresConnection
@@ -98,9 +99,7 @@ export default function RejectOrderSheet({ entry, isVisible, onClose, onConflict
 				</>
 			}
 		>
-			<AppText color="textSecondary">
-				{`${formatShortName(entry.customerName)} will see your reason and won't be charged. You can't undo this.`}
-			</AppText>
+			<AppText color="textSecondary">{`${consequence} You can't undo this.`}</AppText>
 			<View role="radiogroup" aria-label="Reason">
 				{REASON_OPTIONS.map((option) => (
 					<OptionRow

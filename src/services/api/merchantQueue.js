@@ -54,3 +54,44 @@ export function markOrderCollected(apiClient, { orderId }) {
 		params: { path: { order_id: orderId } },
 	});
 }
+
+/**
+ * Accepts every placed order of the run, and returns all of its orders.
+ * @param {ApiClient} apiClient
+ * @param {{runId: string, prepMinutes: number}} transition
+ * @returns {Promise<Schema.MerchantOrderFields[]>}
+ */
+export async function acceptRun(apiClient, { runId, prepMinutes }) {
+	const { items } = await apiClient.POST("/merchant/runs/{run_id}/accept", {
+		params: { path: { run_id: runId } },
+		body: { prepMinutes },
+	});
+	return items;
+}
+
+/**
+ * @param {ApiClient} apiClient
+ * @param {{runId: string, reason: string}} transition
+ */
+export function rejectRun(apiClient, { runId, reason }) {
+	return apiClient.POST("/merchant/runs/{run_id}/reject", {
+		params: { path: { run_id: runId } },
+		body: { reason },
+	});
+}
+
+/**
+ * @param {ApiClient} apiClient
+ * @param {{runId: string}} transition
+ */
+export function markRunReady(apiClient, { runId }) {
+	return apiClient.POST("/merchant/runs/{run_id}/ready", { params: { path: { run_id: runId } } });
+}
+
+/**
+ * @param {ApiClient} apiClient
+ * @param {{runId: string}} transition
+ */
+export function markRunCollected(apiClient, { runId }) {
+	return apiClient.POST("/merchant/runs/{run_id}/collect", { params: { path: { run_id: runId } } });
+}

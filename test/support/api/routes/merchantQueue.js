@@ -12,14 +12,39 @@ export const routes = {
 		}),
 	"POST /merchant/orders/{order_id}/ready": (request) =>
 		updateEntry(request, { state: "ready", readyAt: buildTimestamp(0) }),
-	"POST /merchant/orders/{order_id}/reject": (request) =>
-		removeEntry(request, { state: "rejected" }),
+	"POST /merchant/orders/{order_id}/reject": rejectOrder,
 	"POST /merchant/orders/{order_id}/collect": (request) =>
 		removeEntry(request, { state: "collected" }),
+	"POST /merchant/runs/{run_id}/accept": (request) =>
+		listRunOrders(updateEntry(request, { state: "accepted" })),
+	"POST /merchant/runs/{run_id}/ready": (request) =>
+		listRunOrders(updateEntry(request, { state: "ready", readyAt: buildTimestamp(0) })),
+	"POST /merchant/runs/{run_id}/reject": (request) =>
+		listRunOrders(removeEntry(request, { state: "rejected" })),
+	"POST /merchant/runs/{run_id}/collect": (request) =>
+		listRunOrders(removeEntry(request, { state: "collected" })),
 };
 
+function rejectOrder(request) {
+	const orderId = request.params.order_id;
+	const runEntry = request.state.queueEntries.find(({ runOrders }) =>
+		runOrders.some(({ id }) => id === orderId),
+	);
+	if (!runEntry) {
+		return removeEntry(request, { state: "rejected" });
+	}
+	runEntry.runOrders = runEntry.runOrders.filter(({ id }) => id !== orderId);
+	return { ...runEntry, id: orderId, state: "rejected" };
+}
+
+function listRunOrders(entry) {
+	return createList(entry.runOrders.map((runOrder) => ({ ...entry, ...runOrder })));
+}
+
 function updateEntry({ state, params }, changes) {
-	return Object.assign(getRecordById(state.queueEntries, params.order_id), changes);
+	const entry = getRecordById(state.queueEntries, params.run_id ?? params.order_id);
+	const runOrders = entry.runOrders.map((runOrder) => ({ ...runOrder, state: changes.state }));
+	return Object.assign(entry, changes, { runOrders });
 }
 
 function removeEntry({ state, params }, changes) {
