@@ -2,6 +2,7 @@ import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
 
 import { getMenu, getRestaurant, listRestaurants } from "../services/api/restaurants";
 import { CURSOR_PAGINATION } from "../services/queryClient";
+import { refetchQueries } from "../utils/refetchQueries";
 import { useServices } from "./useServices";
 
 // No event announces that a restaurant has opened, closed or paused.
@@ -13,7 +14,7 @@ export const restaurantKeys = {
 	menu: (restaurantId) => [...restaurantKeys.detail(restaurantId), "menu"],
 };
 
-/** @param {import("../utils/restaurantFilters").RestaurantFilters & {lat: number, lng: number}} filters */
+/** @param {import("../utils/restaurantFilters").RestaurantFilters & {lat: number, lng: number, acceptsPoints?: boolean}} filters */
 export function useNearbyRestaurantsQuery(filters) {
 	const { apiClient } = useServices();
 	return useInfiniteQuery({
@@ -62,9 +63,6 @@ export function useRestaurantWithMenuQuery(restaurantId) {
 		data: restaurant && menuItems && { restaurant, menuItems },
 		isError: Boolean(failedQuery),
 		error: failedQuery?.error,
-		async refetch() {
-			const results = await Promise.all(queries.map((query) => query.refetch()));
-			return results.find((result) => result.isError) ?? results[0];
-		},
+		refetch: () => refetchQueries(queries),
 	};
 }

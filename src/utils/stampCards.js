@@ -69,29 +69,6 @@ export function describeNextStamp(stampCard, formatPrice) {
 			};
 }
 
-/** Describes the earned rewards or, without any, the nearest one. `stampCards` must not be empty. */
-export function summarizeStampCards(stampCards, formatPrice) {
-	const earnedCents = stampCards.reduce(
-		(sum, { restaurant, rewardsAvailable }) => sum + rewardsAvailable * restaurant.rewardValueCents,
-		0,
-	);
-	if (earnedCents > 0) {
-		return {
-			overline: "Your free food",
-			headline: formatPrice(earnedCents),
-			message: "Ready to use at checkout",
-		};
-	}
-	const remainingCounts = stampCards.map(countRemainingStamps);
-	const remainingCount = Math.min(...remainingCounts);
-	const { restaurant } = stampCards[remainingCounts.indexOf(remainingCount)];
-	return {
-		overline: "Your next reward",
-		headline: `${remainingCount} to go`,
-		message: `${formatRewardValue(restaurant, formatPrice)} at ${restaurant.name}`,
-	};
-}
-
 function countRemainingStamps(stampCard) {
 	return stampCard.restaurant.stampsForReward - clampStamps(stampCard);
 }

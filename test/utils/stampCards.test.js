@@ -4,7 +4,6 @@ import {
 	describeNextStamp,
 	formatRemainingStamps,
 	hasCardFilled,
-	summarizeStampCards,
 } from "../../src/utils/stampCards";
 import { buildRestaurant } from "../factories/restaurants";
 import { buildStampCard } from "../factories/rewards";
@@ -48,16 +47,4 @@ test.each([
 	["a reward returned by a cancellation", { stamps: 7, rewardsAvailable: 1 }, false],
 ])("hasCardFilled classifies %s", (_, overrides, expected) => {
 	expect(hasCardFilled(buildStampCard({ stamps: 7 }), buildStampCard(overrides))).toBe(expected);
-});
-
-test("summarizeStampCards sums the value of the earned rewards", () => {
-	const stampCards = [2, 0, 1].map((rewardsAvailable) => buildStampCard({ rewardsAvailable }));
-
-	expect(summarizeStampCards(stampCards, formatDollars).headline).toBe("$24.00");
-});
-
-test("summarizeStampCards describes the nearest reward if none is earned", () => {
-	const stampCards = [1, 6].map((stamps) => buildStampCard({ stamps }));
-
-	expect(summarizeStampCards(stampCards, formatDollars).headline).toBe("2 to go");
 });

@@ -4,7 +4,12 @@ import { StyleSheet, View } from "react-native";
 import { useFormatPrice } from "../../hooks/useFormatPrice";
 import { useStampCardChange } from "../../hooks/useStampCardChange";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
-import { clampStamps, formatRemainingStamps, formatRewardCount } from "../../utils/stampCards";
+import {
+	clampStamps,
+	formatRemainingStamps,
+	formatRewardCount,
+	formatRewardValue,
+} from "../../utils/stampCards";
 import AppText from "../ui/AppText";
 import Badge from "../ui/Badge";
 import Card from "../ui/Card";
@@ -22,7 +27,7 @@ export default function StampCard({ stampCard }) {
 	const rewardLabel = rewardsAvailable > 0 ? formatRewardCount(rewardsAvailable) : null;
 	const subtitle = restaurant.loyaltyEnabled
 		? formatRemainingStamps(stampCard, formatPrice)
-		: "Stamps have ended here, but what you earned is still yours";
+		: `A reward here is ${formatRewardValue(restaurant, formatPrice)}`;
 
 	return (
 		<Card

@@ -1,69 +1,56 @@
-import { FlatList, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
-import { useRewardsQuery } from "../../hooks/useRewards";
+import { usePointsHistoryQuery, useRewardsQuery } from "../../hooks/useRewards";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
-import RewardsSummary from "../rewards/RewardsSummary";
-import StampCard from "../rewards/StampCard";
-import EmptyStateView from "../ui/EmptyStateView";
+import { refetchQueries } from "../../utils/refetchQueries";
+import EarnPointsCard from "../rewards/EarnPointsCard";
+import PointsEntryRow from "../rewards/PointsEntryRow";
+import RewardsOverview from "../rewards/RewardsOverview";
+import RewardsSkeleton from "../rewards/RewardsSkeleton";
+import PagedList from "../ui/PagedList";
 import QueryBoundary from "../ui/QueryBoundary";
 import QueryRefreshControl from "../ui/QueryRefreshControl";
 import Screen from "../ui/Screen";
 import SectionHeader from "../ui/SectionHeader";
 import Skeleton from "../ui/Skeleton";
 
-export default function RewardsScreen({ navigation }) {
+export default function RewardsScreen() {
 	const styles = useThemedStyles(createStyleSheet);
-	const query = useRewardsQuery();
-	const stampCards = query.data?.stampCards ?? [];
+	const rewardsQuery = useRewardsQuery();
+	const historyQuery = usePointsHistoryQuery();
+	const lastEntry = historyQuery.data?.pages.at(-1).items.at(-1);
+	const refetch = () => refetchQueries([rewardsQuery, historyQuery]);
 
 	return (
 		<Screen title="Rewards" headerVariant="large" isScrollable={false}>
-			<FlatList
-				data={stampCards}
-				keyExtractor={(stampCard) => stampCard.restaurantId}
-				renderItem={({ item }) => <StampCard stampCard={item} />}
-				refreshControl={<QueryRefreshControl query={query} />}
-				ListHeaderComponent={
-					stampCards.length > 0 ? (
-						<View style={styles.header}>
-							<RewardsSummary stampCards={stampCards} />
-							<SectionHeader title="Stamp cards" />
-						</View>
-					) : null
-				}
-				ListEmptyComponent={
-					<QueryBoundary query={query} skeleton={<RewardsSkeleton />}>
-						{() => (
-							<EmptyStateView
-								illustration="wrapped-gift"
-								title="No stamps yet"
-								message="Order from places with a stamp card, and every full card earns free food."
-								actionLabel="Find a place"
-								onAction={() => navigation.navigate("Home")}
-							/>
+			<QueryBoundary query={rewardsQuery} skeleton={<RewardsSkeleton />}>
+				{(rewards) => (
+					<PagedList
+						testID="rewards-list"
+						query={historyQuery}
+						refreshControl={<QueryRefreshControl query={{ refetch }} />}
+						ListHeaderComponent={
+							<View style={styles.header}>
+								<RewardsOverview rewards={rewards} />
+								<SectionHeader title="Points history" />
+							</View>
+						}
+						renderItem={({ item, index }) => (
+							<PointsEntryRow entry={item} isFirst={index === 0} isLast={item === lastEntry} />
 						)}
-					</QueryBoundary>
-				}
-				contentContainerStyle={styles.content}
-			/>
+						skeleton={<Skeleton height={132} radius="card" />}
+						emptyState={<EarnPointsCard />}
+						contentContainerStyle={styles.content}
+					/>
+				)}
+			</QueryBoundary>
 		</Screen>
-	);
-}
-
-function RewardsSkeleton() {
-	return (
-		<>
-			<Skeleton height={128} radius="hero" />
-			<Skeleton width="40%" height={24} />
-			<Skeleton height={124} radius="card" />
-			<Skeleton height={124} radius="card" />
-		</>
 	);
 }
 
 function createStyleSheet({ spacing }) {
 	return StyleSheet.create({
-		content: { flexGrow: 1, gap: spacing.md, padding: spacing.page, paddingTop: spacing.sm },
-		header: { gap: spacing.md },
+		content: { gap: 0 },
+		header: { gap: spacing.md, marginBottom: spacing.md },
 	});
 }

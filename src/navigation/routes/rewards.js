@@ -1,1 +1,7 @@
-export const REWARD_ROUTES = [];
+export const REWARD_ROUTES = [
+	{
+		name: "RedeemPoints",
+		linking: "rewards/redeem",
+		getComponent: () => require("../../components/screens/RedeemPointsScreen").default,
+	},
+];

@@ -1,13 +1,13 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import * as haptics from "../../../src/utils/haptics";
 import { buildRestaurant } from "../../factories/restaurants";
-import { buildStampCard } from "../../factories/rewards";
+import { buildPointsEntry, buildStampCard } from "../../factories/rewards";
 import { expectRoute, renderApp } from "../../support/renderApp";
 
-function renderRewardsScreen(stampCards) {
+function renderRewardsScreen(stampCards, state) {
 	return renderApp({
-		state: { stampCards },
+		state: { stampCards, ...state },
 		route: { name: "CustomerTabs", params: { screen: "Rewards" } },
 	});
 }
@@ -61,4 +61,43 @@ test("the empty state leads to Home", async () => {
 	await user.press(await screen.findByRole("button", { name: "Find a place" }));
 
 	await expectRoute("Home");
+});
+
+test("acceptance check 7: a collected run's points appear in the balance and the history", async () => {
+	const { api } = await renderRewardsScreen([]);
+	await screen.findByRole("button", { name: "Go to Teams" });
+
+	Object.assign(api.state, { pointsBalance: 14, pointsEntries: [buildPointsEntry()] });
+	api.events.publish({ type: "rewards", id: api.state.account.id });
+
+	expect(await screen.findByText("+14")).toBeOnTheScreen();
+	expect(await screen.findByText("86 more for a free reward")).toBeOnTheScreen();
+});
+
+test("the empty points history leads to Teams", async () => {
+	const { user } = await renderRewardsScreen([]);
+
+	await user.press(await screen.findByRole("button", { name: "Go to Teams" }));
+
+	await expectRoute("Teams");
+});
+
+test("the end of the points history requests the next page", async () => {
+	const pointsEntries = Array.from({ length: 21 }, () => buildPointsEntry());
+	const { api } = await renderRewardsScreen([], { pointsEntries });
+	await screen.findAllByText("Run to La Esquina");
+
+	fireEvent(screen.getByTestId("rewards-list"), "endReached");
+
+	await waitFor(() =>
+		expect(api.getRequests("GET /rewards/points").at(-1).query).toEqual({ cursor: "20" }),
+	);
+});
+
+test("Redeem opens RedeemPoints at 100 points", async () => {
+	const { user } = await renderRewardsScreen([], { pointsBalance: 100 });
+
+	await user.press(await screen.findByRole("button", { name: "Redeem 100 points" }));
+
+	await expectRoute("RedeemPoints");
 });

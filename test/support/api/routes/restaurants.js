@@ -13,13 +13,17 @@ export const routes = {
 		createList(state.menuItems.filter(({ restaurantId }) => restaurantId === params.restaurant_id)),
 };
 
-function matchesQuery(restaurant, { q = "", radius, cuisine, openNow, favoritesOnly }) {
+function matchesQuery(
+	restaurant,
+	{ q = "", radius, cuisine, openNow, favoritesOnly, acceptsPoints },
+) {
 	const names = [restaurant.name, restaurant.matchingItem?.name];
 	return (
 		names.some((name) => name?.toLowerCase().includes(q.toLowerCase())) &&
 		(!radius || restaurant.distanceMeters <= Number(radius)) &&
 		(!cuisine || restaurant.cuisines.includes(cuisine)) &&
 		(!openNow || restaurant.isOpen) &&
-		(!favoritesOnly || restaurant.isFavorite)
+		(!favoritesOnly || restaurant.isFavorite) &&
+		(!acceptsPoints || restaurant.acceptsPoints)
 	);
 }

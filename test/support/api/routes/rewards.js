@@ -1,4 +1,6 @@
-export const createState = () => ({ stampCards: [], pointsBalance: 0 });
+import { createPage } from "../responses";
+
+export const createState = () => ({ stampCards: [], pointsBalance: 0, pointsEntries: [] });
 
 export const routes = {
 	"GET /rewards": ({ state }) => ({
@@ -6,4 +8,6 @@ export const routes = {
 		pointsBalance: state.pointsBalance,
 		pointsPerReward: 100,
 	}),
+	"GET /rewards/points": ({ state, query }) => createPage(state.pointsEntries, query),
+	"POST /rewards/redemptions": () => undefined,
 };

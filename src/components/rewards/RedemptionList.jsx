@@ -1,0 +1,83 @@
+import { StyleSheet, View } from "react-native";
+
+import { useFormatPrice } from "../../hooks/useFormatPrice";
+import { useNearbyRestaurantsQuery } from "../../hooks/useRestaurants";
+import { useThemedStyles } from "../../hooks/useThemedStyles";
+import { formatDistance } from "../../utils/distance";
+import { countRedeemableRewards } from "../../utils/pointsMessages";
+import { WIDE_RADIUS_METERS } from "../../utils/restaurantFilters";
+import { formatRewardValue } from "../../utils/stampCards";
+import RestaurantThumbnail from "../order/RestaurantThumbnail";
+import EmptyStateView from "../ui/EmptyStateView";
+import ListCard from "../ui/ListCard";
+import ListRow from "../ui/ListRow";
+import PagedList from "../ui/PagedList";
+import SectionHeader from "../ui/SectionHeader";
+import Skeleton from "../ui/Skeleton";
+import PointsCard from "./PointsCard";
+
+const SKELETON_ROW_COUNT = 3;
+
+/**
+ * The restaurants near place that accept points, with the value of each one's reward.
+ *
+ * @param {object} props
+ * @param {import("../../hooks/useSelectedPlace").SelectedPlace} props.place
+ * @param {import("../../services/api/schema").RewardsResponse} props.rewards
+ * @param {(restaurant: object) => void} props.onSelect Rows are pressable only with enough points.
+ * @param {() => void} props.onChangeAddress
+ */
+export default function RedemptionList({ place, rewards, onSelect, onChangeAddress }) {
+	const styles = useThemedStyles(createStyleSheet);
+	const formatPrice = useFormatPrice();
+	const restaurantsQuery = useNearbyRestaurantsQuery({
+		lat: place.lat,
+		lng: place.lng,
+		radius: WIDE_RADIUS_METERS,
+		acceptsPoints: true,
+	});
+	const canRedeem = countRedeemableRewards(rewards) > 0;
+
+	return (
+		<PagedList
+			query={restaurantsQuery}
+			ListHeaderComponent={
+				<View style={styles.header}>
+					<PointsCard rewards={rewards} />
+					<SectionHeader
+						title="Rewards nearby"
+						caption={`${rewards.pointsPerReward} points each`}
+					/>
+				</View>
+			}
+			renderItem={({ item: restaurant }) => (
+				<ListCard>
+					<ListRow
+						title={formatRewardValue(restaurant, formatPrice)}
+						subtitle={`${restaurant.name} · ${formatDistance(restaurant.distanceMeters)}`}
+						leading={<RestaurantThumbnail restaurant={restaurant} />}
+						onPress={canRedeem ? () => onSelect(restaurant) : undefined}
+					/>
+				</ListCard>
+			)}
+			skeleton={Array.from({ length: SKELETON_ROW_COUNT }, (_, index) => (
+				<Skeleton key={index} height={74} radius="card" />
+			))}
+			emptyState={
+				<EmptyStateView
+					illustration="world-map"
+					title="No place nearby takes points"
+					message={`We looked within ${formatDistance(WIDE_RADIUS_METERS)}. Your points will keep until you find one.`}
+					actionLabel="Change address"
+					onAction={onChangeAddress}
+				/>
+			}
+		/>
+	);
+}
+
+function createStyleSheet({ spacing }) {
+	return StyleSheet.create({
+		header: { gap: spacing.md },
+	});
+}

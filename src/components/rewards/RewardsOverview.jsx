@@ -1,0 +1,48 @@
+import { useNavigation } from "@react-navigation/native";
+
+import { countRedeemableRewards } from "../../utils/pointsMessages";
+import Button from "../ui/Button";
+import SectionHeader from "../ui/SectionHeader";
+import PointsCard from "./PointsCard";
+import StampCard from "./StampCard";
+import StampNotice from "./StampNotice";
+
+/**
+ * The points balance and the stamp cards.
+ *
+ * @param {{rewards: import("../../services/api/schema").RewardsResponse}} props
+ */
+export default function RewardsOverview({ rewards }) {
+	const navigation = useNavigation();
+
+	return (
+		<>
+			<PointsCard rewards={rewards} />
+			{countRedeemableRewards(rewards) > 0 && (
+				<Button
+					label={`Redeem ${rewards.pointsPerReward} points`}
+					icon="gift"
+					variant="secondary"
+					onPress={() => navigation.navigate("RedeemPoints")}
+				/>
+			)}
+			<SectionHeader title="Stamp cards" />
+			{rewards.stampCards.map((stampCard) => (
+				<StampCard key={stampCard.restaurantId} stampCard={stampCard} />
+			))}
+			{rewards.stampCards.length === 0 && (
+				<StampNotice
+					title="No stamps yet"
+					message="Order from places with a stamp card, and every full card earns free food."
+				>
+					<Button
+						label="Find a place"
+						variant="secondary"
+						size="small"
+						onPress={() => navigation.navigate("Home")}
+					/>
+				</StampNotice>
+			)}
+		</>
+	);
+}
