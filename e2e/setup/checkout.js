@@ -5,8 +5,8 @@ import { buildCartLine } from "./orders";
 
 const CART_STORAGE_KEY = "swingby.cart";
 
-/** Opens Checkout with a stored cart that holds one of each of `menuItems`. */
-export async function openCheckout(page, customer, { restaurant, menuItems }) {
+/** Opens Checkout with a stored cart that holds one of each of `menuItems`, in `run` if given. */
+export async function openCheckout(page, customer, { restaurant, menuItems }, run = null) {
 	const quote = await customer.api.post("/orders/quote", {
 		restaurantId: restaurant.id,
 		lines: menuItems.map((menuItem) => buildCartLine(menuItem)),
@@ -15,6 +15,7 @@ export async function openCheckout(page, customer, { restaurant, menuItems }) {
 		restaurant: { id: restaurant.id, name: restaurant.name },
 		lines: quote.lines.map((line) => ({ ...line, key: randomUUID() })),
 		orderId: randomUUID(),
+		run,
 	};
 	// The script also runs on a reload, which must keep what the app has stored since.
 	await page.addInitScript(

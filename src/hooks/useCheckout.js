@@ -50,6 +50,7 @@ export function usePickupSlotsQuery(restaurantId) {
  */
 export function useQuoteQuery() {
 	const { apiClient } = useServices();
+	const queryClient = useQueryClient();
 	const isOffline = useIsOffline();
 	const { lastQuote, setLastQuote, ...cartState } = useCartStore();
 	const cart = serializeCart(cartState);
@@ -64,6 +65,14 @@ export function useQuoteQuery() {
 		gcTime: 0,
 		refetchInterval: REFETCH_INTERVAL_MS,
 	});
+
+	// Invalidating on every run event would disable Pay each time a colleague joins.
+	const isRunClosed = useCartRunState(cart.runId) !== "open";
+	useEffect(() => {
+		if (isRunClosed) {
+			queryClient.invalidateQueries({ queryKey: checkoutKeys.quotes });
+		}
+	}, [isRunClosed, queryClient]);
 
 	const quote = getCurrentQuote(query);
 	useEffect(() => {
@@ -83,19 +92,9 @@ export function getCurrentQuote({ data, isSuccess, isPlaceholderData, isStale })
 	return isSuccess && !isPlaceholderData && !isStale ? data : null;
 }
 
-/** Returns the live state of the cart's run, and has the cart quoted again when the run closes. */
+/** Returns the live state of the cart's run: "open" until it is known, and without `runId`. */
 export function useCartRunState(runId) {
-	const queryClient = useQueryClient();
-	const state = useRunQuery(runId).data?.state ?? "open";
-
-	// Invalidating on every run event would disable Pay each time a colleague joins.
-	useEffect(() => {
-		if (state !== "open") {
-			queryClient.invalidateQueries({ queryKey: checkoutKeys.quotes });
-		}
-	}, [queryClient, state]);
-
-	return state;
+	return useRunQuery(runId).data?.state ?? "open";
 }
 
 /**

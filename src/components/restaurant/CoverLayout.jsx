@@ -134,7 +134,13 @@ function createStyleSheet({ colors, spacing }) {
 			paddingHorizontal: spacing.page,
 		},
 		title: { flex: 1, marginLeft: spacing.xs },
-		banner: { marginHorizontal: spacing.page, marginVertical: spacing.xs },
+		// A cover can have the same color as the banner.
+		banner: {
+			marginHorizontal: spacing.page,
+			marginVertical: spacing.xs,
+			borderWidth: StyleSheet.hairlineWidth,
+			borderColor: `${colors.textSecondary}66`,
+		},
 		border: {
 			position: "absolute",
 			right: 0,

@@ -33,17 +33,9 @@ export default function RestaurantHeader({ restaurant }) {
 	return (
 		<View style={styles.header}>
 			<View style={styles.titleRow}>
-				<View style={styles.titles}>
-					<AppText role="heading" variant="title">
-						{restaurant.name}
-					</AppText>
-					<AppText variant="caption" color="textSecondary">
-						{isTakingOrders ? "Ready" : "Usually ready"} in {restaurant.prepMinutesDefault} min ·{" "}
-						<AppText variant="caption" color={status.color}>
-							{status.label}
-						</AppText>
-					</AppText>
-				</View>
+				<AppText role="heading" variant="title" style={styles.title}>
+					{restaurant.name}
+				</AppText>
 				{isTakingOrders && !isInRun && (
 					<Button
 						label="Start run"
@@ -54,6 +46,12 @@ export default function RestaurantHeader({ restaurant }) {
 					/>
 				)}
 			</View>
+			<AppText variant="caption" color="textSecondary">
+				{isTakingOrders ? "Ready" : "Usually ready"} in {restaurant.prepMinutesDefault} min ·{" "}
+				<AppText variant="caption" color={status.color}>
+					{status.label}
+				</AppText>
+			</AppText>
 			<AppPressable
 				aria-label={`Hours and map, ${restaurant.address}`}
 				onPress={() => setIsInfoVisible(true)}
@@ -90,8 +88,13 @@ export default function RestaurantHeader({ restaurant }) {
 function createStyleSheet({ sizes, spacing }) {
 	return StyleSheet.create({
 		header: { paddingHorizontal: spacing.page },
-		titleRow: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
-		titles: { flex: 1, gap: spacing.xs },
+		titleRow: {
+			flexDirection: "row",
+			alignItems: "center",
+			gap: spacing.sm,
+			marginBottom: spacing.xs,
+		},
+		title: { flex: 1 },
 		infoButton: {
 			flexDirection: "row",
 			alignItems: "center",
