@@ -1,4 +1,5 @@
 import { createCustomer } from "../setup/accounts";
+import { setClock } from "../setup/clock";
 import { rejectOrder } from "../setup/merchantQueue";
 import { buildCartLine, placeCollectedOrder } from "../setup/orders";
 import { createRestaurant } from "../setup/restaurants";
@@ -38,6 +39,11 @@ async function captureWithText(page, text, name) {
 	await captureScreen(page, name);
 }
 
+// A press dismisses the toast, and opens the run that is already on screen.
+function dismissToast(page, text) {
+	return page.getByRole("button").filter({ hasText: text }).click();
+}
+
 function clickButton(page, name) {
 	return page.getByRole("button", { name }).click();
 }
@@ -47,6 +53,7 @@ test("run detail, for the runner", async ({ api, openApp }) => {
 	const page = await openApp(runner, { path });
 	await captureWithText(page, "Nobody has joined yet", "run-runner-empty");
 
+	await setClock(api, Date.now() + 150_000);
 	await placeRunOrder(runner, merchant, run);
 	await placeRunOrder(members[0], merchant, run, {
 		lines: merchant.menuItems.map((menuItem) => buildCartLine(menuItem)),
@@ -64,7 +71,7 @@ test("run detail, for the runner", async ({ api, openApp }) => {
 	await rejectOrder(merchant.owner, order);
 	await acceptRun(merchant.owner, run);
 	await markRunReady(merchant.owner, run);
-	await page.getByText("Your run is ready").click();
+	await dismissToast(page, "Your run is ready");
 	await page.getByRole("checkbox", { name: "Maya Okafor" }).click();
 	await captureWithText(page, "Ready to collect", "run-runner-ready");
 
@@ -91,9 +98,11 @@ test("run detail, for a member", async ({ api, openApp }) => {
 	await captureWithText(page, /^Ready at/, "run-member-preparing");
 
 	await markRunReady(merchant.owner, run);
+	await dismissToast(page, "Your food is ready");
 	await captureWithText(page, "You can stay put", "run-member-ready");
 
 	await markRunCollected(merchant.owner, run);
+	await dismissToast(page, "Your food is on its way");
 	await captureWithText(page, "no points to give", "run-member-no-points");
 
 	const ownRun = await startRun(member, team, merchant);
@@ -102,6 +111,8 @@ test("run detail, for a member", async ({ api, openApp }) => {
 	await acceptRun(merchant.owner, ownRun);
 	await markRunReady(merchant.owner, ownRun);
 	await markRunCollected(merchant.owner, ownRun);
+	await page.getByText("Give 3 points").waitFor();
+	await page.getByText("Your run is ready").waitFor({ state: "hidden" });
 	await captureWithText(page, "Give 3 points", "run-member-give-points");
 
 	await clickButton(page, "Give 3 points");

@@ -58,11 +58,11 @@ export function formatParticipantCounts(run) {
 		: paidText;
 }
 
-/** Formats `lines` as "1× Tonkotsu ramen (Large), 2× Gyoza". */
+/** Formats each of `lines` as "1× Tonkotsu ramen (Large)", separated by newlines. */
 export function formatParticipantLines(lines) {
 	const formatOptions = ({ optionNames }) =>
 		optionNames.length > 0 ? ` (${optionNames.join(", ")})` : "";
-	return lines.map((line) => `${formatLineTitle(line)}${formatOptions(line)}`).join(", ");
+	return lines.map((line) => `${formatLineTitle(line)}${formatOptions(line)}`).join("\n");
 }
 
 /** Formats the number of orders to collect as "1 bag" or "3 bags". */

@@ -6,6 +6,7 @@ import { getCuisine } from "../../constants/cuisines";
 import { useActiveOrdersQuery } from "../../hooks/useOrders";
 import { useActiveRunsQuery } from "../../hooks/useRuns";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
+import { refetchQueries } from "../../utils/refetchQueries";
 import { getOriginName } from "../../utils/restaurantFilters";
 import CuisineFilter from "../discovery/CuisineFilter";
 import FilterBar from "../discovery/FilterBar";
@@ -44,9 +45,7 @@ export default function HomeFeed({
 	useScrollToTop(listRef);
 
 	function refetchFeed() {
-		activeOrdersQuery.refetch();
-		activeRunsQuery.refetch();
-		return restaurantsQuery.refetch();
+		return refetchQueries([restaurantsQuery, activeOrdersQuery, activeRunsQuery]);
 	}
 
 	return (

@@ -10,7 +10,7 @@ import StatusHeadline from "../order/StatusHeadline";
 import Banner from "../ui/Banner";
 import Button from "../ui/Button";
 import Screen from "../ui/Screen";
-import DetachedOrderCard from "./DetachedOrderCard";
+import DetachedOrderSection from "./DetachedOrderSection";
 import DropOffCard from "./DropOffCard";
 import OwnRunOrder from "./OwnRunOrder";
 import ParticipantList from "./ParticipantList";
@@ -47,11 +47,15 @@ export default function ClosedRunView({ run, title }) {
 			)}
 			{run.state === "collected" && <RunPointsSection run={run} />}
 			{isRunner && !isRunFinished(run) ? (
-				<RunPickupSection run={run} now={now} />
+				<RunPickupSection run={run} />
 			) : (
 				<>
 					{isInvolved && <DropOffCard run={run} />}
-					{hasDetachedOrder ? <DetachedOrderCard order={myOrder} /> : <ParticipantList run={run} />}
+					{hasDetachedOrder ? (
+						<DetachedOrderSection order={myOrder} now={now} />
+					) : (
+						<ParticipantList run={run} />
+					)}
 				</>
 			)}
 			{myOrder && !hasDetachedOrder && <OwnRunOrder order={myOrder} />}

@@ -14,7 +14,7 @@ export default function EmptyRunCard({ run, onShare }) {
 			{run.isRunner ? (
 				<ListRow
 					title="Nobody has joined yet"
-					subtitle="We've told your team. Share the link to give them a nudge."
+					subtitle="Your team can see this run. Share the link to give them a nudge."
 					leading={<Illustration name="bell" />}
 					onPress={onShare}
 				/>

@@ -1,4 +1,5 @@
 import { useHasPassed } from "../../hooks/useHasPassed";
+import { useIsOffline } from "../../hooks/useIsOffline";
 import { useRunClosing } from "../../hooks/useRunClosing";
 import { useShareRun } from "../../hooks/useShareRun";
 import { listColleagues } from "../../utils/runParticipants";
@@ -12,6 +13,7 @@ import OwnRunOrder from "./OwnRunOrder";
 import ParticipantList from "./ParticipantList";
 import RunCountdownCard from "./RunCountdownCard";
 import RunOrderButtons from "./RunOrderButtons";
+import RunPickupSection from "./RunPickupSection";
 
 /**
  * RunDetail while the run is open.
@@ -20,10 +22,13 @@ import RunOrderButtons from "./RunOrderButtons";
  */
 export default function OpenRunView({ run, title }) {
 	const hasCutoffPassed = useHasPassed(run.cutoffAt);
+	const isOffline = useIsOffline();
 	const closing = useRunClosing(run);
 	const shareRun = useShareRun(run);
 	const canClose = run.isRunner && !hasCutoffPassed;
 	const canOrder = !run.hasOrdered && !hasCutoffPassed;
+	// The server sends the run at its cutoff, and an offline runner still has to collect it.
+	const isPresumedSent = run.isRunner && isOffline && hasCutoffPassed && run.runnerPoints > 0;
 
 	const sendButton = canClose && (
 		<Button
@@ -47,12 +52,11 @@ export default function OpenRunView({ run, title }) {
 		>
 			<RunCountdownCard run={run} hasCutoffPassed={hasCutoffPassed} />
 			{run.isRunner && orderButtons}
-			<ParticipantList run={run} />
+			{isPresumedSent ? <RunPickupSection run={run} /> : <ParticipantList run={run} />}
 			{listColleagues(run).length === 0 && !hasCutoffPassed && (
 				<EmptyRunCard run={run} onShare={shareRun} />
 			)}
 			<DropOffCard run={run} />
-			{run.myOrder?.isActive && <OwnRunOrder order={run.myOrder} />}
 			{canClose && (
 				<Button
 					label="Cancel run"
@@ -63,6 +67,7 @@ export default function OpenRunView({ run, title }) {
 					onPress={closing.requestCancellation}
 				/>
 			)}
+			{run.myOrder?.isActive && <OwnRunOrder order={run.myOrder} />}
 			{closing.dialogProps && <ConfirmDialog {...closing.dialogProps} />}
 		</Screen>
 	);

@@ -1,7 +1,9 @@
+import { useNow } from "../../hooks/useNow";
 import { useSavedPlacesQuery } from "../../hooks/usePlaces";
 import { findWalkingOrigin } from "../../utils/findWalkingOrigin";
 import { formatShortName } from "../../utils/formatShortName";
 import { getDepartureMessage } from "../../utils/getDepartureMessage";
+import { STATUS_UPDATE_INTERVAL_MS } from "../../utils/orderStatus";
 import { formatPaidOrderCount } from "../../utils/runParticipants";
 import { toCombinedOrder } from "../../utils/runStatus";
 import PickupLocationCard from "../order/PickupLocationCard";
@@ -11,13 +13,13 @@ import DropOffCard from "./DropOffCard";
 import RunOrderChecklist from "./RunOrderChecklist";
 
 /**
- * What the runner needs to collect a sent or ready run.
+ * What the runner needs to collect a run.
  *
  * @param {object} props
  * @param {import("../../services/api/schema").RunResponse} props.run
- * @param {number} props.now Epoch milliseconds.
  */
-export default function RunPickupSection({ run, now }) {
+export default function RunPickupSection({ run }) {
+	const now = useNow(STATUS_UPDATE_INTERVAL_MS);
 	const origin = findWalkingOrigin(useSavedPlacesQuery().data, run.restaurant);
 	const departureMessage = getDepartureMessage(toCombinedOrder(run), origin, now);
 

@@ -131,7 +131,7 @@ test("the runner's order that continued alone opens OrderStatus", async () => {
 		{ orders: [myOrder] },
 	);
 
-	await user.press(screen.getByText("Your order went ahead on its own"));
+	await user.press(await findButton(/Order placed/));
 
 	await expectRoute("OrderStatus", { orderId: myOrder.id });
 });
@@ -166,4 +166,14 @@ test("a finished run is removed from the device", async () => {
 	await updateRun({ state: "cancelled" });
 
 	await waitFor(async () => expect(await readStorageKeys()).not.toContain(run.id));
+});
+
+test("a runner who is offline past the cutoff gets the pickup code", async () => {
+	const { api } = await renderRunDetail(
+		buildOwnRun({ cutoffAt: buildTimestamp(-1), runnerPoints: 14 }),
+	);
+
+	enableAirplaneMode(api);
+
+	expect(await screen.findByTestId("pickup-code")).toHaveTextContent("4827");
 });
