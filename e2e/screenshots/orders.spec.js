@@ -57,7 +57,6 @@ test("order status, from placed to collected", async ({ api, openApp }) => {
 	await captureWithHeading(page, /^Ready at/, "order-status-accepted");
 
 	await markOrderReady(merchant.owner, order);
-	await page.getByText("Your order is ready").click();
 	await captureWithHeading(page, "Ready to collect", "order-status-ready");
 
 	await markOrderCollected(merchant.owner, order);

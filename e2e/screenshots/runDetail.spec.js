@@ -39,11 +39,6 @@ async function captureWithText(page, text, name) {
 	await captureScreen(page, name);
 }
 
-// A press dismisses the toast, and opens the run that is already on screen.
-function dismissToast(page, text) {
-	return page.getByRole("button").filter({ hasText: text }).click();
-}
-
 function clickButton(page, name) {
 	return page.getByRole("button", { name }).click();
 }
@@ -71,7 +66,6 @@ test("run detail, for the runner", async ({ api, openApp }) => {
 	await rejectOrder(merchant.owner, order);
 	await acceptRun(merchant.owner, run);
 	await markRunReady(merchant.owner, run);
-	await dismissToast(page, "Your run is ready");
 	await page.getByRole("checkbox", { name: "Maya Okafor" }).click();
 	await captureWithText(page, "Ready to collect", "run-runner-ready");
 
@@ -98,11 +92,9 @@ test("run detail, for a member", async ({ api, openApp }) => {
 	await captureWithText(page, /^Ready at/, "run-member-preparing");
 
 	await markRunReady(merchant.owner, run);
-	await dismissToast(page, "Your food is ready");
 	await captureWithText(page, "You can stay put", "run-member-ready");
 
 	await markRunCollected(merchant.owner, run);
-	await dismissToast(page, "Your food is on its way");
 	await captureWithText(page, "no points to give", "run-member-no-points");
 
 	const ownRun = await startRun(member, team, merchant);

@@ -71,9 +71,10 @@ test("a member's order in a run", async ({ openApp, openRun }) => {
 	await captureScreen(page, "orders-run");
 
 	await page.getByText("Order placed").click();
+	await expect(page.getByRole("heading", { name: "Order placed" })).toBeVisible();
 	await sendRun(runner, run);
 	await acceptRun(merchant.owner, run);
 	await markRunReady(merchant.owner, run);
-	await expect(page.getByText("Maya will collect it")).toBeVisible();
+	await expect(page.getByRole("heading", { name: "Ready for the runner" })).toBeVisible();
 	await captureScreen(page, "order-status-run-ready");
 });

@@ -1,6 +1,7 @@
 import { useQueryClient } from "@tanstack/react-query";
 import { useEffect, useEffectEvent } from "react";
 
+import { isToastRedundant } from "../navigation/isToastRedundant";
 import { showAlertOnce } from "../stores/useReadyAlertStore";
 import { invalidateQueriesForEvent } from "./useLiveEvents";
 import { useActiveOrdersQuery } from "./useOrders";
@@ -22,7 +23,7 @@ export function useReadyAlerts(onOpenOrder) {
 			message: "Tap to see your pickup code.",
 			onPress: () => onOpenOrder(orderId),
 		};
-		if (showAlertOnce(orderId, toast)) {
+		if (showAlertOnce(orderId, isToastRedundant(queryClient, orderId) ? null : toast)) {
 			// The list and the detail are polled separately, and neither may lag behind the toast.
 			invalidateQueriesForEvent(queryClient, { type: "order", id: orderId });
 		}

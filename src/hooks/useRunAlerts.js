@@ -1,6 +1,7 @@
 import { useQueryClient } from "@tanstack/react-query";
 import { useEffect, useEffectEvent, useRef } from "react";
 
+import { isToastRedundant } from "../navigation/isToastRedundant";
 import { getRun } from "../services/api/runs";
 import { showAlertOnce } from "../stores/useReadyAlertStore";
 import { getRunAlert } from "../utils/runOrdering";
@@ -23,7 +24,8 @@ export function useRunAlerts(onOpenRun) {
 	const showRunAlert = useEffectEvent((run) => {
 		const alert = getRunAlert(run);
 		const onPress = () => onOpenRun(run.id);
-		if (alert && showAlertOnce(`${run.id}:${run.state}`, { ...alert, onPress })) {
+		const toast = isToastRedundant(queryClient, run.id) ? null : { ...alert, onPress };
+		if (alert && showAlertOnce(`${run.id}:${run.state}`, toast)) {
 			// No screen may lag behind the toast.
 			invalidateQueriesForEvent(queryClient, { type: "run", id: run.id });
 			queryClient.invalidateQueries({ queryKey: orderKeys.all });

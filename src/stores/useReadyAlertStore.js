@@ -24,9 +24,9 @@ export const useReadyAlertStore = create(
 );
 
 /**
- * Shows `toast` with a haptic and returns true, unless an alert with `alertKey` was shown before.
+ * Plays a haptic, shows any `toast` and returns true, unless an alert with `alertKey` was shown before.
  * @param {string} alertKey
- * @param {import("./useToastStore").Toast} toast
+ * @param {import("./useToastStore").Toast | null} toast
  */
 export function showAlertOnce(alertKey, toast) {
 	const { shownAlertKeys } = useReadyAlertStore.getState();
@@ -37,6 +37,8 @@ export function showAlertOnce(alertKey, toast) {
 		shownAlertKeys: [...shownAlertKeys, alertKey].slice(-MAX_STORED_KEY_COUNT),
 	});
 	playSuccessHaptic();
-	showToast({ ...toast, tone: "success" });
+	if (toast) {
+		showToast({ ...toast, tone: "success" });
+	}
 	return true;
 }
