@@ -2,10 +2,9 @@ import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from "@tansta
 
 import { cancelOrder, getOrder, listOrders } from "../services/api/orders";
 import { CURSOR_PAGINATION } from "../services/queryClient";
-import { useNetworkStore } from "../stores/useNetworkStore";
+import { usePollInterval } from "./usePollInterval";
 import { useServices } from "./useServices";
 
-const POLL_INTERVAL_MS = 30_000;
 const MAX_PAGE_SIZE = 100;
 
 export const orderKeys = {
@@ -15,21 +14,16 @@ export const orderKeys = {
 	detail: (orderId) => ["orders", "detail", orderId],
 };
 
-// A foreground push reports only "ready", so the other states depend on the WebSocket.
-function selectShouldPoll({ isPushRegistered, connectionState }) {
-	return !isPushRegistered || connectionState !== "connected";
-}
-
 export function useActiveOrdersQuery() {
 	const { apiClient } = useServices();
-	const shouldPoll = useNetworkStore(selectShouldPoll);
+	const pollInterval = usePollInterval();
 	return useQuery({
 		queryKey: orderKeys.list("active"),
 		async queryFn() {
 			const { items } = await listOrders(apiClient, { status: "active", limit: MAX_PAGE_SIZE });
 			return items;
 		},
-		refetchInterval: ({ state }) => shouldPoll && state.data?.length !== 0 && POLL_INTERVAL_MS,
+		refetchInterval: ({ state }) => state.data?.length !== 0 && pollInterval,
 		meta: { invalidatedBy: [{ type: "order" }] },
 	});
 }
@@ -46,13 +40,13 @@ export function usePastOrdersQuery() {
 
 export function useOrderQuery(orderId) {
 	const { apiClient } = useServices();
-	const shouldPoll = useNetworkStore(selectShouldPoll);
+	const pollInterval = usePollInterval();
 	return useQuery({
 		queryKey: orderKeys.detail(orderId),
 		queryFn: () => getOrder(apiClient, orderId),
 		// An entry that a mutation wrote receives no events until this hook has observed it.
 		staleTime: 0,
-		refetchInterval: ({ state }) => shouldPoll && state.data?.isActive && POLL_INTERVAL_MS,
+		refetchInterval: ({ state }) => state.data?.isActive && pollInterval,
 		meta: { invalidatedBy: [{ type: "order", id: orderId }] },
 	});
 }

@@ -3,6 +3,9 @@ import { getErrorMessage } from "./getErrorMessage";
 
 /** @import { PointsEntryResponse, RewardsResponse } from "../services/api/schema" */
 
+export const RUN_POINTS_MESSAGE =
+	"Leading a run earns 10 points, plus 2 for each colleague's order.";
+
 /** @param {RewardsResponse} rewards */
 export function countRedeemableRewards({ pointsBalance, pointsPerReward }) {
 	return Math.floor(pointsBalance / pointsPerReward);

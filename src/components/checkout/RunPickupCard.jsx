@@ -1,5 +1,6 @@
 import { useCartRunState } from "../../hooks/useCheckout";
 import { describeRunPickup } from "../../utils/runOrdering";
+import DropOffRow from "../run/DropOffRow";
 import ListCard from "../ui/ListCard";
 import ListRow from "../ui/ListRow";
 
@@ -19,9 +20,7 @@ export default function RunPickupCard({ run, restaurant }) {
 	return (
 		<ListCard>
 			<ListRow accessible icon="walk" {...describeRunPickup(run, restaurant)} />
-			{run.dropOffNote ? (
-				<ListRow accessible icon="location-outline" title="Drop-off" subtitle={run.dropOffNote} />
-			) : null}
+			{run.dropOffNote ? <DropOffRow note={run.dropOffNote} /> : null}
 			{run.isRunner && (
 				<ListRow
 					accessible

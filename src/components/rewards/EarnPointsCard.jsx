@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 
+import { RUN_POINTS_MESSAGE } from "../../utils/pointsMessages";
 import Button from "../ui/Button";
 import StampNotice from "./StampNotice";
 
@@ -10,7 +11,7 @@ export default function EarnPointsCard() {
 		<StampNotice
 			illustration="people-hugging"
 			title="Pick up for your team to earn points"
-			message="A run earns 10 points, plus 2 for each colleague's order. They can thank you with more."
+			message={`${RUN_POINTS_MESSAGE} They can thank you with more.`}
 		>
 			<Button
 				label="Go to Teams"

@@ -1,5 +1,5 @@
 import ListCard from "../ui/ListCard";
-import ListRow from "../ui/ListRow";
+import DropOffRow from "./DropOffRow";
 
 /** Renders nothing if run has no dropOffNote. */
 export default function DropOffCard({ run }) {
@@ -8,7 +8,7 @@ export default function DropOffCard({ run }) {
 	}
 	return (
 		<ListCard>
-			<ListRow accessible icon="location-outline" title="Drop-off" subtitle={run.dropOffNote} />
+			<DropOffRow note={run.dropOffNote} />
 		</ListCard>
 	);
 }

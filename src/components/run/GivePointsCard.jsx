@@ -4,9 +4,10 @@ import { StyleSheet, View } from "react-native";
 import { useRewardsQuery } from "../../hooks/useRewards";
 import { useGivePointsMutation } from "../../hooks/useRuns";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
+import { formatPoints } from "../../utils/formatPoints";
 import { getErrorMessage } from "../../utils/getErrorMessage";
 import { playImpactHaptic } from "../../utils/haptics";
-import { formatPoints } from "../../utils/formatPoints";
+import { RUN_POINTS_MESSAGE } from "../../utils/pointsMessages";
 import { getRunnerName } from "../../utils/runSummary";
 import AppText from "../ui/AppText";
 import Banner from "../ui/Banner";
@@ -41,8 +42,7 @@ export default function GivePointsCard({ run }) {
 						<GiftForm runId={run.id} pointsBalance={pointsBalance} />
 					) : (
 						<AppText color="textSecondary">
-							You have no points to give yet. Lead a run to earn 10, plus 2 for each colleague who
-							orders.
+							You have no points to give yet. {RUN_POINTS_MESSAGE}
 						</AppText>
 					)
 				}

@@ -1,7 +1,7 @@
 import { useRef, useState } from "react";
 
-import { useDebouncedValue } from "../../hooks/useDebouncedValue";
 import { useIsKeyboardVisible } from "../../hooks/useIsKeyboardVisible";
+import { useSearchText } from "../../hooks/useSearchText";
 import { useSelectedPlace } from "../../hooks/useSelectedPlace";
 import ResumeCartBar from "../discovery/ResumeCartBar";
 import NoPlaceView from "../places/NoPlaceView";
@@ -16,8 +16,7 @@ export default function SearchScreen() {
 	const inputRef = useRef(null);
 	const [inputText, setInputText] = useState("");
 	const [isPlaceSheetVisible, setIsPlaceSheetVisible] = useState(false);
-	// Pasted text can contain tabs and line breaks, which the server refuses.
-	const searchText = useDebouncedValue(inputText.replace(/\s+/g, " ").trim());
+	const searchText = useSearchText(inputText);
 
 	function clearText() {
 		setInputText("");

@@ -1,12 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 
+import { MAX_SEARCH_TEXT_LENGTH } from "../../hooks/useSearchText";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
 import IconButton from "../ui/IconButton";
 import TextField from "../ui/TextField";
 import { SEARCH_PLACEHOLDER } from "./searchPlaceholder";
-
-const MAX_SEARCH_TEXT_LENGTH = 100;
 
 /** The back button and the search field. Props go to TextField. */
 export default function SearchHeader(textFieldProps) {

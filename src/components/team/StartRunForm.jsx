@@ -6,6 +6,7 @@ import { shallow } from "zustand/shallow";
 import { useDiscardConfirmation } from "../../hooks/useDiscardConfirmation";
 import { useStartRunMutation } from "../../hooks/useRuns";
 import { playSuccessHaptic } from "../../utils/haptics";
+import { RUN_POINTS_MESSAGE } from "../../utils/pointsMessages";
 import { DEFAULT_CUTOFF_MINUTES, describeStartRunError } from "../../utils/runCutoff";
 import ConfirmDialog from "../modals/ConfirmDialog";
 import AppText from "../ui/AppText";
@@ -99,11 +100,7 @@ export default function StartRunForm({ teams, initialTeamId, initialRestaurant }
 				maxLength={MAX_DROP_OFF_NOTE_LENGTH}
 				hasCounter
 			/>
-			<Banner
-				tone="accent"
-				icon="sparkles"
-				message="Collect for your colleagues and earn 10 points, plus 2 for each of their orders."
-			/>
+			<Banner tone="accent" icon="sparkles" message={RUN_POINTS_MESSAGE} />
 			<ConfirmDialog
 				isDestructive
 				title="Discard this run?"
