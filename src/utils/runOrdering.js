@@ -1,4 +1,4 @@
-import { getRunnerName } from "./runSummary";
+import { getRunnerName, isUserCollector } from "./runSummary";
 import { formatCountdown, formatTime } from "./time";
 
 /** @import { CartRun } from "../stores/useCartStore" */
@@ -37,8 +37,9 @@ export function describeRunPickup({ isRunner, runnerName, cutoffAt }, { name, ti
  * Returns the toast text for the state of `run`, or null if the user needs no alert.
  * @param {import("../services/api/schema").RunSummary} run
  */
-export function getRunAlert({ state, isRunner, hasOrdered, runnerName, restaurant, dropOffNote }) {
-	if (isRunner) {
+export function getRunAlert(run) {
+	const { state, hasOrdered, runnerName, restaurant, dropOffNote } = run;
+	if (isUserCollector(run)) {
 		return state === "ready"
 			? { title: "Your run is ready", message: "Tap for the pickup code and the list of bags." }
 			: null;

@@ -99,6 +99,12 @@ function getRunnerStatus(run, now) {
 
 function getMemberStatus(run, now) {
 	const { name } = run.restaurant;
+	if (run.runnerId === null && run.state !== "collected") {
+		return {
+			...getProgressStatus(run, now),
+			message: `The runner has left Swingby, so one of you needs to collect from ${name}.`,
+		};
+	}
 	if (run.state === "sent") {
 		return getProgressStatus(run, now);
 	}

@@ -19,6 +19,11 @@ export function isUserInvolved({ isRunner, hasOrdered }) {
 	return isRunner || hasOrdered;
 }
 
+/** Returns whether the user collects `run`. Once the runner's account is deleted, any payer can. */
+export function isUserCollector({ isRunner, runnerId, hasOrdered }) {
+	return isRunner || (runnerId === null && hasOrdered);
+}
+
 export function getFirstName(displayName) {
 	return displayName.trim().split(/\s+/)[0];
 }

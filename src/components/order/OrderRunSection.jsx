@@ -2,6 +2,8 @@ import { useNavigation } from "@react-navigation/native";
 
 import { useRunQuery } from "../../hooks/useRuns";
 import { formatRunName } from "../../utils/runOrdering";
+import { isUserCollector } from "../../utils/runSummary";
+import DropOffRow from "../run/DropOffRow";
 import ListCard from "../ui/ListCard";
 import ListRow from "../ui/ListRow";
 import PickupTicket from "./PickupTicket";
@@ -17,7 +19,7 @@ export default function OrderRunSection({ order, isAwaitingPickup }) {
 	const navigation = useNavigation();
 	const { data: run, errorUpdateCount } = useRunQuery(order.runId);
 	// Offline, the user's role may be unknown, and a runner still needs the stored code.
-	const shouldShowCode = run ? run.isRunner : errorUpdateCount > 0;
+	const shouldShowCode = run ? isUserCollector(run) : errorUpdateCount > 0;
 
 	return (
 		<>
@@ -28,9 +30,7 @@ export default function OrderRunSection({ order, isAwaitingPickup }) {
 					subtitle={run ? formatRunName(run) : "See how it's going"}
 					onPress={() => navigation.navigate("RunDetail", { runId: order.runId }, { pop: true })}
 				/>
-				{run?.dropOffNote ? (
-					<ListRow accessible icon="location-outline" title="Drop-off" subtitle={run.dropOffNote} />
-				) : null}
+				{run?.dropOffNote ? <DropOffRow note={run.dropOffNote} /> : null}
 			</ListCard>
 			{isAwaitingPickup && shouldShowCode && (
 				<PickupTicket code={order.pickupCode} label="For the runner" trailingLabel="All bags" />

@@ -1,9 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 
 import { useNow } from "../../hooks/useNow";
+import { useCartStore } from "../../stores/useCartStore";
 import { STATUS_UPDATE_INTERVAL_MS } from "../../utils/orderStatus";
 import { getOwnOrderFailure, getRunStatus, toCombinedOrder } from "../../utils/runStatus";
-import { isRunFinished, isUserInvolved } from "../../utils/runSummary";
+import { isRunFinished, isUserCollector, isUserInvolved } from "../../utils/runSummary";
 import OrderTimeline from "../order/OrderTimeline";
 import StatusGlow from "../order/StatusGlow";
 import StatusHeadline from "../order/StatusHeadline";
@@ -31,11 +32,16 @@ export default function ClosedRunView({ run, title }) {
 	const isInvolved = run.state !== "cancelled" && isUserInvolved(run);
 	const hasDetachedOrder = myOrder?.runId === null;
 
+	function openMenuWithoutRun() {
+		const cart = useCartStore.getState();
+		if (cart.run?.id === run.id) {
+			cart.detachRun();
+		}
+		navigation.navigate("Restaurant", { restaurantId });
+	}
+
 	const orderAloneButton = !isInvolved && !hasDetachedOrder && (
-		<Button
-			label="Order on my own"
-			onPress={() => navigation.navigate("Restaurant", { restaurantId })}
-		/>
+		<Button label="Order on my own" onPress={openMenuWithoutRun} />
 	);
 
 	return (
@@ -46,7 +52,7 @@ export default function ClosedRunView({ run, title }) {
 				<Banner tone="danger" message={`Your own order is off. ${ownOrderFailure.message}`} />
 			)}
 			{run.state === "collected" && <RunPointsSection run={run} />}
-			{isRunner && !isRunFinished(run) ? (
+			{isUserCollector(run) && !isRunFinished(run) ? (
 				<RunPickupSection run={run} />
 			) : (
 				<>

@@ -28,7 +28,7 @@ export default function RunPickupSection({ run }) {
 			{departureMessage && <Banner icon="walk" message={departureMessage} />}
 			<PickupTicket
 				code={run.pickupCode}
-				label={formatShortName(run.runnerName)}
+				label={run.runnerName ? formatShortName(run.runnerName) : "Team run"}
 				trailingLabel={formatPaidOrderCount(run)}
 			/>
 			<RunOrderChecklist run={run} />

@@ -1,12 +1,13 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { screen, waitFor } from "@testing-library/react-native";
 
+import { useCartStore } from "../../../src/stores/useCartStore";
 import { buildOrder } from "../../factories/orders";
 import { buildParticipant, buildRun } from "../../factories/runs";
 import { buildTimestamp } from "../../factories/time";
 import { enableAirplaneMode } from "../../support/network";
 import { expectRoute, renderApp, restartApp } from "../../support/renderApp";
-import { findButton } from "../../support/renderCheckout";
+import { findButton, RAMEN_LINE } from "../../support/renderCheckout";
 import { buildRunRoute, renderRunDetail } from "../../support/renderRunDetail";
 
 const PRIYA = buildParticipant();
@@ -134,6 +135,26 @@ test("the runner's order that continued alone opens OrderStatus", async () => {
 	await user.press(await findButton(/Order placed/));
 
 	await expectRoute("OrderStatus", { orderId: myOrder.id });
+});
+
+test("Order on my own detaches the closed run and keeps the cart's lines", async () => {
+	const run = buildRun({ state: "sent" });
+	useCartStore.getState().attachRun(run);
+	useCartStore.getState().addLine(run.restaurant, RAMEN_LINE);
+	const { user } = await renderRunDetail(run, { restaurants: [run.restaurant] });
+
+	await user.press(await findButton("Order on my own"));
+
+	await expectRoute("Restaurant");
+	expect(useCartStore.getState()).toMatchObject({ run: null, lines: [{ name: RAMEN_LINE.name }] });
+});
+
+test("a member gets the pickup code once the runner's account is deleted", async () => {
+	const deletedRunner = { runnerId: null, runnerName: null, participants: [PRIYA] };
+
+	await renderRunDetail(buildRun({ state: "sent", myOrder: buildOrder(), ...deletedRunner }));
+
+	expect(screen.getByTestId("pickup-code")).toHaveTextContent("4827");
 });
 
 test("a checked order stays checked after leaving the screen", async () => {
