@@ -5,11 +5,12 @@ import { requestAccountDeletion } from "../services/api/account";
 import { useDeletionNoticeStore } from "../stores/useDeletionNoticeStore";
 import { usePreferencesStore } from "../stores/usePreferencesStore";
 import { useReadyAlertStore } from "../stores/useReadyAlertStore";
+import { useRunChecklistStore } from "../stores/useRunChecklistStore";
 import { useSessionStore } from "../stores/useSessionStore";
 import { useServices } from "./useServices";
 
 // These survive a sign-out. `useSessionLifecycle` clears the other stores.
-const DEVICE_STORES = [usePreferencesStore, useReadyAlertStore];
+const DEVICE_STORES = [usePreferencesStore, useReadyAlertStore, useRunChecklistStore];
 
 /** Success ends the session and clears the device. A failure changes nothing. */
 export function useRequestAccountDeletionMutation() {

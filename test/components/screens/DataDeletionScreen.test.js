@@ -3,6 +3,7 @@ import { screen } from "@testing-library/react-native";
 
 import { useCartStore } from "../../../src/stores/useCartStore";
 import { useReadyAlertStore } from "../../../src/stores/useReadyAlertStore";
+import { useRunChecklistStore } from "../../../src/stores/useRunChecklistStore";
 import { SESSION_TOKEN } from "../../factories/account";
 import { expectRoute, renderApp } from "../../support/renderApp";
 import { findButton, RAMEN_LINE, RESTAURANT } from "../../support/renderCheckout";
@@ -34,7 +35,8 @@ test("acceptance check 12: confirming signs the user out and says what follows",
 
 test("confirming clears the device", async () => {
 	useCartStore.getState().addLine(RESTAURANT, RAMEN_LINE);
-	useReadyAlertStore.getState().addAlertedOrder("order-id");
+	useReadyAlertStore.setState({ shownAlertKeys: ["order-id"] });
+	useRunChecklistStore.getState().toggleKey("run-id:user-id");
 	const { services, user } = await renderConfirmation();
 
 	await user.press(await findButton("Yes, delete my account"));
@@ -42,7 +44,8 @@ test("confirming clears the device", async () => {
 	await expectRoute("SignIn");
 	expect(await services.tokenStorage.getToken()).toBeNull();
 	expect(await AsyncStorage.getAllKeys()).toEqual([]);
-	expect(useReadyAlertStore.getState().alertedOrderIds).toEqual([]);
+	expect(useReadyAlertStore.getState().shownAlertKeys).toEqual([]);
+	expect(useRunChecklistStore.getState().checkedKeys).toEqual([]);
 });
 
 test("a 500 shows the error and leaves the user signed in", async () => {
