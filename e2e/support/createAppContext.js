@@ -21,6 +21,7 @@ export async function createAppContext(browser, { token, settings, position, onP
 	await context.addInitScript((swingbySettings) => {
 		globalThis.swingbySettings = swingbySettings;
 	}, settings);
+	await context.addInitScript(preserveMediaChangeEvents);
 	// Metro's sockets are left unconnected, so that saving a file doesn't reload the page.
 	await context.routeWebSocket(new RegExp(`:${PREVIEW_PORT}/`), () => {});
 
@@ -32,4 +33,14 @@ export async function createAppContext(browser, { token, settings, position, onP
 		}
 	});
 	return context;
+}
+
+/**
+ * Chromium omits a MediaQueryList's change event if its `matches` is read between the change and the
+ * next frame, and react-native-web reads it on every render. Reads therefore go to a new list.
+ */
+function preserveMediaChangeEvents() {
+	const createList = window.matchMedia.bind(window);
+	window.matchMedia = (query) =>
+		Object.defineProperty(createList(query), "matches", { get: () => createList(query).matches });
 }
