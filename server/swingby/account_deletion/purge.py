@@ -40,8 +40,8 @@ async def purge_deleted_users(context: Context) -> None:
 
 
 async def _purge_user(context: Context, user: User) -> None:
-    await remove_from_all_teams(context.session, user.id)
     await suspend_solely_owned_restaurants(context.session, user)
+    await remove_from_all_teams(context.session, user.id)
     await context.session.exec(update(Run).where(col(Run.runner_id) == user.id).values(drop_off_note=""))
     await _anonymize_orders(context, user)
     is_already_purged = not await lock_users(context.session, [user.id])

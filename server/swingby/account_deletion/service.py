@@ -16,6 +16,7 @@ from swingby.orders.schemas import OrderState
 from swingby.restaurants.models import Restaurant
 from swingby.runs.errors import RunClosedError
 from swingby.runs.models import IS_OPEN, Run
+from swingby.runs.participation import resign_from_sent_runs
 
 
 async def request_deletion(context: Context, user: User) -> None:
@@ -35,6 +36,7 @@ async def request_deletion(context: Context, user: User) -> None:
 async def cancel_open_activity(context: Context, user: User) -> None:
     """Cancel payments in flight, open runs and placed orders, each in a transaction of its own."""
     await _fail_open_attempts(context, user)
+    await resign_from_sent_runs(context, user)
 
     for run_id in (await context.session.exec(select(Run.id).where(IS_OPEN, Run.runner_id == user.id))).all():
         with suppress(RunClosedError):

@@ -39,13 +39,19 @@ def build_no_orders_remain_push(run: Run, restaurant: Restaurant) -> PushMessage
     )
 
 
+def build_runner_left_push(run: Run) -> PushMessage:
+    body = f"One of you needs to collect the food, with code {run.pickup_code}."
+    return _build_push(run, "run_runner_left", "Your runner has left Swingby", body)
+
+
 def build_runner_ready_push(run: Run, restaurant: Restaurant, order_count: int) -> PushMessage:
     body = f"Collect {format_count(order_count, 'bag')} at {restaurant.name} with code {run.pickup_code}."
     return _build_push(run, "run_ready", "Your run is ready", body)
 
 
 def build_member_ready_push(run: Run, runner: User | None, restaurant: Restaurant) -> PushMessage:
-    body = f"{_get_first_name(runner)} will collect it from {restaurant.name}."
+    collector = f"{_get_first_name(runner)} will" if runner else "One of you needs to"
+    body = f"{collector} collect it from {restaurant.name}."
     return _build_push(run, "run_ready", "Your food is ready", body)
 
 

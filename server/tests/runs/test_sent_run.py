@@ -117,3 +117,10 @@ async def test_run_is_cancelled_when_no_order_remains(owner, runner, sent_run):
     await apply_run_actions(owner, sent_run, "reject")
 
     assert (await get_run(runner, sent_run))["cancellationCause"] == "no_orders_remain"
+
+
+async def test_members_are_told_when_the_runner_deletes_their_account(runner, customer, sent_run, runtime):
+    await runner.post("/account/deletion")
+    await run_due_work(runtime)
+
+    assert len(customer.list_pushes("run_runner_left")) == 1
