@@ -22,11 +22,14 @@ from swingby.fulfillment.router import router as fulfillment_router
 from swingby.geocoding.router import router as geocoding_router
 from swingby.jobs import run_background_work
 from swingby.media.storage import MEDIA_URL_PREFIX, MediaFiles
+from swingby.memberships.company_router import router as companies_router
 from swingby.memberships.router import router as memberships_router
 from swingby.menus.router import router as menus_router
 from swingby.notifications.router import router as notifications_router
 from swingby.orders.router import router as orders_router
 from swingby.payments.router import router as payments_router
+from swingby.perks.router import router as perks_router
+from swingby.reports.router import router as reports_router
 from swingby.restaurants.router import router as restaurants_router
 from swingby.rewards.router import router as rewards_router
 from swingby.runs.router import router as runs_router
@@ -46,6 +49,9 @@ ROUTERS = (
     payments_router,
     rewards_router,
     teams_router,
+    perks_router,
+    companies_router,
+    reports_router,
     geocoding_router,
     restaurants_router,
     notifications_router,

@@ -17,6 +17,7 @@ from swingby.core.pubsub import run_listener
 from swingby.events.hub import EventHub
 from swingby.fulfillment.order_actions import reject_unanswered_orders
 from swingby.fulfillment.run_closing import send_due_runs
+from swingby.memberships.invitation_delivery import SendInvitationTask, send_invitation
 from swingby.notifications.mail import SendMailTask, send_mail
 from swingby.notifications.push import SendPushTask, send_push
 from swingby.outbox.service import OUTBOX_CHANNEL
@@ -48,6 +49,7 @@ def create_outbox_workers(runtime: Runtime) -> list[OutboxWorker[Any]]:
     return [
         OutboxWorker(runtime, SendPushTask, send_push),
         OutboxWorker(runtime, SendMailTask, send_mail),
+        OutboxWorker(runtime, SendInvitationTask, send_invitation),
         OutboxWorker(runtime, ReleasePaymentTask, release_payment),
         OutboxWorker(runtime, DeleteCardTokenTask, delete_card_token),
     ]

@@ -4,6 +4,7 @@ from datetime import datetime
 
 import httpx
 import pytest
+from hypothesis import settings
 
 from dev.databases import create_temporary_database
 from dev.fakes import FakeAdapters
@@ -12,10 +13,14 @@ from swingby.all_tables import metadata
 from swingby.application import create_app
 from swingby.core.context import Runtime
 from tests.support.clock import NEW_YORK, FrozenClock
+from tests.support.companies import create_company
 from tests.support.orders import accept_order, build_line, mark_order_collected, mark_order_ready, place_order
 from tests.support.restaurants import build_modifier_group, create_menu_item, create_restaurant
 from tests.support.runs import create_team, send_run, start_run
 from tests.support.users import add_card, create_user_client
+
+settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
+settings.load_profile("seeded")
 
 # A Wednesday.
 START_TIME = datetime(2027, 1, 13, 12, 0, tzinfo=NEW_YORK)
@@ -167,3 +172,22 @@ async def run_orders(customer, other_customer, open_run, menu_item):
 @pytest.fixture
 async def sent_run(runner, open_run, run_orders):
     return await send_run(runner, open_run)
+
+
+@pytest.fixture
+async def admin(app):
+    return await create_user_client(app, "Dana Whitfield")
+
+
+@pytest.fixture
+async def company(admin):
+    """In New York."""
+    return await create_company(admin)
+
+
+@pytest.fixture
+async def meal_plan(company, customer):
+    """1,000 cents a day from Monday to Friday, with customer on it."""
+    plan = await company.create_meal_plan()
+    await company.add_member(customer, plan)
+    return plan

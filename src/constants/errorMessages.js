@@ -60,6 +60,22 @@ export const ERROR_MESSAGES = {
 	insufficient_points: "You don't have enough points for that.",
 	points_not_accepted: "This place doesn't take points.",
 
+	// Companies
+	already_in_company: "You already belong to a company. Leave it first, from Perks.",
+	company_not_approved: "You can invite people once we've approved your company.",
+	last_admin: "A company needs an admin. Make someone else an admin first.",
+	date_in_past: "Choose today or a later date.",
+	report_too_large: "That's too many orders for one file. Choose fewer days, or export by person.",
+
+	// Imported files
+	unreadable_file: "We can't read that file. Save it as CSV or Excel (.xlsx) and try again.",
+	malformed_csv:
+		"A quotation mark in that file is never closed. Save it again from your spreadsheet.",
+	empty_file: "That file is empty.",
+	too_many_rows: "That file has more than 20,000 rows. Split it and import each part.",
+	no_email_column: "We couldn't find any e-mail addresses in that file.",
+	ambiguous_email_column: "That file has several e-mail columns. Name the right one “Work email”.",
+
 	// Restaurant staff
 	capture_failed:
 		"The customer's payment didn't go through, so the order was rejected. Don't make it.",

@@ -18,4 +18,10 @@ export const NOTIFICATION_CATEGORIES = [
 		title: "Team runs",
 		description: "When a colleague starts a run, or thanks you for one",
 	},
+	{
+		key: "perks",
+		icon: "briefcase-outline",
+		title: "Company perks",
+		description: "When your company sends you credit",
+	},
 ];

@@ -9,7 +9,8 @@ export function buildAccount(overrides) {
 		displayName: "Sam Rivera",
 		role: "customer",
 		currency: "USD",
-		notificationSettings: { orderReady: true, orderUpdates: true, teamRuns: true },
+		company: null,
+		notificationSettings: { orderReady: true, orderUpdates: true, teamRuns: true, perks: true },
 		createdAt: "2026-01-05T17:00:00Z",
 		...overrides,
 	};

@@ -29,6 +29,7 @@ export function buildQuote(overrides) {
 		totalCents: 1575,
 		promisedAt: buildTimestamp(10),
 		rewardsAvailable: 0,
+		perk: null,
 		...overrides,
 	};
 }

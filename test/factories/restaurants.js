@@ -23,6 +23,7 @@ export function buildRestaurant(overrides) {
 		loyaltyEnabled: false,
 		stampsForReward: 8,
 		rewardValueCents: 800,
+		bonusPercent: 0,
 		acceptsPoints: false,
 		stamps: 0,
 		rewardsAvailable: 0,

@@ -5,6 +5,7 @@ export function buildTeam(overrides) {
 		id: randomUUID(),
 		name: "Design team",
 		inviteCode: "DESK24",
+		companyId: null,
 		memberCount: 4,
 		isOwner: true,
 		...overrides,

@@ -6,6 +6,7 @@ from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from dev.seed.addresses import seed_addresses
+from dev.seed.company import seed_company
 from dev.seed.restaurants import seed_restaurants
 from dev.seed.teams import seed_team
 from dev.seed.users import seed_customers
@@ -24,6 +25,8 @@ async def seed_database(runtime: Runtime, photo_directory: Path | None) -> None:
         await seed_restaurants(context, photo_directory)
         customers = await seed_customers(context)
         await seed_team(context, customers)
+        # The first customer stays without a company, to show the app as a private user sees it.
+        await seed_company(context, customers[1:])
 
 
 @asynccontextmanager

@@ -10,6 +10,19 @@ down_revision = "0001"
 
 def upgrade() -> None:
     op.create_table(
+        "companies",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("pending", "approved", "suspended", name="approvalstatus", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("name", sa.String(), nullable=False),
+        sa.Column("time_zone", sa.String(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_companies")),
+    )
+    op.create_table(
         "outbox_tasks",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("kind", sa.String(), nullable=False),
@@ -100,15 +113,6 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_sign_in_codes_expires_at"), "sign_in_codes", ["expires_at"], unique=False)
     op.create_table(
-        "teams",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("name", sa.String(), nullable=False),
-        sa.Column("invite_code", sa.String(), nullable=False),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_teams")),
-        sa.UniqueConstraint("invite_code", name=op.f("uq_teams_invite_code")),
-    )
-    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("email", sa.String(), nullable=False),
@@ -143,6 +147,19 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_auth_sessions_user_id"), "auth_sessions", ["user_id"], unique=False)
     op.create_table(
+        "credit_grants",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("amount_cents", sa.Integer(), nullable=False),
+        sa.Column("message", sa.String(), nullable=False),
+        sa.Column("expires_on", sa.Date(), nullable=False),
+        sa.Column("recipient_count", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_credit_grants_company_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_credit_grants")),
+    )
+    op.create_index(op.f("ix_credit_grants_company_id"), "credit_grants", ["company_id"], unique=False)
+    op.create_table(
         "favorites",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("restaurant_id", sa.Uuid(), nullable=False),
@@ -154,6 +171,45 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("user_id", "restaurant_id", name=op.f("pk_favorites")),
     )
+    op.create_table(
+        "incentives",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("restaurant_id", sa.Uuid(), nullable=False),
+        sa.Column("bonus_percent", sa.Integer(), nullable=False),
+        sa.Column("ends_at", sa.Date(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_incentives_company_id")),
+        sa.ForeignKeyConstraint(
+            ["restaurant_id"], ["restaurants.id"], name=op.f("fk_incentives_restaurant_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_incentives")),
+    )
+    op.create_index(
+        op.f("ix_incentives_company_id_restaurant_id"),
+        "incentives",
+        ["company_id", "restaurant_id"],
+        unique=False,
+    )
+    op.create_table(
+        "meal_plans",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.String(), nullable=False),
+        sa.Column("amount_cents", sa.Integer(), nullable=False),
+        sa.Column(
+            "period",
+            sa.Enum("day", "week", "month", name="planperiod", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("allowed_days", postgresql.JSONB(), nullable=False),
+        sa.Column("restaurant_ids", postgresql.JSONB(), nullable=False),
+        sa.Column("is_paused", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_meal_plans_company_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_meal_plans")),
+    )
+    op.create_index(op.f("ix_meal_plans_company_id"), "meal_plans", ["company_id"], unique=False)
     op.create_table(
         "menu_items",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -230,6 +286,133 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", name=op.f("pk_points_balances")),
     )
     op.create_table(
+        "saved_places",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind", sa.Enum("home", "work", name="placekind", native_enum=False, length=32), nullable=False
+        ),
+        sa.Column("label", sa.String(), nullable=False),
+        sa.Column("address", sa.String(), nullable=False),
+        sa.Column("lat", sa.Float(), nullable=False),
+        sa.Column("lng", sa.Float(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_saved_places_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_saved_places")),
+        sa.UniqueConstraint("user_id", "kind", name=op.f("uq_saved_places_user_id_kind")),
+    )
+    op.create_table(
+        "staff_members",
+        sa.Column("restaurant_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("is_owner", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["restaurant_id"],
+            ["restaurants.id"],
+            name=op.f("fk_staff_members_restaurant_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_staff_members_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("restaurant_id", "user_id", name=op.f("pk_staff_members")),
+    )
+    op.create_index(op.f("ix_staff_members_user_id"), "staff_members", ["user_id"], unique=False)
+    op.create_table(
+        "stamp_cards",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("restaurant_id", sa.Uuid(), nullable=False),
+        sa.Column("stamps", sa.Integer(), nullable=False),
+        sa.Column("rewards_available", sa.Integer(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "stamps >= 0 AND rewards_available >= 0", name=op.f("ck_stamp_cards_counts_not_negative")
+        ),
+        sa.ForeignKeyConstraint(
+            ["restaurant_id"],
+            ["restaurants.id"],
+            name=op.f("fk_stamp_cards_restaurant_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_stamp_cards_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "restaurant_id", name=op.f("pk_stamp_cards")),
+    )
+    op.create_table(
+        "teams",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.String(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=True),
+        sa.Column("invite_code", sa.String(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_teams_company_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_teams")),
+        sa.UniqueConstraint("company_id", name=op.f("uq_teams_company_id")),
+        sa.UniqueConstraint("invite_code", name=op.f("uq_teams_invite_code")),
+    )
+    op.create_table(
+        "company_members",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("is_admin", sa.Boolean(), nullable=False),
+        sa.Column("meal_plan_id", sa.Uuid(), nullable=True),
+        sa.Column("joined_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_company_members_company_id")),
+        sa.ForeignKeyConstraint(
+            ["meal_plan_id"], ["meal_plans.id"], name=op.f("fk_company_members_meal_plan_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_company_members_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_company_members")),
+    )
+    op.create_index(op.f("ix_company_members_company_id"), "company_members", ["company_id"], unique=False)
+    op.create_index(
+        op.f("ix_company_members_meal_plan_id"), "company_members", ["meal_plan_id"], unique=False
+    )
+    op.create_table(
+        "device_tokens",
+        sa.Column("token", sa.String(), nullable=False),
+        sa.Column(
+            "platform",
+            sa.Enum("ios", "android", name="deviceplatform", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("auth_session_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["auth_session_id"],
+            ["auth_sessions.id"],
+            name=op.f("fk_device_tokens_auth_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_device_tokens_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("token", name=op.f("pk_device_tokens")),
+    )
+    op.create_index(
+        op.f("ix_device_tokens_auth_session_id"), "device_tokens", ["auth_session_id"], unique=False
+    )
+    op.create_index(op.f("ix_device_tokens_user_id"), "device_tokens", ["user_id"], unique=False)
+    op.create_table(
+        "invitations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.String(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("meal_plan_id", sa.Uuid(), nullable=True),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_invitations_company_id")),
+        sa.ForeignKeyConstraint(
+            ["meal_plan_id"], ["meal_plans.id"], name=op.f("fk_invitations_meal_plan_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_invitations")),
+        sa.UniqueConstraint("company_id", "email", name=op.f("uq_invitations_company_id_email")),
+    )
+    op.create_index(op.f("ix_invitations_email"), "invitations", ["email"], unique=False)
+    op.create_table(
         "runs",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("team_id", sa.Uuid(), nullable=True),
@@ -294,61 +477,6 @@ def upgrade() -> None:
     op.create_index(op.f("ix_runs_runner_id"), "runs", ["runner_id"], unique=False)
     op.create_index(op.f("ix_runs_team_id_created_at"), "runs", ["team_id", "created_at"], unique=False)
     op.create_table(
-        "saved_places",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("user_id", sa.Uuid(), nullable=False),
-        sa.Column(
-            "kind", sa.Enum("home", "work", name="placekind", native_enum=False, length=32), nullable=False
-        ),
-        sa.Column("label", sa.String(), nullable=False),
-        sa.Column("address", sa.String(), nullable=False),
-        sa.Column("lat", sa.Float(), nullable=False),
-        sa.Column("lng", sa.Float(), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["user_id"], ["users.id"], name=op.f("fk_saved_places_user_id"), ondelete="CASCADE"
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_saved_places")),
-        sa.UniqueConstraint("user_id", "kind", name=op.f("uq_saved_places_user_id_kind")),
-    )
-    op.create_table(
-        "staff_members",
-        sa.Column("restaurant_id", sa.Uuid(), nullable=False),
-        sa.Column("user_id", sa.Uuid(), nullable=False),
-        sa.Column("is_owner", sa.Boolean(), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["restaurant_id"],
-            ["restaurants.id"],
-            name=op.f("fk_staff_members_restaurant_id"),
-            ondelete="CASCADE",
-        ),
-        sa.ForeignKeyConstraint(
-            ["user_id"], ["users.id"], name=op.f("fk_staff_members_user_id"), ondelete="CASCADE"
-        ),
-        sa.PrimaryKeyConstraint("restaurant_id", "user_id", name=op.f("pk_staff_members")),
-    )
-    op.create_index(op.f("ix_staff_members_user_id"), "staff_members", ["user_id"], unique=False)
-    op.create_table(
-        "stamp_cards",
-        sa.Column("user_id", sa.Uuid(), nullable=False),
-        sa.Column("restaurant_id", sa.Uuid(), nullable=False),
-        sa.Column("stamps", sa.Integer(), nullable=False),
-        sa.Column("rewards_available", sa.Integer(), nullable=False),
-        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
-        sa.CheckConstraint(
-            "stamps >= 0 AND rewards_available >= 0", name=op.f("ck_stamp_cards_counts_not_negative")
-        ),
-        sa.ForeignKeyConstraint(
-            ["restaurant_id"],
-            ["restaurants.id"],
-            name=op.f("fk_stamp_cards_restaurant_id"),
-            ondelete="CASCADE",
-        ),
-        sa.ForeignKeyConstraint(
-            ["user_id"], ["users.id"], name=op.f("fk_stamp_cards_user_id"), ondelete="CASCADE"
-        ),
-        sa.PrimaryKeyConstraint("user_id", "restaurant_id", name=op.f("pk_stamp_cards")),
-    )
-    op.create_table(
         "team_members",
         sa.Column("team_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -364,30 +492,22 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_team_members_user_id"), "team_members", ["user_id"], unique=False)
     op.create_table(
-        "device_tokens",
-        sa.Column("token", sa.String(), nullable=False),
-        sa.Column(
-            "platform",
-            sa.Enum("ios", "android", name="deviceplatform", native_enum=False, length=32),
-            nullable=False,
-        ),
+        "credit_balances",
         sa.Column("user_id", sa.Uuid(), nullable=False),
-        sa.Column("auth_session_id", sa.Uuid(), nullable=False),
+        sa.Column("credit_grant_id", sa.Uuid(), nullable=False),
+        sa.Column("remaining_cents", sa.Integer(), nullable=False),
+        sa.CheckConstraint("remaining_cents >= 0", name=op.f("ck_credit_balances_remaining_not_negative")),
         sa.ForeignKeyConstraint(
-            ["auth_session_id"],
-            ["auth_sessions.id"],
-            name=op.f("fk_device_tokens_auth_session_id"),
+            ["credit_grant_id"], ["credit_grants.id"], name=op.f("fk_credit_balances_credit_grant_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["company_members.user_id"],
+            name=op.f("fk_credit_balances_user_id"),
             ondelete="CASCADE",
         ),
-        sa.ForeignKeyConstraint(
-            ["user_id"], ["users.id"], name=op.f("fk_device_tokens_user_id"), ondelete="CASCADE"
-        ),
-        sa.PrimaryKeyConstraint("token", name=op.f("pk_device_tokens")),
+        sa.PrimaryKeyConstraint("user_id", "credit_grant_id", name=op.f("pk_credit_balances")),
     )
-    op.create_index(
-        op.f("ix_device_tokens_auth_session_id"), "device_tokens", ["auth_session_id"], unique=False
-    )
-    op.create_index(op.f("ix_device_tokens_user_id"), "device_tokens", ["user_id"], unique=False)
     op.create_table(
         "orders",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -580,9 +700,56 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_payment_attempts_payment_method_id"), "payment_attempts", ["payment_method_id"], unique=False
     )
+    op.create_table(
+        "perk_charges",
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column("charge_index", sa.Integer(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("restaurant_id", sa.Uuid(), nullable=False),
+        sa.Column("meal_plan_id", sa.Uuid(), nullable=True),
+        sa.Column("credit_grant_id", sa.Uuid(), nullable=True),
+        sa.Column("spend_date", sa.Date(), nullable=False),
+        sa.Column("debit_cents", sa.Integer(), nullable=False),
+        sa.Column("covered_cents", sa.Integer(), nullable=False),
+        sa.Column("is_billable", sa.Boolean(), nullable=False),
+        sa.CheckConstraint(
+            "debit_cents > 0 AND covered_cents >= debit_cents", name=op.f("ck_perk_charges_amounts_valid")
+        ),
+        sa.CheckConstraint(
+            "num_nonnulls(meal_plan_id, credit_grant_id) = 1", name=op.f("ck_perk_charges_one_source")
+        ),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_perk_charges_company_id")),
+        sa.ForeignKeyConstraint(
+            ["credit_grant_id"], ["credit_grants.id"], name=op.f("fk_perk_charges_credit_grant_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["meal_plan_id"], ["meal_plans.id"], name=op.f("fk_perk_charges_meal_plan_id")
+        ),
+        sa.ForeignKeyConstraint(["order_id"], ["orders.id"], name=op.f("fk_perk_charges_order_id")),
+        sa.ForeignKeyConstraint(
+            ["restaurant_id"], ["restaurants.id"], name=op.f("fk_perk_charges_restaurant_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_perk_charges_user_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("order_id", "charge_index", name=op.f("pk_perk_charges")),
+    )
+    op.create_index(
+        op.f("ix_perk_charges_company_id_spend_date"),
+        "perk_charges",
+        ["company_id", "spend_date"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_perk_charges_user_id_spend_date"), "perk_charges", ["user_id", "spend_date"], unique=False
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_perk_charges_user_id_spend_date"), table_name="perk_charges")
+    op.drop_index(op.f("ix_perk_charges_company_id_spend_date"), table_name="perk_charges")
+    op.drop_table("perk_charges")
     op.drop_index(op.f("ix_payment_attempts_payment_method_id"), table_name="payment_attempts")
     op.drop_index(op.f("ix_payment_attempts_order_id"), table_name="payment_attempts")
     op.drop_index(
@@ -612,15 +779,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_orders_run_id"), table_name="orders")
     op.drop_index(op.f("ix_orders_restaurant_id_due_at"), table_name="orders")
     op.drop_table("orders")
-    op.drop_index(op.f("ix_device_tokens_user_id"), table_name="device_tokens")
-    op.drop_index(op.f("ix_device_tokens_auth_session_id"), table_name="device_tokens")
-    op.drop_table("device_tokens")
+    op.drop_table("credit_balances")
     op.drop_index(op.f("ix_team_members_user_id"), table_name="team_members")
     op.drop_table("team_members")
-    op.drop_table("stamp_cards")
-    op.drop_index(op.f("ix_staff_members_user_id"), table_name="staff_members")
-    op.drop_table("staff_members")
-    op.drop_table("saved_places")
     op.drop_index(op.f("ix_runs_team_id_created_at"), table_name="runs")
     op.drop_index(op.f("ix_runs_runner_id"), table_name="runs")
     op.drop_index(
@@ -630,6 +791,19 @@ def downgrade() -> None:
         op.f("ix_runs_cutoff_at"), table_name="runs", postgresql_where=sa.text("runs.state = 'open'")
     )
     op.drop_table("runs")
+    op.drop_index(op.f("ix_invitations_email"), table_name="invitations")
+    op.drop_table("invitations")
+    op.drop_index(op.f("ix_device_tokens_user_id"), table_name="device_tokens")
+    op.drop_index(op.f("ix_device_tokens_auth_session_id"), table_name="device_tokens")
+    op.drop_table("device_tokens")
+    op.drop_index(op.f("ix_company_members_meal_plan_id"), table_name="company_members")
+    op.drop_index(op.f("ix_company_members_company_id"), table_name="company_members")
+    op.drop_table("company_members")
+    op.drop_table("teams")
+    op.drop_table("stamp_cards")
+    op.drop_index(op.f("ix_staff_members_user_id"), table_name="staff_members")
+    op.drop_table("staff_members")
+    op.drop_table("saved_places")
     op.drop_table("points_balances")
     op.drop_index(
         "uq_payment_methods_default", table_name="payment_methods", postgresql_where=sa.text("is_default")
@@ -643,7 +817,13 @@ def downgrade() -> None:
     op.drop_table("payment_methods")
     op.drop_index(op.f("ix_menu_items_restaurant_id"), table_name="menu_items")
     op.drop_table("menu_items")
+    op.drop_index(op.f("ix_meal_plans_company_id"), table_name="meal_plans")
+    op.drop_table("meal_plans")
+    op.drop_index(op.f("ix_incentives_company_id_restaurant_id"), table_name="incentives")
+    op.drop_table("incentives")
     op.drop_table("favorites")
+    op.drop_index(op.f("ix_credit_grants_company_id"), table_name="credit_grants")
+    op.drop_table("credit_grants")
     op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
     op.drop_table("auth_sessions")
     op.drop_index(
@@ -652,7 +832,6 @@ def downgrade() -> None:
         postgresql_where=sa.text("deletion_requested_at IS NOT NULL"),
     )
     op.drop_table("users")
-    op.drop_table("teams")
     op.drop_index(op.f("ix_sign_in_codes_expires_at"), table_name="sign_in_codes")
     op.drop_table("sign_in_codes")
     op.drop_index(
@@ -666,3 +845,4 @@ def downgrade() -> None:
     op.drop_table("rate_limit_counters")
     op.drop_index(op.f("ix_outbox_tasks_kind_run_at"), table_name="outbox_tasks")
     op.drop_table("outbox_tasks")
+    op.drop_table("companies")

@@ -11,6 +11,8 @@ from swingby.accounts.service import lock_users
 from swingby.adapters.interfaces import MailMessage
 from swingby.core.context import Context
 from swingby.core.locking import lock_rows
+from swingby.memberships.company_members import suspend_solely_administered_company
+from swingby.memberships.models import Invitation
 from swingby.notifications.mail import enqueue_mail
 from swingby.notifications.push import discard_pushes
 from swingby.orders.lifecycle import build_active_condition
@@ -40,6 +42,7 @@ async def purge_deleted_users(context: Context) -> None:
 
 
 async def _purge_user(context: Context, user: User) -> None:
+    await suspend_solely_administered_company(context.session, user)
     await suspend_solely_owned_restaurants(context.session, user)
     await remove_from_all_teams(context.session, user.id)
     await context.session.exec(update(Run).where(col(Run.runner_id) == user.id).values(drop_off_note=""))
@@ -51,6 +54,7 @@ async def _purge_user(context: Context, user: User) -> None:
     await delete_all_payment_methods(context, user)
     await discard_pushes(context.session, user.id)
     await context.session.exec(delete(SignInCode).where(col(SignInCode.email) == user.email))
+    await context.session.exec(delete(Invitation).where(col(Invitation.email) == user.email))
     await context.session.delete(user)
     enqueue_mail(context, MailMessage(user.email, CONFIRMATION_SUBJECT, CONFIRMATION_TEXT))
 

@@ -20,6 +20,7 @@ class NotificationSettings(ApiModel):
     order_ready: bool = True
     order_updates: bool = True
     team_runs: bool = True
+    perks: bool = True
 
 
 class User(Table, table=True):

@@ -29,5 +29,13 @@ async def grant_role(session: AsyncSession, user: User, role: UserRole) -> None:
     publish_account_change(session, user.id)
 
 
+async def revoke_role(session: AsyncSession, user_id: UUID, role: UserRole) -> None:
+    """Make the user a customer if they have role."""
+    for user in await lock_users(session, [user_id]):
+        if user.role is role:
+            user.role = UserRole.CUSTOMER
+            publish_account_change(session, user_id)
+
+
 def publish_account_change(session: AsyncSession, user_id: UUID) -> None:
     publish_event(session, EventType.ACCOUNT, user_id, [user_id])

@@ -13,17 +13,22 @@ def calculate_tax_cents(subtotal_cents: int, tax_rate_percent: Decimal) -> int:
 
 
 def calculate_amounts(
-    lines: Sequence[OrderLine], tax_rate_percent: Decimal, *, reward_value_cents: int
+    lines: Sequence[OrderLine],
+    tax_rate_percent: Decimal,
+    *,
+    usable_credit_cents: int,
+    reward_value_cents: int,
 ) -> OrderAmounts:
     subtotal_cents = sum(line.unit_price_cents * line.quantity for line in lines)
     if subtotal_cents > MAX_SUBTOTAL_CENTS:
         raise OrderTooLargeError(subtotal_cents, MAX_SUBTOTAL_CENTS)
     tax_cents = calculate_tax_cents(subtotal_cents, tax_rate_percent)
-    stamp_reward_cents = min(reward_value_cents, subtotal_cents + tax_cents)
+    perk_credit_cents = min(usable_credit_cents, subtotal_cents + tax_cents)
+    stamp_reward_cents = min(reward_value_cents, subtotal_cents + tax_cents - perk_credit_cents)
     return OrderAmounts(
         subtotal_cents=subtotal_cents,
         tax_cents=tax_cents,
-        perk_credit_cents=0,
+        perk_credit_cents=perk_credit_cents,
         stamp_reward_cents=stamp_reward_cents,
-        total_cents=subtotal_cents + tax_cents - stamp_reward_cents,
+        total_cents=subtotal_cents + tax_cents - perk_credit_cents - stamp_reward_cents,
     )

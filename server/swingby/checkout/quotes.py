@@ -12,6 +12,7 @@ from swingby.core.errors import NotFoundError
 from swingby.menus.service import get_menu_items_by_id
 from swingby.orders.schemas import OrderAmounts, OrderLine, OrderState
 from swingby.orders.service import lock_order
+from swingby.perks.funding import Funding, describe_funding, find_funding
 from swingby.restaurants.availability import require_taking_orders
 from swingby.restaurants.models import Restaurant
 from swingby.rewards.stamps import get_reward_count
@@ -26,6 +27,7 @@ class Quote:
     amounts: OrderAmounts
     pickup_times: PickupTimes
     rewards_available: int
+    funding: Funding | None
 
 
 async def build_quote(
@@ -47,13 +49,15 @@ async def build_quote(
         cart.lines, items_by_id, pickup_times.promised_at.astimezone(restaurant.zone_info)
     )
     rewards_available = await get_reward_count(context.session, user.id, restaurant.id)
+    funding = await find_funding(context, user.id, restaurant.id)
     uses_reward = cart.use_stamp_reward and rewards_available > 0
     amounts = calculate_amounts(
         lines,
         restaurant.tax_rate_percent,
+        usable_credit_cents=funding.usable_cents if funding else 0,
         reward_value_cents=restaurant.reward_value_cents if uses_reward else 0,
     )
-    return Quote(lines, amounts, pickup_times, rewards_available)
+    return Quote(lines, amounts, pickup_times, rewards_available, funding)
 
 
 async def quote_cart(context: Context, user: User, cart: QuoteRequest) -> QuoteResponse:
@@ -70,6 +74,7 @@ async def quote_cart(context: Context, user: User, cart: QuoteRequest) -> QuoteR
         lines=quote.lines,
         promised_at=quote.pickup_times.promised_at,
         rewards_available=quote.rewards_available,
+        perk=describe_funding(quote.funding) if quote.funding else None,
     )
 
 

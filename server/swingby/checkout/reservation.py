@@ -57,7 +57,7 @@ async def reserve_order(context: Context, user: User, request: OrderCreate) -> R
         run.pickup_code if run else await allocate_pickup_code(context, restaurant.id, request.pickup_code)
     )
     order = await _write_order(context, user, order, quote, request, pickup_code)
-    await reserve_discounts(context, order)
+    await reserve_discounts(context, order, quote.funding)
 
     if order.total_cents == 0:
         await mark_order_placed(context, order)

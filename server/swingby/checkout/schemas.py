@@ -9,6 +9,7 @@ from swingby.core.field_types import Timestamp, constrain_text
 from swingby.core.schemas import ApiModel
 from swingby.menus.schemas import MAX_GROUPS_PER_ITEM, MAX_OPTIONS_PER_GROUP
 from swingby.orders.schemas import OrderAmounts, OrderLine, PickupCode
+from swingby.perks.schemas import QuotePerk
 
 
 class CartLine(ApiModel):
@@ -44,6 +45,7 @@ class QuoteResponse(OrderAmounts):
     lines: list[OrderLine] = Field(description="The cart's lines, in order, at current prices.")
     promised_at: datetime
     rewards_available: int
+    perk: QuotePerk | None = Field(description="Null for a user with no meal plan and no one-off credit.")
 
 
 class LineUnavailableReason(StrEnum):

@@ -4,13 +4,15 @@ from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 MEGABYTE = 1024 * 1024
 MAX_JSON_BYTES = 1 * MEGABYTE
+MAX_IMPORT_BYTES = 5 * MEGABYTE
 MAX_UPLOAD_BYTES = 10 * MEGABYTE
+IMPORT_PATH_SUFFIXES = ("/invitations",)
 
 
-def _get_max_body_bytes(headers: Headers) -> int:
+def _get_max_body_bytes(path: str, headers: Headers) -> int:
     if headers.get("content-type", "").lower().startswith("multipart/form-data"):
         return MAX_UPLOAD_BYTES
-    return MAX_JSON_BYTES
+    return MAX_IMPORT_BYTES if path.endswith(IMPORT_PATH_SUFFIXES) else MAX_JSON_BYTES
 
 
 class BodyLimitMiddleware:
@@ -28,7 +30,7 @@ class BodyLimitMiddleware:
             return
 
         headers = Headers(scope=scope)
-        max_bytes = _get_max_body_bytes(headers)
+        max_bytes = _get_max_body_bytes(scope["path"], headers)
         declared_bytes = int(headers.get("content-length", 0))
         received_bytes = 0
 

@@ -14,7 +14,9 @@ RECIPIENTS_PER_MESSAGE = 100
 
 class EventType(StrEnum):
     ACCOUNT = "account"
+    COMPANY = "company"
     ORDER = "order"
+    PERKS = "perks"
     QUEUE = "queue"
     REWARDS = "rewards"
     RUN = "run"

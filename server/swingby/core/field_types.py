@@ -1,11 +1,19 @@
 """Validated field types that several packages share."""
 
-from datetime import UTC, datetime
+from datetime import UTC, date, datetime
 from functools import cache
 from typing import Annotated
 from zoneinfo import available_timezones
 
-from pydantic import AfterValidator, AwareDatetime, EmailStr, Field, StringConstraints
+from pydantic import (
+    AfterValidator,
+    AwareDatetime,
+    EmailStr,
+    Field,
+    StringConstraints,
+    TypeAdapter,
+    ValidationError,
+)
 
 MAX_AMOUNT_CENTS = 1_000_000
 
@@ -54,3 +62,14 @@ TimeZoneName = Annotated[str, constrain_line(64), AfterValidator(_validate_time_
 Timestamp = Annotated[
     AwareDatetime, Field(ge=datetime(2000, 1, 1, tzinfo=UTC), le=datetime(2200, 1, 1, tzinfo=UTC))
 ]
+CalendarDate = Annotated[date, Field(ge=date(2000, 1, 1), le=date(2200, 1, 1))]
+
+_EMAIL_ADDRESS_ADAPTER = TypeAdapter(EmailAddress)
+
+
+def parse_email_address(text: str) -> str | None:
+    """Return text as a normalized address, or None if it is not one."""
+    try:
+        return _EMAIL_ADDRESS_ADAPTER.validate_python(text)
+    except ValidationError:
+        return None

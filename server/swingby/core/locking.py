@@ -13,7 +13,7 @@ async def lock_rows(
     """Run statement FOR NO KEY UPDATE, and refresh the instances that the session already holds.
 
     To prevent deadlocks, every transaction locks in this order:
-    restaurant, team, run, orders by id, users by id.
+    company, restaurant, team, run, orders by id, users by id.
     """
     locking_statement = statement.with_for_update(key_share=True, skip_locked=skip_locked).execution_options(
         populate_existing=True

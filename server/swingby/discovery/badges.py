@@ -6,7 +6,10 @@ from sqlalchemy import Uuid, bindparam, exists, func, select
 from sqlmodel import col
 
 from swingby.accounts.models import User
+from swingby.companies.models import Company, CompanyMember
+from swingby.core.approval import ApprovalStatus
 from swingby.discovery.models import Favorite
+from swingby.perks.incentives import select_bonus_percent
 from swingby.restaurants.models import Restaurant
 from swingby.rewards.models import StampCard
 
@@ -15,8 +18,15 @@ NEW_RESTAURANT_DURATION = timedelta(days=30)
 _USER_ID = bindparam("user_id", type_=Uuid)
 _IS_OWN_FAVORITE = (col(Favorite.user_id) == _USER_ID) & (col(Favorite.restaurant_id) == Restaurant.id)
 _IS_OWN_STAMP_CARD = (col(StampCard.user_id) == _USER_ID) & (col(StampCard.restaurant_id) == Restaurant.id)
+_OWN_COMPANY_ID = (
+    select(col(Company.id))
+    .join(CompanyMember)
+    .where(col(CompanyMember.user_id) == _USER_ID, col(Company.status) == ApprovalStatus.APPROVED)
+    .scalar_subquery()
+)
 
 BADGE_COLUMNS = (
+    select_bonus_percent(_OWN_COMPANY_ID, col(Restaurant.id), bindparam("now")).label("bonus_percent"),
     (col(Restaurant.created_at) > bindparam("new_since")).label("is_new"),
     exists().where(_IS_OWN_FAVORITE).label("is_favorite"),
     *(
@@ -29,4 +39,4 @@ BADGE_COLUMNS = (
 
 
 def build_badge_parameters(user: User, now: datetime) -> dict[str, object]:
-    return {"user_id": user.id, "new_since": now - NEW_RESTAURANT_DURATION}
+    return {"user_id": user.id, "now": now, "new_since": now - NEW_RESTAURANT_DURATION}

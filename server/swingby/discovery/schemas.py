@@ -28,6 +28,7 @@ class RestaurantBadges(ApiModel):
     is_favorite: bool
     stamps: int
     rewards_available: int
+    bonus_percent: int = Field(description="The incentive of the user's company, or 0.")
 
 
 class MatchingMenuItem(ApiModel):

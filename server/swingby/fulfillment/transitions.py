@@ -14,6 +14,7 @@ from swingby.orders.models import Order
 from swingby.orders.schemas import OrderState, RejectionCause
 from swingby.orders.service import enqueue_payment_release
 from swingby.payments.attempts import settle_attempts
+from swingby.perks.funding import mark_credit_billable
 from swingby.restaurants.models import Restaurant
 from swingby.rewards.stamps import add_stamp
 
@@ -23,6 +24,8 @@ async def apply_acceptance(context: Context, order: Order, restaurant: Restauran
     now = context.now
     transition_order(order, OrderState.ACCEPTED, now)
     order.promised_at = max(now + timedelta(minutes=prep_minutes), order.pickup_at or now)
+    if order.perk_credit_cents:
+        await mark_credit_billable(context.session, order.id)
     if order.payment_attempt_id:
         await settle_attempts(context, [order.payment_attempt_id])
     await enqueue_push(

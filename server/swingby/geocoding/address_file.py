@@ -1,4 +1,4 @@
-"""Reads an OpenAddresses CSV file row by row."""
+"""Reads an OpenAddresses CSV file row by row; read_table would hold its millions of rows in memory."""
 
 import csv
 import re
@@ -9,16 +9,13 @@ from itertools import islice
 from pathlib import Path
 from typing import NamedTuple
 
-import charset_normalizer
-
 from swingby.geocoding.address_import import AddressRow
 from swingby.geocoding.errors import InvalidAddressFileError
 from swingby.geocoding.search_keys import parse_number_value
+from swingby.spreadsheets.reading import DELIMITERS, MAX_HEADER_ROW_COUNT, decode_text
 
 REQUIRED_COLUMNS = ("LON", "LAT", "NUMBER", "STREET")
 COLUMNS = (*REQUIRED_COLUMNS, "CITY", "REGION", "POSTCODE")
-DELIMITERS = ",;\t|"
-MAX_HEADER_LINE_NUMBER = 20
 MAX_FIELD_LENGTH = 100
 
 
@@ -37,7 +34,7 @@ class Header(NamedTuple):
 
 
 def detect_encoding(path: Path) -> str:
-    match = charset_normalizer.from_path(path, cp_isolation=["utf_8", "utf_16", "cp1252"]).best()
+    match = decode_text(path.read_bytes())
     if match is None:
         raise InvalidAddressFileError(
             f"{path} is not UTF-8, UTF-16 or Windows-1252 text; extract an archive, or save a workbook as CSV"
@@ -48,7 +45,7 @@ def detect_encoding(path: Path) -> str:
 def _read_header(lines: Iterator[str]) -> Header:
     """Consume lines up to and including the first one that names every required column."""
     fewest_missing_columns = list(REQUIRED_COLUMNS)
-    for line_number, line in enumerate(islice(lines, MAX_HEADER_LINE_NUMBER), start=1):
+    for line_number, line in enumerate(islice(lines, MAX_HEADER_ROW_COUNT), start=1):
         for delimiter in DELIMITERS:
             column_names = [name.replace('"', "").strip().upper() for name in line.split(delimiter)]
             missing_columns = [name for name in REQUIRED_COLUMNS if name not in column_names]
@@ -56,7 +53,7 @@ def _read_header(lines: Iterator[str]) -> Header:
                 return Header(line_number, delimiter, column_names)
             fewest_missing_columns = min(fewest_missing_columns, missing_columns, key=len)
     raise InvalidAddressFileError(
-        f"no OpenAddresses CSV header in the first {MAX_HEADER_LINE_NUMBER} lines; "
+        f"no OpenAddresses CSV header in the first {MAX_HEADER_ROW_COUNT} lines; "
         f"missing columns: {', '.join(fewest_missing_columns)}"
     )
 

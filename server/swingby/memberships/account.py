@@ -1,12 +1,19 @@
 from swingby.accounts.models import User
 from swingby.accounts.schemas import UserResponse, UserUpdate
 from swingby.accounts.service import lock_acting_user, publish_account_change
+from swingby.companies.access import find_employment
+from swingby.companies.schemas import CompanySummary
 from swingby.core.context import Context
 from swingby.memberships.schemas import AccountResponse
 
 
 async def get_account(context: Context, user: User) -> AccountResponse:
-    return AccountResponse(**UserResponse.read_fields(user), currency=context.settings.currency)
+    employment = await find_employment(context.session, user.id)
+    return AccountResponse(
+        **UserResponse.read_fields(user),
+        currency=context.settings.currency,
+        company=CompanySummary.model_validate(employment.company) if employment else None,
+    )
 
 
 async def update_account(context: Context, user: User, request: UserUpdate) -> AccountResponse:

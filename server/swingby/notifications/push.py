@@ -13,7 +13,7 @@ from swingby.adapters.interfaces import PushMessage
 from swingby.core.context import Context
 from swingby.notifications.models import DeviceToken
 from swingby.outbox.models import OutboxTask
-from swingby.outbox.service import TaskPayload, enqueue_task
+from swingby.outbox.service import TaskPayload, enqueue_tasks
 
 # After a longer gateway outage, a push would describe a state that is out of date.
 PUSH_LIFETIME = timedelta(hours=1)
@@ -25,6 +25,7 @@ class PushCategory(StrEnum):
     ORDER_READY = "order_ready"
     ORDER_UPDATES = "order_updates"
     TEAM_RUNS = "team_runs"
+    PERKS = "perks"
 
 
 class SendPushTask(TaskPayload):
@@ -49,10 +50,12 @@ async def enqueue_push(
         .where(col(User.id).in_(user_ids))
     )
     expires_at = context.now + PUSH_LIFETIME
-    for user_id, notification_settings, token in await context.session.exec(statement):
-        if getattr(notification_settings, category):
-            task = SendPushTask(user_id=user_id, token=token, message=message, expires_at=expires_at)
-            enqueue_task(context, task)
+    tasks = [
+        SendPushTask(user_id=user_id, token=token, message=message, expires_at=expires_at)
+        for user_id, notification_settings, token in await context.session.exec(statement)
+        if getattr(notification_settings, category)
+    ]
+    await enqueue_tasks(context, tasks)
 
 
 async def discard_pushes(session: AsyncSession, user_id: UUID) -> None:

@@ -3,7 +3,8 @@ from typing import ClassVar
 from uuid import UUID
 
 from pydantic import BaseModel
-from sqlmodel import col, select, update
+from pydantic_core import to_json
+from sqlmodel import col, select, text, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from swingby.core.context import Context
@@ -12,6 +13,11 @@ from swingby.core.pubsub import notify_on_commit
 from swingby.outbox.models import OutboxTask
 
 OUTBOX_CHANNEL = "outbox"
+
+_INSERT_TASKS = text(
+    "INSERT INTO outbox_tasks (id, kind, payload, run_at, attempt_count, created_at) "
+    "SELECT gen_random_uuid(), :kind, jsonb_array_elements(CAST(:payloads AS jsonb)), :now, 0, :now"
+)
 
 
 class TaskPayload(BaseModel):
@@ -26,6 +32,18 @@ def enqueue_task(context: Context, payload: TaskPayload) -> None:
         OutboxTask(kind=payload.kind, payload=payload.model_dump(mode="json"), run_at=now, created_at=now)
     )
     notify_on_commit(context.session, OUTBOX_CHANNEL, payload.kind)
+
+
+async def enqueue_tasks(context: Context, payloads: Sequence[TaskPayload]) -> None:
+    """Enqueue any number of payloads of one kind in a single statement."""
+    if not payloads:
+        return
+    kind = payloads[0].kind
+    connection = await context.session.connection()
+    await connection.execute(
+        _INSERT_TASKS, {"kind": kind, "payloads": to_json(payloads).decode(), "now": context.now}
+    )
+    notify_on_commit(context.session, OUTBOX_CHANNEL, kind)
 
 
 async def list_failing_tasks(session: AsyncSession) -> Sequence[OutboxTask]:

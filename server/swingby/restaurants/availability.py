@@ -2,9 +2,10 @@ from datetime import datetime, timedelta
 from typing import Protocol
 
 from swingby.core.approval import ApprovalStatus
+from swingby.core.dates import ONE_DAY
 from swingby.restaurants.errors import RestaurantUnavailableError
 from swingby.restaurants.models import Restaurant
-from swingby.restaurants.opening_hours import ONE_DAY, Opening, Schedule, find_next_opening
+from swingby.restaurants.opening_hours import Opening, Schedule, find_next_opening
 from swingby.restaurants.schemas import Availability, UnavailableReason
 
 

@@ -1,12 +1,13 @@
 """Turns weekly opening hours, in local time, into intervals of absolute time."""
 
 from dataclasses import dataclass
-from datetime import UTC, date, datetime, time, timedelta
+from datetime import UTC, date, datetime, time
 from functools import lru_cache
 from zoneinfo import ZoneInfo
 
 from pydantic import ConfigDict, TypeAdapter
 
+from swingby.core.dates import ONE_DAY
 from swingby.core.field_types import ClockTime, IsoWeekday
 from swingby.core.schemas import ApiModel
 
@@ -14,7 +15,6 @@ from swingby.core.schemas import ApiModel
 LOOKAHEAD_DAYS = 8
 SCHEDULE_CACHE_SIZE = 1024
 END_OF_DAY = "23:59"
-ONE_DAY = timedelta(days=1)
 
 
 class OpeningHours(ApiModel):

@@ -11,6 +11,7 @@ class Team(Table, table=True):
 
     id: UUID = Field(default_factory=uuid4, primary_key=True)
     name: str
+    company_id: UUID | None = Field(default=None, foreign_key="companies.id", unique=True)
     invite_code: str = Field(unique=True)
     created_at: datetime
 

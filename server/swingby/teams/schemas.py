@@ -27,6 +27,7 @@ class TeamJoinRequest(ApiModel):
 class TeamFields(ApiModel):
     id: UUID
     name: str
+    company_id: UUID | None
     invite_code: str
 
 

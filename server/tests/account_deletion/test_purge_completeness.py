@@ -4,6 +4,7 @@ import pytest
 
 from swingby.all_tables import metadata
 from tests.support.account_deletion import purge_user
+from tests.support.companies import create_company
 from tests.support.orders import build_line, complete_order, place_order
 from tests.support.responses import read_json
 from tests.support.restaurants import ORIGIN, create_restaurant, update_restaurant
@@ -15,13 +16,16 @@ MARKER = "zebulon"
 
 
 @pytest.fixture
-async def user_with_all_records(app, anonymous_client, owner, customer, restaurant, menu_item):
+async def user_with_all_records(app, anonymous_client, owner, customer, restaurant, menu_item, company):
     client = await create_user_client(app, MARKER, f"{MARKER}@example.com")
     read_json(await anonymous_client.post("/auth/code", json={"email": client.email}))
     read_json(await client.put("/account/places/home", json=ORIGIN | {"address": f"1 {MARKER} St"}))
     read_json(await client.put(f"/restaurants/{restaurant['id']}/favorite"))
     await add_card(client, providerRef=f"fake_4242_{MARKER}")
     await create_restaurant(client)
+    await company.add_member(client, await company.create_meal_plan())
+    await company.grant_credit(client)
+    await (await create_company(customer)).invite_people(client.email)
     await update_restaurant(owner, restaurant, loyaltyEnabled=True)
     await complete_order(
         owner, await place_order(client, menu_item, lines=[build_line(menu_item, note=MARKER)])

@@ -1,6 +1,10 @@
 import { ACCOUNT_ROUTES } from "./account";
 import { CHECKOUT_ROUTES } from "./checkout";
+import { COMPANY_ROUTES } from "./company";
+import { COMPANY_PEOPLE_ROUTES } from "./companyPeople";
+import { COMPANY_PERK_ROUTES } from "./companyPerks";
 import { ORDER_ROUTES } from "./orders";
+import { PERK_ROUTES } from "./perks";
 import { RESTAURANT_ROUTES } from "./restaurants";
 import { REWARD_ROUTES } from "./rewards";
 import { RUN_ROUTES } from "./runs";
@@ -20,7 +24,11 @@ import { WALLET_ROUTES } from "./wallet";
 export const SIGNED_IN_ROUTES = [
 	...ACCOUNT_ROUTES,
 	...CHECKOUT_ROUTES,
+	...COMPANY_ROUTES,
+	...COMPANY_PEOPLE_ROUTES,
+	...COMPANY_PERK_ROUTES,
 	...ORDER_ROUTES,
+	...PERK_ROUTES,
 	...RESTAURANT_ROUTES,
 	...REWARD_ROUTES,
 	...RUN_ROUTES,

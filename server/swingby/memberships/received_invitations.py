@@ -1,0 +1,63 @@
+"""The invited person's side of invitations."""
+
+from uuid import UUID
+
+from sqlmodel import col, delete, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from swingby.accounts.models import User
+from swingby.accounts.service import publish_account_change
+from swingby.companies.models import Company
+from swingby.companies.service import lock_company, publish_to_admins
+from swingby.core.context import Context
+from swingby.core.errors import NotFoundError
+from swingby.memberships.company_members import add_company_member
+from swingby.memberships.models import Invitation
+from swingby.memberships.schemas import ReceivedInvitation
+from swingby.perks.models import MealPlan
+from swingby.perks.schemas import MealPlanFields
+
+
+async def list_received_invitations(session: AsyncSession, user: User) -> list[ReceivedInvitation]:
+    statement = (
+        select(Invitation, Company.name, MealPlan)
+        .join(Company, col(Company.id) == Invitation.company_id)
+        .outerjoin(MealPlan, col(MealPlan.id) == Invitation.meal_plan_id)
+        .where(Invitation.email == user.email)
+        .order_by(col(Invitation.sent_at).desc())
+    )
+    return [
+        ReceivedInvitation(
+            **invitation.model_dump(),
+            inviter_name=inviter_name,
+            meal_plan=MealPlanFields.model_validate(plan) if plan else None,
+        )
+        for invitation, inviter_name, plan in await session.exec(statement)
+    ]
+
+
+async def accept_invitation(context: Context, user: User, invitation_id: UUID) -> None:
+    invitation = await _consume_invitation(context.session, user, invitation_id)
+    company = await context.session.get_one(Company, invitation.company_id)
+    await add_company_member(context, company, user, meal_plan_id=invitation.meal_plan_id)
+    await context.session.commit()
+
+
+async def decline_invitation(session: AsyncSession, user: User, invitation_id: UUID) -> None:
+    await _consume_invitation(session, user, invitation_id)
+    await session.commit()
+
+
+async def _consume_invitation(session: AsyncSession, user: User, invitation_id: UUID) -> Invitation:
+    """Lock the inviter and delete the invitation, unless it was withdrawn in the meantime."""
+    invitation = await session.get(Invitation, invitation_id)
+    if invitation is None or invitation.email != user.email:
+        raise NotFoundError("invitation", invitation_id)
+    await lock_company(session, invitation.company_id)
+    await publish_to_admins(session, invitation.company_id)
+
+    result = await session.exec(delete(Invitation).where(col(Invitation.id) == invitation_id))
+    if result.rowcount == 0:
+        raise NotFoundError("invitation", invitation_id)
+    publish_account_change(session, user.id)
+    return invitation

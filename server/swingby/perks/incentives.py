@@ -1,0 +1,79 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, func, select
+from sqlalchemy.orm import Mapped
+from sqlmodel import col, delete
+
+from swingby.accounts.models import User
+from swingby.companies.models import Company
+from swingby.companies.service import publish_to_members
+from swingby.core.context import Context
+from swingby.core.dates import get_end_of_day, get_local_date
+from swingby.core.errors import NotFoundError
+from swingby.core.rows import AnySelect, fetch_rows
+from swingby.perks.errors import DateInPastError
+from swingby.perks.models import Incentive
+from swingby.perks.schemas import IncentiveCreate, IncentiveResponse
+from swingby.restaurants.access import get_visible_restaurant
+from swingby.restaurants.models import IS_LISTED, Restaurant
+from swingby.restaurants.schemas import RestaurantSummary
+from swingby.restaurants.summary_column import RESTAURANT_SUMMARY_COLUMN
+
+
+def select_bonus_percent(
+    company_id: UUID | ColumnElement[UUID],
+    restaurant_id: UUID | Mapped[UUID],
+    now: datetime | ColumnElement[datetime],
+) -> AnySelect:
+    """Select the highest of the current incentives, or 0."""
+    return select(func.coalesce(func.max(Incentive.bonus_percent), 0)).where(
+        col(Incentive.company_id) == company_id,
+        col(Incentive.restaurant_id) == restaurant_id,
+        col(Incentive.expires_at) > now,
+    )
+
+
+async def get_bonus_percent(context: Context, company_id: UUID, restaurant_id: UUID) -> int:
+    [row] = await fetch_rows(context.session, select_bonus_percent(company_id, restaurant_id, context.now))
+    return int(row[0])
+
+
+async def list_incentives(context: Context, company_id: UUID) -> list[IncentiveResponse]:
+    """Return the current incentives, highest bonus first."""
+    statement: AnySelect = (
+        select(Incentive, RESTAURANT_SUMMARY_COLUMN)
+        .join_from(Incentive, Restaurant)
+        .where(col(Incentive.company_id) == company_id, col(Incentive.expires_at) > context.now, IS_LISTED)
+        .order_by(col(Incentive.bonus_percent).desc(), col(Incentive.ends_at).desc())
+    )
+    return [IncentiveResponse.model_validate(row) for row in await fetch_rows(context.session, statement)]
+
+
+async def create_incentive(
+    context: Context, admin: User, company: Company, request: IncentiveCreate
+) -> IncentiveResponse:
+    restaurant = await get_visible_restaurant(context, admin, request.restaurant_id)
+    today = get_local_date(context.now, company.time_zone)
+    if request.ends_at < today:
+        raise DateInPastError("endsAt", request.ends_at, today)
+
+    incentive = Incentive(
+        **dict(request), company_id=company.id, expires_at=get_end_of_day(request.ends_at, company.time_zone)
+    )
+    context.session.add(incentive)
+    await publish_to_members(context.session, company.id)
+    await context.session.commit()
+    return IncentiveResponse(
+        **dict(request), id=incentive.id, restaurant=RestaurantSummary.model_validate(restaurant)
+    )
+
+
+async def delete_incentive(context: Context, company: Company, incentive_id: UUID) -> None:
+    result = await context.session.exec(
+        delete(Incentive).where(col(Incentive.id) == incentive_id, col(Incentive.company_id) == company.id)
+    )
+    if result.rowcount == 0:
+        raise NotFoundError("incentive", incentive_id)
+    await publish_to_members(context.session, company.id)
+    await context.session.commit()

@@ -1,0 +1,116 @@
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlmodel import col, func, select, update
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from swingby.companies.models import Company, CompanyMember
+from swingby.companies.service import lock_member_ids, publish_to_admins, publish_to_members
+from swingby.core.context import Context
+from swingby.core.errors import NotFoundError
+from swingby.core.field_types import MAX_AMOUNT_CENTS
+from swingby.core.sql import build_any_condition
+from swingby.perks.models import MealPlan
+from swingby.perks.periods import count_max_periods_per_month
+from swingby.perks.schemas import (
+    CostEstimate,
+    CostEstimateQuery,
+    MealPlanCreate,
+    MealPlanFields,
+    MealPlanResponse,
+    MealPlanUpdate,
+    PlanAssignment,
+)
+from swingby.restaurants.models import IS_LISTED, Restaurant
+from swingby.restaurants.schemas import RestaurantSummary
+
+
+async def get_meal_plan(session: AsyncSession, company_id: UUID, meal_plan_id: UUID) -> MealPlan:
+    plan = await session.get(MealPlan, meal_plan_id)
+    if plan is None or plan.company_id != company_id:
+        raise NotFoundError("meal plan", meal_plan_id)
+    return plan
+
+
+async def list_plans_with_member_counts(
+    session: AsyncSession, company_id: UUID
+) -> Sequence[tuple[MealPlan, int]]:
+    member_count = select(func.count()).where(CompanyMember.meal_plan_id == MealPlan.id).scalar_subquery()
+    statement = select(MealPlan, member_count).where(MealPlan.company_id == company_id)
+    return (await session.exec(statement.order_by(col(MealPlan.created_at)))).all()
+
+
+async def list_plan_restaurants(session: AsyncSession, *plans: MealPlan) -> list[RestaurantSummary]:
+    restaurant_ids = {restaurant_id for plan in plans for restaurant_id in plan.restaurant_ids}
+    statement = select(Restaurant).where(build_any_condition(col(Restaurant.id), restaurant_ids), IS_LISTED)
+    return [
+        RestaurantSummary.model_validate(row)
+        for row in await session.exec(statement.order_by(col(Restaurant.name)))
+    ]
+
+
+async def list_meal_plans(session: AsyncSession, company_id: UUID) -> list[MealPlanResponse]:
+    rows = await list_plans_with_member_counts(session, company_id)
+    restaurants = await list_plan_restaurants(session, *(plan for plan, _ in rows))
+    return [
+        MealPlanResponse(
+            **MealPlanFields.read_fields(plan),
+            restaurants=[restaurant for restaurant in restaurants if restaurant.id in plan.restaurant_ids],
+            member_count=member_count,
+            max_monthly_cents=_calculate_max_monthly_cents(plan, member_count),
+        )
+        for plan, member_count in rows
+    ]
+
+
+async def create_meal_plan(context: Context, company: Company, request: MealPlanCreate) -> MealPlanResponse:
+    plan = MealPlan(**dict(request), company_id=company.id, created_at=context.now)
+    context.session.add(plan)
+    return await _save_plan(context.session, plan)
+
+
+async def update_meal_plan(
+    session: AsyncSession, company: Company, meal_plan_id: UUID, request: MealPlanUpdate
+) -> MealPlanResponse:
+    plan = await get_meal_plan(session, company.id, meal_plan_id)
+    plan.sqlmodel_update(request.get_provided_fields())
+    return await _save_plan(session, plan)
+
+
+async def _save_plan(session: AsyncSession, plan: MealPlan) -> MealPlanResponse:
+    await publish_to_members(session, plan.company_id)
+    await session.commit()
+    return next(
+        response for response in await list_meal_plans(session, plan.company_id) if response.id == plan.id
+    )
+
+
+async def assign_meal_plan(session: AsyncSession, company: Company, request: PlanAssignment) -> None:
+    if request.meal_plan_id:
+        await get_meal_plan(session, company.id, request.meal_plan_id)
+    member_ids = await lock_member_ids(session, company.id, request.user_ids)
+    await session.exec(
+        update(CompanyMember)
+        .where(build_any_condition(col(CompanyMember.user_id), member_ids))
+        .values(meal_plan_id=request.meal_plan_id)
+    )
+    await publish_to_admins(session, company.id, *member_ids)
+    await session.commit()
+
+
+def _calculate_max_monthly_cents(plan: MealPlan | CostEstimateQuery, member_count: int) -> int:
+    return plan.amount_cents * count_max_periods_per_month(plan.period, plan.allowed_days) * member_count
+
+
+def estimate_cost(query: CostEstimateQuery) -> CostEstimate:
+    periods_per_month = count_max_periods_per_month(query.period, query.allowed_days)
+    suggested_amount_cents = None
+    if query.budget_cents is not None:
+        suggested_amount_cents = min(
+            query.budget_cents // (periods_per_month * query.member_count), MAX_AMOUNT_CENTS
+        )
+    return CostEstimate(
+        periods_per_month=periods_per_month,
+        max_monthly_cents=_calculate_max_monthly_cents(query, query.member_count),
+        suggested_amount_cents=suggested_amount_cents,
+    )

@@ -1,0 +1,1 @@
+export const COMPANY_PERK_ROUTES = [];
