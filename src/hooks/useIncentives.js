@@ -1,0 +1,34 @@
+import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
+
+import { createIncentive, deleteIncentive, listIncentives } from "../services/api/incentives";
+import { invalidateQueriesForEvent } from "./useLiveEvents";
+import { useServices } from "./useServices";
+
+export function useIncentivesQuery(companyId) {
+	const { apiClient } = useServices();
+	return useQuery({
+		queryKey: ["incentives", companyId],
+		queryFn: () => listIncentives(apiClient, companyId),
+		meta: { invalidatedBy: [{ type: "company", id: companyId }] },
+	});
+}
+
+/** Variables: an IncentiveCreate. */
+export function useCreateIncentiveMutation(companyId) {
+	const { apiClient } = useServices();
+	return useCompanyMutation(companyId, (fields) => createIncentive(apiClient, companyId, fields));
+}
+
+/** Variables: the incentive's id. */
+export function useDeleteIncentiveMutation(companyId) {
+	const { apiClient } = useServices();
+	return useCompanyMutation(companyId, (id) => deleteIncentive(apiClient, companyId, id));
+}
+
+function useCompanyMutation(companyId, mutationFn) {
+	const queryClient = useQueryClient();
+	return useMutation({
+		mutationFn,
+		onSuccess: () => invalidateQueriesForEvent(queryClient, { type: "company", id: companyId }),
+	});
+}

@@ -1,0 +1,55 @@
+import { keepPreviousData, useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
+
+import {
+	createMealPlan,
+	estimateMealPlanCost,
+	listMealPlans,
+	updateMealPlan,
+} from "../services/api/mealPlans";
+import { invalidateQueriesForEvent } from "./useLiveEvents";
+import { useServices } from "./useServices";
+
+const mealPlanKeys = {
+	list: (companyId) => ["mealPlans", companyId, "list"],
+	estimate: (companyId, parameters) => ["mealPlans", companyId, "estimate", parameters],
+};
+
+export function useMealPlansQuery(companyId) {
+	const { apiClient } = useServices();
+	return useQuery({
+		queryKey: mealPlanKeys.list(companyId),
+		queryFn: () => listMealPlans(apiClient, companyId),
+		meta: { invalidatedBy: [{ type: "company", id: companyId }] },
+	});
+}
+
+/**
+ * The data includes its `parameters`, because the previous estimate stays visible during a request.
+ * @param {string} companyId
+ * @param {import("../services/api/mealPlans").CostEstimateQuery | null} parameters Null disables it.
+ */
+export function useCostEstimateQuery(companyId, parameters) {
+	const { apiClient } = useServices();
+	return useQuery({
+		queryKey: mealPlanKeys.estimate(companyId, parameters),
+		queryFn: async () => ({
+			...parameters,
+			...(await estimateMealPlanCost(apiClient, companyId, parameters)),
+		}),
+		enabled: parameters !== null,
+		placeholderData: keepPreviousData,
+	});
+}
+
+/** Variables: the changed fields or, without `mealPlanId`, all fields of a new plan. */
+export function useSaveMealPlanMutation(companyId, mealPlanId) {
+	const { apiClient } = useServices();
+	const queryClient = useQueryClient();
+	return useMutation({
+		mutationFn: (fields) =>
+			mealPlanId
+				? updateMealPlan(apiClient, companyId, mealPlanId, fields)
+				: createMealPlan(apiClient, companyId, fields),
+		onSuccess: () => invalidateQueriesForEvent(queryClient, { type: "company", id: companyId }),
+	});
+}
