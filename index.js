@@ -3,6 +3,8 @@ import Constants from "expo-constants";
 
 import App from "./src/App";
 import { createCardVault } from "./src/services/adapters/cardVault";
+import DatePicker from "./src/services/adapters/DatePicker";
+import { fileService } from "./src/services/adapters/fileService";
 import { locationService } from "./src/services/adapters/locationService";
 import MapView from "./src/services/adapters/MapView";
 import { createPushService } from "./src/services/adapters/pushService";
@@ -24,6 +26,8 @@ const services = {
 	apiClient,
 	cardVault: createCardVault({ baseUrl: cardVaultUrl, fetch }),
 	createWebSocket: (url) => new WebSocket(url),
+	DatePicker,
+	fileService,
 	locationService,
 	MapView,
 	pushService: createPushService(apiClient),

@@ -14,12 +14,16 @@ import { settings } from "./settings";
 function loadPlatformServices() {
 	if (Platform.OS === "web") {
 		return {
+			DatePicker: require("./preview/DatePicker").default,
+			fileService: require("./preview/fileService").fileService,
 			MapView: require("./preview/MapView").default,
 			sharingService: require("./preview/sharingService").sharingService,
 			tokenStorage: require("./preview/tokenStorage").tokenStorage,
 		};
 	}
 	return {
+		DatePicker: require("../src/services/adapters/DatePicker").default,
+		fileService: require("../src/services/adapters/fileService").fileService,
 		MapView: require("../src/services/adapters/MapView").default,
 		sharingService: require("../src/services/adapters/sharingService").sharingService,
 		tokenStorage: require("../src/services/adapters/tokenStorage").tokenStorage,

@@ -11,6 +11,9 @@ export const COLLEAGUE_LOGINS = {
 /** `CUSTOMER_LOGIN` owns the team, and `COLLEAGUE_LOGINS` are its other members. */
 export const SAMPLE_TEAM = { name: "Design team", inviteCode: "DESK24" };
 
+/** `COLLEAGUE_LOGINS` are on the company's weekday plan. */
+export const ADMIN_LOGIN = { email: "dana@example.com", companyName: "Northwind" };
+
 export const OWNER_LOGINS = {
 	kumo: { email: "kumo@example.com", restaurantName: "Kumo Noodle Bar" },
 	earlyBird: { email: "earlybird@example.com", restaurantName: "Early Bird" },

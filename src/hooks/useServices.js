@@ -6,6 +6,8 @@ import { createContext, useContext } from "react";
  * @property {import("../services/api/client").ApiClient} apiClient
  * @property {import("../services/adapters/cardVault").CardVault} cardVault
  * @property {(url: string) => WebSocket} createWebSocket
+ * @property {import("react").ComponentType<import("../services/adapters/DatePicker").DatePickerProps>} DatePicker
+ * @property {import("../services/adapters/fileService").FileService} fileService
  * @property {import("../services/adapters/locationService").LocationService} locationService
  * @property {import("react").ComponentType<import("../services/adapters/MapView").MapViewProps>} MapView
  * @property {import("../services/adapters/pushService").PushService} pushService

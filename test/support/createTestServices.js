@@ -3,6 +3,7 @@ import MapView from "../../dev/preview/MapView";
 import { LocationError } from "../../src/services/adapters/LocationError";
 import { createApiClient } from "../../src/services/api/client";
 import { createFakePushService } from "./createFakePushService";
+import { FakeDatePicker } from "./datePicker";
 
 export const API_URL = "https://api.swingby.test";
 
@@ -13,13 +14,15 @@ export function createTestServices({ api, storedToken, position, pushPermission,
 		apiClient,
 		cardVault: { ...fakeCardVault },
 		createWebSocket: api.events.createWebSocket,
+		DatePicker: FakeDatePicker,
+		fileService: { pickSpreadsheet: jest.fn(async () => null) },
 		locationService: createLocationService(position),
 		MapView,
 		pushService: createFakePushService(apiClient, {
 			initialPermission: pushPermission,
 			launchPush,
 		}),
-		sharingService: { shareText: jest.fn(async () => {}) },
+		sharingService: { shareText: jest.fn(async () => {}), shareFile: jest.fn(async () => {}) },
 		tokenStorage: createTokenStorage(storedToken),
 	};
 }

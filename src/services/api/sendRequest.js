@@ -1,13 +1,14 @@
 import { ApiError } from "./ApiError";
 
 export const REQUEST_TIMEOUT_MS = 15_000;
+export const FILE_TRANSFER_TIMEOUT_MS = 60_000;
 
 /**
  * Sends one request through an openapi-fetch client and returns the parsed response body.
  * @param {import("openapi-fetch").Client<object>} client
  * @param {"GET" | "POST" | "PUT" | "PATCH" | "DELETE"} method
  * @param {string} path
- * @param {object} [options] openapi-fetch's `params`, `body` and `headers`.
+ * @param {object} [options] openapi-fetch's `params`, `body` and `headers`, and `timeoutMs`.
  * @throws {ApiError} With the response's code, `timeout`, `network_unreachable`, or
  *   `unexpected_response` if an error response has no code, as from a proxy.
  */
@@ -24,9 +25,14 @@ export async function sendRequest(client, method, path, options) {
 	return data;
 }
 
-async function sendWithTimeout(client, method, path, options) {
+async function sendWithTimeout(
+	client,
+	method,
+	path,
+	{ timeoutMs = REQUEST_TIMEOUT_MS, ...options } = {},
+) {
 	const controller = new AbortController();
-	const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
+	const timer = setTimeout(() => controller.abort(), timeoutMs);
 	try {
 		return await client[method](path, { ...options, signal: controller.signal });
 	} catch (error) {

@@ -28,7 +28,7 @@ export function createInMemoryApi(initialState) {
 			params,
 			query: Object.fromEntries(url.searchParams),
 			headers: Object.fromEntries(httpRequest.headers),
-			body: await readJsonBody(httpRequest),
+			body: await readBody(httpRequest),
 		};
 		validateRequest(operation, request);
 		requests.push(request);
@@ -99,8 +99,13 @@ function assertRouteExists(route) {
 	}
 }
 
-function readJsonBody(request) {
-	return request.headers.get("Content-Type") === "application/json" ? request.json() : undefined;
+/** Returns parsed JSON, or the fields of a multipart body by name. */
+async function readBody(request) {
+	const contentType = request.headers.get("Content-Type");
+	if (contentType?.startsWith("multipart/form-data")) {
+		return Object.fromEntries(await request.formData());
+	}
+	return contentType === "application/json" ? request.json() : undefined;
 }
 
 function createResponse(status, body) {
