@@ -1,7 +1,7 @@
-import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
+import { useQuery } from "@tanstack/react-query";
 
 import { createIncentive, deleteIncentive, listIncentives } from "../services/api/incentives";
-import { invalidateQueriesForEvent } from "./useLiveEvents";
+import { useCompanyMutation } from "./useCompany";
 import { useServices } from "./useServices";
 
 export function useIncentivesQuery(companyId) {
@@ -23,12 +23,4 @@ export function useCreateIncentiveMutation(companyId) {
 export function useDeleteIncentiveMutation(companyId) {
 	const { apiClient } = useServices();
 	return useCompanyMutation(companyId, (id) => deleteIncentive(apiClient, companyId, id));
-}
-
-function useCompanyMutation(companyId, mutationFn) {
-	const queryClient = useQueryClient();
-	return useMutation({
-		mutationFn,
-		onSuccess: () => invalidateQueriesForEvent(queryClient, { type: "company", id: companyId }),
-	});
 }

@@ -1,4 +1,4 @@
-import { keepPreviousData, useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
+import { keepPreviousData, useQuery } from "@tanstack/react-query";
 
 import {
 	createMealPlan,
@@ -6,7 +6,7 @@ import {
 	listMealPlans,
 	updateMealPlan,
 } from "../services/api/mealPlans";
-import { invalidateQueriesForEvent } from "./useLiveEvents";
+import { useCompanyMutation } from "./useCompany";
 import { useServices } from "./useServices";
 
 const mealPlanKeys = {
@@ -44,12 +44,9 @@ export function useCostEstimateQuery(companyId, parameters) {
 /** Variables: the changed fields or, without `mealPlanId`, all fields of a new plan. */
 export function useSaveMealPlanMutation(companyId, mealPlanId) {
 	const { apiClient } = useServices();
-	const queryClient = useQueryClient();
-	return useMutation({
-		mutationFn: (fields) =>
-			mealPlanId
-				? updateMealPlan(apiClient, companyId, mealPlanId, fields)
-				: createMealPlan(apiClient, companyId, fields),
-		onSuccess: () => invalidateQueriesForEvent(queryClient, { type: "company", id: companyId }),
-	});
+	return useCompanyMutation(companyId, (fields) =>
+		mealPlanId
+			? updateMealPlan(apiClient, companyId, mealPlanId, fields)
+			: createMealPlan(apiClient, companyId, fields),
+	);
 }

@@ -3,6 +3,7 @@ import { StyleSheet } from "react-native";
 import { usePlaceActions, useSelectedPlace } from "../../hooks/useSelectedPlace";
 import AppModal from "../modals/AppModal";
 import NoPlaceView from "../places/NoPlaceView";
+import Button from "../ui/Button";
 import Screen from "../ui/Screen";
 import RestaurantPickerList from "./RestaurantPickerList";
 
@@ -13,13 +14,16 @@ import RestaurantPickerList from "./RestaurantPickerList";
  * @param {boolean} props.isVisible
  * @param {string} props.title
  * @param {boolean} [props.requiresAvailability] Hides closed restaurants and disables paused ones.
+ * @param {string[]} [props.selectedIds] Enables multiple selection: the rows become checkboxes, and
+ *   onSelect is called for each toggle.
  * @param {(restaurant: import("../../services/api/schema").RestaurantListItem) => void} props.onSelect
- * @param {() => void} props.onClose Also called after a selection.
+ * @param {() => void} props.onClose Also called after a single selection.
  */
 export default function RestaurantPicker({
 	isVisible,
 	title,
 	requiresAvailability = false,
+	selectedIds,
 	onSelect,
 	onClose,
 }) {
@@ -28,7 +32,9 @@ export default function RestaurantPicker({
 
 	function selectRestaurant(restaurant) {
 		onSelect(restaurant);
-		onClose();
+		if (!selectedIds) {
+			onClose();
+		}
 	}
 
 	function addAddress() {
@@ -36,13 +42,18 @@ export default function RestaurantPicker({
 		editPlace("work");
 	}
 
+	const footer = selectedIds && (
+		<Button label="Done" trailingLabel={`${selectedIds.length} chosen`} onPress={onClose} />
+	);
+
 	return (
 		<AppModal isVisible={isVisible} onClose={onClose} style={styles.modal}>
-			<Screen title={title} isScrollable={false} onBack={onClose}>
+			<Screen title={title} isScrollable={false} onBack={onClose} footer={footer}>
 				{place ? (
 					<RestaurantPickerList
 						place={place}
 						requiresAvailability={requiresAvailability}
+						selectedIds={selectedIds}
 						onSelect={selectRestaurant}
 					/>
 				) : (

@@ -13,6 +13,7 @@ import RestaurantThumbnail from "../order/RestaurantThumbnail";
 import SearchResultsSkeleton from "../search/SearchResultsSkeleton";
 import Card from "../ui/Card";
 import EmptyStateView from "../ui/EmptyStateView";
+import Icon from "../ui/Icon";
 import PagedList from "../ui/PagedList";
 import TextField from "../ui/TextField";
 import RestaurantSummary from "./RestaurantSummary";
@@ -23,9 +24,15 @@ import RestaurantSummary from "./RestaurantSummary";
  * @param {object} props
  * @param {import("../../hooks/useSelectedPlace").SelectedPlace} props.place
  * @param {boolean} props.requiresAvailability
+ * @param {string[]} [props.selectedIds]
  * @param {(restaurant: import("../../services/api/schema").RestaurantListItem) => void} props.onSelect
  */
-export default function RestaurantPickerList({ place, requiresAvailability, onSelect }) {
+export default function RestaurantPickerList({
+	place,
+	requiresAvailability,
+	selectedIds,
+	onSelect,
+}) {
 	const styles = useThemedStyles(createStyleSheet);
 	const [inputText, setInputText] = useState("");
 	const searchText = useSearchText(inputText);
@@ -42,8 +49,12 @@ export default function RestaurantPickerList({ place, requiresAvailability, onSe
 
 	function renderRestaurant({ item: restaurant }) {
 		const isDisabled = requiresAvailability && restaurant.unavailableReason !== null;
+		const isSelected = selectedIds?.includes(restaurant.id);
 		return (
 			<Card
+				role={selectedIds ? "checkbox" : "button"}
+				aria-checked={isSelected}
+				isHighlighted={isSelected}
 				isPadded={false}
 				disabled={isDisabled}
 				onPress={() => onSelect(restaurant)}
@@ -51,6 +62,13 @@ export default function RestaurantPickerList({ place, requiresAvailability, onSe
 			>
 				<RestaurantThumbnail restaurant={restaurant} />
 				<RestaurantSummary restaurant={restaurant} style={styles.summary} />
+				{selectedIds && (
+					<Icon
+						name={isSelected ? "checkbox" : "square-outline"}
+						size={24}
+						color={isSelected ? "accent" : "controlOutline"}
+					/>
+				)}
 			</Card>
 		);
 	}

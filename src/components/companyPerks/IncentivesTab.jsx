@@ -1,0 +1,85 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+
+import { useDeleteIncentiveMutation, useIncentivesQuery } from "../../hooks/useIncentives";
+import { showToast } from "../../stores/useToastStore";
+import ConfirmDialog from "../modals/ConfirmDialog";
+import CardListSkeleton from "../team/CardListSkeleton";
+import Button from "../ui/Button";
+import EmptyStateView from "../ui/EmptyStateView";
+import IncentiveCard from "./IncentiveCard";
+import PerkList from "./PerkList";
+
+/** @param {{company: import("../../services/api/schema").CompanyResponse}} props */
+export default function IncentivesTab({ company }) {
+	const navigation = useNavigation();
+	const incentivesQuery = useIncentivesQuery(company.id);
+	const deleteMutation = useDeleteIncentiveMutation(company.id);
+	// The selection outlasts the dialog, which shows it while it fades out.
+	const [selectedIncentive, setSelectedIncentive] = useState(null);
+	const [isDialogVisible, setIsDialogVisible] = useState(false);
+	const openForm = () => navigation.navigate("CreateIncentive");
+
+	function openDialog(incentive) {
+		deleteMutation.reset();
+		setSelectedIncentive(incentive);
+		setIsDialogVisible(true);
+	}
+
+	function endIncentive() {
+		deleteMutation.mutate(selectedIncentive.id, {
+			onSuccess() {
+				setIsDialogVisible(false);
+				showToast({ tone: "success", title: "Incentive ended" });
+			},
+		});
+	}
+
+	return (
+		<>
+			<PerkList
+				query={incentivesQuery}
+				header={
+					<Button
+						icon="add"
+						label="New incentive"
+						variant="secondary"
+						size="small"
+						onPress={openForm}
+					/>
+				}
+				renderItem={({ item }) => (
+					<IncentiveCard
+						incentive={item}
+						timeZone={company.timeZone}
+						onEnd={() => openDialog(item)}
+					/>
+				)}
+				skeleton={<CardListSkeleton cardHeight={124} />}
+				emptyState={
+					<EmptyStateView
+						illustration="sparkles"
+						title="Back a local favourite"
+						message="An incentive makes your people's credit worth more at one restaurant, until a date you choose."
+						actionLabel="Create an incentive"
+						onAction={openForm}
+					/>
+				}
+			/>
+			{selectedIncentive && (
+				<ConfirmDialog
+					isVisible={isDialogVisible}
+					isDestructive
+					title={`End the ${selectedIncentive.bonusPercent}% bonus?`}
+					message={`New orders at ${selectedIncentive.restaurant.name} won't get it. Orders already placed keep it.`}
+					confirmLabel="End incentive"
+					cancelLabel="Keep it"
+					isLoading={deleteMutation.isPending}
+					error={deleteMutation.error}
+					onConfirm={endIncentive}
+					onCancel={() => setIsDialogVisible(false)}
+				/>
+			)}
+		</>
+	);
+}

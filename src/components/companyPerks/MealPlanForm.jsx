@@ -1,0 +1,159 @@
+import { useState } from "react";
+import { Controller, useForm, useWatch } from "react-hook-form";
+
+import { useCostEstimator } from "../../hooks/useCostEstimator";
+import { useDiscardConfirmation } from "../../hooks/useDiscardConfirmation";
+import { useFormatPrice } from "../../hooks/useFormatPrice";
+import { useSaveMealPlanMutation } from "../../hooks/useMealPlans";
+import { showToast } from "../../stores/useToastStore";
+import { getErrorMessage } from "../../utils/getErrorMessage";
+import { playSuccessHaptic } from "../../utils/haptics";
+import {
+	buildMealPlanFormValues,
+	buildMealPlanRequest,
+	getMealPlanChanges,
+	MAX_PLAN_NAME_LENGTH,
+} from "../../utils/mealPlanForm";
+import { formatPersonCount } from "../../utils/mealPlanMessages";
+import ConfirmDialog from "../modals/ConfirmDialog";
+import AppText from "../ui/AppText";
+import Banner from "../ui/Banner";
+import Button from "../ui/Button";
+import FormPriceField from "../ui/FormPriceField";
+import FormTextField from "../ui/FormTextField";
+import ListCard from "../ui/ListCard";
+import Screen from "../ui/Screen";
+import SectionHeader from "../ui/SectionHeader";
+import SwitchRow from "../ui/SwitchRow";
+import AllowedDaysField from "./AllowedDaysField";
+import CostEstimateCard from "./CostEstimateCard";
+import PlanPeriodField from "./PlanPeriodField";
+import PlanRestaurantsField from "./PlanRestaurantsField";
+
+/**
+ * @param {object} props
+ * @param {string} props.title
+ * @param {import("../../services/api/schema").CompanyResponse} props.company
+ * @param {import("../../services/api/schema").MealPlanResponse} [props.mealPlan] Omit it to create one.
+ * @param {(mealPlan: import("../../services/api/schema").MealPlanResponse) => void} props.onCreated
+ */
+export default function MealPlanForm({ title, company, mealPlan, onCreated }) {
+	// Only the changes since the form opened are sent, so that another admin's edits are kept.
+	const [initialPlan] = useState(mealPlan);
+	const saveMutation = useSaveMealPlanMutation(company.id, mealPlan?.id);
+	const {
+		control,
+		handleSubmit,
+		setValue,
+		formState: { errors },
+	} = useForm({ defaultValues: buildMealPlanFormValues(initialPlan) });
+	const request = buildMealPlanRequest(useWatch({ control }));
+	const changes = getMealPlanChanges(request, initialPlan);
+	const { dialogProps, goBackWithoutConfirmation } = useDiscardConfirmation(
+		Object.keys(changes).length > 0,
+	);
+	const initialMemberCount = mealPlan?.memberCount || company.memberCount + company.invitationCount;
+	const estimator = useCostEstimator(company.id, control, initialMemberCount);
+
+	function handleSaved(savedPlan) {
+		playSuccessHaptic();
+		if (mealPlan) {
+			showToast({ tone: "success", title: "Plan saved" });
+			goBackWithoutConfirmation();
+		} else {
+			onCreated(savedPlan);
+		}
+	}
+
+	const submitForm = handleSubmit(() =>
+		saveMutation.mutate(mealPlan ? changes : request, { onSuccess: handleSaved }),
+	);
+
+	const footer = (
+		<>
+			<FooterStatus
+				fieldErrors={errors}
+				saveError={saveMutation.error}
+				estimate={estimator.estimate}
+			/>
+			<Button
+				label={mealPlan ? "Save changes" : "Create plan"}
+				requiresConnection
+				isLoading={saveMutation.isPending}
+				onPress={submitForm}
+			/>
+		</>
+	);
+
+	return (
+		<Screen title={title} footer={footer}>
+			<FormTextField
+				control={control}
+				name="name"
+				rules={{ validate: (name) => name.trim() !== "" || "Give the plan a name" }}
+				label="Plan name"
+				placeholder="Such as Weekday lunch"
+				autoComplete="off"
+				returnKeyType="done"
+				maxLength={MAX_PLAN_NAME_LENGTH}
+			/>
+			<FormPriceField control={control} name="amountCents" label="Amount per person" />
+			<PlanPeriodField control={control} />
+			<AllowedDaysField control={control} />
+			<CostEstimateCard
+				estimator={estimator}
+				onApplyAmount={(amountCents) =>
+					setValue("amountCents", amountCents, { shouldValidate: true })
+				}
+			/>
+			<SectionHeader title="Where it works" />
+			<PlanRestaurantsField control={control} />
+			{mealPlan && (
+				<ListCard>
+					<Controller
+						control={control}
+						name="isPaused"
+						render={({ field }) => (
+							<SwitchRow
+								title="Pause this plan"
+								subtitle="People stay on it, but it pays for nothing."
+								value={field.value}
+								onChange={field.onChange}
+							/>
+						)}
+					/>
+				</ListCard>
+			)}
+			<ConfirmDialog
+				isDestructive
+				title={mealPlan ? "Discard your changes?" : "Discard this plan?"}
+				message={mealPlan ? "The plan will stay as it was." : "It hasn't been created yet."}
+				confirmLabel="Discard"
+				cancelLabel="Keep editing"
+				{...dialogProps}
+			/>
+		</Screen>
+	);
+}
+
+// An invalid field and CostEstimateCard can both be scrolled out of view.
+function FooterStatus({ fieldErrors, saveError, estimate }) {
+	const formatPrice = useFormatPrice();
+	const [fieldError] = Object.values(fieldErrors);
+
+	if (fieldError) {
+		return (
+			<AppText variant="caption" color="danger" align="center">
+				{`Not saved yet. ${fieldError.message}.`}
+			</AppText>
+		);
+	}
+	if (saveError) {
+		return <Banner tone="danger" message={getErrorMessage(saveError)} />;
+	}
+	return estimate?.amountCents > 0 ? (
+		<AppText aria-live="polite" variant="caption" color="textSecondary" align="center">
+			{`At most ${formatPrice(estimate.maxMonthlyCents)} a month for ${formatPersonCount(estimate.memberCount)}`}
+		</AppText>
+	) : null;
+}
