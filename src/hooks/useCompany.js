@@ -13,6 +13,7 @@ export function useCompanyQuery(companyId) {
 	return useQuery({
 		queryKey: companyKeys.detail(companyId),
 		queryFn: () => getCompany(apiClient, companyId),
+		enabled: Boolean(companyId),
 		meta: { invalidatedBy: [{ type: "company", id: companyId }] },
 	});
 }

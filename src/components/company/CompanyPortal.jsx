@@ -1,0 +1,82 @@
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { useThemedStyles } from "../../hooks/useThemedStyles";
+import { useToday } from "../../hooks/useToday";
+import { getCalendarRange } from "../../utils/dateRanges";
+import PeopleTab from "../companyPeople/PeopleTab";
+import IncentivesTab from "../companyPerks/IncentivesTab";
+import PlansTab from "../companyPerks/PlansTab";
+import Banner from "../ui/Banner";
+import Screen from "../ui/Screen";
+import SegmentedControl from "../ui/SegmentedControl";
+import ExportSpendAction from "./ExportSpendAction";
+import SpendTab from "./SpendTab";
+
+const TABS = [
+	{ value: "spend", label: "Spend" },
+	{ value: "people", label: "People" },
+	{ value: "plans", label: "Plans" },
+	{ value: "incentives", label: "Incentives" },
+];
+
+const STATUS_BANNERS = {
+	pending: {
+		tone: "info",
+		icon: "hourglass-outline",
+		message:
+			"Your company is being reviewed. Prepare plans now, and invite people once it's approved.",
+	},
+	suspended: {
+		tone: "danger",
+		message:
+			"Your company is suspended, so its credit doesn't pay and you can't invite people. Contact Swingby to restore it.",
+	},
+};
+
+/**
+ * @param {object} props
+ * @param {import("../../services/api/schema").CompanyResponse} props.company
+ * @param {string} [props.tab] An unknown value, as from a deep link, selects "spend".
+ * @param {(tab: string) => void} props.onTabChange
+ */
+export default function CompanyPortal({ company, tab, onTabChange }) {
+	const styles = useThemedStyles(createStyleSheet);
+	const today = useToday(company.timeZone);
+	const [selectedRange, setSelectedRange] = useState(null);
+	const range = selectedRange ?? getCalendarRange(today, "month");
+	const activeTab = TABS.some(({ value }) => value === tab) ? tab : "spend";
+	const statusBanner = STATUS_BANNERS[company.status];
+
+	return (
+		<Screen
+			title={company.name}
+			isScrollable={false}
+			headerAction={
+				activeTab === "spend" && <ExportSpendAction companyId={company.id} range={range} />
+			}
+		>
+			<View style={styles.toolbar}>
+				{statusBanner && <Banner {...statusBanner} />}
+				<SegmentedControl
+					label="Portal sections"
+					options={TABS}
+					value={activeTab}
+					onChange={onTabChange}
+				/>
+			</View>
+			{activeTab === "spend" && (
+				<SpendTab company={company} range={range} today={today} onRangeChange={setSelectedRange} />
+			)}
+			{activeTab === "people" && <PeopleTab company={company} />}
+			{activeTab === "plans" && <PlansTab company={company} />}
+			{activeTab === "incentives" && <IncentivesTab company={company} />}
+		</Screen>
+	);
+}
+
+function createStyleSheet({ spacing }) {
+	return StyleSheet.create({
+		toolbar: { gap: spacing.sm, paddingHorizontal: spacing.page, paddingVertical: spacing.xs },
+	});
+}
