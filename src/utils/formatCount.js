@@ -1,0 +1,4 @@
+/** Formats `count` with its noun, as "1 order" or "1,204 orders". */
+export function formatCount(count, singularNoun, pluralNoun = `${singularNoun}s`) {
+	return `${count.toLocaleString("en-US")} ${count === 1 ? singularNoun : pluralNoun}`;
+}
