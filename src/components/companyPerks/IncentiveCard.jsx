@@ -1,8 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
 import { useFormatPrice } from "../../hooks/useFormatPrice";
-import { useNow } from "../../hooks/useNow";
-import { getCalendarDate } from "../../utils/calendarDates";
+import { useToday } from "../../hooks/useToday";
 import { buildIncentiveExample, formatIncentiveEnd } from "../../utils/incentiveMessages";
 import RestaurantThumbnail from "../order/RestaurantThumbnail";
 import AppText from "../ui/AppText";
@@ -10,8 +9,6 @@ import Badge from "../ui/Badge";
 import Button from "../ui/Button";
 import ListCard from "../ui/ListCard";
 import ListRow from "../ui/ListRow";
-
-const CLOCK_INTERVAL_MS = 60_000;
 
 /**
  * @param {object} props
@@ -21,7 +18,7 @@ const CLOCK_INTERVAL_MS = 60_000;
  */
 export default function IncentiveCard({ incentive, timeZone, onEnd }) {
 	const formatPrice = useFormatPrice();
-	const today = getCalendarDate(useNow(CLOCK_INTERVAL_MS), timeZone);
+	const today = useToday(timeZone);
 	const { restaurant, bonusPercent, endsAt } = incentive;
 
 	return (

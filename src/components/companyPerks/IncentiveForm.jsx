@@ -5,10 +5,10 @@ import { StyleSheet } from "react-native";
 import { useDiscardConfirmation } from "../../hooks/useDiscardConfirmation";
 import { useFormatPrice } from "../../hooks/useFormatPrice";
 import { useCreateIncentiveMutation, useIncentivesQuery } from "../../hooks/useIncentives";
-import { useNow } from "../../hooks/useNow";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
+import { useToday } from "../../hooks/useToday";
 import { showToast } from "../../stores/useToastStore";
-import { CALENDAR_DATE_FORMAT, getCalendarDate } from "../../utils/calendarDates";
+import { CALENDAR_DATE_FORMAT } from "../../utils/calendarDates";
 import { getErrorMessage } from "../../utils/getErrorMessage";
 import { playSuccessHaptic } from "../../utils/haptics";
 import { buildIncentiveExample } from "../../utils/incentiveMessages";
@@ -22,14 +22,13 @@ import Screen from "../ui/Screen";
 import BonusPercentField from "./BonusPercentField";
 import IncentiveRestaurantField from "./IncentiveRestaurantField";
 
-const CLOCK_INTERVAL_MS = 60_000;
 const DEFAULT_BONUS_PERCENT = 20;
 
-/** @param {{title: string, company: import("../../services/api/schema").CompanyResponse}} props */
-export default function IncentiveForm({ title, company }) {
+/** @param {{company: import("../../services/api/schema").CompanyResponse}} props */
+export default function IncentiveForm({ company }) {
 	const styles = useThemedStyles(createStyleSheet);
 	const formatPrice = useFormatPrice();
-	const today = getCalendarDate(useNow(CLOCK_INTERVAL_MS), company.timeZone);
+	const today = useToday(company.timeZone);
 	const { data: incentives } = useIncentivesQuery(company.id);
 	const createMutation = useCreateIncentiveMutation(company.id);
 	const {
@@ -82,7 +81,7 @@ export default function IncentiveForm({ title, company }) {
 	);
 
 	return (
-		<Screen title={title} footer={footer}>
+		<Screen title="New incentive" footer={footer}>
 			<IncentiveRestaurantField control={control} />
 			{overlappingIncentive && (
 				<Banner

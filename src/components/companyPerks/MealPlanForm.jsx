@@ -32,12 +32,11 @@ import PlanRestaurantsField from "./PlanRestaurantsField";
 
 /**
  * @param {object} props
- * @param {string} props.title
  * @param {import("../../services/api/schema").CompanyResponse} props.company
  * @param {import("../../services/api/schema").MealPlanResponse} [props.mealPlan] Omit it to create one.
  * @param {(mealPlan: import("../../services/api/schema").MealPlanResponse) => void} props.onCreated
  */
-export default function MealPlanForm({ title, company, mealPlan, onCreated }) {
+export default function MealPlanForm({ company, mealPlan, onCreated }) {
 	// Only the changes since the form opened are sent, so that another admin's edits are kept.
 	const [initialPlan] = useState(mealPlan);
 	const saveMutation = useSaveMealPlanMutation(company.id, mealPlan?.id);
@@ -86,7 +85,7 @@ export default function MealPlanForm({ title, company, mealPlan, onCreated }) {
 	);
 
 	return (
-		<Screen title={title} footer={footer}>
+		<Screen title={mealPlan ? "Edit plan" : "New plan"} footer={footer}>
 			<FormTextField
 				control={control}
 				name="name"

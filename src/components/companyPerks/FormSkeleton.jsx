@@ -1,0 +1,13 @@
+import Skeleton from "../ui/Skeleton";
+
+/** The loading state of MealPlanForm and IncentiveForm. */
+export default function FormSkeleton() {
+	return (
+		<>
+			<Skeleton height={72} radius="control" />
+			<Skeleton height={72} radius="control" />
+			<Skeleton height={52} radius="control" />
+			<Skeleton height={180} radius="card" />
+		</>
+	);
+}
