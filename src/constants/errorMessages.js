@@ -83,3 +83,16 @@ export const ERROR_MESSAGES = {
 	menu_full: "Your menu is full. Remove a dish to add another.",
 	invalid_image: "That file isn't a photo we can use. Choose another.",
 };
+
+/** Replaces the text in `ERROR_MESSAGES`. Each returns undefined if `ApiError.details` lacks its key. */
+export const DETAILED_ERROR_MESSAGES = {
+	malformed_csv: ({ rowNumber }) =>
+		rowNumber &&
+		`Row ${rowNumber} has a quotation mark that's never closed, or is too long. Save the file again from your spreadsheet.`,
+	ambiguous_email_column: ({ columns }) =>
+		columns &&
+		`That file has several e-mail columns: “${columns.join("”, “")}”. Name only the right one “Work email”.`,
+};
+
+export const FILE_TOO_LARGE_MESSAGE =
+	"That file is too large. The limit is 10 MB, or 100 MB of data inside a workbook.";

@@ -1,1 +1,10 @@
-export const COMPANY_PEOPLE_ROUTES = [];
+export const COMPANY_PEOPLE_ROUTES = [
+	{
+		name: "InvitePeople",
+		getComponent: () => require("../../components/screens/company/InvitePeopleScreen").default,
+	},
+	{
+		name: "GiveCredit",
+		getComponent: () => require("../../components/screens/company/GiveCreditScreen").default,
+	},
+];

@@ -1,0 +1,53 @@
+import { formatPersonCount } from "./mealPlanMessages";
+
+/** @import * as Schema from "../services/api/schema" */
+
+const MEMBERSHIP_LABELS = { member: "Member", invited: "Invited" };
+
+/**
+ * Returns the addresses of the active people who are neither members nor invited.
+ * @param {Schema.RosterPerson[]} people
+ */
+export function listDefaultEmails(people) {
+	return people.filter((person) => getExclusionLabel(person) === null).map(({ email }) => email);
+}
+
+/**
+ * Returns why `person` is not selected by default, or null.
+ * @param {Schema.RosterPerson} person
+ */
+export function getExclusionLabel({ membership, inactiveStatus }) {
+	if (membership) {
+		return MEMBERSHIP_LABELS[membership];
+	}
+	return inactiveStatus ? inactiveStatus[0].toUpperCase() + inactiveStatus.slice(1) : null;
+}
+
+/**
+ * Summarizes who is not selected by default. Returns null if everyone is.
+ * @param {Schema.RosterPerson[]} people
+ */
+export function describeExclusions(people) {
+	const existingCount = people.filter(({ membership }) => membership).length;
+	const inactiveCount = people.filter(
+		({ membership, inactiveStatus }) => !membership && inactiveStatus,
+	).length;
+	const sentences = [
+		inactiveCount > 0 &&
+			`We left ${formatPersonCount(inactiveCount)} unticked, because the file says they're no longer active.`,
+		existingCount > 0 && `${formatPersonCount(existingCount)} had already joined or been invited.`,
+	];
+	return sentences.filter(Boolean).join(" ") || null;
+}
+
+/** @param {Schema.RosterRowError} rowError */
+export function describeRosterRowError({ code, value }) {
+	switch (code) {
+		case "missing_email":
+			return "No e-mail address";
+		case "duplicate_email":
+			return `${value} is already on an earlier row`;
+		default:
+			return `“${value}” isn't an e-mail address`;
+	}
+}
