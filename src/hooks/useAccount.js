@@ -16,7 +16,7 @@ export function useAccountQuery() {
 		enabled: isSignedIn,
 		// Every price on screen reads this query, and events keep it current.
 		refetchOnMount: false,
-		meta: { invalidatedBy: [{ type: "account" }] },
+		meta: { invalidatedBy: [{ type: "account" }, { type: "company" }] },
 	});
 }
 

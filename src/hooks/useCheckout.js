@@ -64,6 +64,8 @@ export function useQuoteQuery() {
 		// A cart that returns to an earlier state is quoted again.
 		gcTime: 0,
 		refetchInterval: REFETCH_INTERVAL_MS,
+		// "perks" is omitted: paying publishes it, and the cart would be quoted without its own credit.
+		meta: { invalidatedBy: [{ type: "company" }] },
 	});
 
 	// Invalidating on every run event would disable Pay each time a colleague joins.

@@ -7,6 +7,8 @@ import { useServices } from "./useServices";
 
 // No event announces that a restaurant has opened, closed or paused.
 const AVAILABILITY_REFETCH_INTERVAL_MS = 60_000;
+// A restaurant carries the user's stamps and their company's incentive.
+const BADGE_EVENTS = [{ type: "rewards" }, { type: "company" }];
 
 export const restaurantKeys = {
 	list: (filters) => ["restaurants", "list", filters],
@@ -23,7 +25,7 @@ export function useNearbyRestaurantsQuery(filters) {
 		queryFn: ({ pageParam }) => listRestaurants(apiClient, { ...filters, cursor: pageParam }),
 		// Avoids a skeleton between keystrokes.
 		placeholderData: filters.q ? keepPreviousMatches : undefined,
-		meta: { invalidatedBy: [{ type: "rewards" }] },
+		meta: { invalidatedBy: BADGE_EVENTS },
 	});
 }
 
@@ -38,7 +40,7 @@ export function useRestaurantQuery(restaurantId) {
 		queryKey: restaurantKeys.detail(restaurantId),
 		queryFn: () => getRestaurant(apiClient, restaurantId),
 		refetchInterval: AVAILABILITY_REFETCH_INTERVAL_MS,
-		meta: { invalidatedBy: [{ type: "rewards" }] },
+		meta: { invalidatedBy: BADGE_EVENTS },
 	});
 }
 

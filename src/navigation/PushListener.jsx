@@ -4,6 +4,7 @@ import { usePushRegistration } from "../hooks/usePushRegistration";
 import { useReadyAlerts } from "../hooks/useReadyAlerts";
 import { useRunAlerts } from "../hooks/useRunAlerts";
 import { useServices } from "../hooks/useServices";
+import { navigationRef } from "./navigationRef";
 import { openOrder } from "./openOrder";
 import { openRun } from "./openRun";
 
@@ -20,8 +21,10 @@ export default function PushListener() {
 }
 
 /** @param {import("../services/adapters/pushService").PushData} data */
-function openPushTarget({ orderId, runId }) {
-	if (runId) {
+function openPushTarget({ type, orderId, runId }) {
+	if (type === "credit_granted") {
+		navigationRef.navigate("Perks");
+	} else if (runId) {
 		openRun(runId);
 	} else if (orderId) {
 		openOrder(orderId);

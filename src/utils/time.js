@@ -59,7 +59,7 @@ function formatWithoutZeroMinutes(time) {
 }
 
 // Dates are compared in UTC, because two instants can have different offsets in one zone.
-function toZonedDate(instant, timeZone) {
+export function toZonedDate(instant, timeZone) {
 	return toZonedMoment(instant, timeZone).utc(true).startOf("day");
 }
 

@@ -1,7 +1,8 @@
 import ListCard from "../ui/ListCard";
 import ListRow from "../ui/ListRow";
 
-export default function DeletionSummary() {
+/** @param {{company: import("../../services/api/schema").CompanySummary | null}} props */
+export default function DeletionSummary({ company }) {
 	return (
 		<ListCard>
 			<ListRow
@@ -19,6 +20,13 @@ export default function DeletionSummary() {
 				title="Your teams"
 				subtitle="You leave them all. A team you own passes to whoever has been in it longest, or is deleted if it's only you."
 			/>
+			{company && (
+				<ListRow
+					icon="briefcase-outline"
+					title="Your company"
+					subtitle={`You leave ${company.name} and lose any unspent credit. Its statements keep what it paid, without your name.`}
+				/>
+			)}
 			<ListRow
 				icon="bag-handle-outline"
 				title="What goes ahead"

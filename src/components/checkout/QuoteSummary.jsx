@@ -4,9 +4,11 @@ import { getCurrentQuote } from "../../hooks/useCheckout";
 import { useIsOffline } from "../../hooks/useIsOffline";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
 import { selectSubtotalCents, useCartStore } from "../../stores/useCartStore";
+import { getPerkNotice } from "../../utils/quotePerk";
 import AmountRow from "../order/AmountRow";
 import AmountSummary from "../order/AmountSummary";
 import AppText from "../ui/AppText";
+import Banner from "../ui/Banner";
 import SkeletonGroup from "../ui/SkeletonGroup";
 import AmountSummarySkeleton from "./AmountSummarySkeleton";
 
@@ -40,11 +42,15 @@ export default function QuoteSummary({ quoteQuery }) {
 			</SkeletonGroup>
 		);
 	}
+	const perkNotice = getPerkNotice(quoteQuery.data);
 	return (
-		<AmountSummary
-			amounts={quoteQuery.data}
-			style={[styles.summary, !isOffline && !getCurrentQuote(quoteQuery) && styles.stale]}
-		/>
+		<>
+			{perkNotice && <Banner tone="perk" icon="briefcase" message={perkNotice} />}
+			<AmountSummary
+				amounts={quoteQuery.data}
+				style={[styles.summary, !isOffline && !getCurrentQuote(quoteQuery) && styles.stale]}
+			/>
+		</>
 	);
 }
 

@@ -6,6 +6,7 @@ import { useThemedStyles } from "../../hooks/useThemedStyles";
 import { formatDistance } from "../../utils/distance";
 import { getStampBadge } from "../../utils/getStampBadge";
 import { getOpeningStatus } from "../../utils/openingStatus";
+import BonusBadge from "../perks/BonusBadge";
 import AppText from "../ui/AppText";
 import Badge from "../ui/Badge";
 
@@ -19,7 +20,7 @@ const STATUS_INTERVAL_MS = 60_000;
  */
 export default function RestaurantSummary({ restaurant, style }) {
 	const styles = useThemedStyles(createStyleSheet);
-	const { name, cuisines, distanceMeters, isNew } = restaurant;
+	const { name, cuisines, distanceMeters, isNew, bonusPercent } = restaurant;
 	const openingStatus = getOpeningStatus(restaurant, useNow(STATUS_INTERVAL_MS));
 	const stampBadge = getStampBadge(restaurant);
 
@@ -31,6 +32,7 @@ export default function RestaurantSummary({ restaurant, style }) {
 				</AppText>
 				<View style={styles.badges}>
 					{isNew && <Badge tone="info" icon="sparkles" label="New" />}
+					{bonusPercent > 0 && <BonusBadge bonusPercent={bonusPercent} />}
 					{stampBadge && (
 						<View role="img" aria-label={stampBadge.description}>
 							<Badge tone={stampBadge.tone} icon={stampBadge.icon} label={stampBadge.label} />
@@ -57,7 +59,7 @@ function createStyleSheet({ spacing }) {
 			alignItems: "center",
 			columnGap: spacing.xs,
 		},
-		badges: { flexDirection: "row", gap: spacing.xs },
+		badges: { flexDirection: "row", flexShrink: 1, flexWrap: "wrap", gap: spacing.xs },
 		name: { flexGrow: 1, flexShrink: 1 },
 	});
 }

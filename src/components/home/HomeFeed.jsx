@@ -3,6 +3,7 @@ import { useRef } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { getCuisine } from "../../constants/cuisines";
+import { useReceivedInvitationsQuery } from "../../hooks/useInvitations";
 import { useActiveOrdersQuery } from "../../hooks/useOrders";
 import { useActiveRunsQuery } from "../../hooks/useRuns";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
@@ -12,6 +13,7 @@ import CuisineFilter from "../discovery/CuisineFilter";
 import FilterBar from "../discovery/FilterBar";
 import RestaurantCard from "../discovery/RestaurantCard";
 import RestaurantListSkeleton from "../discovery/RestaurantListSkeleton";
+import InvitationList from "../invitations/InvitationList";
 import ActiveOrderCard from "../order/ActiveOrderCard";
 import ReorderStrip from "../order/ReorderStrip";
 import PagedList from "../ui/PagedList";
@@ -36,6 +38,7 @@ export default function HomeFeed({
 	const listRef = useRef(null);
 	const activeOrdersQuery = useActiveOrdersQuery();
 	const activeRunsQuery = useActiveRunsQuery();
+	const invitationsQuery = useReceivedInvitationsQuery();
 	const runs = activeRunsQuery.data ?? [];
 	// A run's card stands for the user's order in it.
 	const orders = activeOrdersQuery.data?.filter(
@@ -45,7 +48,7 @@ export default function HomeFeed({
 	useScrollToTop(listRef);
 
 	function refetchFeed() {
-		return refetchQueries([restaurantsQuery, activeOrdersQuery, activeRunsQuery]);
+		return refetchQueries([restaurantsQuery, activeOrdersQuery, activeRunsQuery, invitationsQuery]);
 	}
 
 	return (
@@ -67,6 +70,7 @@ export default function HomeFeed({
 					{orders?.map((order) => (
 						<ActiveOrderCard key={order.id} order={order} />
 					))}
+					<InvitationList invitations={invitationsQuery.data} />
 					{!cuisine && <ReorderStrip />}
 					<View>
 						<SectionHeader

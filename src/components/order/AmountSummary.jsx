@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
 import { useThemedStyles } from "../../hooks/useThemedStyles";
+import { getPerkCreditLabel } from "../../utils/quotePerk";
 import Divider from "../ui/Divider";
 import AmountRow from "./AmountRow";
 
@@ -9,7 +10,8 @@ import AmountRow from "./AmountRow";
  *
  * @param {object} props
  * @param {{subtotalCents: number, taxCents: number, perkCreditCents: number,
- *   stampRewardCents: number, totalCents: number}} props.amounts
+ *   stampRewardCents: number, totalCents: number,
+ *   perk?: import("../../services/api/schema").QuotePerk | null}} props.amounts
  */
 export default function AmountSummary({ amounts, style }) {
 	const styles = useThemedStyles(createStyleSheet);
@@ -20,7 +22,11 @@ export default function AmountSummary({ amounts, style }) {
 			<AmountRow label="Subtotal" amountCents={subtotalCents} color="textSecondary" />
 			<AmountRow label="Tax" amountCents={taxCents} color="textSecondary" />
 			{perkCreditCents > 0 && (
-				<AmountRow label="Company credit" amountCents={-perkCreditCents} color="perk" />
+				<AmountRow
+					label={getPerkCreditLabel(amounts.perk)}
+					amountCents={-perkCreditCents}
+					color="perk"
+				/>
 			)}
 			{stampRewardCents > 0 && (
 				<AmountRow label="Stamp reward" amountCents={-stampRewardCents} color="accent" />

@@ -9,6 +9,7 @@ import { useThemedStyles } from "../../hooks/useThemedStyles";
 import { selectRun, useCartStore } from "../../stores/useCartStore";
 import { splitAddress } from "../../utils/geocodeResults";
 import { getOpeningStatus } from "../../utils/openingStatus";
+import { describeBonus } from "../../utils/perkMessages";
 import RestaurantStampCard from "../rewards/RestaurantStampCard";
 import AppPressable from "../ui/AppPressable";
 import AppText from "../ui/AppText";
@@ -71,6 +72,14 @@ export default function RestaurantHeader({ restaurant }) {
 					tone="accent"
 					icon="time-outline"
 					message={ERROR_MESSAGES.restaurant_unavailable}
+					style={styles.banner}
+				/>
+			)}
+			{restaurant.bonusPercent > 0 && (
+				<Banner
+					tone="perk"
+					icon="briefcase"
+					message={describeBonus(restaurant.bonusPercent)}
 					style={styles.banner}
 				/>
 			)}

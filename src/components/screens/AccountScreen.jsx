@@ -1,6 +1,7 @@
 import { useAccountQuery } from "../../hooks/useAccount";
 import { useSavedPlacesQuery } from "../../hooks/usePlaces";
 import AccountRow from "../account/AccountRow";
+import BusinessSection from "../account/BusinessSection";
 import ProfileCard from "../account/ProfileCard";
 import SavedPlacesCard from "../account/SavedPlacesCard";
 import SignOutRow from "../account/SignOutRow";
@@ -20,21 +21,15 @@ export default function AccountScreen({ navigation }) {
 			<ProfileCard account={account} onEdit={() => navigation.navigate("EditProfile")} />
 			<ListCard>
 				<WalletRow onPress={() => navigation.navigate("Wallet")} />
+				<AccountRow
+					illustration="bento-box"
+					title="Perks"
+					subtitle={`Meal plan and credit from ${account.company?.name ?? "work"}`}
+					onPress={() => navigation.navigate("Perks")}
+				/>
 			</ListCard>
 
-			{account.role === "staff" && (
-				<>
-					<SectionHeader title="For business" />
-					<ListCard>
-						<AccountRow
-							illustration="convenience-store"
-							title="Switch to your restaurant"
-							subtitle="Accept and hand over orders"
-							onPress={() => navigation.popTo("MerchantTabs")}
-						/>
-					</ListCard>
-				</>
-			)}
+			<BusinessSection account={account} />
 
 			<SectionHeader title="Saved places" />
 			<SavedPlacesCard

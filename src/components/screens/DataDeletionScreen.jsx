@@ -36,7 +36,14 @@ export default function DataDeletionScreen() {
 					message="If you're a restaurant's only owner, it will be taken off Swingby."
 				/>
 			)}
-			<DeletionSummary />
+			{account.role === "admin" && (
+				<Banner
+					tone="accent"
+					icon="briefcase"
+					message="If you're your company's only admin, it will be suspended and everyone's credit will stop. Make someone else an admin first."
+				/>
+			)}
+			<DeletionSummary company={account.company} />
 			<ConfirmDialog
 				isVisible={isDialogVisible}
 				title="Delete your account and data?"

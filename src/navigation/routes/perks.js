@@ -1,1 +1,7 @@
-export const PERK_ROUTES = [];
+export const PERK_ROUTES = [
+	{
+		name: "Perks",
+		linking: "perks",
+		getComponent: () => require("../../components/screens/PerksScreen").default,
+	},
+];

@@ -1,0 +1,78 @@
+import { useNavigation } from "@react-navigation/native";
+
+import { useConfirmDialog } from "../../hooks/useConfirmDialog";
+import { useFormatPrice } from "../../hooks/useFormatPrice";
+import {
+	useAcceptInvitationMutation,
+	useDeclineInvitationMutation,
+} from "../../hooks/useInvitations";
+import { showToast } from "../../stores/useToastStore";
+import { describeCompanyInvitation } from "../../utils/describeCompanyInvitation";
+import { getErrorMessage } from "../../utils/getErrorMessage";
+import { playSuccessHaptic } from "../../utils/haptics";
+import ConfirmDialog from "../modals/ConfirmDialog";
+import InvitationCard from "./InvitationCard";
+
+/**
+ * The list holds the mutations, because a live event can remove a card before its request ends.
+ *
+ * @param {{invitations?: import("../../services/api/schema").ReceivedInvitation[]}} props
+ */
+export default function InvitationList({ invitations = [] }) {
+	const navigation = useNavigation();
+	const formatPrice = useFormatPrice();
+	const acceptMutation = useAcceptInvitationMutation();
+	const declineMutation = useDeclineInvitationMutation();
+	const { openDialog, dialogProps } = useConfirmDialog();
+
+	function acceptInvitation(invitation) {
+		acceptMutation.mutate(invitation, {
+			onSuccess() {
+				playSuccessHaptic();
+				showToast({ tone: "success", title: `You joined ${invitation.inviterName}` });
+				navigation.navigate("Perks");
+			},
+			onError: showErrorToast,
+		});
+	}
+
+	function confirmDecline(invitation) {
+		openDialog({
+			title: "Decline this invitation?",
+			message: `To join later, you'd need a new one from ${invitation.inviterName}.`,
+			confirmLabel: "Decline invitation",
+			cancelLabel: "Keep it",
+			isDestructive: true,
+			onConfirm: () => declineMutation.mutate(invitation, { onError: showErrorToast }),
+		});
+	}
+
+	return (
+		<>
+			{invitations.map((invitation) => (
+				<InvitationCard
+					key={invitation.id}
+					content={describeCompanyInvitation(invitation, formatPrice)}
+					isAccepting={isMutationPending(acceptMutation, invitation)}
+					isDeclining={isMutationPending(declineMutation, invitation)}
+					onAccept={() => acceptInvitation(invitation)}
+					onDecline={() => confirmDecline(invitation)}
+				/>
+			))}
+			{dialogProps && <ConfirmDialog {...dialogProps} />}
+		</>
+	);
+}
+
+function isMutationPending({ isPending, variables }, invitation) {
+	return isPending && variables.id === invitation.id;
+}
+
+function showErrorToast(error) {
+	showToast({
+		tone: "danger",
+		title: "Couldn't answer the invitation",
+		message:
+			error.code === "not_found" ? "It was withdrawn or already answered." : getErrorMessage(error),
+	});
+}

@@ -1,0 +1,32 @@
+import { useFormatPrice } from "../../hooks/useFormatPrice";
+import { describeIncentive } from "../../utils/perkMessages";
+import ListCard from "../ui/ListCard";
+import SectionHeader from "../ui/SectionHeader";
+import BonusBadge from "./BonusBadge";
+import PerkRestaurantRow from "./PerkRestaurantRow";
+
+/**
+ * @param {object} props
+ * @param {import("../../services/api/schema").OwnIncentive[]} props.incentives
+ * @param {string} props.timeZone The company's.
+ * @param {number} props.now
+ */
+export default function IncentiveSection({ incentives, timeZone, now }) {
+	const formatPrice = useFormatPrice();
+
+	return (
+		<>
+			<SectionHeader title="Goes further here" />
+			<ListCard>
+				{incentives.map((incentive) => (
+					<PerkRestaurantRow
+						key={incentive.id}
+						restaurant={incentive.restaurant}
+						subtitle={describeIncentive(incentive, { timeZone, now, formatPrice })}
+						trailing={<BonusBadge bonusPercent={incentive.bonusPercent} />}
+					/>
+				))}
+			</ListCard>
+		</>
+	);
+}

@@ -1,0 +1,26 @@
+import { formatAllowedDays } from "./perkMessages";
+
+/**
+ * @param {import("../services/api/schema").ReceivedInvitation} invitation
+ * @returns {import("../components/invitations/InvitationCard").InvitationContent}
+ */
+export function describeCompanyInvitation({ inviterName, mealPlan }, formatPrice) {
+	return {
+		title: `Join ${inviterName} on Swingby`,
+		message: mealPlan
+			? `Get ${formatPrice(mealPlan.amountCents)} a ${mealPlan.period} for food, to use ${formatAllowedDays(mealPlan.allowedDays)}.`
+			: "Order with your colleagues, and get any credit the company gives you.",
+		terms: [
+			{
+				icon: "eye-outline",
+				title: "The company will see",
+				text: "Your name and e-mail, and the date, restaurant and amount of what it pays for.",
+			},
+			{
+				icon: "eye-off-outline",
+				title: "It will never see",
+				text: "Your dishes, your cards or any of your other orders.",
+			},
+		],
+	};
+}

@@ -1,0 +1,129 @@
+import moment from "moment";
+
+import { WEEKDAYS } from "./mealPlanMessages";
+import { toZonedDate, toZonedMoment } from "./time";
+
+/** @import * as Schema from "../services/api/schema" */
+
+const CURRENT_PERIOD_LABELS = { day: "today", week: "this week", month: "this month" };
+
+/**
+ * Returns the words that follow the plan's balance.
+ * @param {Schema.OwnMealPlan} mealPlan
+ */
+export function describePlanBalance({ amountCents, period, unavailableReason }, formatPrice) {
+	if (period === "day" && unavailableReason === "not_today") {
+		return "on each of your plan's days";
+	}
+	return `left of ${formatPrice(amountCents)} ${CURRENT_PERIOD_LABELS[period]}`;
+}
+
+/**
+ * Returns when the plan resets, or else why it pays nothing and when it next will.
+ * @param {Schema.PerksResponse} perks With a `mealPlan`.
+ */
+export function describePlanStatus({ company, mealPlan }, now) {
+	const today = toZonedDate(now, company.timeZone);
+	const resetDate = toZonedDate(mealPlan.resetsAt, company.timeZone);
+	const formatNextAllowedDate = (startDate) =>
+		formatUpcomingDate(findAllowedDate(startDate, mealPlan.allowedDays), today);
+
+	switch (mealPlan.unavailableReason) {
+		case "company_inactive":
+			return describeInactiveCompany(company.name);
+		case "paused":
+			return `${company.name} has paused this plan, so it doesn't pay for orders right now.`;
+		case "not_today": {
+			const firstFundedDate = mealPlan.remainingCents > 0 ? today : resetDate;
+			return `Your plan doesn't cover today. It's back ${formatNextAllowedDate(firstFundedDate)}.`;
+		}
+		case "used_up":
+			return `You've used it all ${CURRENT_PERIOD_LABELS[mealPlan.period]}. There's more ${formatNextAllowedDate(resetDate)}.`;
+		default:
+			return `Applied automatically at checkout. ${describeReset(resetDate, today)}`;
+	}
+}
+
+/** Formats ascending ISO weekdays as "every day", "Monday to Friday" or "Tuesdays and Fridays". */
+export function formatAllowedDays(allowedDays) {
+	if (allowedDays.length === WEEKDAYS.length) {
+		return "every day";
+	}
+	const names = allowedDays.map((day) => WEEKDAYS[day - 1].name);
+	const isRange = names.length > 2 && allowedDays.at(-1) - allowedDays[0] === names.length - 1;
+	if (isRange) {
+		return `${names[0]} to ${names.at(-1)}`;
+	}
+	const pluralNames = names.map((name) => `${name}s`);
+	return [pluralNames.slice(0, -1).join(", "), pluralNames.at(-1)].filter(Boolean).join(" and ");
+}
+
+/** Returns null if the device has the same UTC offset as `timeZone`. */
+export function getTimeZoneNote(timeZone, now) {
+	if (toZonedMoment(now, timeZone).utcOffset() === moment(now).utcOffset()) {
+		return null;
+	}
+	return `Your plan's days follow ${timeZone.split("/").at(-1).replaceAll("_", " ")} time.`;
+}
+
+export function describeInactiveCompany(companyName) {
+	return `${companyName} isn't active on Swingby right now, so its credit can't be used.`;
+}
+
+/** @param {Schema.OwnCredit} credit */
+export function describeCreditBalance({ amountCents, remainingCents }, formatPrice) {
+	return remainingCents < amountCents
+		? `${formatPrice(remainingCents)} left of ${formatPrice(amountCents)}`
+		: `${formatPrice(amountCents)} to spend`;
+}
+
+/** @param {string} lastDate An ISO 8601 date in `timeZone`. */
+export function formatLastDate(lastDate, timeZone, now) {
+	const date = moment.utc(lastDate);
+	const today = toZonedDate(now, timeZone);
+	if (date.isSame(today)) {
+		return "midnight";
+	}
+	return date.format(date.isSame(today, "year") ? "MMM D" : "MMM D, YYYY");
+}
+
+/** @param {Schema.OwnIncentive} incentive */
+export function describeIncentive({ usableCents, endsAt }, { timeZone, now, formatPrice }) {
+	const lastDate = formatLastDate(endsAt, timeZone, now);
+	return usableCents > 0
+		? `Worth ${formatPrice(usableCents)} · until ${lastDate}`
+		: `Until ${lastDate}`;
+}
+
+export function describeBonus(bonusPercent) {
+	return `Your company credit goes ${bonusPercent}% further here`;
+}
+
+export function getLeaveCompanyMessage(role) {
+	const consequence =
+		"Your meal plan and any unspent credit end straight away, and you leave the company's team. You'd need a new invitation to come back.";
+	return role === "admin"
+		? `${consequence} You also lose the company portal, and if nobody else is in the company, it's suspended.`
+		: consequence;
+}
+
+function describeReset(resetDate, today) {
+	return resetDate.diff(today, "days") <= 1
+		? "Resets at midnight."
+		: `Resets ${formatUpcomingDate(resetDate, today)}.`;
+}
+
+/** Returns the first date from `startDate` whose ISO weekday is in `allowedDays`. */
+function findAllowedDate(startDate, allowedDays) {
+	const dayOffsets = allowedDays.map((day) => (day - startDate.isoWeekday() + 7) % 7);
+	return startDate.clone().add(Math.min(...dayOffsets), "days");
+}
+
+function formatUpcomingDate(date, today) {
+	return date.calendar(today, {
+		sameDay: "[today]",
+		nextDay: "[tomorrow]",
+		nextWeek: "[on] dddd",
+		sameElse: "[on] MMM D",
+	});
+}
