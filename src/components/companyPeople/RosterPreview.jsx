@@ -30,11 +30,7 @@ export default function RosterPreview({ roster }) {
 				<ListRow
 					icon="document-text-outline"
 					title={fileName}
-					subtitle={
-						emailColumn
-							? `Read from the column “${emailColumn}”`
-							: "Read from the column with addresses"
-					}
+					subtitle={emailColumn ? `Column read: “${emailColumn}”` : "No header row"}
 					trailing={
 						<Button
 							variant="text"
