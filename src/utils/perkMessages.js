@@ -8,14 +8,18 @@ import { toZonedDate, toZonedMoment } from "./time";
 const CURRENT_PERIOD_LABELS = { day: "today", week: "this week", month: "this month" };
 
 /**
- * Returns the words that follow the plan's balance.
+ * Returns the amount to show and the words that follow it.
  * @param {Schema.OwnMealPlan} mealPlan
  */
-export function describePlanBalance({ amountCents, period, unavailableReason }, formatPrice) {
+export function describePlanBalance(mealPlan, formatPrice) {
+	const { amountCents, remainingCents, period, unavailableReason } = mealPlan;
 	if (period === "day" && unavailableReason === "not_today") {
-		return "on each of your plan's days";
+		return { balanceCents: amountCents, caption: "on each of your plan's days" };
 	}
-	return `left of ${formatPrice(amountCents)} ${CURRENT_PERIOD_LABELS[period]}`;
+	return {
+		balanceCents: remainingCents,
+		caption: `left of ${formatPrice(amountCents)} ${CURRENT_PERIOD_LABELS[period]}`,
+	};
 }
 
 /**

@@ -66,3 +66,11 @@ test("the push that started the app opens its run", async () => {
 
 	await expectRoute("RunDetail", { runId: run.id });
 });
+
+test("a tap on a credit_granted push opens Perks", async () => {
+	const { services } = await renderApp();
+
+	services.pushService.emitOpen({ type: "credit_granted" });
+
+	await expectRoute("Perks");
+});

@@ -29,7 +29,8 @@ export default function MealPlanBalanceCard({ companyName, mealPlan }) {
 	const styles = useThemedStyles(createStyleSheet);
 	const formatPrice = useFormatPrice();
 	const badge = UNAVAILABLE_BADGES[mealPlan.unavailableReason];
-	const remainingPercent = (100 * mealPlan.remainingCents) / mealPlan.amountCents;
+	const { balanceCents, caption } = describePlanBalance(mealPlan, formatPrice);
+	const remainingPercent = (100 * balanceCents) / mealPlan.amountCents;
 
 	return (
 		<Gradient colors={GRADIENT_COLORS} style={styles.card}>
@@ -49,9 +50,9 @@ export default function MealPlanBalanceCard({ companyName, mealPlan }) {
 							adjustsFontSizeToFit
 							style={styles.balance}
 						>
-							{formatPrice(mealPlan.remainingCents)}
+							{formatPrice(balanceCents)}
 						</AppText>
-						<AppText color="onOverlay">{describePlanBalance(mealPlan, formatPrice)}</AppText>
+						<AppText color="onOverlay">{caption}</AppText>
 					</View>
 					<Illustration name="bento-box" size={80} />
 				</View>

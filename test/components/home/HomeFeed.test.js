@@ -7,11 +7,12 @@ import { createInMemoryApi } from "../../support/api/createInMemoryApi";
 import { addToCart } from "../../support/menuScreens";
 import { expectRoute, renderApp } from "../../support/renderApp";
 
-test("restaurants, runs, active orders and past orders are requested in parallel", async () => {
+test("restaurants, runs, orders and invitations are requested in parallel", async () => {
 	const api = createInMemoryApi();
 	api.holdRoute("GET /restaurants");
 	api.holdRoute("GET /orders");
 	api.holdRoute("GET /runs");
+	api.holdRoute("GET /invitations");
 
 	await renderApp({ api });
 
@@ -20,6 +21,7 @@ test("restaurants, runs, active orders and past orders are requested in parallel
 		expect(new Set(statuses)).toEqual(new Set(["active", "past"]));
 		expect(api.getRequests("GET /restaurants")).not.toHaveLength(0);
 		expect(api.getRequests("GET /runs")).not.toHaveLength(0);
+		expect(api.getRequests("GET /invitations")).not.toHaveLength(0);
 	});
 });
 

@@ -2,6 +2,7 @@ import { screen } from "@testing-library/react-native";
 
 import { usePreferencesStore } from "../../../src/stores/usePreferencesStore";
 import { buildAccount } from "../../factories/account";
+import { buildAdminState } from "../../factories/companies";
 import { expectRoute, renderApp } from "../../support/renderApp";
 
 function renderAccountScreen(state) {
@@ -65,4 +66,22 @@ test("the Dark segment sets themePreference", async () => {
 	await user.press(screen.getByRole("tab", { name: "Dark" }));
 
 	expect(usePreferencesStore.getState().themePreference).toBe("dark");
+});
+
+test.each([
+	[/^Perks/, "Perks", {}],
+	[/^Swingby for your company/, "CreateCompany", {}],
+	[/^Company portal/, "CompanyPortal", buildAdminState()],
+])("the row %s opens %s", async (name, routeName, state) => {
+	const { user } = await renderAccountScreen(state);
+
+	await user.press(screen.getByRole("button", { name }));
+
+	await expectRoute(routeName);
+});
+
+test("an employee is offered neither the portal nor a new company", async () => {
+	await renderAccountScreen({ account: { ...buildAdminState().account, role: "customer" } });
+
+	expect(screen.queryByText("For business")).not.toBeOnTheScreen();
 });

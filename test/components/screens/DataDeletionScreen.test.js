@@ -5,6 +5,7 @@ import { useCartStore } from "../../../src/stores/useCartStore";
 import { useReadyAlertStore } from "../../../src/stores/useReadyAlertStore";
 import { useRunChecklistStore } from "../../../src/stores/useRunChecklistStore";
 import { SESSION_TOKEN } from "../../factories/account";
+import { buildAdminState } from "../../factories/companies";
 import { expectRoute, renderApp } from "../../support/renderApp";
 import { findButton, RAMEN_LINE, RESTAURANT } from "../../support/renderCheckout";
 
@@ -56,4 +57,11 @@ test("a 500 shows the error and leaves the user signed in", async () => {
 
 	expect(await screen.findByText(/Something went wrong/)).toBeOnTheScreen();
 	expect(await services.tokenStorage.getToken()).toBe(SESSION_TOKEN);
+});
+
+test("an admin is told what deletion means for their company", async () => {
+	await renderApp({ state: buildAdminState(), route: { name: "DataDeletion" } });
+
+	expect(screen.getByText(/You leave Northwind/)).toBeOnTheScreen();
+	expect(screen.getByText(/only admin, it will be suspended/)).toBeOnTheScreen();
 });

@@ -1,0 +1,54 @@
+import { act, screen } from "@testing-library/react-native";
+
+import { ERROR_MESSAGES } from "../../../src/constants/errorMessages";
+import { buildPerks, buildReceivedInvitation } from "../../factories/perks";
+import { expectRoute, renderApp } from "../../support/renderApp";
+import { findButton } from "../../support/renderCheckout";
+
+function renderInvitation(route) {
+	return renderApp({ state: { receivedInvitations: [buildReceivedInvitation()] }, route });
+}
+
+test("an account event shows a new invitation on Home, with what the company will see", async () => {
+	const { api } = await renderApp();
+	api.state.receivedInvitations.push(buildReceivedInvitation());
+
+	await act(async () => api.events.publish({ type: "account", id: api.state.account.id }));
+
+	expect(
+		await screen.findByText(/the date, restaurant and amount of what it pays for/),
+	).toBeOnTheScreen();
+});
+
+test("Accept on Home opens Perks with the new plan", async () => {
+	const { api, user } = await renderInvitation();
+	api.state.perks = buildPerks();
+
+	await user.press(await findButton("Accept"));
+
+	await expectRoute("Perks");
+	expect(await screen.findByText("left of $15.00 today")).toBeOnTheScreen();
+});
+
+test("a refused Accept says why and keeps the invitation", async () => {
+	const { api, user } = await renderInvitation();
+	api.failRoute("POST /invitations/{invitation_id}/accept", {
+		status: 409,
+		code: "already_in_company",
+	});
+
+	await user.press(await findButton("Accept"));
+
+	expect(await screen.findByText(ERROR_MESSAGES.already_in_company)).toBeOnTheScreen();
+	expect(await findButton("Accept")).toBeOnTheScreen();
+});
+
+test("a confirmed Decline in Perks removes the invitation", async () => {
+	const { api, user } = await renderInvitation({ name: "Perks" });
+	await user.press(await findButton("Decline"));
+
+	await user.press(await findButton("Decline invitation"));
+
+	expect(await screen.findByText("Lunch, on your company")).toBeOnTheScreen();
+	expect(api.getRequests("POST /invitations/{invitation_id}/decline")).toHaveLength(1);
+});
