@@ -2,8 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 
 import { useDeleteIncentiveMutation, useIncentivesQuery } from "../../hooks/useIncentives";
-import { showToast } from "../../stores/useToastStore";
-import ConfirmDialog from "../modals/ConfirmDialog";
+import MutationDialog from "../companyPeople/MutationDialog";
 import CardListSkeleton from "../team/CardListSkeleton";
 import Button from "../ui/Button";
 import EmptyStateView from "../ui/EmptyStateView";
@@ -21,18 +20,8 @@ export default function IncentivesTab({ company }) {
 	const openForm = () => navigation.navigate("CreateIncentive");
 
 	function openDialog(incentive) {
-		deleteMutation.reset();
 		setSelectedIncentive(incentive);
 		setIsDialogVisible(true);
-	}
-
-	function endIncentive() {
-		deleteMutation.mutate(selectedIncentive.id, {
-			onSuccess() {
-				setIsDialogVisible(false);
-				showToast({ tone: "success", title: "Incentive ended" });
-			},
-		});
 	}
 
 	return (
@@ -67,17 +56,17 @@ export default function IncentivesTab({ company }) {
 				}
 			/>
 			{selectedIncentive && (
-				<ConfirmDialog
+				<MutationDialog
 					isVisible={isDialogVisible}
 					isDestructive
 					title={`End the ${selectedIncentive.bonusPercent}% bonus?`}
 					message={`New orders at ${selectedIncentive.restaurant.name} won't get it. Orders already placed keep it.`}
 					confirmLabel="End incentive"
 					cancelLabel="Keep it"
-					isLoading={deleteMutation.isPending}
-					error={deleteMutation.error}
-					onConfirm={endIncentive}
-					onCancel={() => setIsDialogVisible(false)}
+					mutation={deleteMutation}
+					variables={selectedIncentive.id}
+					successTitle="Incentive ended"
+					onClose={() => setIsDialogVisible(false)}
 				/>
 			)}
 		</>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { useFormatPrice } from "../../hooks/useFormatPrice";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
 import { describePlanRestaurants, formatPersonCount, WEEKDAYS } from "../../utils/mealPlanMessages";
+import { formatAllowedDays } from "../../utils/perkMessages";
 import AppText from "../ui/AppText";
 import Badge from "../ui/Badge";
 import Card from "../ui/Card";
@@ -21,9 +22,6 @@ export default function MealPlanCard({ mealPlan, onPress }) {
 	const styles = useThemedStyles(createStyleSheet);
 	const formatPrice = useFormatPrice();
 	const { name, amountCents, period, allowedDays, isPaused, memberCount } = mealPlan;
-	const dayNames = WEEKDAYS.filter(({ day }) => allowedDays.includes(day)).map(
-		(weekday) => weekday.name,
-	);
 
 	return (
 		<Card isPadded={false} accessibilityHint="Edits the plan" onPress={onPress}>
@@ -48,7 +46,7 @@ export default function MealPlanCard({ mealPlan, onPress }) {
 						<Illustration name={ILLUSTRATIONS_BY_PERIOD[period]} size={60} />
 					)}
 				</View>
-				<View role="img" aria-label={dayNames.join(", ")} style={styles.row}>
+				<View role="img" aria-label={formatAllowedDays(allowedDays)} style={styles.row}>
 					{WEEKDAYS.map((weekday) => (
 						<WeekdayMarker
 							key={weekday.day}

@@ -28,7 +28,9 @@ export default function PlanCreatedView({ company, mealPlan }) {
 				icon="people-outline"
 				label="Assign to members"
 				variant={shouldInviteFirst ? "secondary" : "primary"}
-				onPress={() => navigation.popTo("CompanyPortal", { tab: "people" })}
+				onPress={() =>
+					navigation.popTo("CompanyPortal", { tab: "people", peopleSection: "selection" })
+				}
 			/>
 			<Button label="Later" variant="text" size="small" onPress={() => navigation.goBack()} />
 		</>
