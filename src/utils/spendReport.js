@@ -1,10 +1,7 @@
 import { foldText } from "./foldText";
+import { formatCount } from "./formatCount";
 
 /** @import { SpendGroup, SpendReport } from "../services/api/schema" */
-
-export function formatOrderCount(orderCount) {
-	return orderCount === 1 ? "1 order" : `${orderCount.toLocaleString("en-US")} orders`;
-}
 
 /**
  * Formats `group` as "104 orders · $212.00 bonus".
@@ -13,7 +10,7 @@ export function formatOrderCount(orderCount) {
  */
 export function formatGroupSummary({ orderCount, bonusCents }, formatPrice) {
 	// An order that a plan and a one-off credit both paid for counts only for the plan.
-	const orderText = orderCount === 0 ? "Topped up plan orders" : formatOrderCount(orderCount);
+	const orderText = orderCount === 0 ? "Topped up plan orders" : formatCount(orderCount, "order");
 	return bonusCents > 0 ? `${orderText} · ${formatPrice(bonusCents)} bonus` : orderText;
 }
 

@@ -77,6 +77,11 @@ export default function CompanyPortal({ company, tab, onTabChange }) {
 
 function createStyleSheet({ spacing }) {
 	return StyleSheet.create({
-		toolbar: { gap: spacing.sm, paddingHorizontal: spacing.page, paddingVertical: spacing.xs },
+		toolbar: {
+			gap: spacing.sm,
+			paddingHorizontal: spacing.page,
+			paddingTop: spacing.xs,
+			paddingBottom: spacing.sm,
+		},
 	});
 }

@@ -22,7 +22,6 @@ export default function SetupChecklist({ company }) {
 	const hasPlan = mealPlans?.length > 0;
 	const hasPeople = company.memberCount > 1 || company.invitationCount > 0;
 	const canInvite = company.status === "approved";
-	const routeParams = { companyId: company.id };
 
 	if (!mealPlans || (hasPlan && hasPeople)) {
 		return null;
@@ -37,7 +36,7 @@ export default function SetupChecklist({ company }) {
 				<ListRow
 					leading={<Illustration name="bento-box" />}
 					title="Create a meal plan"
-					subtitle="Choose how much people get, and when."
+					subtitle="Choose an amount and days."
 					onPress={() => navigation.navigate("MealPlanEditor")}
 					{...(hasPlan && DONE_ROW_PROPS)}
 				/>
@@ -49,7 +48,11 @@ export default function SetupChecklist({ company }) {
 							? "Paste addresses or import a staff list."
 							: "Available once your company is approved."
 					}
-					onPress={canInvite ? () => navigation.navigate("InvitePeople", routeParams) : undefined}
+					onPress={
+						canInvite
+							? () => navigation.navigate("InvitePeople", { mealPlanId: mealPlans[0]?.id })
+							: undefined
+					}
 					{...(hasPeople && DONE_ROW_PROPS)}
 				/>
 			</ListCard>

@@ -3,7 +3,8 @@ import { StyleSheet, View } from "react-native";
 
 import { useFormatPrice } from "../../hooks/useFormatPrice";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
-import { formatOrderCount, formatParticipation } from "../../utils/spendReport";
+import { formatCount } from "../../utils/formatCount";
+import { formatParticipation } from "../../utils/spendReport";
 import AmountChartCard from "../reports/AmountChartCard";
 import KpiCard from "../reports/KpiCard";
 import AppText from "../ui/AppText";
@@ -35,7 +36,7 @@ export default function SpendOverview({ report, range, today, memberCount }) {
 				<KpiCard
 					label="Total spent"
 					value={formatPrice(report.totalCents)}
-					caption={formatOrderCount(report.orderCount)}
+					caption={formatCount(report.orderCount, "order")}
 				/>
 				<KpiCard
 					label="People ordering"
