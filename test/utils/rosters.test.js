@@ -1,0 +1,40 @@
+import {
+	describeExclusions,
+	describeRosterRowError,
+	getExclusionLabel,
+	listDefaultEmails,
+} from "../../src/utils/rosters";
+import { buildRosterPerson } from "../factories/companyPeople";
+
+const PEOPLE = [
+	buildRosterPerson({ email: "new@example.com" }),
+	buildRosterPerson({ inactiveStatus: "terminated" }),
+	buildRosterPerson({ membership: "member", inactiveStatus: "suspended" }),
+	buildRosterPerson({ membership: "invited" }),
+];
+
+test("listDefaultEmails omits inactive people, members and invitees", () => {
+	expect(listDefaultEmails(PEOPLE)).toEqual(["new@example.com"]);
+});
+
+test("getExclusionLabel prefers the membership to the file's status", () => {
+	expect(PEOPLE.map(getExclusionLabel)).toEqual([null, "Terminated", "Member", "Invited"]);
+});
+
+test("describeExclusions counts each person once", () => {
+	expect(describeExclusions(PEOPLE)).toBe(
+		"We left 1 person unticked, because the file says they're no longer active. 2 people had already joined or been invited.",
+	);
+});
+
+test("describeExclusions returns null if nobody is excluded", () => {
+	expect(describeExclusions([buildRosterPerson()])).toBeNull();
+});
+
+test.each([
+	["missing_email", "", "No e-mail address"],
+	["invalid_email", "n/a", "“n/a” isn't an e-mail address"],
+	["duplicate_email", "kim@example.com", "kim@example.com is already on an earlier row"],
+])("describeRosterRowError describes %s", (code, value, expected) => {
+	expect(describeRosterRowError({ rowNumber: 2, code, value })).toBe(expected);
+});
