@@ -6,9 +6,10 @@ import { formatAllowedDays } from "./perkMessages";
  */
 export function describeCompanyInvitation({ inviterName, mealPlan }, formatPrice) {
 	return {
+		illustration: "bento-box",
 		title: `Join ${inviterName} on Swingby`,
 		message: mealPlan
-			? `Get ${formatPrice(mealPlan.amountCents)} a ${mealPlan.period} for food, to use ${formatAllowedDays(mealPlan.allowedDays)}.`
+			? `${formatPrice(mealPlan.amountCents)} a ${mealPlan.period}, to use ${formatAllowedDays(mealPlan.allowedDays)}`
 			: "Order with your colleagues, and get any credit the company gives you.",
 		terms: [
 			{
@@ -19,7 +20,7 @@ export function describeCompanyInvitation({ inviterName, mealPlan }, formatPrice
 			{
 				icon: "eye-off-outline",
 				title: "It will never see",
-				text: "Your dishes, your cards or any of your other orders.",
+				text: "Your dishes, cards or other orders.",
 			},
 		],
 	};

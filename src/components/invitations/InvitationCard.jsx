@@ -9,6 +9,7 @@ import Illustration from "../ui/Illustration";
 
 /**
  * @typedef {object} InvitationContent
+ * @property {string} illustration
  * @property {string} title
  * @property {string} message
  * @property {{icon: string, title: string, text: string}[]} terms What the user agrees to.
@@ -36,7 +37,7 @@ export default function InvitationCard({ content, isAccepting, isDeclining, onAc
 						{content.message}
 					</AppText>
 				</View>
-				<Illustration name="incoming-envelope" size={48} />
+				<Illustration name={content.illustration} size={48} />
 			</View>
 			<View style={styles.body}>
 				{content.terms.map(({ icon, title, text }) => (
