@@ -1,5 +1,3 @@
-import moment from "moment";
-
 import { toZonedMoment } from "./time";
 
 /** @typedef {string} CalendarDate A date without a time or a zone, as "YYYY-MM-DD". */

@@ -22,6 +22,7 @@ export default function SetupChecklist({ company }) {
 	const hasPlan = mealPlans?.length > 0;
 	const hasPeople = company.memberCount > 1 || company.invitationCount > 0;
 	const canInvite = company.status === "approved";
+	const mealPlanId = mealPlans?.length === 1 ? mealPlans[0].id : undefined;
 
 	if (!mealPlans || (hasPlan && hasPeople)) {
 		return null;
@@ -49,9 +50,7 @@ export default function SetupChecklist({ company }) {
 							: "Available once your company is approved."
 					}
 					onPress={
-						canInvite
-							? () => navigation.navigate("InvitePeople", { mealPlanId: mealPlans[0]?.id })
-							: undefined
+						canInvite ? () => navigation.navigate("InvitePeople", { mealPlanId }) : undefined
 					}
 					{...(hasPeople && DONE_ROW_PROPS)}
 				/>
