@@ -43,7 +43,6 @@ export default function DateRangePicker({ range, today, onChange }) {
 				onPress={() => setIsSheetVisible(true)}
 				style={styles.rangeButton}
 			>
-				<Icon name="calendar-outline" size={18} color="accent" />
 				<AppText variant="bodyStrong" align="center" style={styles.rangeText}>
 					{rangeText}
 				</AppText>
