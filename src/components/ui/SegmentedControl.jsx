@@ -54,7 +54,9 @@ export default function SegmentedControl({ options, value, onChange, label, styl
 						variant="captionStrong"
 						color="textSecondary"
 						align="center"
-						numberOfLines={2}
+						// With two lines, a single word would break in the middle instead of shrinking.
+						numberOfLines={option.label.includes(" ") ? 2 : 1}
+						adjustsFontSizeToFit
 						style={index === selectedIndex && styles.selectedLabel}
 					>
 						{option.label}
@@ -85,7 +87,8 @@ function createStyleSheet({ colors, radii, sizes, spacing, tones }) {
 			flex: 1,
 			justifyContent: "center",
 			minHeight: sizes.touchTarget,
-			padding: spacing.sm,
+			paddingHorizontal: spacing.xs,
+			paddingVertical: spacing.sm,
 		},
 		selectedLabel: { color: tones.accent.text },
 	});
