@@ -1,4 +1,4 @@
-import { formatPersonCount } from "./mealPlanMessages";
+import { formatPersonCount } from "./formatCount";
 
 /**
  * @typedef {import("../services/api/schema").CompanyMemberResponse[] | null} SelectedMembers

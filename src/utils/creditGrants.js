@@ -1,7 +1,7 @@
 import moment from "moment";
 
 import { CALENDAR_DATE_FORMAT } from "./calendarDates";
-import { formatPersonCount } from "./mealPlanMessages";
+import { formatPersonCount } from "./formatCount";
 
 const DEFAULT_VALIDITY_DAYS = 30;
 

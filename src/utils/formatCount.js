@@ -2,3 +2,7 @@
 export function formatCount(count, singularNoun, pluralNoun = `${singularNoun}s`) {
 	return `${count.toLocaleString("en-US")} ${count === 1 ? singularNoun : pluralNoun}`;
 }
+
+export function formatPersonCount(personCount) {
+	return formatCount(personCount, "person", "people");
+}

@@ -1,13 +1,11 @@
 import moment from "moment";
 
+import { formatPersonCount } from "./formatCount";
+
 export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7].map((day) => ({
 	day,
 	name: moment.weekdays(day % 7),
 }));
-
-export function formatPersonCount(personCount) {
-	return personCount === 1 ? "1 person" : `${personCount.toLocaleString("en-US")} people`;
-}
 
 /** @param {import("../services/api/schema").MealPlanResponse} mealPlan */
 export function describePlanRestaurants({ restaurantIds, restaurants }) {

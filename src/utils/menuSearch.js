@@ -1,8 +1,5 @@
 import { DIETARY_BADGES } from "../constants/dietary";
-
-const IGNORED_CHARACTERS_PATTERN = /[\u0300-\u036f'’‘`ʻ]/g;
-// Letters that Unicode does not decompose.
-const LETTER_REPLACEMENTS = { ø: "o", ł: "l", đ: "d", ı: "i", ß: "ss", œ: "oe", æ: "ae" };
+import { foldText } from "./foldText";
 
 /**
  * Returns the items that contain every word of `text` and suit every tag of `dietaryTags`. Matches
@@ -38,12 +35,4 @@ export function listDietaryTags(menuItems) {
 
 function hasDietaryTag({ dietaryTags }, tag) {
 	return dietaryTags.includes(tag) || (tag === "vegetarian" && dietaryTags.includes("vegan"));
-}
-
-function foldText(text) {
-	return text
-		.normalize("NFKD")
-		.toLowerCase()
-		.replace(IGNORED_CHARACTERS_PATTERN, "")
-		.replace(/[^ -~]/g, (letter) => LETTER_REPLACEMENTS[letter] ?? letter);
 }

@@ -1,4 +1,4 @@
-import { formatPersonCount } from "./mealPlanMessages";
+import { formatPersonCount } from "./formatCount";
 
 /** @import * as Schema from "../services/api/schema" */
 

@@ -1,6 +1,6 @@
 import { formatNameList } from "./companyMembers";
+import { formatPersonCount } from "./formatCount";
 import { getErrorMessage } from "./getErrorMessage";
-import { formatPersonCount } from "./mealPlanMessages";
 import { parseEmailList } from "./parseEmailList";
 
 /** A react-hook-form validator. */

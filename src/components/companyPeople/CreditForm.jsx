@@ -15,8 +15,8 @@ import {
 	getSelectedUserIds,
 } from "../../utils/companyMembers";
 import { formatExpiryDate, getCreditToast, getDefaultExpiryDate } from "../../utils/creditGrants";
+import { formatPersonCount } from "../../utils/formatCount";
 import { playSuccessHaptic } from "../../utils/haptics";
-import { formatPersonCount } from "../../utils/mealPlanMessages";
 import ConfirmDialog from "../modals/ConfirmDialog";
 import AppText from "../ui/AppText";
 import Banner from "../ui/Banner";

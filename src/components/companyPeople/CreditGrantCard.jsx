@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { useFormatPrice } from "../../hooks/useFormatPrice";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
 import { useToday } from "../../hooks/useToday";
-import { formatPersonCount } from "../../utils/mealPlanMessages";
+import { formatPersonCount } from "../../utils/formatCount";
 import { formatExpiryDate } from "../../utils/creditGrants";
 import { toZonedMoment } from "../../utils/time";
 import AppText from "../ui/AppText";

@@ -1,6 +1,6 @@
 import { useCreditGrantsQuery } from "../../hooks/useCreditGrants";
-import CardListSkeleton from "../team/CardListSkeleton";
 import Button from "../ui/Button";
+import CardListSkeleton from "../ui/CardListSkeleton";
 import EmptyStateView from "../ui/EmptyStateView";
 import PagedList from "../ui/PagedList";
 import ActionBar from "./ActionBar";

@@ -8,7 +8,7 @@ import { useDiscardConfirmation } from "../../hooks/useDiscardConfirmation";
 import { useRoster } from "../../hooks/useRoster";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
 import { showToast } from "../../stores/useToastStore";
-import { formatPersonCount } from "../../utils/mealPlanMessages";
+import { formatPersonCount } from "../../utils/formatCount";
 import { parseEmailList } from "../../utils/parseEmailList";
 import {
 	describeInviteError,

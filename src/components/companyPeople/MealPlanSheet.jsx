@@ -4,10 +4,10 @@ import { View } from "react-native";
 import { useFormatPrice } from "../../hooks/useFormatPrice";
 import { useMealPlansQuery } from "../../hooks/useMealPlans";
 import BottomSheet from "../modals/BottomSheet";
-import CardListSkeleton from "../team/CardListSkeleton";
 import AppText from "../ui/AppText";
 import Banner from "../ui/Banner";
 import Button from "../ui/Button";
+import CardListSkeleton from "../ui/CardListSkeleton";
 import OptionRow from "../ui/OptionRow";
 import QueryBoundary from "../ui/QueryBoundary";
 

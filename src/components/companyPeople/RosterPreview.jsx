@@ -2,7 +2,7 @@ import { useState } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 
 import { useThemedStyles } from "../../hooks/useThemedStyles";
-import { formatPersonCount } from "../../utils/mealPlanMessages";
+import { formatPersonCount } from "../../utils/formatCount";
 import { getSpreadsheetErrorMessage } from "../../utils/getErrorMessage";
 import { describeRosterRowError, describeExclusions } from "../../utils/rosters";
 import RowErrorList from "../imports/RowErrorList";

@@ -3,8 +3,8 @@ import { useState } from "react";
 
 import { useDeleteIncentiveMutation, useIncentivesQuery } from "../../hooks/useIncentives";
 import MutationDialog from "../companyPeople/MutationDialog";
-import CardListSkeleton from "../team/CardListSkeleton";
 import Button from "../ui/Button";
+import CardListSkeleton from "../ui/CardListSkeleton";
 import EmptyStateView from "../ui/EmptyStateView";
 import IncentiveCard from "./IncentiveCard";
 import PerkList from "./PerkList";

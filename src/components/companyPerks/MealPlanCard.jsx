@@ -2,7 +2,8 @@ import { StyleSheet, View } from "react-native";
 
 import { useFormatPrice } from "../../hooks/useFormatPrice";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
-import { describePlanRestaurants, formatPersonCount, WEEKDAYS } from "../../utils/mealPlanMessages";
+import { formatPersonCount } from "../../utils/formatCount";
+import { describePlanRestaurants, WEEKDAYS } from "../../utils/mealPlanMessages";
 import { formatAllowedDays } from "../../utils/perkMessages";
 import AppText from "../ui/AppText";
 import Badge from "../ui/Badge";

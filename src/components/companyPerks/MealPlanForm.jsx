@@ -6,6 +6,7 @@ import { useDiscardConfirmation } from "../../hooks/useDiscardConfirmation";
 import { useFormatPrice } from "../../hooks/useFormatPrice";
 import { useSaveMealPlanMutation } from "../../hooks/useMealPlans";
 import { showToast } from "../../stores/useToastStore";
+import { formatPersonCount } from "../../utils/formatCount";
 import { getErrorMessage } from "../../utils/getErrorMessage";
 import { playSuccessHaptic } from "../../utils/haptics";
 import {
@@ -14,7 +15,6 @@ import {
 	getMealPlanChanges,
 	MAX_PLAN_NAME_LENGTH,
 } from "../../utils/mealPlanForm";
-import { formatPersonCount } from "../../utils/mealPlanMessages";
 import ConfirmDialog from "../modals/ConfirmDialog";
 import AppText from "../ui/AppText";
 import Banner from "../ui/Banner";

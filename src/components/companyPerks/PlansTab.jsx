@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 
 import { useMealPlansQuery } from "../../hooks/useMealPlans";
-import CardListSkeleton from "../team/CardListSkeleton";
 import Button from "../ui/Button";
+import CardListSkeleton from "../ui/CardListSkeleton";
 import EmptyStateView from "../ui/EmptyStateView";
 import MealPlanCard from "./MealPlanCard";
 import PerkList from "./PerkList";

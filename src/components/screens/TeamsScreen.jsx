@@ -3,12 +3,12 @@ import { FlatList, StyleSheet, View } from "react-native";
 
 import { useTeamsQuery } from "../../hooks/useTeams";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
-import CardListSkeleton from "../team/CardListSkeleton";
 import CreateTeamSheet from "../team/CreateTeamSheet";
 import TeamCard from "../team/TeamCard";
 import TeamListHeader from "../team/TeamListHeader";
 import TeamsIntroduction from "../team/TeamsIntroduction";
 import Button from "../ui/Button";
+import CardListSkeleton from "../ui/CardListSkeleton";
 import QueryBoundary from "../ui/QueryBoundary";
 import QueryRefreshControl from "../ui/QueryRefreshControl";
 import Screen from "../ui/Screen";

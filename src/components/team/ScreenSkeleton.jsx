@@ -1,8 +1,8 @@
 import { StyleSheet, View } from "react-native";
 
 import { useThemedStyles } from "../../hooks/useThemedStyles";
+import CardListSkeleton from "../ui/CardListSkeleton";
 import Skeleton from "../ui/Skeleton";
-import CardListSkeleton from "./CardListSkeleton";
 
 /** The loading state of Team and Start run. */
 export default function ScreenSkeleton() {

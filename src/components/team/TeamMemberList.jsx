@@ -3,9 +3,9 @@ import { StyleSheet } from "react-native";
 
 import { useRemoveTeamMemberMutation, useTeamMembersQuery } from "../../hooks/useTeams";
 import ConfirmDialog from "../modals/ConfirmDialog";
+import CardListSkeleton from "../ui/CardListSkeleton";
 import Divider from "../ui/Divider";
 import PagedList from "../ui/PagedList";
-import CardListSkeleton from "./CardListSkeleton";
 import TeamMemberRow from "./TeamMemberRow";
 
 /** @param {{team: import("../../services/api/schema").TeamResponse}} props */

@@ -1,8 +1,8 @@
 import { useTeamRunsQuery } from "../../hooks/useRuns";
 import RunCard from "../run/RunCard";
+import CardListSkeleton from "../ui/CardListSkeleton";
 import EmptyStateView from "../ui/EmptyStateView";
 import PagedList from "../ui/PagedList";
-import CardListSkeleton from "./CardListSkeleton";
 
 /**
  * @param {object} props

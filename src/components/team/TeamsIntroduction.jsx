@@ -1,12 +1,4 @@
-import { StyleSheet, View } from "react-native";
-
-import { useAppTheme } from "../../hooks/useAppTheme";
-import { useThemedStyles } from "../../hooks/useThemedStyles";
-import AppText from "../ui/AppText";
-import Gradient from "../ui/Gradient";
-import Illustration from "../ui/Illustration";
-import ListCard from "../ui/ListCard";
-import ListRow from "../ui/ListRow";
+import FeatureIntroduction from "../ui/FeatureIntroduction";
 
 const STEPS = [
 	{
@@ -28,46 +20,12 @@ const STEPS = [
 
 /** Explains runs to a user who has no team. */
 export default function TeamsIntroduction() {
-	const { gradients } = useAppTheme();
-	const styles = useThemedStyles(createStyleSheet);
-
 	return (
-		<View style={styles.introduction}>
-			<Gradient colors={gradients.hero} style={styles.hero}>
-				<View style={styles.texts}>
-					<AppText role="heading" variant="title" color="onPrimary">
-						One walks, everyone eats
-					</AppText>
-					<AppText variant="bodyStrong" color="onPrimary">
-						Team up with the people you work with.
-					</AppText>
-				</View>
-				<Illustration name="running-shoe" size={84} />
-			</Gradient>
-			<ListCard>
-				{STEPS.map(({ illustration, title, subtitle }) => (
-					<ListRow
-						key={title}
-						leading={<Illustration name={illustration} />}
-						title={title}
-						subtitle={subtitle}
-					/>
-				))}
-			</ListCard>
-		</View>
+		<FeatureIntroduction
+			title="One walks, everyone eats"
+			message="Team up with the people you work with."
+			illustration="running-shoe"
+			steps={STEPS}
+		/>
 	);
-}
-
-function createStyleSheet({ radii, spacing }) {
-	return StyleSheet.create({
-		introduction: { gap: spacing.md },
-		hero: {
-			flexDirection: "row",
-			alignItems: "center",
-			gap: spacing.md,
-			padding: spacing.xl,
-			borderRadius: radii.hero,
-		},
-		texts: { flex: 1, gap: spacing.sm },
-	});
 }

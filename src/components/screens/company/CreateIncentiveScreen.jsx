@@ -1,6 +1,6 @@
 import AdminGuard from "../../company/AdminGuard";
-import FormSkeleton from "../../companyPerks/FormSkeleton";
 import IncentiveForm from "../../companyPerks/IncentiveForm";
+import FormSkeleton from "../../ui/FormSkeleton";
 
 export default function CreateIncentiveScreen() {
 	return (

@@ -1,8 +1,8 @@
 import { describeUnapprovedCompany } from "../../../utils/sentInvitations";
 import AdminGuard from "../../company/AdminGuard";
 import InviteForm from "../../companyPeople/InviteForm";
-import FormSkeleton from "../../companyPerks/FormSkeleton";
 import EmptyStateView from "../../ui/EmptyStateView";
+import FormSkeleton from "../../ui/FormSkeleton";
 import Screen from "../../ui/Screen";
 
 /** The route's optional `mealPlanId` parameter preselects a plan. */

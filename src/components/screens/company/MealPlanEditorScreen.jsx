@@ -2,9 +2,9 @@ import { useState } from "react";
 
 import { useMealPlansQuery } from "../../../hooks/useMealPlans";
 import AdminGuard from "../../company/AdminGuard";
-import FormSkeleton from "../../companyPerks/FormSkeleton";
 import MealPlanForm from "../../companyPerks/MealPlanForm";
 import PlanCreatedView from "../../companyPerks/PlanCreatedView";
+import FormSkeleton from "../../ui/FormSkeleton";
 import QueryBoundary from "../../ui/QueryBoundary";
 import Screen from "../../ui/Screen";
 

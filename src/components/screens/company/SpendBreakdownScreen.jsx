@@ -1,7 +1,7 @@
 import { formatRange } from "../../../utils/dateRanges";
 import AdminGuard from "../../company/AdminGuard";
 import SpendGroupList from "../../company/SpendGroupList";
-import CardListSkeleton from "../../team/CardListSkeleton";
+import CardListSkeleton from "../../ui/CardListSkeleton";
 import Screen from "../../ui/Screen";
 
 export default function SpendBreakdownScreen({ route }) {

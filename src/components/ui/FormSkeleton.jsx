@@ -1,6 +1,5 @@
-import Skeleton from "../ui/Skeleton";
+import Skeleton from "./Skeleton";
 
-/** The loading state of MealPlanForm and IncentiveForm. */
 export default function FormSkeleton() {
 	return (
 		<>

@@ -1,4 +1,4 @@
-import Skeleton from "../ui/Skeleton";
+import Skeleton from "./Skeleton";
 
 const CARD_COUNT = 3;
 
