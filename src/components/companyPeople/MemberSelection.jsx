@@ -20,6 +20,9 @@ import AssignPlanSheet from "./AssignPlanSheet";
 import MealPlanBadge from "./MealPlanBadge";
 import SearchablePeopleList from "./SearchablePeopleList";
 
+// The iOS back gesture dispatches POP.
+const BACK_ACTION_TYPES = ["GO_BACK", "POP"];
+
 /**
  * Selects members, across searches, for a plan or a credit.
  *
@@ -46,7 +49,7 @@ export default function MemberSelection({ company, onClose }) {
 
 	// Going back ends the selection. Any other action, such as opening a push, leaves the portal.
 	usePreventRemove(true, ({ data: { action } }) => {
-		if (action.type === "GO_BACK") {
+		if (BACK_ACTION_TYPES.includes(action.type)) {
 			onClose();
 		} else {
 			navigation.dispatch(action);

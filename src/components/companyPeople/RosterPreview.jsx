@@ -2,7 +2,7 @@ import { useState } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 
 import { useThemedStyles } from "../../hooks/useThemedStyles";
-import { formatPersonCount } from "../../utils/formatCount";
+import { formatCount, formatPersonCount } from "../../utils/formatCount";
 import { getSpreadsheetErrorMessage } from "../../utils/getErrorMessage";
 import { describeRosterRowError, describeExclusions } from "../../utils/rosters";
 import RowErrorList from "../imports/RowErrorList";
@@ -47,7 +47,7 @@ export default function RosterPreview({ roster }) {
 				<Banner
 					tone="accent"
 					icon="warning"
-					message={`${rowErrors.length} ${rowErrors.length === 1 ? "row" : "rows"} will be left out`}
+					message={`${formatCount(rowErrors.length, "row")} will be left out`}
 					actionLabel={isShowingErrors ? "See people" : "See why"}
 					onAction={() => setIsShowingErrors(!isShowingErrors)}
 				/>
