@@ -8,9 +8,10 @@ export function describeCompanyInvitation({ inviterName, mealPlan }, formatPrice
 	return {
 		illustration: "bento-box",
 		title: `Join ${inviterName} on Swingby`,
-		message: mealPlan
-			? `${formatPrice(mealPlan.amountCents)} a ${mealPlan.period}, to use ${formatAllowedDays(mealPlan.allowedDays)}`
-			: "Order with your colleagues, and get any credit the company gives you.",
+		message:
+			mealPlan && !mealPlan.isPaused
+				? `${formatPrice(mealPlan.amountCents)} a ${mealPlan.period}, to use ${formatAllowedDays(mealPlan.allowedDays)}`
+				: "Order with your colleagues, and get any credit the company gives you.",
 		terms: [
 			{
 				icon: "eye-outline",
