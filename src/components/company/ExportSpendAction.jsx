@@ -73,7 +73,7 @@ export default function ExportSpendAction({ companyId, range }) {
 				footer={footer}
 			>
 				<AppText color="textSecondary">
-					A statement for {formatRange(range)} that opens in any spreadsheet.
+					A statement for {formatRange(range)}. It opens in any spreadsheet.
 				</AppText>
 				<View role="radiogroup" aria-label="Rows of the file">
 					{GROUPINGS.map(({ value, label, description }) => (
