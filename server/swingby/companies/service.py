@@ -5,12 +5,18 @@ from sqlalchemy import ColumnElement
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from swingby.companies.errors import CompanyNotApprovedError
 from swingby.companies.models import Company, CompanyMember
 from swingby.core.approval import ApprovalStatus
 from swingby.core.errors import NotFoundError
 from swingby.core.events import EventType, publish_event
 from swingby.core.locking import lock_rows
 from swingby.core.sql import build_any_condition
+
+
+def require_approved(company: Company) -> None:
+    if company.status is not ApprovalStatus.APPROVED:
+        raise CompanyNotApprovedError(company)
 
 
 async def lock_company(session: AsyncSession, company_id: UUID) -> Company:

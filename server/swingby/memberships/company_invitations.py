@@ -8,19 +8,17 @@ from anyio import to_thread
 from sqlalchemy import Text, Uuid, func, literal
 from sqlalchemy import select as select_columns
 from sqlalchemy.dialects.postgresql import ARRAY, insert
-from sqlmodel import col, select
+from sqlmodel import col, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from swingby.accounts.models import User
-from swingby.companies.errors import CompanyNotApprovedError
 from swingby.companies.models import Company, CompanyMember
-from swingby.companies.service import lock_company, publish_to_admins
-from swingby.core.approval import ApprovalStatus
+from swingby.companies.service import lock_company, publish_to_admins, require_approved
 from swingby.core.context import Context
 from swingby.core.errors import NotFoundError
 from swingby.core.field_types import parse_email_address
 from swingby.core.pagination import Page, build_page, paginate_alphabetically
-from swingby.core.sql import build_contains_condition
+from swingby.core.sql import build_any_condition, build_contains_condition
 from swingby.memberships.errors import InvalidEmailsError
 from swingby.memberships.invitation_delivery import deliver_invitations, publish_to_invitees
 from swingby.memberships.models import Invitation
@@ -57,14 +55,21 @@ async def preview_roster(context: Context, company: Company, content: bytes) -> 
 async def invite_people(
     context: Context, company: Company, request: CompanyInvitationRequest
 ) -> InvitationCounts:
-    """Invite every address of request or, if one is invalid, none."""
-    _require_approved(company)
+    """Invite every address or, if one is invalid, none. An open invitation takes the plan."""
+    require_approved(company)
     await context.release_connection()
     emails = await to_thread.run_sync(_validate_emails, request.emails)
 
     await lock_company(context.session, company.id)
     if request.meal_plan_id:
         await get_meal_plan(context.session, company.id, request.meal_plan_id)
+        await context.session.exec(
+            update(Invitation)
+            .where(
+                col(Invitation.company_id) == company.id, build_any_condition(col(Invitation.email), emails)
+            )
+            .values(meal_plan_id=request.meal_plan_id)
+        )
     new_emails = emails - await _list_member_emails(context.session, company)
     invitation_ids = await _insert_invitations(context, company, new_emails, request.meal_plan_id)
     await deliver_invitations(context, invitation_ids)
@@ -93,7 +98,7 @@ async def list_sent_invitations(
 
 
 async def resend_invitation(context: Context, company: Company, invitation_id: UUID) -> None:
-    _require_approved(company)
+    require_approved(company)
     await enforce_rate_limit(context, RESENDS_PER_INVITATION, (company.id, invitation_id))
     invitation = await _lock_invitation(context.session, company, invitation_id)
     invitation.sent_at = context.now
@@ -107,11 +112,6 @@ async def withdraw_invitation(session: AsyncSession, company: Company, invitatio
     await publish_to_admins(session, company.id)
     await session.delete(invitation)
     await session.commit()
-
-
-def _require_approved(company: Company) -> None:
-    if company.status is not ApprovalStatus.APPROVED:
-        raise CompanyNotApprovedError(company)
 
 
 def _validate_emails(texts: Sequence[str]) -> set[str]:

@@ -8,7 +8,8 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from swingby.accounts.models import User
 from swingby.accounts.service import publish_account_change
 from swingby.companies.models import Company
-from swingby.companies.service import lock_company, publish_to_admins
+from swingby.companies.service import lock_company, publish_to_admins, require_approved
+from swingby.core.approval import ApprovalStatus
 from swingby.core.context import Context
 from swingby.core.errors import NotFoundError
 from swingby.memberships.company_members import add_company_member
@@ -23,7 +24,7 @@ async def list_received_invitations(session: AsyncSession, user: User) -> list[R
         select(Invitation, Company.name, MealPlan)
         .join(Company, col(Company.id) == Invitation.company_id)
         .outerjoin(MealPlan, col(MealPlan.id) == Invitation.meal_plan_id)
-        .where(Invitation.email == user.email)
+        .where(Invitation.email == user.email, col(Company.status).is_distinct_from(ApprovalStatus.SUSPENDED))
         .order_by(col(Invitation.sent_at).desc())
     )
     return [
@@ -39,6 +40,7 @@ async def list_received_invitations(session: AsyncSession, user: User) -> list[R
 async def accept_invitation(context: Context, user: User, invitation_id: UUID) -> None:
     invitation = await _consume_invitation(context.session, user, invitation_id)
     company = await context.session.get_one(Company, invitation.company_id)
+    require_approved(company)
     await add_company_member(context, company, user, meal_plan_id=invitation.meal_plan_id)
     await context.session.commit()
 

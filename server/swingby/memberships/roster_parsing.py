@@ -80,15 +80,20 @@ def _rank_email_header(header_cell: str) -> int:
     return next(ranks, len(EMAIL_KEY_PATTERNS))
 
 
+def _has_address(row: TableRow) -> bool:
+    return any("@" in cell for cell in row.cells)
+
+
 def _find_header(rows: Sequence[TableRow]) -> TableRow:
     """Return the first row that names an e-mail column or, failing that, the row above the first address."""
     candidates = rows[:MAX_HEADER_ROW_COUNT]
     for row in candidates:
-        if any(_rank_email_header(cell) < len(EMAIL_KEY_PATTERNS) for cell in row.cells):
+        names_email_column = any(_rank_email_header(cell) < len(EMAIL_KEY_PATTERNS) for cell in row.cells)
+        if names_email_column and not _has_address(row):
             return row
     previous_row = NO_HEADER
     for row in candidates:
-        if any("@" in cell for cell in row.cells):
+        if _has_address(row):
             return previous_row
         previous_row = row
     raise NoEmailColumnError
@@ -126,6 +131,8 @@ def _find_inactive_status(values_by_key: dict[str, str]) -> str | None:
     )
     if inactive_words := [word for word in status_words if word in INACTIVE_WORDS]:
         return inactive_words[-1]
+    if "not active" in " ".join(status_words):
+        return "inactive"
     for key, value in values_by_key.items():
         if key in INACTIVE_WORDS and value.lower() in TRUE_WORDS:
             return key
@@ -135,4 +142,4 @@ def _find_inactive_status(values_by_key: dict[str, str]) -> str | None:
             return "inactive"
     # A status column overrules the date, which may lie in the future. Some exports write 0000-00-00 for none.
     has_termination_date = re.search("[1-9]", values_by_key.get("terminationdate", ""))
-    return "terminated" if has_termination_date and not status_words else None
+    return "terminated" if has_termination_date and "active" not in status_words else None

@@ -104,3 +104,18 @@ async def test_roster_preview_marks_members_and_invited_people(admin, customer, 
     preview = read_json(await admin.post(f"{company.path}/roster-preview", files={"file": workbook}))
 
     assert [person["membership"] for person in preview["people"]] == ["member", "invited", None]
+
+
+async def test_inviting_again_with_a_plan_changes_the_open_invitations_plan(customer, company, invitation):
+    await company.invite_people(customer.email, plan=await company.create_meal_plan(name="Dinner"))
+
+    assert [item["mealPlan"]["name"] for item in read_items(await customer.get("/invitations"))] == ["Dinner"]
+
+
+async def test_invitation_to_a_company_without_an_admin_cannot_be_accepted(admin, customer, invitation):
+    await admin.delete("/account/company")
+
+    assert read_error(await customer.post(f"/invitations/{invitation['id']}/accept")) == (
+        409,
+        "company_not_approved",
+    )

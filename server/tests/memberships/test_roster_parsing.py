@@ -20,7 +20,9 @@ def parse_lines(*lines):
             id="other_peoples_addresses",
         ),
         pytest.param(["Home Email;WORK E-MAIL", "h@example.com;ada@example.com"], id="work_before_home"),
-        pytest.param(["Exported by hr@example.com", "", "Name,Email", "Ada,ada@example.com"], id="title"),
+        pytest.param(
+            ["Exported by,Email,hr@example.com", "", "Name,Email", "Ada,ada@example.com"], id="title"
+        ),
         pytest.param(["Nom,Courriel", "Ada,ada@example.com"], id="unknown_header"),
         pytest.param(["ada@example.com"], id="no_header"),
         pytest.param(["Email", "Ada King <ada@example.com>"], id="name_and_address"),
@@ -44,6 +46,8 @@ def test_parse_roster_joins_first_and_last_names():
         ("Status [READ ONLY]", "Suspended", "suspended"),
         ("Status,Employment Status", "Inactive,Terminated", "terminated"),
         ("Status", "Active", None),
+        ("Status", "Not active", "inactive"),
+        ("Termination Date,Employment Status", "10/31/2026,Full-Time", "terminated"),
         ("Suspended", "TRUE", "suspended"),
         ("Active", "no", "inactive"),
         ("Termination Date", "10/31/2026", "terminated"),
