@@ -24,6 +24,9 @@ from swingby.jobs import run_background_work
 from swingby.media.storage import MEDIA_URL_PREFIX, MediaFiles
 from swingby.memberships.company_router import router as companies_router
 from swingby.memberships.router import router as memberships_router
+from swingby.memberships.staff_router import router as staff_router
+from swingby.menu_import.router import router as menu_import_router
+from swingby.menus.merchant_router import router as merchant_menus_router
 from swingby.menus.router import router as menus_router
 from swingby.notifications.router import router as notifications_router
 from swingby.orders.router import router as orders_router
@@ -54,6 +57,9 @@ ROUTERS = (
     reports_router,
     geocoding_router,
     restaurants_router,
+    merchant_menus_router,
+    menu_import_router,
+    staff_router,
     notifications_router,
     account_deletion_router,
     events_router,

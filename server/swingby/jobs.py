@@ -18,6 +18,7 @@ from swingby.events.hub import EventHub
 from swingby.fulfillment.order_actions import reject_unanswered_orders
 from swingby.fulfillment.run_closing import send_due_runs
 from swingby.memberships.invitation_delivery import SendInvitationTask, send_invitation
+from swingby.menus.stock import restock_due_items
 from swingby.notifications.mail import SendMailTask, send_mail
 from swingby.notifications.push import SendPushTask, send_push
 from swingby.outbox.service import OUTBOX_CHANNEL
@@ -39,6 +40,7 @@ INTERVAL_SECONDS_BY_JOB: dict[Job, int] = {
     fail_timed_out_attempts: 10,
     purge_deleted_users: 10,
     purge_deleted_payment_methods: 10,
+    restock_due_items: 30,
     delete_unpaid_orders: 600,
     delete_expired_codes: 600,
     delete_expired_counters: 600,

@@ -15,7 +15,12 @@ from swingby.core.context import Runtime
 from tests.support.clock import NEW_YORK, FrozenClock
 from tests.support.companies import create_company
 from tests.support.orders import accept_order, build_line, mark_order_collected, mark_order_ready, place_order
-from tests.support.restaurants import build_modifier_group, create_menu_item, create_restaurant
+from tests.support.restaurants import (
+    add_staff_member,
+    build_modifier_group,
+    create_menu_item,
+    create_restaurant,
+)
 from tests.support.runs import create_team, send_run, start_run
 from tests.support.users import add_card, create_user_client
 
@@ -104,6 +109,14 @@ async def owner(app):
 async def restaurant(owner):
     """Always open, in New York, with a prep time of 20 minutes and no tax."""
     return await create_restaurant(owner)
+
+
+@pytest.fixture
+async def staff_member(app, owner, restaurant):
+    """Works at restaurant without being an owner."""
+    client = await create_user_client(app, "Kit Marlow")
+    await add_staff_member(owner, restaurant, client)
+    return client
 
 
 @pytest.fixture

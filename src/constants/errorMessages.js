@@ -77,6 +77,8 @@ export const ERROR_MESSAGES = {
 	ambiguous_email_column: "That file has several e-mail columns. Name the right one “Work email”.",
 
 	// Restaurant staff
+	already_staff: "That person is already on your staff.",
+	last_owner: "A restaurant needs an owner. Invite another owner first.",
 	capture_failed:
 		"The customer's payment didn't go through, so the order was rejected. Don't make it.",
 	owner_required: "Only the owner can do that.",

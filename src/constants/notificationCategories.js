@@ -24,4 +24,10 @@ export const NOTIFICATION_CATEGORIES = [
 		title: "Company perks",
 		description: "When your company sends you credit",
 	},
+	{
+		key: "queueAlerts",
+		icon: "storefront-outline",
+		title: "Your restaurant's orders",
+		description: "When an order comes in or is cancelled",
+	},
 ];

@@ -10,7 +10,13 @@ export function buildAccount(overrides) {
 		role: "customer",
 		currency: "USD",
 		company: null,
-		notificationSettings: { orderReady: true, orderUpdates: true, teamRuns: true, perks: true },
+		notificationSettings: {
+			orderReady: true,
+			orderUpdates: true,
+			teamRuns: true,
+			perks: true,
+			queueAlerts: true,
+		},
 		createdAt: "2026-01-05T17:00:00Z",
 		...overrides,
 	};

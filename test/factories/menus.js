@@ -9,6 +9,7 @@ export function buildMenuItem(overrides) {
 		description: "Pork broth, chashu and spring onion",
 		priceCents: 1450,
 		available: true,
+		soldOutUntil: null,
 		photo: null,
 		illustration: "steaming-bowl",
 		dietaryTags: [],

@@ -58,6 +58,8 @@ export function buildReceivedInvitation(overrides) {
 		id: randomUUID(),
 		companyId: randomUUID(),
 		inviterName: "Northwind",
+		restaurantId: null,
+		isOwner: false,
 		mealPlan: buildOwnMealPlan(),
 		...overrides,
 	};

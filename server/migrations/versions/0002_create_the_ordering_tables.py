@@ -14,7 +14,15 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column(
             "status",
-            sa.Enum("pending", "approved", "suspended", name="approvalstatus", native_enum=False, length=32),
+            sa.Enum(
+                "draft",
+                "pending",
+                "approved",
+                "suspended",
+                name="approvalstatus",
+                native_enum=False,
+                length=32,
+            ),
             nullable=False,
         ),
         sa.Column("name", sa.String(), nullable=False),
@@ -49,7 +57,15 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column(
             "status",
-            sa.Enum("pending", "approved", "suspended", name="approvalstatus", native_enum=False, length=32),
+            sa.Enum(
+                "draft",
+                "pending",
+                "approved",
+                "suspended",
+                name="approvalstatus",
+                native_enum=False,
+                length=32,
+            ),
             nullable=False,
         ),
         sa.Column("name", sa.String(), nullable=False),
@@ -221,6 +237,8 @@ def upgrade() -> None:
         sa.Column("description", sa.String(), nullable=False),
         sa.Column("price_cents", sa.Integer(), nullable=False),
         sa.Column("available", sa.Boolean(), nullable=False),
+        sa.Column("sold_out_until", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("next_restock_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("photo", postgresql.JSONB(), nullable=True),
         sa.Column("illustration", sa.String(), nullable=True),
         sa.Column("dietary_tags", postgresql.JSONB(), nullable=False),
@@ -235,6 +253,13 @@ def upgrade() -> None:
             ondelete="CASCADE",
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_menu_items")),
+    )
+    op.create_index(
+        op.f("ix_menu_items_next_restock_at"),
+        "menu_items",
+        ["next_restock_at"],
+        unique=False,
+        postgresql_where=sa.text("next_restock_at IS NOT NULL"),
     )
     op.create_index(op.f("ix_menu_items_restaurant_id"), "menu_items", ["restaurant_id"], unique=False)
     op.create_table(
@@ -401,15 +426,24 @@ def upgrade() -> None:
         "invitations",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("email", sa.String(), nullable=False),
-        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=True),
         sa.Column("meal_plan_id", sa.Uuid(), nullable=True),
+        sa.Column("restaurant_id", sa.Uuid(), nullable=True),
+        sa.Column("is_owner", sa.Boolean(), nullable=False),
         sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "num_nonnulls(company_id, restaurant_id) = 1", name=op.f("ck_invitations_one_inviter")
+        ),
         sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_invitations_company_id")),
         sa.ForeignKeyConstraint(
             ["meal_plan_id"], ["meal_plans.id"], name=op.f("fk_invitations_meal_plan_id")
         ),
+        sa.ForeignKeyConstraint(
+            ["restaurant_id"], ["restaurants.id"], name=op.f("fk_invitations_restaurant_id")
+        ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_invitations")),
         sa.UniqueConstraint("company_id", "email", name=op.f("uq_invitations_company_id_email")),
+        sa.UniqueConstraint("restaurant_id", "email", name=op.f("uq_invitations_restaurant_id_email")),
     )
     op.create_index(op.f("ix_invitations_email"), "invitations", ["email"], unique=False)
     op.create_table(
@@ -816,6 +850,11 @@ def downgrade() -> None:
     )
     op.drop_table("payment_methods")
     op.drop_index(op.f("ix_menu_items_restaurant_id"), table_name="menu_items")
+    op.drop_index(
+        op.f("ix_menu_items_next_restock_at"),
+        table_name="menu_items",
+        postgresql_where=sa.text("next_restock_at IS NOT NULL"),
+    )
     op.drop_table("menu_items")
     op.drop_index(op.f("ix_meal_plans_company_id"), table_name="meal_plans")
     op.drop_table("meal_plans")

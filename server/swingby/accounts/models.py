@@ -21,6 +21,7 @@ class NotificationSettings(ApiModel):
     order_updates: bool = True
     team_runs: bool = True
     perks: bool = True
+    queue_alerts: bool = True
 
 
 class User(Table, table=True):

@@ -4,6 +4,7 @@ from swingby.core.settings import Settings
 
 
 class ApprovalStatus(StrEnum):
+    DRAFT = "draft"
     PENDING = "pending"
     APPROVED = "approved"
     SUSPENDED = "suspended"

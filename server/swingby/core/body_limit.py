@@ -6,7 +6,7 @@ MEGABYTE = 1024 * 1024
 MAX_JSON_BYTES = 1 * MEGABYTE
 MAX_IMPORT_BYTES = 5 * MEGABYTE
 MAX_UPLOAD_BYTES = 10 * MEGABYTE
-IMPORT_PATH_SUFFIXES = ("/invitations",)
+IMPORT_PATH_SUFFIXES = ("/invitations", "/menu/import")
 
 
 def _get_max_body_bytes(path: str, headers: Headers) -> int:

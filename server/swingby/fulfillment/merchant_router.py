@@ -1,12 +1,23 @@
-from fastapi import APIRouter
+from typing import Annotated
 
+from fastapi import APIRouter, Query
+
+from swingby.accounts.authentication import CurrentUser
 from swingby.core.context import RequestContext
 from swingby.core.pagination import Page
-from swingby.fulfillment import acceptance, order_actions, queue
+from swingby.fulfillment import acceptance, order_actions, order_history, queue
 from swingby.fulfillment.access import StaffOrder, StaffRun
 from swingby.fulfillment.order_batch import OrderBatch
-from swingby.fulfillment.schemas import AcceptRequest, MerchantOrderFields, QueueEntry, RejectRequest
-from swingby.restaurants.access import CurrentStaffAccess
+from swingby.fulfillment.schemas import (
+    AcceptRequest,
+    DelayRequest,
+    HistoryOrder,
+    MerchantOrderFields,
+    OrderHistoryQuery,
+    QueueEntry,
+    RejectRequest,
+)
+from swingby.restaurants.access import CurrentStaffAccess, get_owned_restaurant, get_staff_access
 
 router = APIRouter(prefix="/merchant", tags=["fulfillment"])
 
@@ -22,6 +33,13 @@ def _build_run_response(batch: OrderBatch) -> Page[MerchantOrderFields]:
 @router.get("/restaurants/{restaurant_id}/queue")
 async def get_queue(context: RequestContext, access: CurrentStaffAccess) -> Page[QueueEntry]:
     return Page(items=await queue.list_queue_entries(context, access.restaurant.id))
+
+
+@router.get("/restaurants/{restaurant_id}/orders")
+async def list_restaurant_orders(
+    context: RequestContext, access: CurrentStaffAccess, query: Annotated[OrderHistoryQuery, Query()]
+) -> Page[HistoryOrder]:
+    return await order_history.list_restaurant_orders(context.session, access, query)
 
 
 @router.post("/orders/{order_id}/accept")
@@ -52,6 +70,19 @@ async def mark_order_collected(context: RequestContext, batch: StaffOrder) -> Me
     return _build_order_response(batch)
 
 
+@router.post("/orders/{order_id}/delay")
+async def delay_order(context: RequestContext, batch: StaffOrder, body: DelayRequest) -> MerchantOrderFields:
+    await order_actions.delay_orders(context, batch, body.minutes)
+    return _build_order_response(batch)
+
+
+@router.post("/orders/{order_id}/refund")
+async def refund_order(context: RequestContext, user: CurrentUser, batch: StaffOrder) -> MerchantOrderFields:
+    await get_owned_restaurant(await get_staff_access(context, user, batch.restaurant.id))
+    await order_actions.refund_order(context, batch)
+    return _build_order_response(batch)
+
+
 @router.post("/runs/{run_id}/accept")
 async def accept_run(
     context: RequestContext, batch: StaffRun, body: AcceptRequest
@@ -78,4 +109,12 @@ async def mark_run_ready(context: RequestContext, batch: StaffRun) -> Page[Merch
 @router.post("/runs/{run_id}/collect")
 async def mark_run_collected(context: RequestContext, batch: StaffRun) -> Page[MerchantOrderFields]:
     await order_actions.mark_orders_collected(context, batch)
+    return _build_run_response(batch)
+
+
+@router.post("/runs/{run_id}/delay")
+async def delay_run(
+    context: RequestContext, batch: StaffRun, body: DelayRequest
+) -> Page[MerchantOrderFields]:
+    await order_actions.delay_orders(context, batch, body.minutes)
     return _build_run_response(batch)

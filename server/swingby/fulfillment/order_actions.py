@@ -7,10 +7,13 @@ from sqlmodel import select
 from swingby.core.context import Context
 from swingby.fulfillment import transitions
 from swingby.fulfillment.order_batch import OrderBatch, change_orders
+from swingby.fulfillment.order_pushes import build_delayed_push
+from swingby.notifications.push import PushCategory, enqueue_push
 from swingby.orders.lifecycle import IS_QUEUED, can_transition, require_transition
 from swingby.orders.models import Order
 from swingby.orders.schemas import OrderState, RejectionCause
 from swingby.restaurants.models import Restaurant
+from swingby.runs.models import Run
 
 ACCEPTANCE_TIMEOUT = timedelta(minutes=10)
 
@@ -31,6 +34,29 @@ async def mark_orders_collected(context: Context, batch: OrderBatch) -> None:
     async with change_orders(context, batch):
         for order in batch.require_transition(OrderState.COLLECTED):
             await transitions.apply_collection(context, order, batch.restaurant)
+
+
+async def delay_orders(context: Context, batch: OrderBatch, minutes: int) -> None:
+    """Add minutes to the promised time, counting from now if that has already passed."""
+    async with change_orders(context, batch):
+        orders = batch.require_transition(OrderState.READY)
+        for order in orders:
+            order.promised_at = max(order.promised_at, context.now) + timedelta(minutes=minutes)
+        recipient_ids = [order.user_id for order in orders]
+        if orders[0].run_id:
+            recipient_ids.append((await context.session.get_one(Run, orders[0].run_id)).runner_id)
+        await enqueue_push(
+            context,
+            recipient_ids,
+            PushCategory.ORDER_UPDATES,
+            build_delayed_push(orders[0], batch.restaurant),
+        )
+
+
+async def refund_order(context: Context, batch: OrderBatch) -> None:
+    [order] = batch.orders
+    async with change_orders(context, batch):
+        await transitions.apply_refund(context, order, batch.restaurant)
 
 
 async def cancel_order(context: Context, order: Order, restaurant: Restaurant) -> None:

@@ -36,3 +36,14 @@ def build_rejected_push(order: Order, restaurant: Restaurant) -> PushMessage:
             explanation = f"They said: “{order.rejection_reason}”."
     title = f"{restaurant.name} couldn't take your order"
     return _build_push(order, "order_rejected", title, f"{explanation} Nothing was charged.")
+
+
+def build_delayed_push(order: Order, restaurant: Restaurant) -> PushMessage:
+    ready_time = format_clock_time(order.promised_at.astimezone(restaurant.zone_info))
+    title = f"{restaurant.name} needs a little longer"
+    return _build_push(order, "order_delayed", title, f"The food will now be ready at {ready_time}.")
+
+
+def build_refunded_push(order: Order, restaurant: Restaurant) -> PushMessage:
+    title = f"{restaurant.name} refunded your order"
+    return _build_push(order, "order_refunded", title, "Everything you paid is on its way back to you.")

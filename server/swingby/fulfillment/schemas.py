@@ -5,8 +5,9 @@ from uuid import UUID
 from pydantic import Field
 
 from swingby.core.field_types import constrain_line
+from swingby.core.pagination import PageQuery
 from swingby.core.schemas import ApiModel
-from swingby.orders.schemas import OrderLine, OrderState, RejectionCause
+from swingby.orders.schemas import OrderAmounts, OrderLine, OrderState, PickupCode, RejectionCause
 from swingby.restaurants.schemas import PrepMinutes
 
 
@@ -18,6 +19,14 @@ class RejectRequest(ApiModel):
     reason: Annotated[str, constrain_line(140, min_length=1)]
 
 
+class DelayRequest(ApiModel):
+    minutes: Annotated[int, Field(ge=1, le=60)]
+
+
+class OrderHistoryQuery(PageQuery):
+    pickup_code: PickupCode | None = None
+
+
 class MerchantOrderFields(ApiModel):
     id: UUID
     run_id: UUID | None
@@ -27,8 +36,17 @@ class MerchantOrderFields(ApiModel):
     pickup_at: datetime | None = Field(description="The pickup slot; null for ASAP.")
     due_at: datetime = Field(description="When the kitchen has to start.")
     promised_at: datetime
+    accepted_at: datetime | None
     ready_at: datetime | None
+    collected_at: datetime | None
+    refunded_at: datetime | None
     rejection_cause: RejectionCause | None
+    rejection_reason: str | None
+
+
+class HistoryOrder(MerchantOrderFields):
+    customer_name: str | None = Field(description="Null once the customer's account is deleted.")
+    amounts: OrderAmounts | None = Field(description="Only for owners.")
 
 
 class RunOrder(ApiModel):

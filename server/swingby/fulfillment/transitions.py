@@ -6,13 +6,20 @@ The caller holds the locks on the order and its user, and commits.
 from datetime import timedelta
 
 from swingby.core.context import Context
-from swingby.fulfillment.order_pushes import build_accepted_push, build_ready_push, build_rejected_push
+from swingby.fulfillment.order_pushes import (
+    build_accepted_push,
+    build_ready_push,
+    build_refunded_push,
+    build_rejected_push,
+)
 from swingby.notifications.push import PushCategory, enqueue_push
 from swingby.orders.discounts import release_discounts
+from swingby.orders.errors import InvalidOrderTransitionError
 from swingby.orders.lifecycle import transition_order
 from swingby.orders.models import Order
 from swingby.orders.schemas import OrderState, RejectionCause
 from swingby.orders.service import enqueue_payment_release
+from swingby.orders.staff_alerts import alert_cancellation
 from swingby.payments.attempts import settle_attempts
 from swingby.perks.funding import mark_credit_billable
 from swingby.restaurants.models import Restaurant
@@ -48,6 +55,8 @@ async def apply_rejection(
 
 async def apply_cancellation(context: Context, order: Order) -> None:
     transition_order(order, OrderState.CANCELLED, context.now)
+    if order.queued_at:
+        await alert_cancellation(context, order)
     enqueue_payment_release(context, order)
     await release_discounts(context, order)
 
@@ -66,3 +75,15 @@ async def apply_collection(context: Context, order: Order, restaurant: Restauran
     transition_order(order, OrderState.COLLECTED, context.now)
     if restaurant.loyalty_enabled and order.user_id:
         order.stamp_outcome = await add_stamp(context, order.user_id, restaurant)
+
+
+async def apply_refund(context: Context, order: Order, restaurant: Restaurant) -> None:
+    """Return the card amount, the credit and the reward. The state and any earned stamp stay."""
+    if order.accepted_at is None or order.refunded_at:
+        raise InvalidOrderTransitionError(order, "refunded")
+    order.refunded_at = context.now
+    enqueue_payment_release(context, order)
+    await release_discounts(context, order)
+    await enqueue_push(
+        context, [order.user_id], PushCategory.ORDER_UPDATES, build_refunded_push(order, restaurant)
+    )

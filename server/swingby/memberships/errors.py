@@ -19,6 +19,20 @@ class LastAdminError(ConflictError):
         super().__init__(f"company {company_id} would have members but no admin")
 
 
+class AlreadyStaffError(ConflictError):
+    code = "already_staff"
+
+    def __init__(self, restaurant_id: UUID) -> None:
+        super().__init__(f"email already belongs to a staff member of restaurant {restaurant_id}")
+
+
+class LastOwnerError(ConflictError):
+    code = "last_owner"
+
+    def __init__(self, restaurant_id: UUID) -> None:
+        super().__init__(f"restaurant {restaurant_id} would have no owner")
+
+
 class InvalidEmailsError(ValidationFailedError):
     def __init__(self, invalid_indexes: list[int]) -> None:
         reported_indexes = invalid_indexes[:MAX_REPORTED_ADDRESSES]

@@ -13,6 +13,7 @@ from swingby.core.sql import build_any_condition
 from swingby.memberships.models import Invitation
 from swingby.notifications.mail import SendMailTask, send_mail
 from swingby.outbox.service import TaskPayload, enqueue_tasks
+from swingby.restaurants.models import Restaurant
 
 
 class SendInvitationTask(TaskPayload):
@@ -50,8 +51,12 @@ async def send_invitation(context: Context, task: SendInvitationTask) -> None:
 
 
 async def _build_message(session: AsyncSession, invitation: Invitation) -> MailMessage:
-    company = await session.get_one(Company, invitation.company_id)
-    subject = f"{company.name} invites you to its meal perks on Swingby"
+    if invitation.company_id:
+        company = await session.get_one(Company, invitation.company_id)
+        subject = f"{company.name} invites you to its meal perks on Swingby"
+    else:
+        restaurant = await session.get_one(Restaurant, invitation.restaurant_id)
+        subject = f"{restaurant.name} invites you to join its staff on Swingby"
     text = (
         f"{subject}.\n\n"
         f"Open the Swingby app and sign in with {invitation.email} to accept or decline. "

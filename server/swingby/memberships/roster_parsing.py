@@ -8,7 +8,14 @@ from swingby.core.field_types import parse_email_address
 from swingby.core.text_folding import split_folded_words
 from swingby.memberships.errors import AmbiguousEmailColumnError, NoEmailColumnError
 from swingby.memberships.schemas import RosterPerson, RosterPreview, RosterRowError
-from swingby.spreadsheets.reading import MAX_HEADER_ROW_COUNT, TableRow, list_data_rows, read_table
+from swingby.spreadsheets.reading import (
+    MAX_HEADER_ROW_COUNT,
+    NO_HEADER,
+    TableRow,
+    build_header_key,
+    list_data_rows,
+    read_table,
+)
 
 # Patterns for a column's key, the best first.
 EMAIL_KEY_PATTERNS = (
@@ -33,15 +40,13 @@ TRUE_WORDS = {"true", "yes", "y", "1"}
 FALSE_WORDS = {"false", "no", "n", "0"}
 MAX_REPORTED_VALUE_LENGTH = 100
 
-NO_HEADER = TableRow(number=0, cells=[])
-
 
 def parse_roster(content: bytes) -> RosterPreview:
     rows = read_table(content)
     header = _find_header(rows)
     data_rows = list_data_rows(rows, header)
     email_index = _find_email_column(header, data_rows)
-    keys = [_build_key(cell) for cell in header.cells]
+    keys = [build_header_key(cell) for cell in header.cells]
 
     people_by_email: dict[str, RosterPerson] = {}
     row_errors = []
@@ -68,14 +73,9 @@ def parse_roster(content: bytes) -> RosterPreview:
     )
 
 
-def _build_key(header_cell: str) -> str:
-    """Reduce, for example, "E-mail Address [Required]" to "emailaddress"."""
-    return "".join(split_folded_words(header_cell.partition("[")[0]))
-
-
 def _rank_email_header(header_cell: str) -> int:
     """Return the index of the matching pattern, or the pattern count if none matches."""
-    key = _build_key(header_cell)
+    key = build_header_key(header_cell)
     ranks = (rank for rank, pattern in enumerate(EMAIL_KEY_PATTERNS) if re.fullmatch(pattern, key))
     return next(ranks, len(EMAIL_KEY_PATTERNS))
 
@@ -107,7 +107,7 @@ def _find_email_column(header: TableRow, data_rows: Sequence[TableRow]) -> int:
     ranks_by_index = {
         index: (_rank_email_header(header.get_cell(index)), -address_count)
         for index, address_count in address_counts.items()
-        if not re.search(OTHER_PERSONS_EMAIL_PATTERN, _build_key(header.get_cell(index)))
+        if not re.search(OTHER_PERSONS_EMAIL_PATTERN, build_header_key(header.get_cell(index)))
     }
     if not ranks_by_index:
         raise NoEmailColumnError

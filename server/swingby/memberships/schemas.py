@@ -6,8 +6,8 @@ from pydantic import Field
 
 from swingby.accounts.schemas import UserResponse
 from swingby.companies.schemas import CompanySummary
-from swingby.core.field_types import SearchText, constrain_line
-from swingby.core.pagination import PageQuery
+from swingby.core.field_types import EmailAddress, SearchText, constrain_line
+from swingby.core.pagination import Page, PageQuery
 from swingby.core.schemas import ApiModel
 from swingby.perks.schemas import MealPlanFields
 from swingby.spreadsheets.reading import MAX_DATA_ROW_COUNT
@@ -62,7 +62,9 @@ class SentInvitation(ApiModel):
 
 class ReceivedInvitation(ApiModel):
     id: UUID
-    company_id: UUID
+    company_id: UUID | None
+    restaurant_id: UUID | None
+    is_owner: bool
     inviter_name: str
     meal_plan: MealPlanFields | None
 
@@ -85,3 +87,26 @@ class RosterPreview(ApiModel):
     email_column: str = Field(description="The header of the column that was read; empty without a header.")
     people: list[RosterPerson]
     row_errors: list[RosterRowError]
+
+
+class StaffInvitationRequest(ApiModel):
+    email: EmailAddress
+    is_owner: bool = False
+
+
+class StaffInvitation(ApiModel):
+    id: UUID
+    email: str
+    is_owner: bool
+    sent_at: datetime
+
+
+class StaffMemberResponse(ApiModel):
+    user_id: UUID
+    display_name: str
+    email: str
+    is_owner: bool
+
+
+class StaffResponse(Page[StaffMemberResponse]):
+    invitations: list[StaffInvitation]

@@ -1,6 +1,7 @@
+from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlmodel import CheckConstraint, Field
+from sqlmodel import CheckConstraint, Field, Index, text
 
 from swingby.core.tables import Table, ValidatedJson
 from swingby.media.schemas import Photo
@@ -9,7 +10,10 @@ from swingby.menus.schemas import Allergen, DietaryTag, ModifierGroup, TimeWindo
 
 class MenuItem(Table, table=True):
     __tablename__ = "menu_items"
-    __table_args__ = (CheckConstraint("price_cents >= 0", name="price_not_negative"),)
+    __table_args__ = (
+        CheckConstraint("price_cents >= 0", name="price_not_negative"),
+        Index(None, "next_restock_at", postgresql_where=text("next_restock_at IS NOT NULL")),
+    )
 
     id: UUID = Field(default_factory=uuid4, primary_key=True)
     restaurant_id: UUID = Field(foreign_key="restaurants.id", ondelete="CASCADE", index=True)
@@ -22,6 +26,9 @@ class MenuItem(Table, table=True):
     description: str
     price_cents: int
     available: bool
+    sold_out_until: datetime | None = None
+    # No sold_out_until of the item or its options is earlier.
+    next_restock_at: datetime | None = None
     photo: Photo | None = Field(default=None, sa_type=ValidatedJson(Photo))
     illustration: str | None
     dietary_tags: list[DietaryTag] = Field(sa_type=ValidatedJson(list[DietaryTag]))

@@ -1,5 +1,5 @@
 from collections.abc import Sequence
-from uuid import UUID, uuid4
+from uuid import uuid4
 
 from swingby.menus.schemas import ModifierGroup, ModifierGroupInput, ModifierOption, ModifierOptionInput
 
@@ -15,16 +15,13 @@ def build_modifier_groups(
     ids_by_name = {
         (group.name, option.name): option.id for group in current_groups for option in group.options
     }
-    unassigned_ids = {option.id for group in current_groups for option in group.options}
+    unassigned_options = {option.id: option for group in current_groups for option in group.options}
     explicit_ids = {option.id for group in group_inputs for option in group.options}
 
-    def assign_option_id(group_name: str, option: ModifierOptionInput) -> UUID:
+    def build_option(group_name: str, option: ModifierOptionInput) -> ModifierOption:
         id_by_name = ids_by_name.get((group_name, option.name))
         option_id = option.id or (None if id_by_name in explicit_ids else id_by_name)
-        if option_id is None or option_id not in unassigned_ids:
-            return uuid4()
-        unassigned_ids.remove(option_id)
-        return option_id
+        return _merge_option(option, unassigned_options.pop(option_id, None) if option_id else None)
 
     return [
         ModifierGroup(
@@ -32,10 +29,18 @@ def build_modifier_groups(
             required=group.required,
             min=max(group.min, 1) if group.required else group.min,
             max=group.max,
-            options=[
-                ModifierOption(**option.model_dump() | {"id": assign_option_id(group.name, option)})
-                for option in group.options
-            ],
+            options=[build_option(group.name, option) for option in group.options],
         )
         for group in group_inputs
     ]
+
+
+def _merge_option(option: ModifierOptionInput, current_option: ModifierOption | None) -> ModifierOption:
+    if current_option and option.available in (None, current_option.available):
+        return current_option.model_copy(update={"name": option.name, "price_cents": option.price_cents})
+    return ModifierOption(
+        id=current_option.id if current_option else uuid4(),
+        name=option.name,
+        price_cents=option.price_cents,
+        available=option.available is not False,
+    )

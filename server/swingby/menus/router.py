@@ -5,10 +5,9 @@ from fastapi import APIRouter, Request, Response
 from swingby.accounts.authentication import CurrentUser
 from swingby.core.context import RequestContext
 from swingby.core.pagination import Page
-from swingby.menus import service
 from swingby.menus.cache import build_menu_etag, get_menu_json
-from swingby.menus.schemas import MenuItemCreate, MenuItemResponse, MenuItemUpdate
-from swingby.restaurants.access import OwnedRestaurant, get_visible_restaurant
+from swingby.menus.schemas import MenuItemResponse
+from swingby.restaurants.access import get_visible_restaurant
 
 router = APIRouter(tags=["menus"])
 
@@ -29,24 +28,3 @@ async def get_menu(
     return Response(
         await get_menu_json(context.session, restaurant), headers=headers, media_type="application/json"
     )
-
-
-@router.post("/merchant/restaurants/{restaurant_id}/menu-items", status_code=201)
-async def create_menu_item(
-    context: RequestContext, restaurant: OwnedRestaurant, body: MenuItemCreate
-) -> MenuItemResponse:
-    [item] = await service.create_menu_items(context.session, restaurant.id, [body])
-    return MenuItemResponse.model_validate(item)
-
-
-@router.patch("/merchant/restaurants/{restaurant_id}/menu-items/{menu_item_id}")
-async def update_menu_item(
-    context: RequestContext, restaurant: OwnedRestaurant, menu_item_id: UUID, body: MenuItemUpdate
-) -> MenuItemResponse:
-    item = await service.update_menu_item(context.session, restaurant.id, menu_item_id, body)
-    return MenuItemResponse.model_validate(item)
-
-
-@router.delete("/merchant/restaurants/{restaurant_id}/menu-items/{menu_item_id}", status_code=204)
-async def delete_menu_item(context: RequestContext, restaurant: OwnedRestaurant, menu_item_id: UUID) -> None:
-    await service.delete_menu_item(context.session, restaurant.id, menu_item_id)

@@ -1,3 +1,4 @@
+from datetime import datetime
 from enum import StrEnum
 from typing import Annotated, Self
 from uuid import UUID
@@ -8,10 +9,12 @@ from swingby.core.field_types import Cents, ClockTime, Name, constrain_line, con
 from swingby.core.schemas import OMITTED, ApiModel
 from swingby.media.schemas import Photo
 
+MAX_MENU_ITEMS = 2000
 MAX_GROUPS_PER_ITEM = 20
 MAX_OPTIONS_PER_GROUP = 50
 
 MenuItemName = Annotated[str, constrain_line(120, min_length=1)]
+Description = Annotated[str, constrain_text(1000)]
 
 
 class DietaryTag(StrEnum):
@@ -50,7 +53,7 @@ class ModifierOptionInput(ApiModel):
     id: UUID | None = Field(default=None, description="The id of the existing option that this one edits.")
     name: Name
     price_cents: Cents = 0
-    available: bool = True
+    available: bool | None = Field(default=None, description="Null keeps an existing option's state.")
 
 
 class ModifierGroupInput(ApiModel):
@@ -69,11 +72,15 @@ class ModifierGroupInput(ApiModel):
         return self
 
 
+ModifierGroupInputs = Annotated[list[ModifierGroupInput], Field(max_length=MAX_GROUPS_PER_ITEM)]
+
+
 class ModifierOption(ApiModel):
     id: UUID
     name: str
     price_cents: int
     available: bool
+    sold_out_until: datetime | None = None
 
 
 class ModifierGroup(ApiModel):
@@ -87,13 +94,13 @@ class ModifierGroup(ApiModel):
 
 
 class OptionalMenuItemFields(ApiModel):
-    description: Annotated[str, constrain_text(1000)] = ""
+    description: Description = ""
     available: bool = True
     illustration: Annotated[str, StringConstraints(pattern=r"^[a-z0-9-]{1,60}$")] | None = None
     dietary_tags: Annotated[list[DietaryTag], Field(max_length=len(DietaryTag))] = []
     allergens: Annotated[list[Allergen], Field(max_length=len(Allergen))] = []
     time_window: TimeWindow | None = None
-    modifier_groups: Annotated[list[ModifierGroupInput], Field(max_length=MAX_GROUPS_PER_ITEM)] = []
+    modifier_groups: ModifierGroupInputs = []
 
 
 class MenuItemCreate(OptionalMenuItemFields):
@@ -118,9 +125,30 @@ class MenuItemResponse(ApiModel):
     description: str
     price_cents: int
     available: bool
+    sold_out_until: datetime | None = Field(description="Set while the item is sold out for today only.")
     photo: Photo | None
     illustration: str | None
     dietary_tags: list[DietaryTag]
     allergens: list[Allergen]
     time_window: TimeWindow | None
     modifier_groups: list[ModifierGroup]
+
+
+class StockStatus(StrEnum):
+    AVAILABLE = "available"
+    SOLD_OUT_TODAY = "sold_out_today"
+    SOLD_OUT = "sold_out"
+
+
+class StockUpdate(ApiModel):
+    status: StockStatus
+    option_id: UUID | None = Field(default=None, description="Null for the item itself.")
+
+
+class MenuOrder(ApiModel):
+    menu_item_ids: Annotated[list[UUID], Field(max_length=MAX_MENU_ITEMS)]
+
+
+class CategoryRename(ApiModel):
+    name: Name
+    new_name: Name

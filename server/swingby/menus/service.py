@@ -12,11 +12,9 @@ from swingby.media.storage import save_photo
 from swingby.menus.errors import MenuFullError
 from swingby.menus.models import MenuItem
 from swingby.menus.modifier_groups import build_modifier_groups
-from swingby.menus.schemas import MenuItemCreate, MenuItemUpdate
+from swingby.menus.schemas import MAX_MENU_ITEMS, MenuItemCreate, MenuItemUpdate
 from swingby.restaurants.models import MENU_SEARCH_TEXT, Restaurant
 from swingby.restaurants.service import lock_restaurant
-
-MAX_MENU_ITEMS = 2000
 
 
 async def list_menu_items(session: AsyncSession, restaurant_id: UUID) -> list[MenuItem]:
@@ -56,7 +54,7 @@ async def change_menu(session: AsyncSession, restaurant_id: UUID) -> AsyncIterat
     await session.commit()
 
 
-async def _get_menu_item(session: AsyncSession, restaurant_id: UUID, menu_item_id: UUID) -> MenuItem:
+async def get_menu_item(session: AsyncSession, restaurant_id: UUID, menu_item_id: UUID) -> MenuItem:
     item = await session.get(MenuItem, menu_item_id)
     if item is None or item.restaurant_id != restaurant_id:
         raise NotFoundError("menu item", menu_item_id)
@@ -74,49 +72,62 @@ def _build_menu_item(restaurant_id: UUID, sort_index: int, request: MenuItemCrea
     )
 
 
+async def add_menu_items(
+    session: AsyncSession, restaurant_id: UUID, requests: Sequence[MenuItemCreate]
+) -> list[MenuItem]:
+    """Append items to the menu, within change_menu."""
+    statement = select(func.count(), func.coalesce(func.max(MenuItem.sort_index), -1)).where(
+        MenuItem.restaurant_id == restaurant_id
+    )
+    item_count, last_sort_index = (await session.exec(statement)).one()
+    if item_count + len(requests) > MAX_MENU_ITEMS:
+        raise MenuFullError(item_count + len(requests), MAX_MENU_ITEMS)
+
+    items = [
+        _build_menu_item(restaurant_id, sort_index, request)
+        for sort_index, request in enumerate(requests, start=last_sort_index + 1)
+    ]
+    session.add_all(items)
+    return items
+
+
+def apply_item_changes(item: MenuItem, request: MenuItemCreate | MenuItemUpdate) -> MenuItem:
+    """Apply the fields present in request, within change_menu."""
+    changes = request.get_provided_fields()
+    if "modifier_groups" in changes:
+        changes["modifier_groups"] = build_modifier_groups(request.modifier_groups, item.modifier_groups)
+    if changes.get("available", item.available) != item.available:
+        changes["sold_out_until"] = None
+    item.sqlmodel_update(changes)
+    item.search_text = build_search_text(item.name)
+    return item
+
+
 async def create_menu_items(
     session: AsyncSession, restaurant_id: UUID, requests: Sequence[MenuItemCreate]
 ) -> list[MenuItem]:
     async with change_menu(session, restaurant_id):
-        statement = select(func.count(), func.coalesce(func.max(MenuItem.sort_index), -1)).where(
-            MenuItem.restaurant_id == restaurant_id
-        )
-        item_count, last_sort_index = (await session.exec(statement)).one()
-        if item_count + len(requests) > MAX_MENU_ITEMS:
-            raise MenuFullError(item_count + len(requests), MAX_MENU_ITEMS)
-
-        items = [
-            _build_menu_item(restaurant_id, sort_index, request)
-            for sort_index, request in enumerate(requests, start=last_sort_index + 1)
-        ]
-        session.add_all(items)
-    return items
+        return await add_menu_items(session, restaurant_id, requests)
 
 
 async def update_menu_item(
     session: AsyncSession, restaurant_id: UUID, menu_item_id: UUID, request: MenuItemUpdate
 ) -> MenuItem:
     async with change_menu(session, restaurant_id):
-        item = await _get_menu_item(session, restaurant_id, menu_item_id)
-        changes = request.get_provided_fields()
-        if "modifier_groups" in changes:
-            changes["modifier_groups"] = build_modifier_groups(request.modifier_groups, item.modifier_groups)
-        item.sqlmodel_update(changes)
-        item.search_text = build_search_text(item.name)
-    return item
+        return apply_item_changes(await get_menu_item(session, restaurant_id, menu_item_id), request)
 
 
 async def set_menu_item_photo(
-    context: Context, restaurant_id: UUID, menu_item_id: UUID, content: bytes
+    context: Context, restaurant_id: UUID, menu_item_id: UUID, content: bytes | None
 ) -> MenuItem:
     await context.release_connection()
-    photo = await save_photo(context.settings.media_directory, content)
+    photo = None if content is None else await save_photo(context.settings.media_directory, content)
     async with change_menu(context.session, restaurant_id):
-        item = await _get_menu_item(context.session, restaurant_id, menu_item_id)
+        item = await get_menu_item(context.session, restaurant_id, menu_item_id)
         item.photo = photo
     return item
 
 
 async def delete_menu_item(session: AsyncSession, restaurant_id: UUID, menu_item_id: UUID) -> None:
     async with change_menu(session, restaurant_id):
-        await session.delete(await _get_menu_item(session, restaurant_id, menu_item_id))
+        await session.delete(await get_menu_item(session, restaurant_id, menu_item_id))

@@ -26,6 +26,7 @@ class PushCategory(StrEnum):
     ORDER_UPDATES = "order_updates"
     TEAM_RUNS = "team_runs"
     PERKS = "perks"
+    QUEUE_ALERTS = "queue_alerts"
 
 
 class SendPushTask(TaskPayload):

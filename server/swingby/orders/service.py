@@ -8,6 +8,7 @@ from swingby.core.context import Context
 from swingby.core.events import EventType, publish_event, publish_events
 from swingby.core.locking import lock_rows
 from swingby.orders.models import Order
+from swingby.orders.staff_alerts import alert_new_queue_entry
 from swingby.outbox.service import enqueue_task
 from swingby.payments.attempts import ReleasePaymentTask
 from swingby.restaurants.models import StaffMember
@@ -25,8 +26,12 @@ def enqueue_payment_release(context: Context, order: Order) -> None:
 
 async def submit_to_queue(context: Context, orders: Sequence[Order]) -> None:
     """Make placed orders visible to the staff of their restaurants."""
+    orders_by_entry_id: dict[UUID, list[Order]] = {}
     for order in orders:
         order.queued_at = context.now
+        orders_by_entry_id.setdefault(order.run_id or order.id, []).append(order)
+    for entry_orders in orders_by_entry_id.values():
+        await alert_new_queue_entry(context, entry_orders)
     await publish_order_changes(context.session, orders)
 
 

@@ -62,3 +62,29 @@ class SpendReport(SpendTotals):
     people: list[SpendGroup]
     restaurants: list[SpendGroup]
     plans: list[SpendGroup]
+
+
+class SalesTotals(ApiModel):
+    order_count: int
+    total_cents: int = Field(description="Card plus company credit plus rewards. It includes taxCents.")
+    card_cents: int
+    perk_credit_cents: int
+    stamp_reward_cents: int
+    tax_cents: int
+    refund_count: int
+    refunded_cents: int = Field(description="Refunded orders, which no other amount includes.")
+
+
+class DailySales(SalesTotals):
+    date: date
+
+
+class BestSeller(ApiModel):
+    name: str
+    quantity: int
+    subtotal_cents: int
+
+
+class SalesReport(SalesTotals):
+    days: list[DailySales]
+    best_sellers: list[BestSeller]

@@ -2,7 +2,7 @@ from datetime import datetime, timedelta
 from typing import Protocol
 
 from swingby.core.approval import ApprovalStatus
-from swingby.core.dates import ONE_DAY
+from swingby.core.dates import ONE_DAY, get_end_of_day, get_local_date
 from swingby.restaurants.errors import RestaurantUnavailableError
 from swingby.restaurants.models import Restaurant
 from swingby.restaurants.opening_hours import Opening, Schedule, find_next_opening
@@ -34,6 +34,15 @@ def calculate_availability(restaurant: OrderingSettings, schedule: Schedule, now
         return Availability(is_open=False, unavailable_reason=reason, closes_at=None, opens_at=opens_at)
     closes_at = opening.end if opening.end - now <= ONE_DAY else None
     return Availability(is_open=True, unavailable_reason=reason, closes_at=closes_at, opens_at=None)
+
+
+def get_end_of_business_day(restaurant: Restaurant, now: datetime) -> datetime:
+    """Return the closing time during an opening that runs past midnight, and otherwise the next midnight."""
+    time_zone = restaurant.time_zone
+    opening = find_next_opening(restaurant.schedule, now)
+    if opening and opening.start <= now and opening.end - opening.start <= ONE_DAY:
+        return max(opening.end, get_end_of_day(get_local_date(opening.start, time_zone), time_zone))
+    return get_end_of_day(get_local_date(now, time_zone), time_zone)
 
 
 def require_taking_orders(restaurant: Restaurant, now: datetime) -> None:

@@ -41,6 +41,7 @@ class OptionalRestaurantFields(ApiModel):
 
 
 class RestaurantCreate(OptionalRestaurantFields):
+    is_draft: bool = Field(default=False, description="A draft is not reviewed until it is submitted.")
     name: Name
     cuisines: Cuisines
     address: Address
@@ -62,6 +63,10 @@ class RestaurantUpdate(OptionalRestaurantFields):
     time_zone: TimeZoneName = OMITTED
     hours: WeeklyHours = OMITTED
     tax_rate_percent: TaxRatePercent = OMITTED
+
+
+class PauseRequest(ApiModel):
+    minutes: Annotated[int, Field(ge=1, le=240)] | None = Field(description="Null for the rest of the day.")
 
 
 class UnavailableReason(StrEnum):

@@ -35,9 +35,9 @@ async def lock_restaurant(session: AsyncSession, restaurant_id: UUID) -> Restaur
 async def create_restaurant(context: Context, owner: User, request: RestaurantCreate) -> Restaurant:
     await grant_role(context.session, owner, UserRole.STAFF)
     restaurant = Restaurant(
-        **dict(request),
+        **{name: value for name, value in request if name != "is_draft"},
         search_text=build_search_text(request.name, *request.cuisines),
-        status=get_submitted_status(context.settings),
+        status=ApprovalStatus.DRAFT if request.is_draft else get_submitted_status(context.settings),
         created_at=context.now,
     )
     context.session.add(restaurant)
@@ -45,6 +45,13 @@ async def create_restaurant(context: Context, owner: User, request: RestaurantCr
     context.session.add(StaffMember(restaurant_id=restaurant.id, user_id=owner.id, is_owner=True))
     await context.session.commit()
     return restaurant
+
+
+async def submit_restaurant(context: Context, restaurant: Restaurant) -> None:
+    """Hand a draft to the operator for review. Any other status stays as it is."""
+    await lock_restaurant(context.session, restaurant.id)
+    if restaurant.status is ApprovalStatus.DRAFT:
+        await set_restaurant_status(context.session, restaurant.id, get_submitted_status(context.settings))
 
 
 async def update_restaurant(session: AsyncSession, restaurant: Restaurant, request: RestaurantUpdate) -> None:
@@ -55,9 +62,11 @@ async def update_restaurant(session: AsyncSession, restaurant: Restaurant, reque
     await session.commit()
 
 
-async def set_restaurant_photo(context: Context, restaurant: Restaurant, content: bytes) -> None:
+async def set_restaurant_photo(context: Context, restaurant: Restaurant, content: bytes | None) -> None:
     await context.release_connection()
-    restaurant.photo = await save_photo(context.settings.media_directory, content)
+    restaurant.photo = (
+        None if content is None else await save_photo(context.settings.media_directory, content)
+    )
     await context.session.commit()
 
 

@@ -2,6 +2,7 @@
 
 import csv
 import math
+import re
 import zipfile
 from collections import Counter
 from collections.abc import Iterable, Iterator, Sequence
@@ -14,6 +15,7 @@ import charset_normalizer
 
 from swingby.core.body_limit import MEGABYTE
 from swingby.core.errors import PayloadTooLargeError
+from swingby.core.text_folding import split_folded_words
 from swingby.spreadsheets.errors import (
     EmptyFileError,
     MalformedCsvError,
@@ -43,6 +45,14 @@ class TableRow:
 
     def get_cell(self, column_index: int | None) -> str:
         return self.cells[column_index] if column_index is not None and column_index < len(self.cells) else ""
+
+
+NO_HEADER = TableRow(number=0, cells=[])
+
+
+def build_header_key(header_cell: str) -> str:
+    """Reduce, for example, "E-mail Address [Required]" to "emailaddress" and "Price (USD)" to "price"."""
+    return "".join(split_folded_words(re.split(r"[\[(]", header_cell)[0]))
 
 
 def read_table(content: bytes) -> list[TableRow]:

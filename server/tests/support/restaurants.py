@@ -28,6 +28,20 @@ async def update_restaurant(owner, restaurant, **changes):
     return read_json(await owner.patch(f"/merchant/restaurants/{restaurant['id']}", json=changes))
 
 
+def get_merchant_path(restaurant, suffix=""):
+    return f"/merchant/restaurants/{restaurant['id']}{suffix}"
+
+
+async def add_staff_member(owner, restaurant, client, **overrides):
+    request = {"email": client.email} | overrides
+    invitation = read_json(await owner.post(get_merchant_path(restaurant, "/staff"), json=request))
+    read_json(await client.post(f"/invitations/{invitation['id']}/accept"))
+
+
+async def get_menu(client, restaurant):
+    return read_json(await client.get(f"/restaurants/{restaurant['id']}/menu"))["items"]
+
+
 def build_modifier_group(**overrides):
     return {
         "name": "Size",

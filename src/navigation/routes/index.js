@@ -3,6 +3,12 @@ import { CHECKOUT_ROUTES } from "./checkout";
 import { COMPANY_ROUTES } from "./company";
 import { COMPANY_PEOPLE_ROUTES } from "./companyPeople";
 import { COMPANY_PERK_ROUTES } from "./companyPerks";
+import { MENU_EDITOR_ROUTES } from "./menuEditor";
+import { MENU_IMPORT_ROUTES } from "./menuImport";
+import { MERCHANT_QUEUE_ROUTES } from "./merchantQueue";
+import { MERCHANT_SETUP_ROUTES } from "./merchantSetup";
+import { MERCHANT_STAFF_ROUTES } from "./merchantStaff";
+import { ORDER_HISTORY_ROUTES } from "./orderHistory";
 import { ORDER_ROUTES } from "./orders";
 import { PERK_ROUTES } from "./perks";
 import { RESTAURANT_ROUTES } from "./restaurants";
@@ -27,6 +33,12 @@ export const SIGNED_IN_ROUTES = [
 	...COMPANY_ROUTES,
 	...COMPANY_PEOPLE_ROUTES,
 	...COMPANY_PERK_ROUTES,
+	...MENU_EDITOR_ROUTES,
+	...MENU_IMPORT_ROUTES,
+	...MERCHANT_QUEUE_ROUTES,
+	...MERCHANT_SETUP_ROUTES,
+	...MERCHANT_STAFF_ROUTES,
+	...ORDER_HISTORY_ROUTES,
 	...ORDER_ROUTES,
 	...PERK_ROUTES,
 	...RESTAURANT_ROUTES,

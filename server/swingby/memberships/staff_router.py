@@ -1,0 +1,41 @@
+from uuid import UUID
+
+from fastapi import APIRouter
+
+from swingby.accounts.authentication import CurrentUser
+from swingby.core.context import RequestContext
+from swingby.memberships import restaurant_staff
+from swingby.memberships.schemas import StaffInvitation, StaffInvitationRequest, StaffResponse
+from swingby.restaurants.access import CurrentStaffAccess, OwnedRestaurant, get_owned_restaurant
+
+router = APIRouter(prefix="/merchant/restaurants/{restaurant_id}", tags=["staff"])
+
+
+@router.get("/staff")
+async def list_staff(context: RequestContext, restaurant: OwnedRestaurant) -> StaffResponse:
+    return await restaurant_staff.list_staff(context.session, restaurant.id)
+
+
+@router.post("/staff", status_code=201)
+async def invite_staff_member(
+    context: RequestContext, user: CurrentUser, restaurant: OwnedRestaurant, body: StaffInvitationRequest
+) -> StaffInvitation:
+    return StaffInvitation.model_validate(
+        await restaurant_staff.invite_staff_member(context, user, restaurant.id, body)
+    )
+
+
+@router.delete("/staff/{user_id}", status_code=204)
+async def remove_staff_member(
+    context: RequestContext, user: CurrentUser, access: CurrentStaffAccess, user_id: UUID
+) -> None:
+    """Anyone can leave; only an owner removes others."""
+    restaurant = access.restaurant if user_id == user.id else await get_owned_restaurant(access)
+    await restaurant_staff.remove_staff_member(context.session, restaurant.id, user_id)
+
+
+@router.delete("/staff-invitations/{invitation_id}", status_code=204)
+async def withdraw_staff_invitation(
+    context: RequestContext, restaurant: OwnedRestaurant, invitation_id: UUID
+) -> None:
+    await restaurant_staff.withdraw_staff_invitation(context.session, restaurant.id, invitation_id)

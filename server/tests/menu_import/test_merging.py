@@ -1,0 +1,89 @@
+import pytest
+
+from tests.support.responses import read_error, read_json
+from tests.support.restaurants import create_restaurant, get_menu, get_merchant_path, update_menu_item
+
+MENU_CSV = "Category,Name,Variation,Price\nCoffee,Latte,Small,4\nCoffee,Latte,Large,5\nCakes,Brownie,,3.50\n"
+
+
+@pytest.fixture
+def preview_file(owner, restaurant):
+    async def post_file(text, **mapping):
+        path = get_merchant_path(restaurant, "/menu/import-preview")
+        return read_json(await owner.post(path, files={"file": text.encode()}, params=mapping))
+
+    return post_file
+
+
+@pytest.fixture
+def import_file(owner, restaurant, preview_file):
+    async def preview_and_confirm(text):
+        items = (await preview_file(text))["items"]
+        return read_json(
+            await owner.post(get_merchant_path(restaurant, "/menu/import"), json={"items": items})
+        )
+
+    return preview_and_confirm
+
+
+async def post_copy(owner, source, target):
+    return await owner.post(
+        get_merchant_path(target, "/menu/copy"), json={"sourceRestaurantId": source["id"]}
+    )
+
+
+async def test_preview_writes_nothing(owner, restaurant, preview_file):
+    await preview_file(MENU_CSV)
+
+    assert await get_menu(owner, restaurant) == []
+
+
+async def test_preview_uses_reassigned_columns(preview_file):
+    preview = await preview_file("Name,Price,Takeaway\nLatte,5,4.50\n", name=0, price=2)
+
+    assert [item["priceCents"] for item in preview["items"]] == [450]
+
+
+async def test_importing_the_same_file_twice_changes_nothing(owner, restaurant, import_file):
+    await import_file(MENU_CSV)
+    first_menu = await get_menu(owner, restaurant)
+
+    counts = await import_file(MENU_CSV)
+
+    assert counts == {"createdCount": 0, "updatedCount": 2}
+    assert await get_menu(owner, restaurant) == first_menu
+
+
+async def test_import_updates_the_price_and_keeps_what_the_file_lacks(
+    owner, restaurant, sized_item, import_file
+):
+    await import_file("Name,Price\nChicken udon,11\n")
+
+    assert await get_menu(owner, restaurant) == [sized_item | {"priceCents": 1100}]
+
+
+async def test_import_moves_an_item_whose_category_changed(owner, restaurant, menu_item, import_file):
+    await import_file("Category,Name,Price\nSoups,Tonkotsu ramen,10\n")
+
+    assert await get_menu(owner, restaurant) == [menu_item | {"category": "Soups"}]
+
+
+async def test_repeated_copy_adds_each_item_once_and_in_stock(owner, restaurant, sized_item):
+    await update_menu_item(owner, sized_item, available=False)
+    branch = await create_restaurant(owner)
+
+    for _ in range(2):
+        await post_copy(owner, restaurant, branch)
+
+    [item] = await get_menu(owner, branch)
+    assert (item["name"], item["available"], item["modifierGroups"][0]["name"]) == (
+        "Chicken udon",
+        True,
+        "Size",
+    )
+
+
+async def test_copy_from_another_owners_restaurant_returns_404(other_customer, restaurant):
+    response = await post_copy(other_customer, restaurant, await create_restaurant(other_customer))
+
+    assert read_error(response) == (404, "not_found")

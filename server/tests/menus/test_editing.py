@@ -1,0 +1,45 @@
+from io import BytesIO
+
+from PIL import Image
+
+from tests.support.responses import read_error, read_json
+from tests.support.restaurants import create_menu_item, get_menu, get_menu_item_path, get_merchant_path
+
+
+async def test_sort_menu_puts_unlisted_items_last(owner, restaurant, menu_item):
+    items = [await create_menu_item(owner, restaurant, name=name) for name in ("Shoyu", "Miso")]
+
+    await owner.put(
+        get_merchant_path(restaurant, "/menu/order"), json={"menuItemIds": [items[1]["id"], items[0]["id"]]}
+    )
+
+    assert [item["name"] for item in await get_menu(owner, restaurant)] == ["Miso", "Shoyu", "Tonkotsu ramen"]
+
+
+async def test_rename_category_changes_only_its_items(owner, restaurant, menu_item):
+    await create_menu_item(owner, restaurant, category="Drinks")
+
+    await owner.post(
+        get_merchant_path(restaurant, "/menu/category-renames"), json={"name": "Ramen", "newName": "Soups"}
+    )
+
+    assert [item["category"] for item in await get_menu(owner, restaurant)] == ["Soups", "Drinks"]
+
+
+async def test_uploaded_photo_is_served(owner, menu_item):
+    image_file = BytesIO()
+    Image.new("RGB", (60, 40)).save(image_file, "JPEG")
+
+    item = read_json(
+        await owner.put(f"{get_menu_item_path(menu_item)}/photo", files={"file": image_file.getvalue()})
+    )
+
+    assert (await owner.get(item["photo"]["thumbnailPath"])).headers["Content-Type"] == "image/webp"
+
+
+async def test_upload_of_a_file_that_is_not_an_image_returns_422(owner, restaurant):
+    response = await owner.put(
+        get_merchant_path(restaurant, "/photo"), files={"file": ("cover.jpg", b"%PDF-1.7", "image/jpeg")}
+    )
+
+    assert read_error(response) == (422, "invalid_image")

@@ -1,0 +1,1 @@
+export const MERCHANT_QUEUE_ROUTES = [];

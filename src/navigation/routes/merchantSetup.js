@@ -1,0 +1,1 @@
+export const MERCHANT_SETUP_ROUTES = [];

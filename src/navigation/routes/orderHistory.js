@@ -1,0 +1,1 @@
+export const ORDER_HISTORY_ROUTES = [];
