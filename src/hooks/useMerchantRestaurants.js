@@ -1,6 +1,17 @@
-import { useQuery } from "@tanstack/react-query";
+import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 
-import { listMerchantRestaurants } from "../services/api/merchantRestaurants";
+import {
+	createRestaurant,
+	deleteRestaurantPhoto,
+	listMerchantRestaurants,
+	submitRestaurant,
+	updateRestaurant,
+	uploadRestaurantPhoto,
+} from "../services/api/merchantRestaurants";
+import {
+	selectRestaurant,
+	useRestaurantSelectionStore,
+} from "../stores/useRestaurantSelectionStore";
 import { useServices } from "./useServices";
 
 // No event is sent when a restaurant opens or closes.
@@ -8,14 +19,76 @@ const REFETCH_INTERVAL_MS = 60_000;
 
 export const merchantRestaurantKeys = { all: ["merchantRestaurants"] };
 
-/** The restaurant that the merchant screens show. `data` is null if the user is staff at none. */
-export function useCurrentRestaurantQuery() {
+/** The restaurants where the user is staff, oldest first. `options` go to useQuery. */
+export function useMerchantRestaurantsQuery(options) {
 	const { apiClient } = useServices();
 	return useQuery({
 		queryKey: merchantRestaurantKeys.all,
 		queryFn: () => listMerchantRestaurants(apiClient),
-		select: (restaurants) => restaurants[0] ?? null,
 		refetchInterval: REFETCH_INTERVAL_MS,
 		meta: { invalidatedBy: [{ type: "account" }] },
+		...options,
+	});
+}
+
+/** The restaurant that the merchant screens show. `data` is null if the user is staff at none. */
+export function useCurrentRestaurantQuery() {
+	const selectedId = useRestaurantSelectionStore((state) => state.restaurantId);
+	return useMerchantRestaurantsQuery({
+		select: (restaurants) =>
+			restaurants.find(({ id }) => id === selectedId) ?? restaurants[0] ?? null,
+	});
+}
+
+/** Creates a draft and makes it the current restaurant. */
+export function useCreateDraftRestaurantMutation() {
+	return useRestaurantMutation(async (apiClient, fields) => {
+		const restaurant = await createRestaurant(apiClient, { ...fields, isDraft: true });
+		selectRestaurant(restaurant.id);
+		return restaurant;
+	});
+}
+
+/** Its variables are the fields to change. */
+export function useUpdateRestaurantMutation(restaurantId) {
+	return useRestaurantMutation((apiClient, changes) =>
+		updateRestaurant(apiClient, restaurantId, changes),
+	);
+}
+
+export function useSubmitRestaurantMutation(restaurantId) {
+	return useRestaurantMutation((apiClient) => submitRestaurant(apiClient, restaurantId));
+}
+
+export function useUploadRestaurantPhotoMutation(restaurantId) {
+	return useRestaurantMutation((apiClient, upload) =>
+		uploadRestaurantPhoto(apiClient, restaurantId, upload),
+	);
+}
+
+export function useDeleteRestaurantPhotoMutation(restaurantId) {
+	const { apiClient } = useServices();
+	const queryClient = useQueryClient();
+	return useMutation({
+		mutationFn: () => deleteRestaurantPhoto(apiClient, restaurantId),
+		onSuccess: () => queryClient.invalidateQueries({ queryKey: merchantRestaurantKeys.all }),
+	});
+}
+
+/** Writes the restaurant that `sendRequest` returns into the cached list. */
+function useRestaurantMutation(sendRequest) {
+	const { apiClient } = useServices();
+	const queryClient = useQueryClient();
+	return useMutation({
+		mutationFn: (variables) => sendRequest(apiClient, variables),
+		onSuccess(savedRestaurant) {
+			queryClient.setQueryData(merchantRestaurantKeys.all, (restaurants = []) =>
+				restaurants.some(({ id }) => id === savedRestaurant.id)
+					? restaurants.map((restaurant) =>
+							restaurant.id === savedRestaurant.id ? savedRestaurant : restaurant,
+						)
+					: [...restaurants, savedRestaurant],
+			);
+		},
 	});
 }
