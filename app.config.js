@@ -2,6 +2,8 @@ const BUNDLE_ID = "app.swingby";
 const BRAND_COLOR = "#F59E0B";
 const DARK_BACKGROUND_COLOR = "#0C0F17";
 const LIGHT_BACKGROUND_COLOR = "#F8FAFC";
+const CAMERA_PERMISSION =
+	"Swingby uses the camera to scan pickup codes and to take photos for your menu.";
 
 module.exports = {
 	name: "Swingby",
@@ -33,9 +35,30 @@ module.exports = {
 	},
 	plugins: [
 		[
+			"expo-audio",
+			{ microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
+		],
+		[
+			"expo-camera",
+			{
+				cameraPermission: CAMERA_PERMISSION,
+				microphonePermission: false,
+				recordAudioAndroid: false,
+			},
+		],
+		[
+			"expo-image-picker",
+			{
+				cameraPermission: CAMERA_PERMISSION,
+				photosPermission: "Swingby uses the photos you choose for your restaurant and its menu.",
+				microphonePermission: false,
+			},
+		],
+		[
 			"expo-location",
 			{
-				locationWhenInUsePermission: "Swingby uses your location to show places near you.",
+				locationWhenInUsePermission:
+					"Swingby uses your location to show places near you and to fill in your address.",
 				locationAlwaysAndWhenInUsePermission: false,
 				locationAlwaysPermission: false,
 				motionUsagePermission: false,

@@ -5,6 +5,7 @@ import { Platform } from "react-native";
 
 import App from "../src/App";
 import { locationService } from "../src/services/adapters/locationService";
+import { sendUpload } from "../src/services/adapters/sendUpload";
 import { createApiClient } from "../src/services/api/client";
 import { fakeCardVault } from "./fakes/cardVault";
 import { createFakePushService } from "./fakes/pushService";
@@ -14,23 +15,33 @@ import { settings } from "./settings";
 function loadPlatformServices() {
 	if (Platform.OS === "web") {
 		return {
+			alarmService: require("./preview/alarmService").createAlarmService(),
+			CodeScanner: require("./preview/CodeScanner").default,
 			DatePicker: require("./preview/DatePicker").default,
 			fileService: require("./preview/fileService").fileService,
+			keepAwakeService: require("./preview/keepAwakeService").keepAwakeService,
 			MapView: require("./preview/MapView").default,
+			photoService: require("./preview/photoService").photoService,
 			sharingService: require("./preview/sharingService").sharingService,
+			TimePicker: require("./preview/TimePicker").default,
 			tokenStorage: require("./preview/tokenStorage").tokenStorage,
 		};
 	}
 	return {
+		alarmService: require("../src/services/adapters/alarmService").createAlarmService(),
+		CodeScanner: require("../src/services/adapters/CodeScanner").default,
 		DatePicker: require("../src/services/adapters/DatePicker").default,
 		fileService: require("../src/services/adapters/fileService").fileService,
+		keepAwakeService: require("../src/services/adapters/keepAwakeService").keepAwakeService,
 		MapView: require("../src/services/adapters/MapView").default,
+		photoService: require("../src/services/adapters/photoService").photoService,
 		sharingService: require("../src/services/adapters/sharingService").sharingService,
+		TimePicker: require("../src/services/adapters/TimePicker").default,
 		tokenStorage: require("../src/services/adapters/tokenStorage").tokenStorage,
 	};
 }
 
-const apiClient = createApiClient({ baseUrl: settings.apiUrl, fetch });
+const apiClient = createApiClient({ baseUrl: settings.apiUrl, fetch, sendUpload });
 
 /** @type {import("../src/hooks/useServices").Services} */
 const services = {

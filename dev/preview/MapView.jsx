@@ -4,14 +4,21 @@ import { Pressable, StyleSheet, View } from "react-native";
 import MapPin, { MAP_PIN_SIZE } from "../../src/components/map/MapPin";
 import OriginDot from "../../src/components/map/OriginDot";
 import { calculateMapRegion } from "../../src/utils/mapRegion";
-import { projectPoint } from "./projectPoint";
+import { projectPoint, unprojectPoint } from "./projectPoint";
 import StreetGrid from "./StreetGrid";
 
 /**
  * Replaces react-native-maps in the browser: drawn streets, with pins at true relative positions.
  * @param {import("../../src/services/adapters/MapView").MapViewProps} props
  */
-export default function MapView({ markers, origin, onMarkerPress, isInteractive = true, style }) {
+export default function MapView({
+	markers,
+	origin,
+	onMarkerPress,
+	onMapPress,
+	isInteractive = true,
+	style,
+}) {
 	const [size, setSize] = useState({ width: 0, height: 0 });
 	const region = calculateMapRegion(origin ? [origin, ...markers] : markers);
 
@@ -21,6 +28,15 @@ export default function MapView({ markers, origin, onMarkerPress, isInteractive 
 			style={[styles.map, style, { pointerEvents: isInteractive ? "auto" : "none" }]}
 		>
 			<StreetGrid width={size.width} height={size.height} />
+			{onMapPress ? (
+				<Pressable
+					aria-label="Map"
+					onPress={({ nativeEvent: { offsetX, offsetY } }) =>
+						onMapPress(unprojectPoint({ left: offsetX, top: offsetY }, region, size))
+					}
+					style={StyleSheet.absoluteFill}
+				/>
+			) : null}
 			{origin ? (
 				<View style={[styles.marker, projectPoint(origin, region, size)]}>
 					<OriginDot />

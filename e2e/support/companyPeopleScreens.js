@@ -1,3 +1,5 @@
+import { buildCsvFile, chooseFile } from "./chooseFile";
+
 export const PEOPLE_PATH = "/company?tab=people";
 
 export function getButton(page, name) {
@@ -5,13 +7,6 @@ export function getButton(page, name) {
 }
 
 /** Presses "Choose a file" and picks a CSV file that consists of `lines`. */
-export async function chooseRoster(page, lines) {
-	const fileChooserPromise = page.waitForEvent("filechooser");
-	await getButton(page, "Choose a file").click();
-	const fileChooser = await fileChooserPromise;
-	await fileChooser.setFiles({
-		name: "staff.csv",
-		mimeType: "text/csv",
-		buffer: Buffer.from(lines.join("\n")),
-	});
+export function chooseRoster(page, lines) {
+	return chooseFile(page, "Choose a file", buildCsvFile("staff.csv", lines));
 }

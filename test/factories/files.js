@@ -2,3 +2,8 @@
 export function buildPickedFile({ name = "roster.csv", text = "email\nmaya@example.com\n" } = {}) {
 	return { name, file: new File([text], name) };
 }
+
+/** A result for `mockResolvedValue` of `services.photoService.pickPhoto` or `takePhoto`. */
+export function buildPickedPhoto({ sizeBytes = 2_000_000 } = {}) {
+	return { uri: "file:///cache/photo.jpg", sizeBytes, file: new File(["jpeg"], "photo.jpg") };
+}

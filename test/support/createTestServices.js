@@ -1,4 +1,5 @@
 import { fakeCardVault } from "../../dev/fakes/cardVault";
+import CodeScanner from "../../dev/preview/CodeScanner";
 import MapView from "../../dev/preview/MapView";
 import { LocationError } from "../../src/services/adapters/LocationError";
 import { createApiClient } from "../../src/services/api/client";
@@ -9,20 +10,35 @@ export const API_URL = "https://api.swingby.test";
 
 /** @returns {import("../../src/hooks/useServices").Services} */
 export function createTestServices({ api, storedToken, position, pushPermission, launchPush }) {
-	const apiClient = createApiClient({ baseUrl: API_URL, fetch: api.fetch });
+	const apiClient = createApiClient({
+		baseUrl: API_URL,
+		fetch: api.fetch,
+		sendUpload(request, body, onProgress) {
+			onProgress?.(0.5);
+			return api.fetch(new Request(request, { body }));
+		},
+	});
 	return {
+		alarmService: { startAlarm: jest.fn(), stopAlarm: jest.fn(), playCancellationAlert: jest.fn() },
 		apiClient,
 		cardVault: { ...fakeCardVault },
+		CodeScanner,
 		createWebSocket: api.events.createWebSocket,
 		DatePicker: FakeDatePicker,
 		fileService: { pickSpreadsheet: jest.fn(async () => null) },
+		keepAwakeService: {
+			activateKeepAwake: jest.fn(async () => {}),
+			deactivateKeepAwake: jest.fn(async () => {}),
+		},
 		locationService: createLocationService(position),
 		MapView,
+		photoService: { pickPhoto: jest.fn(async () => null), takePhoto: jest.fn(async () => null) },
 		pushService: createFakePushService(apiClient, {
 			initialPermission: pushPermission,
 			launchPush,
 		}),
 		sharingService: { shareText: jest.fn(async () => {}), shareFile: jest.fn(async () => {}) },
+		TimePicker: FakeDatePicker,
 		tokenStorage: createTokenStorage(storedToken),
 	};
 }

@@ -17,3 +17,8 @@ export async function pickDate(label, date) {
 	}
 	fireEvent(picker, "change", date);
 }
+
+/** Chooses `time` ("HH:MM") in the TimeField named `label`. */
+export async function pickTime(label, time) {
+	fireEvent(await screen.findByRole("button", { name: label }), "change", time);
+}

@@ -27,12 +27,20 @@ const PROVIDER = Constants.expoConfig.extra?.hasIosGoogleMapsKey ? PROVIDER_GOOG
  * @property {MapMarker[]} markers
  * @property {{lat: number, lng: number}} [origin]
  * @property {(markerId: string) => void} [onMarkerPress]
+ * @property {(point: {lat: number, lng: number}) => void} [onMapPress]
  * @property {boolean} [isInteractive] If false, touches pass through to the parent.
  * @property {object} style Gives the map its size.
  */
 
 /** @param {MapViewProps} props */
-export default function MapView({ markers, origin, onMarkerPress, isInteractive = true, style }) {
+export default function MapView({
+	markers,
+	origin,
+	onMarkerPress,
+	onMapPress,
+	isInteractive = true,
+	style,
+}) {
 	const { isDark } = useAppTheme();
 	const mapRef = useRef(null);
 	const [isReady, setIsReady] = useState(false);
@@ -47,6 +55,13 @@ export default function MapView({ markers, origin, onMarkerPress, isInteractive 
 		}
 	}, [isReady, latitude, longitude, latitudeDelta, longitudeDelta]);
 
+	function handleMapPress({ nativeEvent: { action, coordinate } }) {
+		// A press on a marker also bubbles to the map.
+		if (action !== "marker-press") {
+			onMapPress?.({ lat: coordinate.latitude, lng: coordinate.longitude });
+		}
+	}
+
 	return (
 		<View style={[style, { pointerEvents: isInteractive ? "auto" : "none" }]}>
 			<NativeMapView
@@ -59,6 +74,8 @@ export default function MapView({ markers, origin, onMarkerPress, isInteractive 
 				pitchEnabled={false}
 				rotateEnabled={false}
 				toolbarEnabled={false}
+				onPress={handleMapPress}
+				onPoiClick={handleMapPress}
 				onMapReady={() => setIsReady(true)}
 				style={StyleSheet.absoluteFill}
 			>

@@ -2,6 +2,7 @@ import createClient from "openapi-fetch";
 
 import { useClockStore } from "../../stores/useClockStore";
 import { useSessionStore } from "../../stores/useSessionStore";
+import { buildUploadOptions } from "./buildUploadOptions";
 import { sendRequest } from "./sendRequest";
 
 /** @typedef {ReturnType<typeof createApiClient>} ApiClient */
@@ -9,9 +10,12 @@ import { sendRequest } from "./sendRequest";
 /**
  * Creates the client of the Swingby API. Each method takes a path of server/openapi.json and
  * openapi-fetch's options, returns the response body, and throws an `ApiError` on failure.
- * @param {{baseUrl: string, fetch: typeof fetch}} options
+ * @param {object} options
+ * @param {string} options.baseUrl
+ * @param {typeof fetch} options.fetch
+ * @param {typeof import("../adapters/sendUpload").sendUpload} options.sendUpload
  */
-export function createApiClient({ baseUrl, fetch }) {
+export function createApiClient({ baseUrl, fetch, sendUpload }) {
 	/** @type {import("openapi-fetch").Client<import("./schema").paths>} */
 	const client = createClient({ baseUrl, fetch });
 	client.use({ onResponse: recordServerTime });
@@ -37,6 +41,16 @@ export function createApiClient({ baseUrl, fetch }) {
 		PUT: (path, options) => sendAuthorizedRequest("PUT", path, options),
 		PATCH: (path, options) => sendAuthorizedRequest("PATCH", path, options),
 		DELETE: (path, options) => sendAuthorizedRequest("DELETE", path, options),
+
+		/** Sends `pickedFile` as the multipart field `file`. `onProgress` gets values from 0 to 1. */
+		uploadFile(method, path, { params, pickedFile, onProgress }) {
+			const { body, timeoutMs } = buildUploadOptions(pickedFile);
+			return sendAuthorizedRequest(method, path, {
+				params,
+				timeoutMs,
+				fetch: (request) => sendUpload(request, body, onProgress),
+			});
+		},
 	};
 }
 

@@ -1,0 +1,10 @@
+import PickerInput from "./PickerInput";
+
+/** @param {import("../../src/services/adapters/TimePicker").TimePickerProps} props */
+export default function TimePicker({ label, value, onChange, children }) {
+	return (
+		<PickerInput type="time" label={label} value={value} onChange={onChange}>
+			{children}
+		</PickerInput>
+	);
+}

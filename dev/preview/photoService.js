@@ -1,0 +1,12 @@
+import { pickBrowserFile } from "./pickBrowserFile";
+
+async function pickPhoto() {
+	const file = await pickBrowserFile("image/*");
+	return file && { uri: URL.createObjectURL(file), sizeBytes: file.size, file };
+}
+
+/**
+ * Uses a file input for both the library and the camera.
+ * @type {import("../../src/services/adapters/photoService").PhotoService}
+ */
+export const photoService = { pickPhoto, takePhoto: pickPhoto };

@@ -1,0 +1,48 @@
+import moment from "moment";
+import { StyleSheet, View } from "react-native";
+
+import { useServices } from "../../hooks/useServices";
+import { useThemedStyles } from "../../hooks/useThemedStyles";
+import AppText from "./AppText";
+
+/**
+ * A controlled input for a time of day.
+ *
+ * @param {object} props
+ * @param {string} props.label Shown above the input, and its accessible name.
+ * @param {string} props.value "HH:MM".
+ * @param {(time: string) => void} props.onChange
+ */
+export default function TimeField({ label, value, onChange, style }) {
+	const { TimePicker } = useServices();
+	const styles = useThemedStyles(createStyleSheet);
+	const valueText = moment.utc(value, "HH:mm").format("h:mm A");
+
+	return (
+		<View style={[styles.field, style]}>
+			<AppText aria-hidden variant="captionStrong" color="textSecondary">
+				{label}
+			</AppText>
+			<TimePicker label={label} valueText={valueText} value={value} onChange={onChange}>
+				<View style={styles.frame}>
+					<AppText variant="bodyStrong">{valueText}</AppText>
+				</View>
+			</TimePicker>
+		</View>
+	);
+}
+
+function createStyleSheet({ colors, radii, sizes, spacing }) {
+	return StyleSheet.create({
+		field: { gap: spacing.sm },
+		frame: {
+			justifyContent: "center",
+			minHeight: sizes.touchTarget,
+			paddingHorizontal: spacing.md,
+			borderWidth: 1,
+			borderColor: colors.border,
+			borderRadius: radii.control,
+			backgroundColor: colors.surfaceElevated,
+		},
+	});
+}

@@ -1,0 +1,79 @@
+import { CameraView, useCameraPermissions } from "expo-camera";
+import { useEffect, useRef } from "react";
+import { AppState, ScrollView, StyleSheet, View } from "react-native";
+
+import AppText from "../../components/ui/AppText";
+import Button from "../../components/ui/Button";
+import Icon from "../../components/ui/Icon";
+import { useThemedStyles } from "../../hooks/useThemedStyles";
+import { openCameraSettings } from "../../utils/openAppSettings";
+
+/**
+ * @typedef {object} CodeScannerProps
+ * @property {(text: string) => void} onScan Not called twice in a row with the same text.
+ * @property {object} style Gives the scanner its size.
+ */
+
+/**
+ * A camera view that reads QR codes, or the request for the camera permission.
+ * @param {CodeScannerProps} props
+ */
+export default function CodeScanner({ onScan, style }) {
+	const styles = useThemedStyles(createStyleSheet);
+	const [permission, requestPermission, getPermission] = useCameraPermissions();
+	const lastTextRef = useRef(null);
+
+	// The permission can change in the system settings while the app is in the background.
+	useEffect(() => {
+		const subscription = AppState.addEventListener("change", () => getPermission());
+		return () => subscription.remove();
+	}, [getPermission]);
+
+	// The camera reports a code repeatedly while it is in view.
+	function handleScan({ data }) {
+		if (data !== lastTextRef.current) {
+			lastTextRef.current = data;
+			onScan(data);
+		}
+	}
+
+	return (
+		<View style={[styles.scanner, style]}>
+			{permission?.granted && (
+				<CameraView
+					barcodeScannerSettings={{ barcodeTypes: ["qr"] }}
+					onBarcodeScanned={handleScan}
+					style={StyleSheet.absoluteFill}
+				/>
+			)}
+			{permission?.granted === false && (
+				<ScrollView contentContainerStyle={styles.request}>
+					<Icon name="qr-code-outline" size={40} color="accent" />
+					<AppText align="center">
+						{permission.canAskAgain
+							? "Swingby uses the camera to read the code on a customer's phone."
+							: "The camera is off for Swingby. Allow it in Settings, or type the code instead."}
+					</AppText>
+					<Button
+						size="small"
+						label={permission.canAskAgain ? "Continue" : "Open Settings"}
+						onPress={permission.canAskAgain ? () => requestPermission() : openCameraSettings}
+					/>
+				</ScrollView>
+			)}
+		</View>
+	);
+}
+
+function createStyleSheet({ colors, spacing }) {
+	return StyleSheet.create({
+		scanner: { overflow: "hidden", backgroundColor: colors.surfaceElevated },
+		request: {
+			flexGrow: 1,
+			alignItems: "center",
+			justifyContent: "center",
+			gap: spacing.md,
+			padding: spacing.xl,
+		},
+	});
+}
