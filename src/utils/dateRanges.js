@@ -30,6 +30,15 @@ export function listRangePresets(today) {
 	];
 }
 
+/** @returns {{label: string, range: DateRange}[]} */
+export function listRecentRanges(today) {
+	return [
+		{ label: "Today", range: getTrailingRange(today, 1) },
+		{ label: "Last 7 days", range: getTrailingRange(today, 7) },
+		{ label: "This month", range: getCalendarRange(today, "month") },
+	];
+}
+
 /**
  * Returns the adjacent range of the same length, in months if `range` consists of whole months.
  * @param {DateRange} range
