@@ -29,5 +29,6 @@ export const NOTIFICATION_CATEGORIES = [
 		icon: "storefront-outline",
 		title: "Your restaurant's orders",
 		description: "When an order comes in or is cancelled",
+		isStaffOnly: true,
 	},
 ];

@@ -9,9 +9,6 @@ export default function BusinessSection({ account }) {
 	const navigation = useNavigation();
 	const { role, company } = account;
 
-	if (role === "customer" && company) {
-		return null;
-	}
 	return (
 		<>
 			<SectionHeader title="For business" />
@@ -33,6 +30,14 @@ export default function BusinessSection({ account }) {
 					/>
 				)}
 				{role === "customer" && (
+					<AccountRow
+						illustration="convenience-store"
+						title="Add your restaurant"
+						subtitle="Take pickup orders on Swingby"
+						onPress={() => navigation.navigate("RestaurantSetup")}
+					/>
+				)}
+				{role === "customer" && !company && (
 					<AccountRow
 						illustration="briefcase"
 						title="Swingby for your company"

@@ -1,4 +1,5 @@
 import { NOTIFICATION_CATEGORIES } from "../../constants/notificationCategories";
+import { useAccountQuery } from "../../hooks/useAccount";
 import { usePushPermissionQuery } from "../../hooks/usePushPermission";
 import NotificationSwitch from "../account/NotificationSwitch";
 import PushPermissionStatus from "../account/PushPermissionStatus";
@@ -10,6 +11,8 @@ import Skeleton from "../ui/Skeleton";
 
 export default function NotificationSettingsScreen() {
 	const permissionQuery = usePushPermissionQuery();
+	const isStaff = useAccountQuery().data.role === "staff";
+	const categories = NOTIFICATION_CATEGORIES.filter(({ isStaffOnly }) => isStaff || !isStaffOnly);
 
 	return (
 		<Screen title="Notifications">
@@ -18,7 +21,7 @@ export default function NotificationSettingsScreen() {
 			</QueryBoundary>
 			<SectionHeader title="What we send" />
 			<ListCard>
-				{NOTIFICATION_CATEGORIES.map((category) => (
+				{categories.map((category) => (
 					<NotificationSwitch key={category.key} category={category} />
 				))}
 			</ListCard>
