@@ -16,7 +16,7 @@ import AppText from "./AppText";
 export default function TimeField({ label, value, onChange, style }) {
 	const { TimePicker } = useServices();
 	const styles = useThemedStyles(createStyleSheet);
-	const valueText = moment.utc(value, "HH:mm").format("h:mm A");
+	const valueText = moment.utc(value, "HH:mm").format("h:mm a");
 
 	return (
 		<View style={[styles.field, style]}>

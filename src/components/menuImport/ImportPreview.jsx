@@ -1,0 +1,91 @@
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { useThemedStyles } from "../../hooks/useThemedStyles";
+import {
+	describeMenuRowError,
+	formatDishCount,
+	getImportErrorMessage,
+} from "../../utils/menuImport";
+import RowErrorList from "../imports/RowErrorList";
+import Banner from "../ui/Banner";
+import Button from "../ui/Button";
+import Screen from "../ui/Screen";
+import SegmentedControl from "../ui/SegmentedControl";
+import ColumnMappingForm from "./ColumnMappingForm";
+import PreviewItemList from "./PreviewItemList";
+
+// Each value is the key of the preview's list that the section shows.
+const SECTIONS = [
+	{ value: "columns", label: "Columns" },
+	{ value: "items", label: "Dishes" },
+	{ value: "rowErrors", label: "Problems" },
+];
+
+/**
+ * @param {object} props
+ * @param {ReturnType<import("../../hooks/useMenuImport").useMenuFile>} props.menuFile
+ * @param {import("@tanstack/react-query").UseMutationResult} props.importMutation
+ */
+export default function ImportPreview({ menuFile, importMutation }) {
+	const styles = useThemedStyles(createStyleSheet);
+	const [section, setSection] = useState("columns");
+	const { preview } = menuFile;
+	const itemCount = preview.items.length;
+	const sections = SECTIONS.filter(({ value }) => preview[value].length > 0);
+	const error = section === "columns" ? menuFile.error : importMutation.error;
+
+	const footer =
+		section === "columns" ? (
+			<Button
+				label={itemCount > 0 ? `Review ${formatDishCount(itemCount)}` : "Review dishes"}
+				disabled={itemCount === 0}
+				isLoading={menuFile.isReading}
+				onPress={() => setSection("items")}
+			/>
+		) : (
+			<Button
+				label={`Import ${formatDishCount(itemCount)}`}
+				requiresConnection
+				disabled={itemCount === 0}
+				isLoading={importMutation.isPending}
+				onPress={() => importMutation.mutate(preview.items)}
+			/>
+		);
+
+	// The other sections are out of date while the file is being read again.
+	function handleSectionChange(newSection) {
+		if (!menuFile.isReading) {
+			setSection(newSection);
+		}
+	}
+
+	return (
+		<Screen title="Check your menu" isScrollable={false} footer={footer}>
+			<View style={styles.header}>
+				{sections.length > 1 && (
+					<SegmentedControl
+						label="Preview"
+						options={sections}
+						value={section}
+						onChange={handleSectionChange}
+					/>
+				)}
+				{error && <Banner tone="danger" message={getImportErrorMessage(error)} />}
+			</View>
+			{section === "columns" && <ColumnMappingForm menuFile={menuFile} />}
+			{section === "items" && (
+				<PreviewItemList preview={preview} onShowErrors={() => setSection("rowErrors")} />
+			)}
+			{section === "rowErrors" && (
+				<RowErrorList rowErrors={preview.rowErrors} describeRowError={describeMenuRowError} />
+			)}
+		</Screen>
+	);
+}
+
+function createStyleSheet({ spacing }) {
+	return StyleSheet.create({
+		header: { gap: spacing.sm, paddingHorizontal: spacing.page, paddingVertical: spacing.xs },
+	});
+}
