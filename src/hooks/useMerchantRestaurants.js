@@ -3,6 +3,7 @@ import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 import {
 	createRestaurant,
 	deleteRestaurantPhoto,
+	leaveRestaurant,
 	listMerchantRestaurants,
 	submitRestaurant,
 	updateRestaurant,
@@ -12,6 +13,8 @@ import {
 	selectRestaurant,
 	useRestaurantSelectionStore,
 } from "../stores/useRestaurantSelectionStore";
+import { accountKeys } from "./useAccount";
+import { restaurantKeys } from "./useRestaurants";
 import { useServices } from "./useServices";
 
 // No event is sent when a restaurant opens or closes.
@@ -42,9 +45,12 @@ export function useCurrentRestaurantQuery() {
 
 /** Creates a draft and makes it the current restaurant. */
 export function useCreateDraftRestaurantMutation() {
+	const queryClient = useQueryClient();
 	return useRestaurantMutation(async (apiClient, fields) => {
 		const restaurant = await createRestaurant(apiClient, { ...fields, isDraft: true });
 		selectRestaurant(restaurant.id);
+		// The user's role is now "staff".
+		await queryClient.invalidateQueries({ queryKey: accountKeys.all });
 		return restaurant;
 	});
 }
@@ -71,7 +77,24 @@ export function useDeleteRestaurantPhotoMutation(restaurantId) {
 	const queryClient = useQueryClient();
 	return useMutation({
 		mutationFn: () => deleteRestaurantPhoto(apiClient, restaurantId),
-		onSuccess: () => queryClient.invalidateQueries({ queryKey: merchantRestaurantKeys.all }),
+		onSuccess() {
+			queryClient.invalidateQueries({ queryKey: restaurantKeys.detail(restaurantId) });
+			return queryClient.invalidateQueries({ queryKey: merchantRestaurantKeys.all });
+		},
+	});
+}
+
+/** Its variable is the signed-in user's id. */
+export function useLeaveRestaurantMutation(restaurantId) {
+	const { apiClient } = useServices();
+	const queryClient = useQueryClient();
+	return useMutation({
+		mutationFn: (userId) => leaveRestaurant(apiClient, restaurantId, userId),
+		onSuccess: () =>
+			Promise.all([
+				queryClient.invalidateQueries({ queryKey: accountKeys.all }),
+				queryClient.invalidateQueries({ queryKey: merchantRestaurantKeys.all }),
+			]),
 	});
 }
 
@@ -82,6 +105,7 @@ function useRestaurantMutation(sendRequest) {
 	return useMutation({
 		mutationFn: (variables) => sendRequest(apiClient, variables),
 		onSuccess(savedRestaurant) {
+			queryClient.invalidateQueries({ queryKey: restaurantKeys.detail(savedRestaurant.id) });
 			queryClient.setQueryData(merchantRestaurantKeys.all, (restaurants = []) =>
 				restaurants.some(({ id }) => id === savedRestaurant.id)
 					? restaurants.map((restaurant) =>

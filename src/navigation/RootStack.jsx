@@ -4,6 +4,7 @@ import PlacedCartListener from "./PlacedCartListener";
 import PushListener from "./PushListener";
 import { SIGNED_IN_ROUTES } from "./routes";
 import { CUSTOMER_TABS_ROUTE } from "./routes/customerTabs";
+import { RESTAURANT_SETUP_ROUTE } from "./routes/merchantSetup";
 import { MERCHANT_TABS_ROUTE } from "./routes/merchantTabs";
 import {
 	DISPLAY_NAME_ROUTE,
@@ -20,7 +21,7 @@ const ROUTES_BY_STAGE = {
 	signedOut: SIGN_IN_ROUTES,
 	loading: [LAUNCH_ROUTE],
 	displayName: [DISPLAY_NAME_ROUTE],
-	placesSetup: [PLACES_SETUP_ROUTE],
+	placesSetup: [PLACES_SETUP_ROUTE, RESTAURANT_SETUP_ROUTE],
 	customer: [CUSTOMER_TABS_ROUTE, ...SIGNED_IN_ROUTES],
 	staff: [MERCHANT_TABS_ROUTE, CUSTOMER_TABS_ROUTE, ...SIGNED_IN_ROUTES],
 };

@@ -14,7 +14,7 @@ import ListRow from "../ui/ListRow";
  *
  * @param {object} props
  * @param {(position: {lat: number, lng: number}) => void} props.onSuccess
- * @param {() => void} props.onError
+ * @param {() => void} [props.onError]
  */
 export default function CurrentLocationOption({ onSuccess, onError }) {
 	const { colors } = useAppTheme();

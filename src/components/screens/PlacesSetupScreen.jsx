@@ -8,10 +8,11 @@ import PlacePicker from "../places/PlacePicker";
 import PlaceRow from "../places/PlaceRow";
 import SavePlacesButton from "../places/SavePlacesButton";
 import ListCard from "../ui/ListCard";
+import ListRow from "../ui/ListRow";
 import Screen from "../ui/Screen";
 import SegmentedControl from "../ui/SegmentedControl";
 
-export default function PlacesSetupScreen() {
+export default function PlacesSetupScreen({ navigation }) {
 	const [kind, setKind] = useState("work");
 	const [draftsByKind, setDraftsByKind] = useState({ home: null, work: null });
 	// Above the keyboard, a small phone has no room for suggestions beside the header and the footer.
@@ -58,7 +59,16 @@ export default function PlacesSetupScreen() {
 					label={`${getPlaceKind(kind).label} address`}
 					origin={drafts[0]}
 					onSelect={(result) => setDraft({ ...result, kind })}
-				/>
+				>
+					<ListCard>
+						<ListRow
+							icon="storefront-outline"
+							title="Add your restaurant"
+							subtitle="Here to sell food? Start with this instead."
+							onPress={() => navigation.navigate("RestaurantSetup")}
+						/>
+					</ListCard>
+				</PlacePicker>
 			)}
 		</Screen>
 	);

@@ -1,3 +1,5 @@
+import DraftRestaurantView from "../../components/merchantSetup/DraftRestaurantView";
+import { useCurrentRestaurantQuery } from "../../hooks/useMerchantRestaurants";
 import { createLinkingScreens } from "../createLinkingScreens";
 import TabNavigator from "../TabNavigator";
 
@@ -10,10 +12,41 @@ const TABS = [
 		linking: "merchant/queue",
 		getComponent: () => require("../../components/screens/merchant/MerchantQueueScreen").default,
 	},
+	{
+		name: "MerchantMenu",
+		title: "Menu",
+		icon: "restaurant",
+		linking: "merchant/menu",
+		getComponent: () => require("../../components/screens/merchant/MerchantMenuScreen").default,
+	},
+	{
+		name: "MerchantSales",
+		title: "Sales",
+		icon: "stats-chart",
+		linking: "merchant/sales",
+		getComponent: () => require("../../components/screens/merchant/MerchantSalesScreen").default,
+	},
+	{
+		name: "MerchantSettings",
+		title: "Settings",
+		icon: "settings",
+		linking: "merchant/settings",
+		getComponent: () => require("../../components/screens/merchant/MerchantSettingsScreen").default,
+	},
 ];
 
+const NON_OWNER_TABS = TABS.filter(({ name }) => name !== "MerchantSales");
+
 function MerchantTabs() {
-	return <TabNavigator tabs={TABS} />;
+	const { data: restaurant } = useCurrentRestaurantQuery();
+
+	if (restaurant?.isOwner && restaurant.status === "draft") {
+		return <DraftRestaurantView restaurant={restaurant} />;
+	}
+	// Every tab exists while the restaurant loads, so that a link to Sales is not dropped.
+	return (
+		<TabNavigator tabs={restaurant === undefined || restaurant?.isOwner ? TABS : NON_OWNER_TABS} />
+	);
 }
 
 export const MERCHANT_TABS_ROUTE = {

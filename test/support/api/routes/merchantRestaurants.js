@@ -1,8 +1,22 @@
 import { buildRestaurant } from "../../../factories/restaurants";
-import { createList } from "../responses";
+import { createList, getRecordById } from "../responses";
 
 export const createState = () => ({ merchantRestaurants: [buildRestaurant()] });
 
+function updateRestaurant({ state, params }, changes) {
+	return Object.assign(getRecordById(state.merchantRestaurants, params.restaurant_id), changes);
+}
+
 export const routes = {
 	"GET /merchant/restaurants": ({ state }) => createList(state.merchantRestaurants),
+	"POST /merchant/restaurants": ({ state, body: { isDraft, ...fields } }) => {
+		const restaurant = buildRestaurant({ ...fields, status: isDraft ? "draft" : "pending" });
+		state.merchantRestaurants.push(restaurant);
+		state.account.role = "staff";
+		return restaurant;
+	},
+	"PATCH /merchant/restaurants/{restaurant_id}": (request) =>
+		updateRestaurant(request, request.body),
+	"POST /merchant/restaurants/{restaurant_id}/submit": (request) =>
+		updateRestaurant(request, { status: "pending" }),
 };

@@ -1,0 +1,29 @@
+import { useIsOffline } from "../../hooks/useIsOffline";
+import { useUpdateRestaurantMutation } from "../../hooks/useMerchantRestaurants";
+import { showToast } from "../../stores/useToastStore";
+import { getErrorMessage } from "../../utils/getErrorMessage";
+import SwitchRow from "../ui/SwitchRow";
+
+/** @param {{restaurant: import("../../services/api/schema").MerchantRestaurantResponse}} props */
+export default function AcceptingOrdersRow({ restaurant }) {
+	const isOffline = useIsOffline();
+	const updateMutation = useUpdateRestaurantMutation(restaurant.id);
+	const { acceptingOrders } = updateMutation.isPending ? updateMutation.variables : restaurant;
+
+	return (
+		<SwitchRow
+			icon="power"
+			title="Take orders"
+			subtitle={acceptingOrders ? "During your opening hours" : "Off until you turn it back on"}
+			value={acceptingOrders}
+			disabled={isOffline || updateMutation.isPending}
+			onChange={(value) =>
+				updateMutation.mutate({ acceptingOrders: value }, { onError: showSaveError })
+			}
+		/>
+	);
+}
+
+function showSaveError(error) {
+	showToast({ tone: "danger", title: "That wasn't saved", message: getErrorMessage(error) });
+}

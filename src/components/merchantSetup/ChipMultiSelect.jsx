@@ -1,0 +1,57 @@
+import { StyleSheet, View } from "react-native";
+
+import { useThemedStyles } from "../../hooks/useThemedStyles";
+import AppText from "../ui/AppText";
+import Chip from "../ui/Chip";
+import FieldError from "../ui/FieldError";
+
+/**
+ * @param {object} props
+ * @param {string} props.label
+ * @param {{id: string | number, label: string}[]} props.options
+ * @param {(string | number)[]} props.selectedIds In order of selection.
+ * @param {(selectedIds: (string | number)[]) => void} props.onChange
+ * @param {number} [props.maxCount]
+ * @param {string} [props.errorMessage]
+ */
+export default function ChipMultiSelect({
+	label,
+	options,
+	selectedIds,
+	onChange,
+	maxCount = Infinity,
+	errorMessage,
+}) {
+	const styles = useThemedStyles(createStyleSheet);
+
+	function renderChip(option) {
+		const isSelected = selectedIds.includes(option.id);
+		const otherIds = selectedIds.filter((id) => id !== option.id);
+		return (
+			<Chip
+				key={option.id}
+				label={option.label}
+				isSelected={isSelected}
+				disabled={otherIds.length >= maxCount}
+				onPress={() => onChange(isSelected ? otherIds : [...otherIds, option.id])}
+			/>
+		);
+	}
+
+	return (
+		<View style={styles.field}>
+			<AppText variant="captionStrong" color="textSecondary">
+				{label}
+			</AppText>
+			<FieldError message={errorMessage} />
+			<View style={styles.chips}>{options.map(renderChip)}</View>
+		</View>
+	);
+}
+
+function createStyleSheet({ spacing }) {
+	return StyleSheet.create({
+		field: { gap: spacing.sm },
+		chips: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.sm },
+	});
+}

@@ -1,0 +1,22 @@
+import {
+	useDeleteRestaurantPhotoMutation,
+	useUploadRestaurantPhotoMutation,
+} from "../../hooks/useMerchantRestaurants";
+import PhotoField from "../photos/PhotoField";
+import CoverImage from "../ui/CoverImage";
+
+/** @param {{restaurant: import("../../services/api/schema").MerchantRestaurantResponse}} props */
+export default function CoverPhotoField({ restaurant: { id, photo, cuisines } }) {
+	const uploadMutation = useUploadRestaurantPhotoMutation(id);
+	const deleteMutation = useDeleteRestaurantPhotoMutation(id);
+
+	return (
+		<PhotoField
+			label="Cover photo"
+			photo={photo}
+			fallback={<CoverImage seed={id} cuisineId={cuisines[0]} />}
+			onUpload={(pickedFile, onProgress) => uploadMutation.mutateAsync({ pickedFile, onProgress })}
+			onRemove={() => deleteMutation.mutateAsync()}
+		/>
+	);
+}

@@ -1,0 +1,64 @@
+import { useState } from "react";
+import { useController } from "react-hook-form";
+
+import { formatTimeZone, getDeviceTimeZone } from "../../utils/timeZones";
+import { formatWeeklyHours } from "../../utils/weeklyHours";
+import AppText from "../ui/AppText";
+import Banner from "../ui/Banner";
+import Button from "../ui/Button";
+import FieldError from "../ui/FieldError";
+import ListCard from "../ui/ListCard";
+import ListRow from "../ui/ListRow";
+import DayHoursSheet from "./DayHoursSheet";
+
+export default function HoursFields({ control }) {
+	const { field: hoursField, fieldState } = useController({
+		control,
+		name: "hours",
+		rules: { required: "Open on at least one day" },
+	});
+	const { field: timeZoneField } = useController({ control, name: "timeZone" });
+	const [sheet, setSheet] = useState({ key: 0, day: 1, isVisible: false });
+	const deviceTimeZone = getDeviceTimeZone();
+
+	return (
+		<>
+			<FieldError message={fieldState.error?.message} />
+			<ListCard>
+				{formatWeeklyHours(hoursField.value).map(({ day, name, intervals }) => (
+					<ListRow
+						key={day}
+						title={name}
+						trailing={
+							<AppText align="right" color={intervals.length > 0 ? "accent" : "textSecondary"}>
+								{intervals.join("\n") || "Closed"}
+							</AppText>
+						}
+						onPress={() => setSheet({ key: sheet.key + 1, day, isVisible: true })}
+					/>
+				))}
+			</ListCard>
+			<Banner
+				tone="neutral"
+				icon="globe-outline"
+				message={`These hours are in ${formatTimeZone(timeZoneField.value)}.`}
+			/>
+			{timeZoneField.value !== deviceTimeZone && (
+				<Button
+					label={`Use ${formatTimeZone(deviceTimeZone)} instead`}
+					variant="text"
+					size="small"
+					onPress={() => timeZoneField.onChange(deviceTimeZone)}
+				/>
+			)}
+			<DayHoursSheet
+				key={sheet.key}
+				isVisible={sheet.isVisible}
+				day={sheet.day}
+				hours={hoursField.value}
+				onChange={hoursField.onChange}
+				onClose={() => setSheet({ ...sheet, isVisible: false })}
+			/>
+		</>
+	);
+}

@@ -1,0 +1,64 @@
+import { useNavigation } from "@react-navigation/native";
+
+import { useToday } from "../../hooks/useToday";
+import { formatClosure, groupDatesIntoRanges, listUpcomingDates } from "../../utils/closedDates";
+import ListCard from "../ui/ListCard";
+import ListRow from "../ui/ListRow";
+import SectionHeader from "../ui/SectionHeader";
+import AcceptingOrdersRow from "./AcceptingOrdersRow";
+import { FORM_SECTIONS } from "./formSections";
+
+/** @param {{restaurant: import("../../services/api/schema").MerchantRestaurantResponse}} props */
+export default function OwnerSettings({ restaurant }) {
+	const navigation = useNavigation();
+	const today = useToday(restaurant.timeZone);
+	const [nextClosure] = groupDatesIntoRanges(listUpcomingDates(restaurant.closedDates, today));
+
+	function renderSectionRow(sectionId) {
+		const { icon, label, getSummary } = FORM_SECTIONS[sectionId];
+		return (
+			<ListRow
+				icon={icon}
+				title={label}
+				subtitle={getSummary(restaurant)}
+				onPress={() => navigation.navigate("EditRestaurant", { sectionId })}
+			/>
+		);
+	}
+
+	return (
+		<>
+			<SectionHeader title="Availability" />
+			<ListCard>
+				<AcceptingOrdersRow restaurant={restaurant} />
+				{renderSectionRow("hours")}
+				<ListRow
+					icon="calendar-outline"
+					title="Closed dates"
+					subtitle={nextClosure ? `Next: ${formatClosure(nextClosure)}` : "None planned"}
+					onPress={() => navigation.navigate("ClosedDates")}
+				/>
+				{renderSectionRow("capacity")}
+			</ListCard>
+			<SectionHeader title="Your restaurant" />
+			<ListCard>
+				{renderSectionRow("identity")}
+				{renderSectionRow("address")}
+				<ListRow
+					icon="image-outline"
+					title="Cover photo"
+					subtitle={restaurant.photo ? "Your own photo" : "Our illustration"}
+					onPress={() => navigation.navigate("CoverPhoto")}
+				/>
+				{renderSectionRow("ordering")}
+				{renderSectionRow("rewards")}
+				<ListRow
+					icon="people-outline"
+					title="Staff"
+					subtitle="Invite and remove people"
+					onPress={() => navigation.navigate("MerchantStaff")}
+				/>
+			</ListCard>
+		</>
+	);
+}

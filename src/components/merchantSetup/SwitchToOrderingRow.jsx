@@ -1,0 +1,16 @@
+import { useNavigation } from "@react-navigation/native";
+
+import ListRow from "../ui/ListRow";
+
+export default function SwitchToOrderingRow() {
+	const navigation = useNavigation();
+
+	return (
+		<ListRow
+			icon="swap-horizontal"
+			title="Switch to ordering"
+			subtitle="Order food and manage your account"
+			onPress={() => navigation.navigate("CustomerTabs")}
+		/>
+	);
+}

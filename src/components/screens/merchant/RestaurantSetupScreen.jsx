@@ -1,0 +1,52 @@
+import { useNavigationState } from "@react-navigation/native";
+import { useEffect, useState, useSyncExternalStore } from "react";
+
+import { useMerchantRestaurantsQuery } from "../../../hooks/useMerchantRestaurants";
+import { useSetupProgressStore } from "../../../stores/useSetupProgressStore";
+import SetupWizard from "../../merchantSetup/SetupWizard";
+import SubmittedView from "../../merchantSetup/SubmittedView";
+import FormSkeleton from "../../ui/FormSkeleton";
+import QueryBoundary from "../../ui/QueryBoundary";
+import Screen from "../../ui/Screen";
+
+const { onFinishHydration, hasHydrated } = useSetupProgressStore.persist;
+
+/** Resumes the user's draft restaurant, or else starts a new one. */
+export default function RestaurantSetupScreen({ navigation, route }) {
+	const restaurantsQuery = useMerchantRestaurantsQuery();
+	const isProgressRestored = useSyncExternalStore(onFinishHydration, hasHydrated);
+	const isFirstRoute = useNavigationState((state) => state.routes[0].key === route.key);
+	// Identifies the restaurant after its submission, when it is no longer a draft.
+	const [restaurantId, setRestaurantId] = useState(null);
+	const restaurant = restaurantsQuery.data?.find(({ id, status, isOwner }) =>
+		restaurantId ? id === restaurantId : isOwner && status === "draft",
+	);
+
+	if (restaurant && !restaurantId) {
+		setRestaurantId(restaurant.id);
+	}
+
+	// Becoming staff removes PlacesSetup from below this route, which leaves Back with no destination.
+	useEffect(() => {
+		if (isFirstRoute) {
+			navigation.reset({
+				index: 1,
+				routes: [{ name: "MerchantTabs" }, { key: route.key, name: route.name }],
+			});
+		}
+	}, [isFirstRoute, navigation, route.key, route.name]);
+
+	if (!restaurantsQuery.data || !isProgressRestored) {
+		return (
+			<Screen title="Add your restaurant">
+				<QueryBoundary query={restaurantsQuery} skeleton={<FormSkeleton />}>
+					{() => null}
+				</QueryBoundary>
+			</Screen>
+		);
+	}
+	if (restaurant && restaurant.status !== "draft") {
+		return <SubmittedView restaurant={restaurant} />;
+	}
+	return <SetupWizard restaurant={restaurant} />;
+}

@@ -1,0 +1,64 @@
+import moment from "moment";
+
+import { CALENDAR_DATE_FORMAT } from "./calendarDates";
+
+const MAX_CLOSED_DATE_COUNT = 366;
+
+/** Returns the sorted dates from `today` on. */
+export function listUpcomingDates(dates, today) {
+	return dates.filter((date) => date >= today).sort();
+}
+
+/** Groups sorted `dates` into inclusive `{from, to}` ranges of consecutive days. */
+export function groupDatesIntoRanges(dates) {
+	const ranges = [];
+	for (const date of dates) {
+		const lastRange = ranges.at(-1);
+		if (lastRange && addDays(lastRange.to, 1) === date) {
+			lastRange.to = date;
+		} else {
+			ranges.push({ from: date, to: date });
+		}
+	}
+	return ranges;
+}
+
+/** Returns the reason why `range` can't be added to `dates`, if there is one. */
+export function findClosureError(dates, range) {
+	if (range.to < range.from) {
+		return "Choose a last day on or after the first";
+	}
+	if (removeDateRange(dates, range).length + countDays(range) > MAX_CLOSED_DATE_COUNT) {
+		return `You can plan up to ${MAX_CLOSED_DATE_COUNT} closed days`;
+	}
+	return undefined;
+}
+
+export function addDateRange(dates, range) {
+	const addedDates = Array.from({ length: countDays(range) }, (_, index) =>
+		addDays(range.from, index),
+	);
+	return [...removeDateRange(dates, range), ...addedDates].sort();
+}
+
+export function removeDateRange(dates, { from, to }) {
+	return dates.filter((date) => date < from || date > to);
+}
+
+/** Keeps yesterday, because its closure also covers a shift that runs past midnight. */
+export function removeExpiredDates(dates, today) {
+	return listUpcomingDates(dates, addDays(today, -1));
+}
+
+export function formatClosure({ from, to }) {
+	const lastDay = moment.utc(to).format("ddd, MMM D, YYYY");
+	return from === to ? lastDay : `${moment.utc(from).format("ddd, MMM D")} – ${lastDay}`;
+}
+
+function countDays({ from, to }) {
+	return moment.utc(to).diff(moment.utc(from), "days") + 1;
+}
+
+function addDays(date, dayCount) {
+	return moment.utc(date).add(dayCount, "days").format(CALENDAR_DATE_FORMAT);
+}
