@@ -12,7 +12,7 @@ export function listMenuItemBadges(menuItem, isServedNow) {
 		.filter(([tag]) => menuItem.dietaryTags.includes(tag))
 		.map(([, badge]) => badge);
 	return [
-		isSoldOut(menuItem) && { label: "Sold out" },
+		isSoldOut(menuItem) && { label: menuItem.soldOutUntil ? "Sold out today" : "Sold out" },
 		menuItem.timeWindow && { label: formatTimeWindow(menuItem.timeWindow, isServedNow) },
 		...dietaryBadges,
 	].filter(Boolean);

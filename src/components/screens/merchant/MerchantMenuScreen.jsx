@@ -1,0 +1,33 @@
+import { useCurrentRestaurantQuery } from "../../../hooks/useMerchantRestaurants";
+import MenuEditor from "../../menuEditor/MenuEditor";
+import MenuEditorSkeleton from "../../menuEditor/MenuEditorSkeleton";
+import EmptyStateView from "../../ui/EmptyStateView";
+import QueryBoundary from "../../ui/QueryBoundary";
+import Screen from "../../ui/Screen";
+
+export default function MerchantMenuScreen() {
+	const restaurantQuery = useCurrentRestaurantQuery();
+
+	return (
+		<Screen
+			title="Menu"
+			overline={restaurantQuery.data?.name}
+			headerVariant="large"
+			isScrollable={false}
+		>
+			<QueryBoundary query={restaurantQuery} skeleton={<MenuEditorSkeleton />}>
+				{(restaurant) =>
+					restaurant ? (
+						<MenuEditor restaurant={restaurant} />
+					) : (
+						<EmptyStateView
+							illustration="convenience-store"
+							title="No menu to show"
+							message="You're not on a restaurant's staff at the moment."
+						/>
+					)
+				}
+			</QueryBoundary>
+		</Screen>
+	);
+}

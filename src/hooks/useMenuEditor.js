@@ -1,0 +1,133 @@
+import { useMutation, useMutationState, useQueryClient } from "@tanstack/react-query";
+import { useMemo } from "react";
+
+import {
+	createMenuItem,
+	deleteMenuItem,
+	deleteMenuItemPhoto,
+	renameCategory,
+	setStockStatus,
+	sortMenu,
+	updateMenuItem,
+	uploadMenuItemPhoto,
+} from "../services/api/menuEditor";
+import { showToast } from "../stores/useToastStore";
+import { getErrorMessage } from "../utils/getErrorMessage";
+import { sortItemsByIds } from "../utils/menuOrder";
+import { applyStockChange } from "../utils/menuStock";
+import { restaurantKeys } from "./useRestaurants";
+import { useServices } from "./useServices";
+
+const getStockMutationKey = (restaurantId) => ["stock", restaurantId];
+
+/** Takes `{menuItem, body}`, and creates an item if `menuItem` is undefined. */
+export function useSaveMenuItemMutation(restaurantId) {
+	const { apiClient } = useServices();
+	return useMenuMutation(restaurantId, {
+		mutationFn: ({ menuItem, body }) =>
+			menuItem
+				? updateMenuItem(apiClient, menuItem, body)
+				: createMenuItem(apiClient, restaurantId, body),
+		updateMenu: upsertItem,
+	});
+}
+
+export function useDeleteMenuItemMutation(menuItem) {
+	const { apiClient } = useServices();
+	return useMenuMutation(menuItem.restaurantId, {
+		mutationFn: () => deleteMenuItem(apiClient, menuItem),
+		updateMenu: (menuItems) => menuItems.filter(({ id }) => id !== menuItem.id),
+	});
+}
+
+/** Takes `{menuItem, pickedFile, onProgress}`. */
+export function useUploadItemPhotoMutation(restaurantId) {
+	const { apiClient } = useServices();
+	return useMenuMutation(restaurantId, {
+		mutationFn: ({ menuItem, ...upload }) => uploadMenuItemPhoto(apiClient, menuItem, upload),
+		updateMenu: upsertItem,
+	});
+}
+
+export function useDeleteItemPhotoMutation(restaurantId) {
+	const { apiClient } = useServices();
+	return useMenuMutation(restaurantId, {
+		mutationFn: (menuItem) => deleteMenuItemPhoto(apiClient, menuItem),
+		updateMenu: (menuItems, _, { id }) =>
+			menuItems.map((menuItem) => (menuItem.id === id ? { ...menuItem, photo: null } : menuItem)),
+	});
+}
+
+/** Takes a StockChange. A failure shows a toast, even if the caller has unmounted. */
+export function useStockMutation(restaurantId, { onError } = {}) {
+	const { apiClient } = useServices();
+	return useMenuMutation(restaurantId, {
+		mutationKey: getStockMutationKey(restaurantId),
+		// Serializes the requests, so that the last press wins.
+		scope: { id: `stock:${restaurantId}` },
+		mutationFn: ({ menuItemId, ...body }) =>
+			setStockStatus(apiClient, { id: menuItemId, restaurantId }, body),
+		updateMenu: upsertItem,
+		onError(error) {
+			showToast({
+				tone: "danger",
+				title: "That stock change wasn't saved",
+				message: getErrorMessage(error),
+			});
+			onError?.(error);
+		},
+	});
+}
+
+/** Applies the pending stock changes to `menuItems`. They bypass the cache, so a failed one reverts. */
+export function useOptimisticStock(restaurantId, menuItems) {
+	const pendingChanges = useMutationState({
+		filters: { mutationKey: getStockMutationKey(restaurantId), status: "pending" },
+		select: (mutation) => mutation.state.variables,
+	});
+	return useMemo(
+		() => pendingChanges.reduce(applyStockChange, menuItems),
+		[pendingChanges, menuItems],
+	);
+}
+
+export function useSortMenuMutation(restaurantId) {
+	const { apiClient } = useServices();
+	return useMenuMutation(restaurantId, {
+		mutationFn: (menuItemIds) => sortMenu(apiClient, restaurantId, menuItemIds),
+		updateMenu: (menuItems, _, menuItemIds) => sortItemsByIds(menuItems, menuItemIds),
+	});
+}
+
+export function useRenameCategoryMutation(restaurantId) {
+	const { apiClient } = useServices();
+	return useMenuMutation(restaurantId, {
+		mutationFn: (body) => renameCategory(apiClient, restaurantId, body),
+		updateMenu: (menuItems, _, { name, newName }) =>
+			menuItems.map((menuItem) =>
+				menuItem.category === name ? { ...menuItem, category: newName } : menuItem,
+			),
+	});
+}
+
+/** On success, caches `updateMenu(menuItems, response, variables)` instead of refetching the menu. */
+function useMenuMutation(restaurantId, { updateMenu, ...mutationOptions }) {
+	const queryClient = useQueryClient();
+	const queryKey = restaurantKeys.menu(restaurantId);
+	return useMutation({
+		...mutationOptions,
+		async onSuccess(response, variables) {
+			await queryClient.cancelQueries({ queryKey });
+			queryClient.setQueryData(
+				queryKey,
+				(menuItems) => menuItems && updateMenu(menuItems, response, variables),
+			);
+		},
+	});
+}
+
+function upsertItem(menuItems, savedItem) {
+	return menuItems.some(({ id }) => id === savedItem.id)
+		? menuItems.map((menuItem) => (menuItem.id === savedItem.id ? savedItem : menuItem))
+		: [...menuItems, savedItem];
+}

@@ -1,0 +1,96 @@
+/** @import { ApiClient } from "./client" */
+/** @import * as Schema from "./schema" */
+/** @typedef {{id: string, restaurantId: string}} MenuItemReference */
+
+const RESTAURANT_PATH = "/merchant/restaurants/{restaurant_id}";
+const ITEM_PATH = `${RESTAURANT_PATH}/menu-items/{menu_item_id}`;
+
+/**
+ * @param {ApiClient} apiClient
+ * @param {string} restaurantId
+ * @param {Schema.MenuItemCreate} body
+ * @returns {Promise<Schema.MenuItemResponse>}
+ */
+export function createMenuItem(apiClient, restaurantId, body) {
+	return apiClient.POST(`${RESTAURANT_PATH}/menu-items`, {
+		params: { path: { restaurant_id: restaurantId } },
+		body,
+	});
+}
+
+/**
+ * @param {ApiClient} apiClient
+ * @param {MenuItemReference} menuItem
+ * @param {Schema.MenuItemUpdate} body
+ * @returns {Promise<Schema.MenuItemResponse>}
+ */
+export function updateMenuItem(apiClient, menuItem, body) {
+	return apiClient.PATCH(ITEM_PATH, { params: buildItemParams(menuItem), body });
+}
+
+/**
+ * @param {ApiClient} apiClient
+ * @param {MenuItemReference} menuItem
+ */
+export function deleteMenuItem(apiClient, menuItem) {
+	return apiClient.DELETE(ITEM_PATH, { params: buildItemParams(menuItem) });
+}
+
+/**
+ * @param {ApiClient} apiClient
+ * @param {MenuItemReference} menuItem
+ * @returns {Promise<Schema.MenuItemResponse>}
+ */
+export function uploadMenuItemPhoto(apiClient, menuItem, { pickedFile, onProgress }) {
+	return apiClient.uploadFile("PUT", `${ITEM_PATH}/photo`, {
+		params: buildItemParams(menuItem),
+		pickedFile,
+		onProgress,
+	});
+}
+
+/**
+ * @param {ApiClient} apiClient
+ * @param {MenuItemReference} menuItem
+ */
+export function deleteMenuItemPhoto(apiClient, menuItem) {
+	return apiClient.DELETE(`${ITEM_PATH}/photo`, { params: buildItemParams(menuItem) });
+}
+
+/**
+ * @param {ApiClient} apiClient
+ * @param {MenuItemReference} menuItem
+ * @param {Schema.StockUpdate} body
+ * @returns {Promise<Schema.MenuItemResponse>}
+ */
+export function setStockStatus(apiClient, menuItem, body) {
+	return apiClient.PUT(`${ITEM_PATH}/stock`, { params: buildItemParams(menuItem), body });
+}
+
+/**
+ * @param {ApiClient} apiClient
+ * @param {string} restaurantId
+ * @param {string[]} menuItemIds
+ */
+export function sortMenu(apiClient, restaurantId, menuItemIds) {
+	return apiClient.PUT(`${RESTAURANT_PATH}/menu/order`, {
+		params: { path: { restaurant_id: restaurantId } },
+		body: { menuItemIds },
+	});
+}
+
+/**
+ * @param {ApiClient} apiClient
+ * @param {string} restaurantId
+ * @param {Schema.CategoryRename} body
+ */
+export function renameCategory(apiClient, restaurantId, body) {
+	return apiClient.POST(`${RESTAURANT_PATH}/menu/category-renames`, {
+		params: { path: { restaurant_id: restaurantId } },
+		body,
+	});
+}
+
+function buildItemParams({ id, restaurantId }) {
+	return { path: { restaurant_id: restaurantId, menu_item_id: id } };
+}
