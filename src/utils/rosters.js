@@ -36,6 +36,8 @@ export function describeExclusions(people) {
 		inactiveCount > 0 &&
 			`We left ${formatPersonCount(inactiveCount)} unticked, because the file says they're no longer active.`,
 		existingCount > 0 && `${formatPersonCount(existingCount)} had already joined or been invited.`,
+		people.some(({ membership }) => membership === "invited") &&
+			"Tick an invited person to change their invitation's plan.",
 	];
 	return sentences.filter(Boolean).join(" ") || null;
 }

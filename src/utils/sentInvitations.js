@@ -28,10 +28,12 @@ export function describeResendError(error) {
 
 /**
  * @param {import("../services/api/schema").InvitationCounts} counts
+ * @param {string | null} [mealPlanId] The request's plan, which open invitations also take.
  * @returns {import("../stores/useToastStore").Toast}
  */
-export function getInviteToast({ invitedCount, skippedCount }) {
-	const skippedMessage = `${formatPersonCount(skippedCount)} had already joined or been invited.`;
+export function getInviteToast({ invitedCount, skippedCount }, mealPlanId) {
+	const planNotice = mealPlanId ? " Any open invitation of theirs now has this plan." : "";
+	const skippedMessage = `${formatPersonCount(skippedCount)} had already joined or been invited.${planNotice}`;
 	if (invitedCount === 0) {
 		return { tone: "info", title: "Nobody new to invite", message: skippedMessage };
 	}

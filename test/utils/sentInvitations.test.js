@@ -37,3 +37,9 @@ test.each([
 		expect(getInviteToast({ invitedCount, skippedCount })).toMatchObject({ title, message });
 	},
 );
+
+test("getInviteToast reports that open invitations took the request's plan", () => {
+	const { message } = getInviteToast({ invitedCount: 0, skippedCount: 1 }, "meal-plan-id");
+
+	expect(message).toMatch(/now has this plan/);
+});

@@ -55,7 +55,7 @@ export default function InviteForm({ companyId, initialMealPlanId }) {
 
 	function handleSheetHidden() {
 		if (inviteMutation.isSuccess) {
-			showToast(getInviteToast(inviteMutation.data));
+			showToast(getInviteToast(inviteMutation.data, inviteMutation.variables.mealPlanId));
 			navigation.popTo("CompanyPortal", { tab: "people", peopleSection: "invitations" });
 		}
 	}

@@ -19,7 +19,7 @@ function RosterPersonRow({ person, isSelected, onToggle }) {
 			description={name ? email : undefined}
 			trailingLabel={getExclusionLabel(person)}
 			isSelected={isSelected}
-			disabled={Boolean(membership)}
+			disabled={membership === "member"}
 			onPress={() => onToggle(email)}
 		/>
 	);
