@@ -1,1 +1,7 @@
-export const ORDER_HISTORY_ROUTES = [];
+export const ORDER_HISTORY_ROUTES = [
+	{
+		name: "OrderHistory",
+		linking: "merchant/history",
+		getComponent: () => require("../../components/screens/merchant/OrderHistoryScreen").default,
+	},
+];
