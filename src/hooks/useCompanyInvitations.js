@@ -44,12 +44,10 @@ export function useInvitePeopleMutation(companyId) {
 	return useCompanyMutation(companyId, (request) => invitePeople(apiClient, companyId, request));
 }
 
-/** Variables: the invitation's id. */
+/** Variables: the invitation. */
 export function useResendInvitationMutation(companyId) {
 	const { apiClient } = useServices();
-	return useCompanyMutation(companyId, (invitationId) =>
-		resendInvitation(apiClient, companyId, invitationId),
-	);
+	return useCompanyMutation(companyId, ({ id }) => resendInvitation(apiClient, companyId, id));
 }
 
 /** Variables: the invitation's id. */

@@ -6,6 +6,7 @@ import { formatAllowedDays } from "./perkMessages";
  */
 export function describeCompanyInvitation({ inviterName, mealPlan }, formatPrice) {
 	return {
+		tone: "perk",
 		illustration: "bento-box",
 		title: `Join ${inviterName} on Swingby`,
 		message:

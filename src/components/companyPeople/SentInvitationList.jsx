@@ -1,18 +1,23 @@
 import { useState } from "react";
 import { Keyboard } from "react-native";
 
-import { useSentInvitationsQuery } from "../../hooks/useCompanyInvitations";
+import {
+	useResendInvitationMutation,
+	useSentInvitationsQuery,
+	useWithdrawInvitationMutation,
+} from "../../hooks/useCompanyInvitations";
 import { useMealPlansQuery } from "../../hooks/useMealPlans";
 import { useModalSequence } from "../../hooks/useModalSequence";
 import { useSearchText } from "../../hooks/useSearchText";
+import { describeResendError } from "../../utils/sentInvitations";
 import { toZonedMoment } from "../../utils/time";
+import SentInvitationModals from "../invitations/SentInvitationModals";
 import Button from "../ui/Button";
 import EmptyStateView from "../ui/EmptyStateView";
 import ListRow from "../ui/ListRow";
 import ActionBar from "./ActionBar";
 import MealPlanBadge from "./MealPlanBadge";
 import SearchablePeopleList from "./SearchablePeopleList";
-import SentInvitationModals from "./SentInvitationModals";
 
 /**
  * @param {object} props
@@ -23,6 +28,8 @@ export default function SentInvitationList({ company, onInvite }) {
 	const [inputText, setInputText] = useState("");
 	const invitationsQuery = useSentInvitationsQuery(company.id, useSearchText(inputText));
 	const { data: mealPlans } = useMealPlansQuery(company.id);
+	const resendMutation = useResendInvitationMutation(company.id);
+	const withdrawMutation = useWithdrawInvitationMutation(company.id);
 	// Kept after the modals close, so that the address stays during the exit animation.
 	const [activeInvitation, setActiveInvitation] = useState(null);
 	const modals = useModalSequence();
@@ -61,8 +68,10 @@ export default function SentInvitationList({ company, onInvite }) {
 			</ActionBar>
 			{activeInvitation && (
 				<SentInvitationModals
-					companyId={company.id}
 					invitation={activeInvitation}
+					resendMutation={resendMutation}
+					withdrawMutation={withdrawMutation}
+					describeResendError={describeResendError}
 					modals={modals}
 				/>
 			)}

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
+import { useAppTheme } from "../../hooks/useAppTheme";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
 import AppText from "../ui/AppText";
 import Button from "../ui/Button";
@@ -9,6 +10,7 @@ import Illustration from "../ui/Illustration";
 
 /**
  * @typedef {object} InvitationContent
+ * @property {import("../../constants/theme").ToneName} tone
  * @property {string} illustration
  * @property {string} title
  * @property {string} message
@@ -25,15 +27,16 @@ import Illustration from "../ui/Illustration";
  */
 export default function InvitationCard({ content, isAccepting, isDeclining, onAccept, onDecline }) {
 	const styles = useThemedStyles(createStyleSheet);
+	const { text: color, tint: backgroundColor } = useAppTheme().tones[content.tone];
 
 	return (
 		<Card isPadded={false}>
-			<View style={styles.header}>
+			<View style={[styles.header, { backgroundColor }]}>
 				<View style={styles.texts}>
 					<AppText role="heading" variant="heading">
 						{content.title}
 					</AppText>
-					<AppText variant="captionStrong" color="perk">
+					<AppText variant="captionStrong" style={{ color }}>
 						{content.message}
 					</AppText>
 				</View>
@@ -42,7 +45,7 @@ export default function InvitationCard({ content, isAccepting, isDeclining, onAc
 			<View style={styles.body}>
 				{content.terms.map(({ icon, title, text }) => (
 					<View key={title} accessible style={styles.row}>
-						<Icon name={icon} color="perk" />
+						<Icon name={icon} style={{ color }} />
 						<View style={styles.texts}>
 							<AppText variant="captionStrong">{title}</AppText>
 							<AppText variant="caption" color="textSecondary">
@@ -77,14 +80,13 @@ export default function InvitationCard({ content, isAccepting, isDeclining, onAc
 	);
 }
 
-function createStyleSheet({ spacing, tones }) {
+function createStyleSheet({ spacing }) {
 	return StyleSheet.create({
 		header: {
 			flexDirection: "row",
 			alignItems: "center",
 			gap: spacing.md,
 			padding: spacing.lg,
-			backgroundColor: tones.perk.tint,
 		},
 		texts: { flex: 1, gap: 2 },
 		body: { gap: spacing.md, padding: spacing.lg },

@@ -1,5 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
+import { useEffect } from "react";
 
+import { useAccountQuery } from "../../hooks/useAccount";
 import { useConfirmDialog } from "../../hooks/useConfirmDialog";
 import { useFormatPrice } from "../../hooks/useFormatPrice";
 import {
@@ -10,6 +12,7 @@ import { showToast } from "../../stores/useToastStore";
 import { describeCompanyInvitation } from "../../utils/describeCompanyInvitation";
 import { getErrorMessage } from "../../utils/getErrorMessage";
 import { playSuccessHaptic } from "../../utils/haptics";
+import { describeStaffInvitation } from "../../utils/staffMessages";
 import ConfirmDialog from "../modals/ConfirmDialog";
 import InvitationCard from "./InvitationCard";
 
@@ -24,13 +27,26 @@ export default function InvitationList({ invitations = [] }) {
 	const acceptMutation = useAcceptInvitationMutation();
 	const declineMutation = useDeclineInvitationMutation();
 	const { openDialog, dialogProps } = useConfirmDialog();
+	const isStaff = useAccountQuery().data.role === "staff";
+	const joinedRestaurantId = acceptMutation.isSuccess
+		? acceptMutation.variables.restaurantId
+		: null;
+
+	// The merchant tabs exist only after the root stack has rendered with the staff role.
+	useEffect(() => {
+		if (joinedRestaurantId && isStaff) {
+			navigation.popTo("MerchantTabs");
+		}
+	}, [isStaff, joinedRestaurantId, navigation]);
 
 	function acceptInvitation(invitation) {
 		acceptMutation.mutate(invitation, {
 			onSuccess() {
 				playSuccessHaptic();
 				showToast({ tone: "success", title: `You joined ${invitation.inviterName}` });
-				navigation.navigate("Perks");
+				if (invitation.companyId) {
+					navigation.navigate("Perks");
+				}
 			},
 			onError: showErrorToast,
 		});
@@ -52,7 +68,11 @@ export default function InvitationList({ invitations = [] }) {
 			{invitations.map((invitation) => (
 				<InvitationCard
 					key={invitation.id}
-					content={describeCompanyInvitation(invitation, formatPrice)}
+					content={
+						invitation.companyId
+							? describeCompanyInvitation(invitation, formatPrice)
+							: describeStaffInvitation(invitation)
+					}
 					isAccepting={isMutationPending(acceptMutation, invitation)}
 					isDeclining={isMutationPending(declineMutation, invitation)}
 					onAccept={() => acceptInvitation(invitation)}

@@ -15,7 +15,7 @@ import Screen from "../ui/Screen";
 export default function PerksScreen() {
 	const styles = useThemedStyles(createStyleSheet);
 	const perksQuery = usePerksQuery();
-	const invitationsQuery = useReceivedInvitationsQuery();
+	const invitationsQuery = useReceivedInvitationsQuery("company");
 	const refetch = () => refetchQueries([perksQuery, invitationsQuery]);
 
 	const emptyState = (

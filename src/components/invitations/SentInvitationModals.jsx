@@ -1,26 +1,29 @@
-import {
-	useResendInvitationMutation,
-	useWithdrawInvitationMutation,
-} from "../../hooks/useCompanyInvitations";
 import { showToast } from "../../stores/useToastStore";
-import { describeResendError } from "../../utils/sentInvitations";
+import MutationDialog from "../companyPeople/MutationDialog";
 import BottomSheet from "../modals/BottomSheet";
 import AppText from "../ui/AppText";
 import Banner from "../ui/Banner";
 import Button from "../ui/Button";
-import MutationDialog from "./MutationDialog";
+
+/** @import { UseMutationResult } from "@tanstack/react-query" */
 
 /**
  * One invitation's action sheet, named "actions", and its withdrawal dialog.
  *
  * @param {object} props
- * @param {string} props.companyId
- * @param {import("../../services/api/schema").SentInvitation} props.invitation
+ * @param {{id: string, email: string}} props.invitation
+ * @param {UseMutationResult} props.resendMutation Variables: the invitation.
+ * @param {UseMutationResult} props.withdrawMutation Variables: the invitation's id.
+ * @param {(error: Error) => string} props.describeResendError
  * @param {ReturnType<import("../../hooks/useModalSequence").useModalSequence>} props.modals
  */
-export default function SentInvitationModals({ companyId, invitation, modals }) {
-	const resendMutation = useResendInvitationMutation(companyId);
-	const withdrawMutation = useWithdrawInvitationMutation(companyId);
+export default function SentInvitationModals({
+	invitation,
+	resendMutation,
+	withdrawMutation,
+	describeResendError,
+	modals,
+}) {
 	const { activeModal, closeModal, replaceModal, openPendingModal } = modals;
 
 	function handleResent() {
@@ -50,7 +53,7 @@ export default function SentInvitationModals({ companyId, invitation, modals }) 
 					label="Send again"
 					requiresConnection
 					isLoading={resendMutation.isPending}
-					onPress={() => resendMutation.mutate(invitation.id, { onSuccess: handleResent })}
+					onPress={() => resendMutation.mutate(invitation, { onSuccess: handleResent })}
 				/>
 				<Button
 					variant="danger"

@@ -1,0 +1,62 @@
+import { useState } from "react";
+
+import { useModalSequence } from "../../hooks/useModalSequence";
+import { useInviteStaffMutation, useWithdrawStaffInvitationMutation } from "../../hooks/useStaff";
+import { describeStaffInviteError, getStaffRole } from "../../utils/staffMessages";
+import { toZonedMoment } from "../../utils/time";
+import SentInvitationModals from "../invitations/SentInvitationModals";
+import ListCard from "../ui/ListCard";
+import ListRow from "../ui/ListRow";
+import SectionHeader from "../ui/SectionHeader";
+
+/**
+ * @param {object} props
+ * @param {import("../../services/api/schema").MerchantRestaurantResponse} props.restaurant
+ * @param {import("../../services/api/schema").StaffInvitation[]} props.invitations
+ */
+export default function StaffInvitationSection({ restaurant, invitations }) {
+	const resendMutation = useInviteStaffMutation(restaurant.id);
+	const withdrawMutation = useWithdrawStaffInvitationMutation(restaurant.id);
+	const [activeInvitation, setActiveInvitation] = useState(null);
+	const modals = useModalSequence();
+
+	function openActions(invitation) {
+		setActiveInvitation(invitation);
+		modals.openModal("actions");
+	}
+
+	function formatSubtitle(invitation) {
+		const sentDate = toZonedMoment(invitation.sentAt, restaurant.timeZone).format("MMM D");
+		return `${getStaffRole(invitation).label} · Sent ${sentDate}`;
+	}
+
+	return (
+		<>
+			{invitations.length > 0 && (
+				<>
+					<SectionHeader title="Invited" />
+					<ListCard>
+						{invitations.map((invitation) => (
+							<ListRow
+								key={invitation.id}
+								icon="mail-outline"
+								title={invitation.email}
+								subtitle={formatSubtitle(invitation)}
+								onPress={() => openActions(invitation)}
+							/>
+						))}
+					</ListCard>
+				</>
+			)}
+			{activeInvitation && (
+				<SentInvitationModals
+					invitation={activeInvitation}
+					resendMutation={resendMutation}
+					withdrawMutation={withdrawMutation}
+					describeResendError={describeStaffInviteError}
+					modals={modals}
+				/>
+			)}
+		</>
+	);
+}

@@ -1,0 +1,73 @@
+import { useState } from "react";
+
+import { useAccountQuery } from "../../hooks/useAccount";
+import { useRemoveStaffMutation } from "../../hooks/useStaff";
+import { formatPersonCount } from "../../utils/formatCount";
+import { getStaffRole } from "../../utils/staffMessages";
+import MutationDialog from "../companyPeople/MutationDialog";
+import Avatar from "../ui/Avatar";
+import Badge from "../ui/Badge";
+import IconButton from "../ui/IconButton";
+import ListCard from "../ui/ListCard";
+import ListRow from "../ui/ListRow";
+import SectionHeader from "../ui/SectionHeader";
+
+/**
+ * @param {object} props
+ * @param {import("../../services/api/schema").MerchantRestaurantResponse} props.restaurant
+ * @param {import("../../services/api/schema").StaffMemberResponse[]} props.members
+ */
+export default function StaffMemberSection({ restaurant, members }) {
+	const { data: account } = useAccountQuery();
+	const removeMutation = useRemoveStaffMutation(restaurant.id);
+	// Kept after the dialog closes, so that the name stays during the exit animation.
+	const [activeMember, setActiveMember] = useState(null);
+	const [isDialogVisible, setIsDialogVisible] = useState(false);
+
+	function confirmRemoval(member) {
+		setActiveMember(member);
+		setIsDialogVisible(true);
+	}
+
+	return (
+		<>
+			<SectionHeader title="Your team" caption={formatPersonCount(members.length)} />
+			<ListCard>
+				{members.map((member) => (
+					<ListRow
+						key={member.userId}
+						leading={<Avatar name={member.displayName} size={40} />}
+						title={member.displayName}
+						subtitle={`${getStaffRole(member).label} · ${member.email}`}
+						trailing={
+							member.userId === account.id ? (
+								<Badge label="You" />
+							) : (
+								<IconButton
+									icon="person-remove-outline"
+									iconSize={20}
+									color="textSecondary"
+									label={`Remove ${member.displayName}`}
+									onPress={() => confirmRemoval(member)}
+								/>
+							)
+						}
+					/>
+				))}
+			</ListCard>
+			{activeMember && (
+				<MutationDialog
+					isVisible={isDialogVisible}
+					isDestructive
+					title={`Remove ${activeMember.displayName}?`}
+					message={`They lose access to ${restaurant.name} straight away, and keep their own Swingby account.`}
+					confirmLabel="Remove"
+					mutation={removeMutation}
+					variables={activeMember.userId}
+					successTitle={`${activeMember.displayName} was removed`}
+					onClose={() => setIsDialogVisible(false)}
+				/>
+			)}
+		</>
+	);
+}
