@@ -3,12 +3,12 @@ import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 import {
 	createRestaurant,
 	deleteRestaurantPhoto,
-	leaveRestaurant,
 	listMerchantRestaurants,
 	submitRestaurant,
 	updateRestaurant,
 	uploadRestaurantPhoto,
 } from "../services/api/merchantRestaurants";
+import { removeStaffMember } from "../services/api/staff";
 import {
 	selectRestaurant,
 	useRestaurantSelectionStore,
@@ -89,7 +89,7 @@ export function useLeaveRestaurantMutation(restaurantId) {
 	const { apiClient } = useServices();
 	const queryClient = useQueryClient();
 	return useMutation({
-		mutationFn: (userId) => leaveRestaurant(apiClient, restaurantId, userId),
+		mutationFn: (userId) => removeStaffMember(apiClient, restaurantId, userId),
 		onSuccess: () =>
 			Promise.all([
 				queryClient.invalidateQueries({ queryKey: accountKeys.all }),

@@ -51,6 +51,7 @@ export default function WizardLayout({
 			overline={progressText}
 			isScrollable={isScrollable}
 			footer={footer}
+			onBack={() => navigation.goBack()}
 			headerAction={
 				<IconButton icon="close" label="Finish later" onPress={() => navigation.pop()} />
 			}

@@ -65,14 +65,3 @@ export function deleteRestaurantPhoto(apiClient, restaurantId) {
 		params: { path: { restaurant_id: restaurantId } },
 	});
 }
-
-/**
- * @param {ApiClient} apiClient
- * @param {string} restaurantId
- * @param {string} userId The signed-in user.
- */
-export function leaveRestaurant(apiClient, restaurantId, userId) {
-	return apiClient.DELETE("/merchant/restaurants/{restaurant_id}/staff/{user_id}", {
-		params: { path: { restaurant_id: restaurantId, user_id: userId } },
-	});
-}

@@ -1,4 +1,3 @@
-import { useNavigationState } from "@react-navigation/native";
 import { useEffect, useState, useSyncExternalStore } from "react";
 
 import { useMerchantRestaurantsQuery } from "../../../hooks/useMerchantRestaurants";
@@ -12,10 +11,9 @@ import Screen from "../../ui/Screen";
 const { onFinishHydration, hasHydrated } = useSetupProgressStore.persist;
 
 /** Resumes the user's draft restaurant, or else starts a new one. */
-export default function RestaurantSetupScreen({ navigation, route }) {
+export default function RestaurantSetupScreen({ navigation }) {
 	const restaurantsQuery = useMerchantRestaurantsQuery();
 	const isProgressRestored = useSyncExternalStore(onFinishHydration, hasHydrated);
-	const isFirstRoute = useNavigationState((state) => state.routes[0].key === route.key);
 	// Identifies the restaurant after its submission, when it is no longer a draft.
 	const [restaurantId, setRestaurantId] = useState(null);
 	const restaurant = restaurantsQuery.data?.find(({ id, status, isOwner }) =>
@@ -27,14 +25,16 @@ export default function RestaurantSetupScreen({ navigation, route }) {
 	}
 
 	// Becoming staff removes PlacesSetup from below this route, which leaves Back with no destination.
-	useEffect(() => {
-		if (isFirstRoute) {
-			navigation.reset({
-				index: 1,
-				routes: [{ name: "MerchantTabs" }, { key: route.key, name: route.name }],
-			});
-		}
-	}, [isFirstRoute, navigation, route.key, route.name]);
+	useEffect(
+		() =>
+			navigation.addListener("state", () => {
+				const [{ key, name }] = navigation.getState().routes;
+				if (name === "RestaurantSetup") {
+					navigation.reset({ index: 1, routes: [{ name: "MerchantTabs" }, { key, name }] });
+				}
+			}),
+		[navigation],
+	);
 
 	if (!restaurantsQuery.data || !isProgressRestored) {
 		return (

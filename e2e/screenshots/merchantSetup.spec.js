@@ -1,0 +1,88 @@
+import { signUp } from "../setup/accounts";
+import { createRestaurant } from "../setup/restaurants";
+import { captureScreen } from "../support/captureScreen";
+import { expect, test } from "../support/fixtures";
+import {
+	continueToStep,
+	enterAddress,
+	enterIdentity,
+	RESTAURANT_POSITION,
+} from "../support/setupWizard";
+
+test.use({ isSeeded: false });
+
+test("restaurant wizard, up to the draft", async ({ api, openApp }) => {
+	const page = await openApp(await signUp(api), { position: RESTAURANT_POSITION });
+	await page.getByRole("button", { name: "Add your restaurant" }).click();
+	await page.getByRole("button", { name: "Continue" }).click();
+	await captureScreen(page, "setup-name-invalid");
+
+	await enterIdentity(page);
+	await captureScreen(page, "setup-name");
+
+	await continueToStep(page, 2);
+	await enterAddress(page);
+	await captureScreen(page, "setup-address");
+
+	await continueToStep(page, 3);
+	await page.getByRole("button", { name: "Friday" }).click();
+	await page.getByRole("button", { name: "Add a shift" }).click();
+	await page.getByRole("checkbox", { name: "Saturday" }).click();
+	await captureScreen(page, "setup-hours-day");
+
+	await page.getByRole("button", { name: "Done" }).click();
+	await expect(page.getByText("Copy to other days")).toBeHidden();
+	await captureScreen(page, "setup-hours");
+
+	await continueToStep(page, 4);
+	await page.getByLabel("Sales tax (%)").fill("8,625");
+	await captureScreen(page, "setup-ordering");
+
+	await continueToStep(page, 5);
+	await page.getByRole("switch", { name: "Offer a stamp card" }).click();
+	await captureScreen(page, "setup-rewards");
+
+	await page.getByRole("button", { name: "Finish later" }).click();
+	await expect(page.getByText("Finish setting up Juniper Café")).toBeVisible();
+	await captureScreen(page, "setup-draft");
+});
+
+test("restaurant wizard, from the draft", async ({ api, openApp }) => {
+	const { owner } = await createRestaurant(api, { isDraft: true });
+	const page = await openApp(owner);
+	await page.getByRole("button", { name: "Continue setup" }).click();
+	await continueToStep(page, 6);
+	await captureScreen(page, "setup-photo");
+
+	await continueToStep(page, 7);
+	await captureScreen(page, "setup-menu");
+
+	await continueToStep(page, 8);
+	await captureScreen(page, "setup-preview");
+
+	await page.getByRole("button", { name: "Submit my restaurant" }).click();
+	await expect(page.getByText("Kumo Noodle Bar is live")).toBeVisible();
+	await captureScreen(page, "setup-live");
+});
+
+test("merchant settings", async ({ api, openApp }) => {
+	const nextYear = new Date().getFullYear() + 1;
+	const closedDates = ["07-04", "12-24", "12-25"].map((monthDay) => `${nextYear}-${monthDay}`);
+	const { owner } = await createRestaurant(api, { closedDates, slotCapacity: 6 });
+	const page = await openApp(owner, { path: "/merchant/settings" });
+	await expect(page.getByText("Availability")).toBeVisible();
+	await captureScreen(page, "settings");
+
+	await page.getByRole("button", { name: "Add another restaurant" }).scrollIntoViewIfNeeded();
+	await captureScreen(page, "settings-end");
+
+	await page.getByRole("button", { name: "Orders per slot" }).click();
+	await captureScreen(page, "settings-capacity");
+
+	await page.getByRole("button", { name: "Back" }).click();
+	await page.getByRole("button", { name: "Closed dates" }).click();
+	await captureScreen(page, "settings-closed-dates");
+
+	await page.getByRole("button", { name: "Add closed dates" }).click();
+	await captureScreen(page, "settings-add-closure");
+});

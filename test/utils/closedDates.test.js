@@ -1,0 +1,24 @@
+import { addDateRange, findClosureError, groupDatesIntoRanges } from "../../src/utils/closedDates";
+
+test("addDateRange adds each date once, across a year boundary", () => {
+	expect(addDateRange(["2027-12-31"], { from: "2027-12-30", to: "2028-01-01" })).toEqual([
+		"2027-12-30",
+		"2027-12-31",
+		"2028-01-01",
+	]);
+});
+
+test("groupDatesIntoRanges joins only consecutive dates", () => {
+	expect(groupDatesIntoRanges(["2027-02-28", "2027-03-01", "2027-03-03"])).toEqual([
+		{ from: "2027-02-28", to: "2027-03-01" },
+		{ from: "2027-03-03", to: "2027-03-03" },
+	]);
+});
+
+test.each([
+	["2026-12-31", "Choose a last day on or after the first"],
+	["2028-01-01", undefined],
+	["2028-01-02", "You can plan up to 366 closed days"],
+])("findClosureError for 2027-01-01 to %s returns %j", (to, expected) => {
+	expect(findClosureError([], { from: "2027-01-01", to })).toBe(expected);
+});
