@@ -5,12 +5,18 @@ import { buildCartLine, placeOrder } from "../setup/orders";
 import { createRestaurant } from "../setup/restaurants";
 import { captureScreen } from "../support/captureScreen";
 import { expect, test } from "../support/fixtures";
-import { disconnectRoute, failRoute, holdRoute, interceptRoute } from "../support/network";
+import {
+	disconnectRoute,
+	enableAirplaneMode,
+	failRoute,
+	holdRoute,
+	interceptRoute,
+} from "../support/network";
 
 const QUEUE_ROUTE = "GET /merchant/restaurants/{id}/queue";
 const MINUTE_MS = 60_000;
 
-/** Creates an order for each timing that the queue can show, and returns the owner. */
+/** Creates an order for each timing that the queue can show. */
 async function createBusyRestaurant(api) {
 	// 20:00 UTC is lunchtime in the restaurant's time zone.
 	const startTimeMs = new Date().setUTCHours(20, 0, 0, 0);
@@ -42,11 +48,12 @@ async function createBusyRestaurant(api) {
 	await placeOrderAs("Lena Fischer", { pickupAt });
 	await acceptOrder(owner, await placeOrderAs("Theo Brandt"));
 	await acceptOrder(owner, await placeOrderAs("Maximiliana-Josephine Vandenberg", { pickupAt }));
-	return owner;
+	return { owner, readyOrder };
 }
 
 test("merchant queue, with orders", async ({ api, openApp }) => {
-	const page = await openApp(await createBusyRestaurant(api));
+	const { owner } = await createBusyRestaurant(api);
+	const page = await openApp(owner);
 	await expect(page.getByTestId("queue-entry")).toHaveCount(3);
 	await captureScreen(page, "queue-new");
 
@@ -94,4 +101,69 @@ test("merchant queue, without orders", async ({ api, openApp }) => {
 	await retryButton.click();
 	await expect(page.getByText("No new orders")).toBeVisible();
 	await captureScreen(page, "queue-empty");
+});
+
+test("merchant queue, finding an order", async ({ api, openApp }) => {
+	const { owner, readyOrder } = await createBusyRestaurant(api);
+	const page = await openApp(owner);
+	await page.getByRole("button", { name: "Find an order" }).click();
+	await captureScreen(page, "find-order");
+
+	await page.getByLabel("Pickup code").fill(readyOrder.pickupCode);
+	await captureScreen(page, "find-order-found");
+
+	await page.getByRole("button", { name: "Mark collected" }).click();
+	await page.getByText("handed over").waitFor();
+	await captureScreen(page, "find-order-collected");
+
+	await page.getByRole("button", { name: "Find another order" }).click();
+	await page.getByLabel("Pickup code").fill(readyOrder.pickupCode);
+	await expect(page.getByText("isn't in the queue")).toBeVisible();
+	await captureScreen(page, "find-order-missing");
+});
+
+test("merchant queue, delayed, paused and disconnected", async ({ api, openApp }) => {
+	const { owner } = await createBusyRestaurant(api);
+	const page = await openApp(owner);
+	await page.getByRole("tab", { name: "Preparing" }).click();
+	await page.getByRole("button", { name: "Add time" }).first().click();
+	await captureScreen(page, "queue-add-time");
+	await page.getByRole("button", { name: "Close" }).click();
+
+	await page.getByRole("button", { name: "Pause new orders" }).click();
+	await captureScreen(page, "queue-pause");
+
+	await page.getByRole("button", { name: "30 minutes" }).click();
+	await expect(page.getByText("Rest of the day")).toBeHidden();
+	await captureScreen(page, "queue-paused");
+
+	await page.getByRole("button", { name: "Resume" }).click();
+	await page.getByText("Taking orders").waitFor();
+	await enableAirplaneMode(page);
+	await page.getByText("Connection lost").waitFor();
+	await captureScreen(page, "queue-connection-lost");
+});
+
+test("merchant queue, on a tablet", async ({ api, openApp }) => {
+	const { owner } = await createBusyRestaurant(api);
+	const page = await openApp(owner, { pushPermission: "undetermined" });
+	await page.getByRole("button", { name: "Turn on" }).waitFor();
+	await captureScreen(page, "queue-push-prompt");
+	await page.getByRole("button", { name: "Turn on" }).click();
+
+	for (const viewport of [
+		{ width: 1024, height: 768 },
+		{ width: 768, height: 1024 },
+	]) {
+		await page.setViewportSize(viewport);
+		await expect(page.getByTestId("queue-entry")).toHaveCount(7);
+		await captureScreen(page, "queue-tablet");
+	}
+});
+
+test("merchant queue, of a draft", async ({ api, openApp }) => {
+	const { owner } = await createRestaurant(api, { isDraft: true, menu: [] });
+	const page = await openApp(owner);
+	await expect(page.getByRole("button", { name: "Finish setting up" })).toBeVisible();
+	await captureScreen(page, "queue-draft");
 });

@@ -13,3 +13,7 @@ export function markOrderReady(staff, order) {
 export function markOrderCollected(staff, order) {
 	return staff.api.post(`/merchant/orders/${order.id}/collect`);
 }
+
+export function pauseOrders({ owner, restaurant }, minutes = 30) {
+	return owner.api.put(`/merchant/restaurants/${restaurant.id}/pause`, { minutes });
+}

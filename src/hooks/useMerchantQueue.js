@@ -3,6 +3,8 @@ import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 import {
 	acceptOrder,
 	acceptRun,
+	delayOrder,
+	delayRun,
 	getQueue,
 	markOrderCollected,
 	markOrderReady,
@@ -15,6 +17,7 @@ import { useServices } from "./useServices";
 
 // An unanswered order is rejected, so the queue doesn't rely on the WebSocket alone.
 export const QUEUE_POLL_INTERVAL_MS = 30_000;
+const RECOVERY_POLL_INTERVAL_MS = 3_000;
 
 export const queueKeys = {
 	all: ["queue"],
@@ -27,7 +30,8 @@ export function useQueueQuery(restaurantId) {
 	return useQuery({
 		queryKey: queueKeys.detail(restaurantId),
 		queryFn: () => getQueue(apiClient, restaurantId),
-		refetchInterval: QUEUE_POLL_INTERVAL_MS,
+		refetchInterval: ({ state }) =>
+			state.data && state.error ? RECOVERY_POLL_INTERVAL_MS : QUEUE_POLL_INTERVAL_MS,
 		meta: { invalidatedBy: [{ type: "queue", id: restaurantId }] },
 	});
 }
@@ -50,6 +54,11 @@ export function useMarkOrderReadyMutation() {
 /** Variables: `{orderId}` or `{runId}`. */
 export function useMarkOrderCollectedMutation() {
 	return useTransitionMutation("collect", markOrderCollected, markRunCollected);
+}
+
+/** Variables: `{orderId, minutes}` or `{runId, minutes}`. */
+export function useDelayOrderMutation() {
+	return useTransitionMutation("delay", delayOrder, delayRun);
 }
 
 /**

@@ -10,9 +10,9 @@ const MAX_SNAPSHOT_GAP_MS = 2 * QUEUE_POLL_INTERVAL_MS;
  * Reports the placed entries by which each result of `queueQuery` differs from the previous one.
  * @param {import("@tanstack/react-query").UseQueryResult} queueQuery
  * @param {object} handlers
- * @param {(entry: object) => void} handlers.onAdd
- * @param {(entry: object) => void} handlers.onRemove
- * @param {(previousEntry: object, runOrders: object[]) => void} handlers.onRunOrdersRemove Called
+ * @param {(entry: object) => void} [handlers.onAdd]
+ * @param {(entry: object) => void} [handlers.onRemove]
+ * @param {(previousEntry: object, runOrders: object[]) => void} [handlers.onRunOrdersRemove] Called
  *   with the placed orders that have left a run which is still queued.
  */
 export function useQueueChanges(queueQuery, { onAdd, onRemove, onRunOrdersRemove }) {
@@ -20,9 +20,9 @@ export function useQueueChanges(queueQuery, { onAdd, onRemove, onRunOrdersRemove
 	const previousSnapshotRef = useRef(null);
 
 	const reportChanges = useEffectEvent((previous, current) => {
-		findPlacedDifference(current.entries, previous.entries).forEach((entry) => onAdd(entry));
+		findPlacedDifference(current.entries, previous.entries).forEach((entry) => onAdd?.(entry));
 		if (current.dataUpdatedAt - previous.dataUpdatedAt <= MAX_SNAPSHOT_GAP_MS) {
-			findPlacedDifference(previous.entries, current.entries).forEach((entry) => onRemove(entry));
+			findPlacedDifference(previous.entries, current.entries).forEach((entry) => onRemove?.(entry));
 		}
 		for (const previousEntry of previous.entries) {
 			const entry = current.entries.find(({ id }) => id === previousEntry.id);
@@ -30,7 +30,7 @@ export function useQueueChanges(queueQuery, { onAdd, onRemove, onRunOrdersRemove
 				? findPlacedDifference(labelRunOrders(previousEntry), entry.runOrders)
 				: [];
 			if (removedOrders.length > 0) {
-				onRunOrdersRemove(previousEntry, removedOrders);
+				onRunOrdersRemove?.(previousEntry, removedOrders);
 			}
 		}
 	});

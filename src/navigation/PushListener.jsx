@@ -1,32 +1,48 @@
 import { useEffect } from "react";
 
+import { QUEUE_PUSH_TYPES } from "../constants/pushTypes";
 import { usePushRegistration } from "../hooks/usePushRegistration";
 import { useReadyAlerts } from "../hooks/useReadyAlerts";
 import { useRunAlerts } from "../hooks/useRunAlerts";
 import { useServices } from "../hooks/useServices";
+import { selectRestaurant } from "../stores/useRestaurantSelectionStore";
 import { navigationRef } from "./navigationRef";
 import { openOrder } from "./openOrder";
+import { openQueue } from "./openQueue";
 import { openRun } from "./openRun";
+import QueueListener from "./QueueListener";
+import { useNavigationStage } from "./useNavigationStage";
 
-/** Handles pushes and ready alerts. It is mounted only while the routes that they open exist. */
+/** Handles pushes and in-app alerts. It is mounted only while the routes that they open exist. */
 export default function PushListener() {
 	const { pushService } = useServices();
+	const stage = useNavigationStage();
 
 	usePushRegistration();
 	useReadyAlerts(openOrder);
 	useRunAlerts(openRun);
 	useEffect(() => pushService.onOpen(openPushTarget), [pushService]);
 
-	return null;
+	return stage === "staff" ? <QueueListener /> : null;
 }
 
 /** @param {import("../services/adapters/pushService").PushData} data */
-function openPushTarget({ type, orderId, runId }) {
-	if (type === "credit_granted") {
+function openPushTarget({ type, orderId, runId, restaurantId }) {
+	if (QUEUE_PUSH_TYPES.includes(type)) {
+		openRestaurantQueue(restaurantId);
+	} else if (type === "credit_granted") {
 		navigationRef.navigate("Perks");
 	} else if (runId) {
 		openRun(runId);
 	} else if (orderId) {
 		openOrder(orderId);
+	}
+}
+
+function openRestaurantQueue(restaurantId) {
+	// The route is missing if the user has been removed from the staff since the push.
+	if (navigationRef.getRootState().routeNames.includes("MerchantTabs")) {
+		selectRestaurant(restaurantId);
+		openQueue();
 	}
 }

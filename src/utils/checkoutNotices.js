@@ -19,6 +19,13 @@ export const NOTICE_ACTION_LABELS = {
 
 const RUN_ERROR_CODES = ["run_closed", "run_full", "already_ordered"];
 
+const UNAVAILABLE_RESTAURANT_EXPLANATIONS = {
+	paused: "The kitchen has paused new orders, so try again later.",
+	closed_today: "It's closed for the day.",
+	closed: "It's outside its opening hours.",
+	closing_soon: "It's about to close.",
+};
+
 const UNAVAILABLE_LINE_NOTICE = { message: "No longer available", action: "remove" };
 const LINE_NOTICES_BY_REASON = {
 	removed: { message: "No longer on the menu", action: "remove" },
@@ -59,14 +66,14 @@ export function getQuoteNotice(error, pickupAt) {
 	}
 	if (error.code === "slot_unavailable") {
 		return pickupAt
-			? { message: getErrorMessage(error), action: "chooseTime" }
+			? { message: getRefusalMessage(error), action: "chooseTime" }
 			: { message: "The kitchen is fully booked for now.", action: "retry" };
 	}
 	// The only other limits that a cart can exceed are its line count and its subtotal.
 	if (error.status === 422) {
 		return { message: getErrorMessage({ code: "order_too_large" }) };
 	}
-	return { message: getErrorMessage(error), action: "retry" };
+	return { message: getRefusalMessage(error), action: "retry" };
 }
 
 /**
@@ -83,7 +90,7 @@ export function getPaymentNotice({ error, expectedTotalCents, isUnconfirmed }, f
 		};
 	}
 	if (error?.status >= 400 && error.status < 500) {
-		return { message: getErrorMessage(error) };
+		return { message: getRefusalMessage(error) };
 	}
 	// Without a response, or after a server error, the order may have been placed.
 	if (error || isUnconfirmed) {
@@ -131,4 +138,17 @@ export function formatRewardCoverage(quote, rewardValueCents, formatPrice) {
 		return `${coverage}. The ${formatPrice(rewardValueCents - stampRewardCents)} left over isn't kept.`;
 	}
 	return rewardsAvailable > 1 ? `${coverage} · You have ${rewardsAvailable}` : coverage;
+}
+
+/** `getErrorMessage`, made specific by `error.details.reason`. */
+function getRefusalMessage(error) {
+	const reason = error.details?.reason;
+	const explanation = UNAVAILABLE_RESTAURANT_EXPLANATIONS[reason];
+	if (error.code === "restaurant_unavailable" && explanation) {
+		return `${getErrorMessage(error)}. ${explanation}`;
+	}
+	if (error.code === "slot_unavailable" && reason === "full") {
+		return "That pickup time is fully booked. Choose another.";
+	}
+	return getErrorMessage(error);
 }

@@ -1,4 +1,7 @@
+import { formatTime, toZonedMoment } from "./time";
+
 const UNLISTED_STATUSES = {
+	draft: { label: "Not set up yet", tone: "neutral", icon: "construct" },
 	pending: {
 		label: "Being reviewed",
 		tone: "info",
@@ -23,13 +26,29 @@ export function getMerchantStatus({ status, isOpen, unavailableReason }) {
 		return UNLISTED_STATUSES[status];
 	}
 	if (!isOpen) {
-		return { label: "Closed", tone: "neutral", icon: "moon" };
+		const label = unavailableReason === "closed_today" ? "Closed today" : "Closed";
+		return { label, tone: "neutral", icon: "moon" };
 	}
 	if (unavailableReason === "closing_soon") {
 		return { label: "Closing", tone: "accent", icon: "moon" };
+	}
+	if (unavailableReason === "not_accepting") {
+		const explanation = "New orders are switched off. An owner can switch them on in Settings.";
+		return { label: "Orders off", tone: "accent", icon: "power", explanation };
 	}
 	if (unavailableReason) {
 		return { label: "Orders paused", tone: "accent", icon: "pause-circle" };
 	}
 	return { label: "Taking orders", tone: "success", icon: "radio-button-on" };
+}
+
+/** Returns false if `restaurant` is missing or a draft, which has never had an order. */
+export function hasQueue(restaurant) {
+	return Boolean(restaurant) && restaurant.status !== "draft";
+}
+
+/** @param {{pausedUntil: string, timeZone: string}} restaurant */
+export function formatPauseMessage({ pausedUntil, timeZone }) {
+	const isMidnight = toZonedMoment(pausedUntil, timeZone).format("HH:mm") === "00:00";
+	return `New orders are paused until ${isMidnight ? "midnight" : formatTime(pausedUntil, timeZone)}.`;
 }

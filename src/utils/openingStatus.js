@@ -1,7 +1,7 @@
 import { formatDay, formatShortTime } from "./time";
 
 const UNAVAILABLE_LABELS = {
-	paused: "Paused for a moment",
+	paused: "Orders paused",
 	closing_soon: "Closing, no more orders",
 };
 const OPENING_DAY_PREFIXES = { Today: "Opens", Tomorrow: "Opens tomorrow" };
@@ -15,6 +15,9 @@ const OPENING_DAY_PREFIXES = { Today: "Opens", Tomorrow: "Opens tomorrow" };
 export function getOpeningStatus(restaurant, now) {
 	const { isOpen, unavailableReason, closesAt, opensAt, timeZone } = restaurant;
 
+	if (unavailableReason === "closed_today") {
+		return { label: "Closed today", color: "danger" };
+	}
 	if (!isOpen) {
 		const label = opensAt ? formatNextOpening(opensAt, timeZone, now) : "Closed";
 		return { label, color: "danger" };

@@ -63,6 +63,7 @@ function getAcceptedTiming(entry, timeZone, nowMs) {
 	return { label: remainingMinutes === 0 ? "Due now" : dueLabel, tone: "info" };
 }
 
-function isScheduledForLater({ pickupAt, dueAt }, nowMs) {
+/** Returns true if the entry has a pickup slot and is not yet due at `nowMs`. */
+export function isScheduledForLater({ pickupAt, dueAt }, nowMs) {
 	return pickupAt !== null && nowMs < Date.parse(dueAt);
 }

@@ -68,3 +68,12 @@ test.each([
 		expected,
 	);
 });
+
+test.each([
+	["restaurant_unavailable", "paused", /^This place isn't taking orders right now\. .*paused/],
+	["restaurant_unavailable", "closed_today", /right now\. It's closed for the day\.$/],
+	["restaurant_unavailable", "not_listed", /^This place isn't taking orders right now$/],
+	["slot_unavailable", "full", /fully booked/],
+])("getQuoteNotice explains %s with the reason %s", (code, reason, expected) => {
+	expect(getQuoteNotice({ code, details: { reason } }, SLOT_TIME).message).toMatch(expected);
+});

@@ -1,21 +1,30 @@
-import { useNavigation } from "@react-navigation/native";
-import { useCallback, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { useNavigation, useRoute } from "@react-navigation/native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { useQueueQuery } from "../../hooks/useMerchantQueue";
 import { useQueueAlerts } from "../../hooks/useQueueAlerts";
+import { useQueueEntrySheet } from "../../hooks/useQueueEntrySheet";
+import { useQueueNotices } from "../../hooks/useQueueNotices";
+import { useQueueTabBadge } from "../../hooks/useQueueTabBadge";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
+import { openQueue } from "../../navigation/openQueue";
 import { showToast } from "../../stores/useToastStore";
 import { formatTargetName } from "../../utils/queueMessages";
 import QueryBoundary from "../ui/QueryBoundary";
 import QueueBanners from "./QueueBanners";
 import QueueColumn from "./QueueColumn";
+import QueueColumns from "./QueueColumns";
+import QueueConnectionStatus from "./QueueConnectionStatus";
+import QueueEntrySheet from "./QueueEntrySheet";
+import QueueNoticeBanner from "./QueueNoticeBanner";
+import { QUEUE_SECTIONS } from "./queueSections";
 import QueueSkeleton from "./QueueSkeleton";
 import QueueTabs from "./QueueTabs";
-import RejectOrderSheet from "./RejectOrderSheet";
+
+const MIN_TABLET_WIDTH = 768;
 
 /**
- * The live queue of one restaurant.
+ * The live queue of one restaurant. The route's orderState parameter selects the column on a phone.
  *
  * @param {object} props
  * @param {import("../../services/api/schema").MerchantRestaurantResponse} props.restaurant
@@ -23,73 +32,64 @@ import RejectOrderSheet from "./RejectOrderSheet";
 export default function QueueBoard({ restaurant }) {
 	const styles = useThemedStyles(createStyleSheet);
 	const navigation = useNavigation();
-	const [selectedState, setSelectedState] = useState("placed");
-	const [rejectionTarget, setRejectionTarget] = useState(null);
-	const [isRejectSheetVisible, setIsRejectSheetVisible] = useState(false);
+	const requestedState = useRoute().params?.orderState;
+	const selectedState = Object.hasOwn(QUEUE_SECTIONS, requestedState) ? requestedState : "placed";
+	const isTablet = useWindowDimensions().width >= MIN_TABLET_WIDTH;
 	const queueQuery = useQueueQuery(restaurant.id);
-	const { noticeMessage, dismissNotice, reportTransitionError, reportFailedCaptures } =
-		useQueueAlerts(queueQuery, handleNewOrder);
+	const notices = useQueueNotices();
+	const { sheet, openRejectSheet, openDelaySheet, closeSheet } = useQueueEntrySheet();
+	const columnProps = {
+		restaurant,
+		queueQuery,
+		onReject: openRejectSheet,
+		onDelay: openDelaySheet,
+		onRunAccept: notices.reportFailedCaptures,
+		onTransitionError: notices.reportTransitionError,
+	};
 
-	const openRejectSheet = useCallback((target) => {
-		setRejectionTarget(target);
-		setIsRejectSheetVisible(true);
-	}, []);
-
-	function showNewOrders() {
-		setSelectedState("placed");
-		navigation.popTo("MerchantTabs", { screen: "MerchantQueue" });
-	}
-
-	function handleNewOrder(entry) {
-		const isEntryVisible = navigation.isFocused() && selectedState === "placed";
-		if (!isEntryVisible) {
-			showToast({
-				tone: "accent",
-				title: `New ${formatTargetName(entry)}`,
-				message: "Tap to see it.",
-				onPress: showNewOrders,
-			});
-		}
-	}
+	useQueueTabBadge(queueQuery.data);
+	useQueueAlerts(queueQuery, {
+		onNewOrder(entry) {
+			const isEntryVisible = navigation.isFocused() && (isTablet || selectedState === "placed");
+			if (!isEntryVisible) {
+				const title = `New ${formatTargetName(entry)}`;
+				showToast({ tone: "accent", title, message: "Tap to see it.", onPress: openQueue });
+			}
+		},
+		onRemoval: notices.addRemovalNotice,
+	});
 
 	return (
-		<QueryBoundary query={queueQuery} skeleton={<QueueSkeleton />}>
-			{(entries) => (
-				<>
-					<View style={styles.header}>
-						<QueueTabs
-							entries={entries}
-							selectedState={selectedState}
-							onChange={setSelectedState}
-						/>
-						<QueueBanners
-							restaurant={restaurant}
-							queueQuery={queueQuery}
-							noticeMessage={noticeMessage}
-							onDismissNotice={dismissNotice}
-						/>
-					</View>
-					<QueueColumn
-						key={selectedState}
-						state={selectedState}
-						restaurant={restaurant}
-						queueQuery={queueQuery}
-						onReject={openRejectSheet}
-						onRunAccept={reportFailedCaptures}
-						onTransitionError={reportTransitionError}
-					/>
-					{rejectionTarget && (
-						<RejectOrderSheet
-							key={rejectionTarget.id}
-							target={rejectionTarget}
-							isVisible={isRejectSheetVisible}
-							onClose={() => setIsRejectSheetVisible(false)}
-							onConflict={reportTransitionError}
-						/>
-					)}
-				</>
-			)}
-		</QueryBoundary>
+		<>
+			<QueueConnectionStatus queueQuery={queueQuery} />
+			<QueryBoundary query={queueQuery} skeleton={<QueueSkeleton />}>
+				{(entries) => (
+					<>
+						<View style={styles.header}>
+							{!isTablet && (
+								<QueueTabs
+									entries={entries}
+									selectedState={selectedState}
+									onChange={(orderState) => navigation.setParams({ orderState })}
+								/>
+							)}
+							<QueueBanners restaurant={restaurant} isQueueEmpty={entries.length === 0} />
+							<QueueNoticeBanner notices={notices} />
+						</View>
+						{isTablet ? (
+							<QueueColumns {...columnProps} />
+						) : (
+							<QueueColumn key={selectedState} state={selectedState} {...columnProps} />
+						)}
+					</>
+				)}
+			</QueryBoundary>
+			<QueueEntrySheet
+				sheet={sheet}
+				onClose={closeSheet}
+				onConflict={notices.reportTransitionError}
+			/>
+		</>
 	);
 }
 

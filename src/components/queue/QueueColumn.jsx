@@ -13,8 +13,9 @@ import { QUEUE_SECTIONS } from "./queueSections";
  * @param {object} props
  * @param {keyof typeof QUEUE_SECTIONS} props.state
  * @param {import("@tanstack/react-query").UseQueryResult} props.queueQuery Its data must be defined.
+ * @param {object} [props.contentStyle]
  */
-export default function QueueColumn({ state, queueQuery, ...cardProps }) {
+export default function QueueColumn({ state, queueQuery, contentStyle, ...cardProps }) {
 	const styles = useThemedStyles(createStyleSheet);
 
 	return (
@@ -29,7 +30,7 @@ export default function QueueColumn({ state, queueQuery, ...cardProps }) {
 			)}
 			refreshControl={<QueryRefreshControl query={queueQuery} />}
 			ListEmptyComponent={<EmptyStateView {...QUEUE_SECTIONS[state].emptyState} />}
-			contentContainerStyle={styles.content}
+			contentContainerStyle={[styles.content, contentStyle]}
 		/>
 	);
 }

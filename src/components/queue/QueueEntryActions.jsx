@@ -20,6 +20,7 @@ import PrepMinutesStepper from "./PrepMinutesStepper";
  * @param {import("../../services/api/schema").QueueEntry} props.entry
  * @param {number} props.defaultPrepMinutes
  * @param {(entry: object) => void} props.onReject
+ * @param {(entry: object) => void} props.onDelay
  * @param {(entry: object, updatedOrders: object[]) => void} props.onRunAccept
  * @param {(entry: object, error: Error) => void} props.onTransitionError
  */
@@ -27,6 +28,7 @@ export default function QueueEntryActions({
 	entry,
 	defaultPrepMinutes,
 	onReject,
+	onDelay,
 	onRunAccept,
 	onTransitionError,
 }) {
@@ -39,12 +41,25 @@ export default function QueueEntryActions({
 
 	if (entry.state === "accepted") {
 		return (
-			<TransitionButton
-				label="Mark ready"
-				icon="notifications"
-				mutation={readyMutation}
-				{...transitionProps}
-			/>
+			<View style={styles.actions}>
+				<TransitionButton
+					label="Mark ready"
+					icon="notifications"
+					mutation={readyMutation}
+					style={styles.primaryButton}
+					{...transitionProps}
+				/>
+				<Button
+					label="Add time"
+					aria-label={`Add time, ${formatTargetName(entry)}`}
+					variant="secondary"
+					size="small"
+					disabled={readyMutation.isPending}
+					requiresConnection
+					onPress={() => onDelay(entry)}
+					style={styles.secondaryButton}
+				/>
+			</View>
 		);
 	}
 	if (entry.state === "ready") {
@@ -72,7 +87,7 @@ export default function QueueEntryActions({
 					mutation={acceptMutation}
 					variables={{ prepMinutes }}
 					onSuccess={entry.runId ? onRunAccept : undefined}
-					style={styles.acceptButton}
+					style={styles.primaryButton}
 					{...transitionProps}
 				/>
 				<Button
@@ -83,7 +98,7 @@ export default function QueueEntryActions({
 					disabled={acceptMutation.isPending}
 					requiresConnection
 					onPress={() => onReject(entry)}
-					style={styles.rejectButton}
+					style={styles.secondaryButton}
 				/>
 			</View>
 		</View>
@@ -139,7 +154,7 @@ function createStyleSheet({ spacing }) {
 		actions: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
 		stepper: { flexGrow: 1 },
 		buttons: { flexDirection: "row", flexGrow: 8, gap: spacing.sm },
-		acceptButton: { flexGrow: 2, paddingHorizontal: spacing.sm },
-		rejectButton: { flexGrow: 1, paddingHorizontal: spacing.sm },
+		primaryButton: { flexGrow: 2, paddingHorizontal: spacing.sm },
+		secondaryButton: { flexGrow: 1, paddingHorizontal: spacing.sm },
 	});
 }

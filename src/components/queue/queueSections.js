@@ -1,7 +1,8 @@
-/** The title and the empty state of each order state in the queue, in display order. */
+/** The title, the tone and the empty state of each order state in the queue, in display order. */
 export const QUEUE_SECTIONS = {
 	placed: {
 		title: "New",
+		tone: "accent",
 		emptyState: {
 			illustration: "bellhop-bell",
 			title: "No new orders",
@@ -10,6 +11,7 @@ export const QUEUE_SECTIONS = {
 	},
 	accepted: {
 		title: "Preparing",
+		tone: "info",
 		emptyState: {
 			illustration: "cooking",
 			title: "Nothing to prepare",
@@ -18,6 +20,7 @@ export const QUEUE_SECTIONS = {
 	},
 	ready: {
 		title: "Ready",
+		tone: "success",
 		emptyState: {
 			illustration: "shopping-bags",
 			title: "Nothing to hand over",

@@ -95,3 +95,47 @@ export function markRunReady(apiClient, { runId }) {
 export function markRunCollected(apiClient, { runId }) {
 	return apiClient.POST("/merchant/runs/{run_id}/collect", { params: { path: { run_id: runId } } });
 }
+
+/**
+ * @param {ApiClient} apiClient
+ * @param {{orderId: string, minutes: number}} delay
+ */
+export function delayOrder(apiClient, { orderId, minutes }) {
+	return apiClient.POST("/merchant/orders/{order_id}/delay", {
+		params: { path: { order_id: orderId } },
+		body: { minutes },
+	});
+}
+
+/**
+ * @param {ApiClient} apiClient
+ * @param {{runId: string, minutes: number}} delay
+ */
+export function delayRun(apiClient, { runId, minutes }) {
+	return apiClient.POST("/merchant/runs/{run_id}/delay", {
+		params: { path: { run_id: runId } },
+		body: { minutes },
+	});
+}
+
+/**
+ * @param {ApiClient} apiClient
+ * @param {string} restaurantId
+ * @param {Schema.PauseRequest} pause
+ */
+export function pauseOrders(apiClient, restaurantId, pause) {
+	return apiClient.PUT("/merchant/restaurants/{restaurant_id}/pause", {
+		params: { path: { restaurant_id: restaurantId } },
+		body: pause,
+	});
+}
+
+/**
+ * @param {ApiClient} apiClient
+ * @param {string} restaurantId
+ */
+export function resumeOrders(apiClient, restaurantId) {
+	return apiClient.DELETE("/merchant/restaurants/{restaurant_id}/pause", {
+		params: { path: { restaurant_id: restaurantId } },
+	});
+}

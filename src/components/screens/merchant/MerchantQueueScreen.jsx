@@ -1,53 +1,40 @@
+import { StyleSheet } from "react-native";
+
 import { useCurrentRestaurantQuery } from "../../../hooks/useMerchantRestaurants";
-import MerchantStatusBadge from "../../queue/MerchantStatusBadge";
+import { useThemedStyles } from "../../../hooks/useThemedStyles";
+import { hasQueue } from "../../../utils/merchantStatus";
+import NoQueueView from "../../queue/NoQueueView";
 import QueueBoard from "../../queue/QueueBoard";
+import QueueHeader from "../../queue/QueueHeader";
 import QueueSkeleton from "../../queue/QueueSkeleton";
-import EmptyStateView from "../../ui/EmptyStateView";
-import IconButton from "../../ui/IconButton";
+import OfflineBanner from "../../ui/OfflineBanner";
 import QueryBoundary from "../../ui/QueryBoundary";
 import Screen from "../../ui/Screen";
 
-export default function MerchantQueueScreen({ navigation }) {
+export default function MerchantQueueScreen() {
+	const styles = useThemedStyles(createStyleSheet);
 	const restaurantQuery = useCurrentRestaurantQuery();
 	const restaurant = restaurantQuery.data;
 
-	function openCustomerTabs() {
-		navigation.navigate("CustomerTabs");
-	}
-
 	return (
-		<Screen
-			title="Orders"
-			overline={restaurant?.name}
-			headerVariant="large"
-			isScrollable={false}
-			headerAction={
+		<Screen headerVariant="none" hasTopInset={false} isScrollable={false}>
+			<QueueHeader restaurant={restaurant} />
+			{hasQueue(restaurant) ? (
+				<QueueBoard key={restaurant.id} restaurant={restaurant} />
+			) : (
 				<>
-					{restaurant && <MerchantStatusBadge restaurant={restaurant} />}
-					<IconButton
-						icon="swap-horizontal"
-						variant="filled"
-						label="Switch to ordering"
-						onPress={openCustomerTabs}
-					/>
+					<OfflineBanner style={styles.offlineBanner} />
+					<QueryBoundary query={restaurantQuery} skeleton={<QueueSkeleton />}>
+						{() => <NoQueueView restaurant={restaurant} />}
+					</QueryBoundary>
 				</>
-			}
-		>
-			<QueryBoundary query={restaurantQuery} skeleton={<QueueSkeleton />}>
-				{() =>
-					restaurant ? (
-						<QueueBoard key={restaurant.id} restaurant={restaurant} />
-					) : (
-						<EmptyStateView
-							illustration="convenience-store"
-							title="No restaurant to show"
-							message="You're not on a restaurant's staff at the moment."
-							actionLabel="Order food"
-							onAction={openCustomerTabs}
-						/>
-					)
-				}
-			</QueryBoundary>
+			)}
 		</Screen>
 	);
+}
+
+function createStyleSheet({ spacing }) {
+	return StyleSheet.create({
+		offlineBanner: { marginHorizontal: spacing.page, marginVertical: spacing.xs },
+	});
 }

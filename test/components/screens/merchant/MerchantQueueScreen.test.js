@@ -164,3 +164,33 @@ test("Switch to ordering opens Home", async () => {
 
 	await expectRoute("Home");
 });
+
+test("History opens the order history", async () => {
+	const { user } = await renderQueue([]);
+
+	await user.press(screen.getByRole("button", { name: "Order history" }));
+
+	await expectRoute("OrderHistory");
+});
+
+test("a draft restaurant leads back to its setup", async () => {
+	const merchantRestaurants = [buildRestaurant({ status: "draft", isOwner: true })];
+	const { user } = await renderApp({ api: createStaffApi({ merchantRestaurants }) });
+
+	await user.press(await screen.findByRole("button", { name: "Finish setting up" }));
+
+	await expectRoute("RestaurantSetup");
+});
+
+test("the push permission is requested only by Turn on", async () => {
+	const { services, user } = await renderApp({
+		api: createStaffApi(),
+		pushPermission: "undetermined",
+	});
+	const turnOnButton = await screen.findByRole("button", { name: "Turn on" });
+	expect(await services.pushService.getPermission()).toBe("undetermined");
+
+	await user.press(turnOnButton);
+
+	expect(await services.pushService.getPermission()).toBe("granted");
+});

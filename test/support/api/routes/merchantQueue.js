@@ -1,6 +1,8 @@
 import { buildTimestamp } from "../../../factories/time";
 import { createList, getRecordById } from "../responses";
 
+const REST_OF_DAY_MINUTES = 600;
+
 export const createState = () => ({ queueEntries: [] });
 
 export const routes = {
@@ -23,7 +25,24 @@ export const routes = {
 		listRunOrders(removeEntry(request, { state: "rejected" })),
 	"POST /merchant/runs/{run_id}/collect": (request) =>
 		listRunOrders(removeEntry(request, { state: "collected" })),
+	"POST /merchant/orders/{order_id}/delay": delayEntry,
+	"POST /merchant/runs/{run_id}/delay": (request) => listRunOrders(delayEntry(request)),
+	"PUT /merchant/restaurants/{restaurant_id}/pause": (request) =>
+		setPause(request, buildTimestamp(request.body.minutes ?? REST_OF_DAY_MINUTES)),
+	"DELETE /merchant/restaurants/{restaurant_id}/pause": (request) => setPause(request, null),
 };
+
+function delayEntry(request) {
+	return updateEntry(request, {
+		state: "accepted",
+		promisedAt: buildTimestamp(request.body.minutes),
+	});
+}
+
+function setPause({ state, params }, pausedUntil) {
+	const restaurant = getRecordById(state.merchantRestaurants, params.restaurant_id);
+	return Object.assign(restaurant, { pausedUntil, unavailableReason: pausedUntil && "paused" });
+}
 
 function rejectOrder(request) {
 	const orderId = request.params.order_id;

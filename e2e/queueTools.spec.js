@@ -1,0 +1,46 @@
+import { createCustomer } from "./setup/accounts";
+import { acceptOrder, pauseOrders } from "./setup/merchantQueue";
+import { placeOrder } from "./setup/orders";
+import { createRestaurant } from "./setup/restaurants";
+import { expect, test } from "./support/fixtures";
+
+test.use({ isSeeded: false });
+
+test("a customer's cancellation replaces the alarm with one alert", async ({ api, openApp }) => {
+	const merchant = await createRestaurant(api);
+	const customer = await createCustomer(api);
+	const order = await placeOrder(customer, merchant);
+	const page = await openApp(merchant.owner);
+	await page.waitForFunction(() => window.swingbyAlarm?.isActive);
+
+	await customer.api.post(`/orders/${order.id}/cancel`);
+
+	await expect
+		.poll(() => page.evaluate(() => window.swingbyAlarm))
+		.toEqual({ isActive: false, cancellationAlertCount: 1 });
+});
+
+test("Add time moves the customer's promised time", async ({ api, openApp }) => {
+	const merchant = await createRestaurant(api);
+	const customer = await createCustomer(api);
+	const order = await acceptOrder(merchant.owner, await placeOrder(customer, merchant));
+	const page = await openApp(merchant.owner);
+	await page.getByRole("tab", { name: "Preparing" }).click();
+
+	await page.getByRole("button", { name: "Add time" }).click();
+	await page.getByRole("button", { name: "+10 min" }).click();
+
+	await page.getByText("Added 10 min").waitFor();
+	const { promisedAt } = await customer.api.get(`/orders/${order.id}`);
+	expect(Date.parse(promisedAt) - Date.parse(order.promisedAt)).toBe(10 * 60_000);
+});
+
+test("Resume ends a pause", async ({ api, openApp }) => {
+	const merchant = await createRestaurant(api);
+	await pauseOrders(merchant);
+	const page = await openApp(merchant.owner);
+
+	await page.getByRole("button", { name: "Resume" }).click();
+
+	await expect(page.getByText("Taking orders")).toBeVisible();
+});

@@ -1,0 +1,69 @@
+import { StyleSheet, View } from "react-native";
+
+import { useAnnouncement } from "../../hooks/useAnnouncement";
+import { useIsOffline } from "../../hooks/useIsOffline";
+import { useIsQueueDisconnected } from "../../hooks/useIsQueueDisconnected";
+import { useThemedStyles } from "../../hooks/useThemedStyles";
+import AppText from "../ui/AppText";
+import Banner from "../ui/Banner";
+import Icon from "../ui/Icon";
+import OfflineBanner from "../ui/OfflineBanner";
+
+const DISCONNECTED_TITLE = "Connection lost";
+
+/**
+ * Shows a banner for a brief connection failure, and a full-width alert for a lasting one.
+ *
+ * @param {{queueQuery: import("@tanstack/react-query").UseQueryResult}} props
+ */
+export default function QueueConnectionStatus({ queueQuery }) {
+	const styles = useThemedStyles(createStyleSheet);
+	const isOffline = useIsOffline();
+	const isDisconnected = useIsQueueDisconnected(queueQuery);
+	useAnnouncement(isDisconnected ? DISCONNECTED_TITLE : null);
+
+	if (isDisconnected) {
+		return (
+			<View accessible role="alert" style={styles.alert}>
+				<Icon name="cloud-offline" size={44} color="background" />
+				<View style={styles.texts}>
+					<AppText variant="title" color="background">
+						{DISCONNECTED_TITLE}
+					</AppText>
+					<AppText variant="bodyStrong" color="background">
+						{"New orders can't reach you. Check your Wi-Fi or mobile data. We'll keep trying."}
+					</AppText>
+				</View>
+			</View>
+		);
+	}
+	if (queueQuery.isRefetchError && !isOffline) {
+		return (
+			<Banner
+				tone="accent"
+				icon="cloud-offline"
+				message="We can't check for new orders right now."
+				actionLabel="Try again"
+				onAction={queueQuery.refetch}
+				style={styles.banner}
+			/>
+		);
+	}
+	return <OfflineBanner style={styles.banner} />;
+}
+
+function createStyleSheet({ colors, spacing }) {
+	return StyleSheet.create({
+		alert: {
+			flexDirection: "row",
+			alignItems: "center",
+			gap: spacing.lg,
+			marginVertical: spacing.sm,
+			paddingHorizontal: spacing.page,
+			paddingVertical: spacing.xl,
+			backgroundColor: colors.danger,
+		},
+		texts: { flex: 1, gap: spacing.xs },
+		banner: { marginHorizontal: spacing.page, marginVertical: spacing.xs },
+	});
+}

@@ -1,0 +1,25 @@
+import { useCurrentRestaurantQuery } from "../../../hooks/useMerchantRestaurants";
+import { hasQueue } from "../../../utils/merchantStatus";
+import NoQueueView from "../../queue/NoQueueView";
+import OrderLookup from "../../queue/OrderLookup";
+import QueryBoundary from "../../ui/QueryBoundary";
+import Screen from "../../ui/Screen";
+import Skeleton from "../../ui/Skeleton";
+
+export default function FindOrderScreen() {
+	const restaurantQuery = useCurrentRestaurantQuery();
+
+	return (
+		<Screen title="Find an order">
+			<QueryBoundary query={restaurantQuery} skeleton={<Skeleton height={360} radius="hero" />}>
+				{(restaurant) =>
+					hasQueue(restaurant) ? (
+						<OrderLookup restaurant={restaurant} />
+					) : (
+						<NoQueueView restaurant={restaurant} />
+					)
+				}
+			</QueryBoundary>
+		</Screen>
+	);
+}

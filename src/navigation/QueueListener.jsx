@@ -1,0 +1,55 @@
+import { focusManager } from "@tanstack/react-query";
+import { useEffect, useSyncExternalStore } from "react";
+
+import { useIsQueueDisconnected } from "../hooks/useIsQueueDisconnected";
+import { useQueueQuery } from "../hooks/useMerchantQueue";
+import { useCurrentRestaurantQuery } from "../hooks/useMerchantRestaurants";
+import { useDisconnectionAlert, useNewOrderAlarm } from "../hooks/useQueueAlarm";
+import { useQueueAlerts } from "../hooks/useQueueAlerts";
+import { useServices } from "../hooks/useServices";
+import { showToast } from "../stores/useToastStore";
+import { hasQueue } from "../utils/merchantStatus";
+import { navigationRef } from "./navigationRef";
+import { openQueue } from "./openQueue";
+import { useIsMerchantMode } from "./useIsMerchantMode";
+
+/** Plays the current restaurant's alerts on every screen, and keeps the merchant screens awake. */
+export default function QueueListener() {
+	const { data: restaurant } = useCurrentRestaurantQuery();
+
+	return hasQueue(restaurant) ? (
+		<RestaurantQueueListener key={restaurant.id} restaurantId={restaurant.id} />
+	) : null;
+}
+
+function RestaurantQueueListener({ restaurantId }) {
+	const { alarmService, keepAwakeService } = useServices();
+	const queueQuery = useQueueQuery(restaurantId);
+	const isDisconnected = useIsQueueDisconnected(queueQuery);
+	const isMerchantMode = useIsMerchantMode();
+	const isForeground = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+
+	// In the background or without a connection, no refetch would arrive to stop the alarm.
+	useNewOrderAlarm(queueQuery, isForeground && !isDisconnected);
+	useDisconnectionAlert(isForeground && isMerchantMode && isDisconnected);
+	useQueueAlerts(queueQuery, {
+		onRemoval(_targets, message) {
+			alarmService.playCancellationAlert();
+			if (navigationRef.getCurrentRoute().name !== "MerchantQueue") {
+				showToast({ tone: "danger", title: "Check your queue", message, onPress: openQueue });
+			}
+		},
+	});
+
+	useEffect(() => {
+		if (!isMerchantMode) {
+			return undefined;
+		}
+		keepAwakeService.activateKeepAwake();
+		return () => {
+			keepAwakeService.deactivateKeepAwake();
+		};
+	}, [isMerchantMode, keepAwakeService]);
+
+	return null;
+}
