@@ -52,8 +52,12 @@ const GYOZA = {
 };
 
 /** Creates an owner, and an open restaurant near `TEST_PLACE`. Returns `{restaurant, menuItems, owner}`. */
-export async function createRestaurant(api, { menu = [RAMEN, GYOZA], ...overrides } = {}) {
-	const owner = await signUp(api, { displayName: "Kenji Mori" });
+export async function createRestaurant(api, options) {
+	return createOwnedRestaurant(await signUp(api, { displayName: "Kenji Mori" }), options);
+}
+
+/** `createRestaurant` for an existing `owner`. */
+export async function createOwnedRestaurant(owner, { menu = [RAMEN, GYOZA], ...overrides } = {}) {
 	const restaurant = await owner.api.post("/merchant/restaurants", { ...RESTAURANT, ...overrides });
 	const menuItems = [];
 	for (const menuItem of menu) {

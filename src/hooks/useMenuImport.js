@@ -3,6 +3,7 @@ import { useState } from "react";
 
 import { copyMenu, importMenu, previewMenuImport } from "../services/api/menuImport";
 import { assignColumn } from "../utils/menuImport";
+import { restaurantKeys } from "./useRestaurants";
 import { useServices } from "./useServices";
 
 /** Holds a picked menu file and its preview. A cancelled or failed read keeps the previous ones. */
@@ -47,7 +48,7 @@ function useMergeMutation(restaurantId, mergeItems) {
 		mutationFn: (source) => mergeItems(apiClient, restaurantId, source),
 		// A request that timed out may still have changed the menu.
 		onSettled() {
-			queryClient.invalidateQueries();
+			queryClient.invalidateQueries({ queryKey: restaurantKeys.menu(restaurantId) });
 		},
 	});
 }

@@ -30,7 +30,7 @@ export function createAlarmService() {
 				if (isAlarmActive) {
 					alarmPlayer ??= createAudioPlayer(require("../../../assets/sounds/new-order.wav"));
 					alarmPlayer.loop = true;
-					return playFromStart(alarmPlayer);
+					alarmPlayer.play();
 				}
 			});
 		},
@@ -39,6 +39,10 @@ export function createAlarmService() {
 			isAlarmActive = false;
 			Vibration.cancel();
 			alarmPlayer?.pause();
+			// On return from the background, expo-audio resumes a player even if it was paused since.
+			alarmPlayer?.remove();
+			alarmPlayer?.release();
+			alarmPlayer = undefined;
 		},
 
 		playCancellationAlert() {
@@ -46,11 +50,12 @@ export function createAlarmService() {
 			if (!isAlarmActive) {
 				Vibration.vibrate();
 			}
-			runWithAudioMode(() => {
+			runWithAudioMode(async () => {
 				cancellationPlayer ??= createAudioPlayer(
 					require("../../../assets/sounds/cancellation.wav"),
 				);
-				return playFromStart(cancellationPlayer);
+				await cancellationPlayer.seekTo(0);
+				cancellationPlayer.play();
 			});
 		},
 	};
@@ -61,10 +66,4 @@ function runWithAudioMode(playSound) {
 	setAudioModeAsync({ playsInSilentMode: true, interruptionMode: "duckOthers" })
 		.then(playSound)
 		.catch((error) => console.warn(`alert playback failed: ${error.message}`));
-}
-
-function playFromStart(player) {
-	const seekPromise = player.seekTo(0);
-	player.play();
-	return seekPromise;
 }

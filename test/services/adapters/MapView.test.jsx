@@ -28,3 +28,14 @@ test("calls onMarkerPress with the pressed marker's id", () => {
 
 	expect(onMarkerPress).toHaveBeenCalledWith("kumo");
 });
+
+test("calls onMapPress with the pressed point", () => {
+	const onMapPress = jest.fn();
+	render(<MapView markers={[MARKER]} onMapPress={onMapPress} />);
+
+	fireEvent.press(screen.UNSAFE_getByType(NativeMapView), {
+		nativeEvent: { coordinate: { latitude: 37, longitude: -121 } },
+	});
+
+	expect(onMapPress).toHaveBeenCalledWith({ lat: 37, lng: -121 });
+});

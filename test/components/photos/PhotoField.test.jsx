@@ -1,0 +1,85 @@
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { Image } from "expo-image";
+import { Text } from "react-native";
+
+import PhotoField from "../../../src/components/photos/PhotoField";
+import { ServicesContext } from "../../../src/hooks/useServices";
+import { MAX_PHOTO_BYTES } from "../../../src/utils/photoErrors";
+import { buildPickedPhoto } from "../../factories/files";
+
+function pressButton(name) {
+	return act(async () => {
+		fireEvent.press(screen.getByRole("button", { name }));
+	});
+}
+
+async function choosePhoto({
+	onUpload = async () => {},
+	pickPhoto = async () => buildPickedPhoto(),
+} = {}) {
+	render(
+		<ServicesContext value={{ photoService: { pickPhoto } }}>
+			<PhotoField
+				label="Cover"
+				photo={null}
+				fallback={<Text>Fallback</Text>}
+				onUpload={onUpload}
+				onRemove={async () => {}}
+			/>
+		</ServicesContext>,
+	);
+	await pressButton("Choose photo");
+}
+
+test("PhotoField shows the upload's progress", async () => {
+	await choosePhoto({ onUpload: (_, onProgress) => new Promise(() => onProgress(0.4)) });
+
+	expect(screen.getByRole("progressbar")).toHaveAccessibilityValue({ now: 40 });
+});
+
+test("PhotoField keeps showing the picked photo after the upload", async () => {
+	await choosePhoto();
+
+	expect(screen.UNSAFE_getByType(Image).props.source).toEqual({ uri: buildPickedPhoto().uri });
+});
+
+test("PhotoField explains a file that is not an image", async () => {
+	await choosePhoto({ onUpload: () => Promise.reject({ code: "invalid_image" }) });
+
+	expect(screen.getByText(/isn't a photo we can use/)).toBeOnTheScreen();
+});
+
+test("PhotoField refuses an oversized photo without uploading it", async () => {
+	const onUpload = jest.fn();
+
+	await choosePhoto({
+		onUpload,
+		pickPhoto: async () => buildPickedPhoto({ sizeBytes: MAX_PHOTO_BYTES + 1 }),
+	});
+
+	expect(screen.getByText(/too large/)).toBeOnTheScreen();
+	expect(onUpload).not.toHaveBeenCalled();
+});
+
+test("PhotoField retries a failed upload with the same photo", async () => {
+	const onUpload = jest.fn().mockRejectedValueOnce({ code: "network_unreachable" });
+	await choosePhoto({ onUpload });
+
+	await pressButton("Try again");
+
+	expect(onUpload.mock.calls[1][0]).toBe(onUpload.mock.calls[0][0]);
+});
+
+test("PhotoField offers the settings if the camera permission is refused", async () => {
+	await choosePhoto({ pickPhoto: () => Promise.reject({ code: "camera_refused" }) });
+
+	expect(screen.getByRole("button", { name: "Settings" })).toBeOnTheScreen();
+});
+
+test("PhotoField renders fallback after the photo is removed", async () => {
+	await choosePhoto();
+
+	await pressButton("Remove photo");
+
+	expect(screen.getByText("Fallback")).toBeOnTheScreen();
+});

@@ -1,0 +1,33 @@
+import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
+import { fireEvent, render, screen } from "@testing-library/react-native";
+import { Platform } from "react-native";
+
+import TimePicker from "../../../src/services/adapters/TimePicker";
+
+jest.mock("@react-native-community/datetimepicker", () => ({
+	__esModule: true,
+	default: jest.fn(() => null),
+	DateTimePickerAndroid: { open: jest.fn() },
+}));
+
+/** Returns the props that the platform's picker receives. */
+function openPicker(onChange) {
+	render(<TimePicker label="Opens" valueText="" value="02:30" onChange={onChange} />);
+	if (Platform.OS === "ios") {
+		return DateTimePicker.mock.lastCall[0];
+	}
+	fireEvent.press(screen.getByRole("button", { name: "Opens" }));
+	return DateTimePickerAndroid.open.mock.lastCall[0];
+}
+
+test("TimePicker opens on value as a local time", () => {
+	expect(openPicker().value.toTimeString()).toMatch(/^02:30/);
+});
+
+test("TimePicker reports the chosen time as HH:MM", () => {
+	const onChange = jest.fn();
+
+	openPicker(onChange).onValueChange({}, new Date(2001, 0, 15, 21, 5));
+
+	expect(onChange).toHaveBeenCalledWith("21:05");
+});

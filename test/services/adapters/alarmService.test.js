@@ -1,0 +1,55 @@
+import { createAudioPlayer, setAudioModeAsync } from "expo-audio";
+import { Vibration } from "react-native";
+
+import { createAlarmService } from "../../../src/services/adapters/alarmService";
+
+jest.mock("expo-audio", () => ({ createAudioPlayer: jest.fn(), setAudioModeAsync: jest.fn() }));
+
+let player;
+
+beforeEach(() => {
+	player = { play: jest.fn(), pause: jest.fn(), remove: jest.fn(), release: jest.fn() };
+	createAudioPlayer.mockReturnValue(player);
+	setAudioModeAsync.mockResolvedValue();
+	jest.spyOn(Vibration, "vibrate").mockImplementation(() => {});
+	jest.spyOn(Vibration, "cancel").mockImplementation(() => {});
+});
+
+function flushPromises() {
+	return new Promise((resolve) => setTimeout(resolve));
+}
+
+test("startAlarm loops the sound", async () => {
+	createAlarmService().startAlarm();
+	await flushPromises();
+
+	expect(player.loop).toBe(true);
+	expect(player.play).toHaveBeenCalledTimes(1);
+});
+
+test("startAlarm repeats the vibration", () => {
+	createAlarmService().startAlarm();
+
+	expect(Vibration.vibrate).toHaveBeenLastCalledWith(expect.any(Array), true);
+});
+
+test("stopAlarm pauses and removes the player", async () => {
+	const alarmService = createAlarmService();
+	alarmService.startAlarm();
+	await flushPromises();
+
+	alarmService.stopAlarm();
+
+	expect(player.pause).toHaveBeenCalled();
+	expect(player.remove).toHaveBeenCalled();
+});
+
+test("stopAlarm prevents a sound that has not started yet", async () => {
+	const alarmService = createAlarmService();
+	alarmService.startAlarm();
+
+	alarmService.stopAlarm();
+	await flushPromises();
+
+	expect(player.play).not.toHaveBeenCalled();
+});
