@@ -12,7 +12,10 @@ export function buildSalesReport(overrides) {
 	return {
 		...totals,
 		days: [{ ...totals, date: "2027-01-04" }],
-		bestSellers: [{ name: "Tonkotsu ramen", quantity: 4, subtotalCents: 6000 }],
+		bestSellers: [
+			{ name: "Tonkotsu ramen", quantity: 3, subtotalCents: 4700 },
+			{ name: "Gyoza", quantity: 2, subtotalCents: 1300 },
+		],
 		...overrides,
 	};
 }

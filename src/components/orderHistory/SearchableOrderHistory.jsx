@@ -2,11 +2,10 @@ import { useState } from "react";
 import { StyleSheet } from "react-native";
 
 import { useThemedStyles } from "../../hooks/useThemedStyles";
+import { isPickupCode, normalizePickupCode } from "../../utils/pickupCodeInput";
 import EmptyStateView from "../ui/EmptyStateView";
 import TextField from "../ui/TextField";
 import HistoryOrderList from "./HistoryOrderList";
-
-const PICKUP_CODE_LENGTH = 4;
 
 /**
  * @param {object} props
@@ -16,8 +15,8 @@ const PICKUP_CODE_LENGTH = 4;
 export default function SearchableOrderHistory({ restaurant, initialPickupCode = "" }) {
 	const styles = useThemedStyles(createStyleSheet);
 	const [inputText, setInputText] = useState(initialPickupCode);
-	const digits = inputText.replace(/\D/g, "").slice(0, PICKUP_CODE_LENGTH);
-	const pickupCode = digits.length === PICKUP_CODE_LENGTH ? digits : undefined;
+	const digits = normalizePickupCode(inputText);
+	const pickupCode = isPickupCode(digits) ? digits : undefined;
 
 	const emptyState = pickupCode ? (
 		<EmptyStateView

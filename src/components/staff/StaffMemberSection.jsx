@@ -38,7 +38,7 @@ export default function StaffMemberSection({ restaurant, members }) {
 						key={member.userId}
 						leading={<Avatar name={member.displayName} size={40} />}
 						title={member.displayName}
-						subtitle={`${getStaffRole(member).label} · ${member.email}`}
+						subtitle={`${getStaffRole(member).label}\n${member.email}`}
 						trailing={
 							member.userId === account.id ? (
 								<Badge label="You" />

@@ -2,6 +2,8 @@ import { act, screen } from "@testing-library/react-native";
 
 import { ERROR_MESSAGES } from "../../../src/constants/errorMessages";
 import { buildPerks, buildReceivedInvitation } from "../../factories/perks";
+import { buildRestaurant } from "../../factories/restaurants";
+import { buildReceivedStaffInvitation } from "../../factories/staff";
 import { expectRoute, renderApp } from "../../support/renderApp";
 import { findButton } from "../../support/renderCheckout";
 
@@ -51,4 +53,31 @@ test("a confirmed Decline in Perks removes the invitation", async () => {
 
 	expect(await screen.findByText("Lunch, on your company")).toBeOnTheScreen();
 	expect(api.getRequests("POST /invitations/{invitation_id}/decline")).toHaveLength(1);
+});
+
+test("accepting a restaurant's invitation opens that restaurant's queue", async () => {
+	const restaurant = buildRestaurant({ name: "Early Bird" });
+	const { api, user } = await renderApp({
+		state: {
+			receivedInvitations: [buildReceivedStaffInvitation({ restaurantId: restaurant.id })],
+			merchantRestaurants: [buildRestaurant(), restaurant],
+		},
+	});
+	const acceptButton = await findButton("Accept");
+	api.state.account.role = "staff";
+
+	await user.press(acceptButton);
+
+	await expectRoute("MerchantQueue");
+	expect(await screen.findByText("Early Bird")).toBeOnTheScreen();
+});
+
+test("Perks omits a restaurant's invitation", async () => {
+	await renderApp({
+		state: { receivedInvitations: [buildReceivedStaffInvitation()] },
+		route: { name: "Perks" },
+	});
+
+	expect(await screen.findByText("Lunch, on your company")).toBeOnTheScreen();
+	expect(screen.queryByRole("button", { name: "Accept" })).not.toBeOnTheScreen();
 });

@@ -3,6 +3,7 @@ import { Linking } from "react-native";
 
 import openApiDocument from "../../../server/openapi.json";
 import { NOTIFICATION_CATEGORIES } from "../../../src/constants/notificationCategories";
+import { buildAccount } from "../../factories/account";
 import { renderApp } from "../../support/renderApp";
 import { findButton } from "../../support/renderCheckout";
 
@@ -20,6 +21,20 @@ test("NOTIFICATION_CATEGORIES covers every setting of the API", () => {
 	);
 
 	expect(NOTIFICATION_CATEGORIES.map(({ key }) => key).sort()).toEqual(expectedKeys.sort());
+});
+
+test.each([
+	["customer", 0],
+	["staff", 1],
+])("the role %s has %i switches for queue alerts", async (role, expectedCount) => {
+	await renderApp({
+		state: { account: buildAccount({ role }) },
+		route: { name: "NotificationSettings" },
+	});
+
+	expect(screen.queryAllByRole("switch", { name: /restaurant's orders/ })).toHaveLength(
+		expectedCount,
+	);
 });
 
 test("a switch saves only its own setting", async () => {
