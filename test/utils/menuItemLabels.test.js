@@ -29,3 +29,15 @@ test("listMenuItemBadges skips an unknown dietary tag", () => {
 
 	expect(listMenuItemBadges(menuItem, true)).toMatchObject([{ label: "Vegan" }]);
 });
+
+test.each([
+	[null, "Sold out"],
+	["2027-01-10T08:00:00Z", "Sold out today"],
+])(
+	"listMenuItemBadges labels an unavailable item with soldOutUntil=%j as %j",
+	(soldOutUntil, label) => {
+		const menuItem = buildMenuItem({ available: false, soldOutUntil });
+
+		expect(listMenuItemBadges(menuItem, true)).toEqual([{ label }]);
+	},
+);

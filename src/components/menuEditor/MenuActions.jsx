@@ -2,41 +2,47 @@ import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 
 import { useThemedStyles } from "../../hooks/useThemedStyles";
+import CopyMenuButton from "../menuImport/CopyMenuButton";
 import Chip from "../ui/Chip";
 
 /**
  * The owner's actions on the whole menu.
  *
  * @param {object} props
- * @param {string} props.restaurantId
+ * @param {{id: string}} props.restaurant
  * @param {number} props.categoryCount
  */
-export default function MenuActions({ restaurantId, categoryCount }) {
+export default function MenuActions({ restaurant, categoryCount }) {
+	const restaurantId = restaurant.id;
 	const navigation = useNavigation();
 	const styles = useThemedStyles(createStyleSheet);
 
 	return (
-		<View style={styles.actions}>
-			<Chip
-				role="button"
-				icon="document-text-outline"
-				label="Import a file"
-				onPress={() => navigation.navigate("MenuImport", { restaurantId })}
-			/>
-			{categoryCount > 1 && (
+		<View style={styles.container}>
+			<View style={styles.actions}>
 				<Chip
 					role="button"
-					icon="swap-vertical"
-					label="Reorder categories"
-					onPress={() => navigation.navigate("MenuSort", { restaurantId })}
+					icon="document-text-outline"
+					label="Import a file"
+					onPress={() => navigation.navigate("MenuImport", { restaurantId })}
 				/>
-			)}
+				{categoryCount > 1 && (
+					<Chip
+						role="button"
+						icon="swap-vertical"
+						label="Reorder categories"
+						onPress={() => navigation.navigate("MenuSort", { restaurantId })}
+					/>
+				)}
+			</View>
+			<CopyMenuButton restaurant={restaurant} />
 		</View>
 	);
 }
 
 function createStyleSheet({ spacing }) {
 	return StyleSheet.create({
+		container: { gap: spacing.sm },
 		actions: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.sm },
 	});
 }

@@ -7,7 +7,6 @@ import { useThemedStyles } from "../../hooks/useThemedStyles";
 import { groupByCategory } from "../../utils/menuLayout";
 import { listCategories } from "../../utils/menuOrder";
 import { searchMenu } from "../../utils/menuSearch";
-import CopyMenuButton from "../menuImport/CopyMenuButton";
 import Button from "../ui/Button";
 import EmptyStateView from "../ui/EmptyStateView";
 import TextField from "../ui/TextField";
@@ -89,10 +88,9 @@ export default function MenuEditorList({ restaurant, savedItems, refreshControl 
 				refreshControl={refreshControl}
 				ListHeaderComponent={
 					hasMenuActions ? (
-						<MenuActions restaurantId={restaurantId} categoryCount={categories.length} />
+						<MenuActions restaurant={restaurant} categoryCount={categories.length} />
 					) : null
 				}
-				ListFooterComponent={hasMenuActions ? <CopyMenuButton restaurant={restaurant} /> : null}
 				ListEmptyComponent={
 					<EmptyStateView
 						illustration="fork-and-knife-with-plate"

@@ -22,6 +22,11 @@ export default function SelectionRuleFields({ control, groupPath, optionCount })
 		minField.onChange(isRequired ? 1 : 0);
 	}
 
+	function setMin(min) {
+		minField.onChange(min);
+		maxField.onChange(Math.max(min, rule.max));
+	}
+
 	return (
 		<View>
 			<SwitchRow
@@ -34,12 +39,7 @@ export default function SelectionRuleFields({ control, groupPath, optionCount })
 				<ListRow
 					title="Choose at least"
 					trailing={
-						<Stepper
-							label="fewest choices"
-							value={rule.min}
-							max={rule.max}
-							onChange={minField.onChange}
-						/>
+						<Stepper label="fewest choices" value={rule.min} max={optionCount} onChange={setMin} />
 					}
 				/>
 			)}

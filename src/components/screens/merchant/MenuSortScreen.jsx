@@ -52,7 +52,7 @@ export default function MenuSortScreen({ route }) {
 						<Banner tone="danger" message={getErrorMessage(sortMutation.error)} />
 					)}
 					<Button
-						label="Save this order"
+						label="Save"
 						disabled={draftEntries === null}
 						isLoading={sortMutation.isPending}
 						requiresConnection
@@ -71,7 +71,7 @@ export default function MenuSortScreen({ route }) {
 				)}
 			</QueryBoundary>
 			<ConfirmDialog
-				title="Discard this order?"
+				title="Discard your changes?"
 				message="Your menu will stay as it was."
 				confirmLabel="Discard"
 				cancelLabel="Keep editing"

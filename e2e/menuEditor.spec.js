@@ -1,0 +1,62 @@
+import { createCustomer } from "./setup/accounts";
+import { getPayButton, openCheckout } from "./setup/checkout";
+import { createRestaurant } from "./setup/restaurants";
+import { listPayments } from "./setup/wallet";
+import { expect, test } from "./support/fixtures";
+import { waitForRoute } from "./support/network";
+
+test.use({ isSeeded: false });
+
+test("an item created in the editor can be ordered with its option", async ({ api, openApp }) => {
+	const { owner, restaurant } = await createRestaurant(api, { menu: [] });
+	const ownerPage = await openApp(owner, { path: "/merchant/menu" });
+	await ownerPage.getByRole("button", { name: "Add a dish" }).click();
+	await ownerPage.getByLabel("Dish name").fill("Flat white");
+	await ownerPage.getByLabel("Price").fill("4.50");
+	await ownerPage.getByLabel("Category").fill("Coffee");
+	await ownerPage.getByRole("button", { name: "Add a group of options" }).click();
+	await ownerPage.getByLabel("Group name").fill("Milk");
+	await ownerPage.getByLabel("Option 1", { exact: true }).fill("Oat");
+	await ownerPage.getByLabel("Extra charge for option 1").fill("0.50");
+	await ownerPage.getByRole("button", { name: "Save", exact: true }).click();
+	await ownerPage.getByRole("button", { name: "Edit Flat white" }).waitFor();
+
+	const customer = await createCustomer(api);
+	const page = await openApp(customer, { path: `/restaurants/${restaurant.id}` });
+	await page.getByRole("button", { name: "Flat white" }).click();
+	await page.getByRole("checkbox", { name: "Oat" }).click();
+	await page.getByRole("button", { name: "Add to cart" }).click();
+	await page.getByRole("button", { name: "View cart" }).click();
+	await getPayButton(page).click();
+
+	await expect(page.getByRole("heading", { name: "Order placed" })).toBeVisible();
+	const { items } = await customer.api.get("/orders");
+	expect(items).toMatchObject([
+		{ totalCents: 550, lines: [{ name: "Flat white", optionNames: ["Oat"] }] },
+	]);
+});
+
+test("a sold-out option refuses checkout with its own message and no authorization", async ({
+	api,
+	openApp,
+}) => {
+	const merchant = await createRestaurant(api);
+	const ownerPage = await openApp(merchant.owner, { path: "/merchant/menu" });
+	const customer = await createCustomer(api);
+	const page = await openApp(customer, { path: null });
+	await openCheckout(page, customer, merchant);
+	await getPayButton(page).waitFor();
+	const earlierPaymentCount = (await listPayments(api)).length;
+	await ownerPage.getByRole("button", { name: "Tonkotsu ramen: 4 options" }).click();
+	const stockResponse = waitForRoute(
+		ownerPage,
+		"PUT /merchant/restaurants/{id}/menu-items/{id}/stock",
+	);
+	await ownerPage.getByRole("radio", { name: "Regular: Out today" }).click();
+	await stockResponse;
+
+	await getPayButton(page).click();
+
+	await expect(page.getByText("One of your choices is sold out")).toBeVisible();
+	expect(await listPayments(api)).toHaveLength(earlierPaymentCount);
+});
