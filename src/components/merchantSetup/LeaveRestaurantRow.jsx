@@ -1,6 +1,7 @@
 import { useState } from "react";
 
 import { useAccountQuery } from "../../hooks/useAccount";
+import { useLeaveRestaurantMutation } from "../../hooks/useMerchantRestaurants";
 import ConfirmDialog from "../modals/ConfirmDialog";
 import ListRow from "../ui/ListRow";
 

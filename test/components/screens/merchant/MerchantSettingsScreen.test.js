@@ -1,7 +1,7 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
 import { buildRestaurant } from "../../../factories/restaurants";
-import { renderApp } from "../../../support/renderApp";
+import { expectRoute, renderApp } from "../../../support/renderApp";
 import { createStaffApi } from "../../../support/renderQueue";
 
 async function renderSettings(...merchantRestaurants) {
@@ -48,4 +48,17 @@ test("MerchantSettings hides the owner's settings and Sales from other staff", a
 	expect(screen.queryByText("Tax and pickup")).toBeNull();
 	expect(screen.queryByLabelText("Sales")).toBeNull();
 	expect(screen.getByText("Leave this restaurant")).toBeOnTheScreen();
+});
+
+test("MerchantSettings opens Home after staff leave their only restaurant", async () => {
+	const { api, user } = await renderSettings(buildRestaurant({ isOwner: false }));
+	api.overrideRoute("DELETE /merchant/restaurants/{restaurant_id}/staff/{user_id}", () => {
+		api.state.account.role = "customer";
+		api.state.merchantRestaurants = [];
+	});
+	await user.press(screen.getByText("Leave this restaurant"));
+
+	await user.press(await screen.findByRole("button", { name: "Leave restaurant" }));
+
+	await expectRoute("Home");
 });
