@@ -8,7 +8,6 @@ import { useDisconnectionAlert, useNewOrderAlarm } from "../hooks/useQueueAlarm"
 import { useQueueAlerts } from "../hooks/useQueueAlerts";
 import { useServices } from "../hooks/useServices";
 import { showToast } from "../stores/useToastStore";
-import { hasQueue } from "../utils/merchantStatus";
 import { navigationRef } from "./navigationRef";
 import { openQueue } from "./openQueue";
 import { useIsMerchantMode } from "./useIsMerchantMode";
@@ -17,7 +16,7 @@ import { useIsMerchantMode } from "./useIsMerchantMode";
 export default function QueueListener() {
 	const { data: restaurant } = useCurrentRestaurantQuery();
 
-	return hasQueue(restaurant) ? (
+	return restaurant && restaurant.status !== "draft" ? (
 		<RestaurantQueueListener key={restaurant.id} restaurantId={restaurant.id} />
 	) : null;
 }

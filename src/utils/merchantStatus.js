@@ -42,11 +42,6 @@ export function getMerchantStatus({ status, isOpen, unavailableReason }) {
 	return { label: "Taking orders", tone: "success", icon: "radio-button-on" };
 }
 
-/** Returns false if `restaurant` is missing or a draft, which has never had an order. */
-export function hasQueue(restaurant) {
-	return Boolean(restaurant) && restaurant.status !== "draft";
-}
-
 /** @param {{pausedUntil: string, timeZone: string}} restaurant */
 export function formatPauseMessage({ pausedUntil, timeZone }) {
 	const isMidnight = toZonedMoment(pausedUntil, timeZone).format("HH:mm") === "00:00";

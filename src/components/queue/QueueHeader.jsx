@@ -3,7 +3,6 @@ import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useThemedStyles } from "../../hooks/useThemedStyles";
-import { hasQueue } from "../../utils/merchantStatus";
 import AppText from "../ui/AppText";
 import Button from "../ui/Button";
 import IconButton from "../ui/IconButton";
@@ -26,7 +25,7 @@ export default function QueueHeader({ restaurant }) {
 				<AppText variant="overline" color="textSecondary" numberOfLines={1} style={styles.name}>
 					{restaurant?.name}
 				</AppText>
-				{hasQueue(restaurant) && (
+				{restaurant && (
 					<Button
 						label="History"
 						aria-label="Order history"
@@ -48,7 +47,7 @@ export default function QueueHeader({ restaurant }) {
 					</AppText>
 					{restaurant && <MerchantStatusBadge key={restaurant.id} restaurant={restaurant} />}
 				</View>
-				{hasQueue(restaurant) && (
+				{restaurant && (
 					<IconButton
 						icon="scan"
 						variant="filled"

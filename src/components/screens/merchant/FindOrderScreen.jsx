@@ -1,5 +1,4 @@
 import { useCurrentRestaurantQuery } from "../../../hooks/useMerchantRestaurants";
-import { hasQueue } from "../../../utils/merchantStatus";
 import NoQueueView from "../../queue/NoQueueView";
 import OrderLookup from "../../queue/OrderLookup";
 import QueryBoundary from "../../ui/QueryBoundary";
@@ -12,13 +11,7 @@ export default function FindOrderScreen() {
 	return (
 		<Screen title="Find an order">
 			<QueryBoundary query={restaurantQuery} skeleton={<Skeleton height={360} radius="hero" />}>
-				{(restaurant) =>
-					hasQueue(restaurant) ? (
-						<OrderLookup restaurant={restaurant} />
-					) : (
-						<NoQueueView restaurant={restaurant} />
-					)
-				}
+				{(restaurant) => (restaurant ? <OrderLookup restaurant={restaurant} /> : <NoQueueView />)}
 			</QueryBoundary>
 		</Screen>
 	);

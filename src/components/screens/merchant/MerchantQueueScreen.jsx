@@ -2,7 +2,6 @@ import { StyleSheet } from "react-native";
 
 import { useCurrentRestaurantQuery } from "../../../hooks/useMerchantRestaurants";
 import { useThemedStyles } from "../../../hooks/useThemedStyles";
-import { hasQueue } from "../../../utils/merchantStatus";
 import NoQueueView from "../../queue/NoQueueView";
 import QueueBoard from "../../queue/QueueBoard";
 import QueueHeader from "../../queue/QueueHeader";
@@ -19,13 +18,13 @@ export default function MerchantQueueScreen() {
 	return (
 		<Screen headerVariant="none" hasTopInset={false} isScrollable={false}>
 			<QueueHeader restaurant={restaurant} />
-			{hasQueue(restaurant) ? (
+			{restaurant ? (
 				<QueueBoard key={restaurant.id} restaurant={restaurant} />
 			) : (
 				<>
 					<OfflineBanner style={styles.offlineBanner} />
 					<QueryBoundary query={restaurantQuery} skeleton={<QueueSkeleton />}>
-						{() => <NoQueueView restaurant={restaurant} />}
+						{() => <NoQueueView />}
 					</QueryBoundary>
 				</>
 			)}

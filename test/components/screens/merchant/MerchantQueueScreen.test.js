@@ -177,7 +177,7 @@ test("a draft restaurant leads back to its setup", async () => {
 	const merchantRestaurants = [buildRestaurant({ status: "draft", isOwner: true })];
 	const { user } = await renderApp({ api: createStaffApi({ merchantRestaurants }) });
 
-	await user.press(await screen.findByRole("button", { name: "Finish setting up" }));
+	await user.press(await screen.findByRole("button", { name: "Continue setup" }));
 
 	await expectRoute("RestaurantSetup");
 });
