@@ -49,7 +49,11 @@ export function usePhotoUpload({ onUpload, onRemove }) {
 
 	async function removePhoto() {
 		setFailure(null);
-		setPendingPhoto(null);
+		// A photo whose upload failed covers the saved one, which must not be deleted with it.
+		if (pendingPhoto) {
+			setPendingPhoto(null);
+			return;
+		}
 		setIsRemoving(true);
 		try {
 			await onRemove();

@@ -83,3 +83,13 @@ test("PhotoField renders fallback after the photo is removed", async () => {
 
 	expect(screen.getByText("Fallback")).toBeOnTheScreen();
 });
+
+test("PhotoField keeps the saved photo if a photo that failed to upload is removed", async () => {
+	const onUpload = jest.fn().mockResolvedValueOnce().mockRejectedValue({ code: "timeout" });
+	await choosePhoto({ onUpload });
+	await pressButton("Choose photo");
+
+	await pressButton("Remove photo");
+
+	expect(screen.queryByText("Fallback")).toBeNull();
+});
