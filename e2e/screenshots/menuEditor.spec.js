@@ -37,7 +37,7 @@ test("menu editor, with items", async ({ api, openApp }) => {
 	await captureScreen(page, "menu-editor-reorder");
 });
 
-test("item editor", async ({ api, openApp }) => {
+test("item editor, basics", async ({ api, openApp }) => {
 	const page = await openMenu({ api, openApp });
 	await pressButton(page, "Edit Gyoza");
 	await expect(page.getByLabel("Dish name")).toHaveValue("Gyoza");
@@ -45,8 +45,11 @@ test("item editor", async ({ api, openApp }) => {
 
 	await pressButton(page, "Change the illustration");
 	await captureScreen(page, "item-editor-illustrations");
-	await closeSheet(page);
+});
 
+test("item editor, options and details", async ({ api, openApp }) => {
+	const page = await openMenu({ api, openApp });
+	await pressButton(page, "Edit Gyoza");
 	await pressButton(page, "Copy from another dish");
 	await captureScreen(page, "item-editor-copy");
 	await pressButton(page, "Size · Tonkotsu ramen");
