@@ -80,7 +80,6 @@ export default function AddressFields({ control }) {
 				<Banner message="We only found the area. Check the address and move the pin to your door." />
 			)}
 			<Card isPadded={false}>
-				<MapView markers={[marker]} onMapPress={setPosition} style={styles.map} />
 				<ListRow
 					title="Is the pin on your door?"
 					subtitle="Tap the map to move it."
@@ -94,6 +93,7 @@ export default function AddressFields({ control }) {
 						/>
 					}
 				/>
+				<MapView markers={[marker]} onMapPress={setPosition} style={styles.map} />
 			</Card>
 		</>
 	);
