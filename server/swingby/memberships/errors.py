@@ -33,6 +33,13 @@ class LastOwnerError(ConflictError):
         super().__init__(f"restaurant {restaurant_id} would have no owner")
 
 
+class RestaurantNotDraftError(ConflictError):
+    code = "restaurant_not_draft"
+
+    def __init__(self, restaurant_id: UUID) -> None:
+        super().__init__(f"restaurant {restaurant_id} has been submitted and cannot be deleted")
+
+
 class InvalidEmailsError(ValidationFailedError):
     def __init__(self, invalid_indexes: list[int]) -> None:
         reported_indexes = invalid_indexes[:MAX_REPORTED_ADDRESSES]

@@ -1,16 +1,18 @@
 """Joining and leaving a restaurant's staff, which also changes the person's role."""
 
+from collections.abc import Sequence
 from datetime import timedelta
 from uuid import UUID
 
-from sqlmodel import col, select
+from sqlmodel import col, delete, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from swingby.accounts.models import User, UserRole
 from swingby.accounts.service import grant_role, lock_users, revoke_role
+from swingby.core.approval import ApprovalStatus
 from swingby.core.context import Context
 from swingby.core.errors import NotFoundError
-from swingby.memberships.errors import AlreadyStaffError, LastOwnerError
+from swingby.memberships.errors import AlreadyStaffError, LastOwnerError, RestaurantNotDraftError
 from swingby.memberships.invitation_delivery import deliver_invitations, publish_to_invitees
 from swingby.memberships.models import Invitation
 from swingby.memberships.schemas import (
@@ -91,18 +93,35 @@ async def add_staff_member(session: AsyncSession, restaurant_id: UUID, user: Use
 
 async def remove_staff_member(session: AsyncSession, restaurant_id: UUID, user_id: UUID) -> None:
     await lock_restaurant(session, restaurant_id)
-    members = (
-        await session.exec(select(StaffMember).where(StaffMember.restaurant_id == restaurant_id))
-    ).all()
+    members = await _list_members(session, restaurant_id)
     member = next((member for member in members if member.user_id == user_id), None)
     if member is None:
         raise NotFoundError("staff member", user_id)
     if member.is_owner and sum(other.is_owner for other in members) == 1:
         raise LastOwnerError(restaurant_id)
 
-    await publish_restaurant_change(session, restaurant_id)
-    await lock_users(session, [user_id])
-    await session.delete(member)
-    if not (await session.exec(select(StaffMember).where(StaffMember.user_id == user_id))).first():
-        await revoke_role(session, user_id, UserRole.STAFF)
+    await _delete_members(session, restaurant_id, [member])
     await session.commit()
+
+
+async def delete_draft_restaurant(session: AsyncSession, restaurant_id: UUID) -> None:
+    restaurant = await lock_restaurant(session, restaurant_id)
+    if restaurant.status is not ApprovalStatus.DRAFT:
+        raise RestaurantNotDraftError(restaurant_id)
+    await _delete_members(session, restaurant_id, await _list_members(session, restaurant_id))
+    await session.exec(delete(Invitation).where(col(Invitation.restaurant_id) == restaurant_id))
+    await session.delete(restaurant)
+    await session.commit()
+
+
+async def _list_members(session: AsyncSession, restaurant_id: UUID) -> Sequence[StaffMember]:
+    return (await session.exec(select(StaffMember).where(StaffMember.restaurant_id == restaurant_id))).all()
+
+
+async def _delete_members(session: AsyncSession, restaurant_id: UUID, members: Sequence[StaffMember]) -> None:
+    await publish_restaurant_change(session, restaurant_id)
+    await lock_users(session, [member.user_id for member in members])
+    for member in members:
+        await session.delete(member)
+        if not (await session.exec(select(StaffMember).where(StaffMember.user_id == member.user_id))).first():
+            await revoke_role(session, member.user_id, UserRole.STAFF)

@@ -11,6 +11,11 @@ from swingby.restaurants.access import CurrentStaffAccess, OwnedRestaurant, get_
 router = APIRouter(prefix="/merchant/restaurants/{restaurant_id}", tags=["staff"])
 
 
+@router.delete("", status_code=204)
+async def delete_draft_restaurant(context: RequestContext, restaurant: OwnedRestaurant) -> None:
+    await restaurant_staff.delete_draft_restaurant(context.session, restaurant.id)
+
+
 @router.get("/staff")
 async def list_staff(context: RequestContext, restaurant: OwnedRestaurant) -> StaffResponse:
     return await restaurant_staff.list_staff(context.session, restaurant.id)

@@ -86,3 +86,15 @@ async def test_leaving_one_of_two_restaurants_keeps_the_staff_role(owner, restau
 
 async def test_last_owner_cannot_leave(owner, restaurant):
     assert read_error(await remove_staff_member(owner, restaurant, owner)) == (409, "last_owner")
+
+
+async def test_deleting_a_draft_makes_its_owner_a_customer_again(owner):
+    draft = await create_restaurant(owner, isDraft=True)
+
+    read_json(await owner.delete(get_merchant_path(draft)))
+
+    assert await get_role(owner) == "customer"
+
+
+async def test_submitted_restaurant_cannot_be_deleted(owner, restaurant):
+    assert read_error(await owner.delete(get_merchant_path(restaurant))) == (409, "restaurant_not_draft")
