@@ -39,17 +39,19 @@ export default function InvitationList({ invitations = [] }) {
 		}
 	}, [isStaff, joinedRestaurantId, navigation]);
 
-	function acceptInvitation(invitation) {
-		acceptMutation.mutate(invitation, {
-			onSuccess() {
-				playSuccessHaptic();
-				showToast({ tone: "success", title: `You joined ${invitation.inviterName}` });
-				if (invitation.companyId) {
-					navigation.navigate("Perks");
-				}
-			},
-			onError: showErrorToast,
-		});
+	// Joining a restaurant can unmount the list, which cancels mutate's callbacks.
+	async function acceptInvitation(invitation) {
+		try {
+			await acceptMutation.mutateAsync(invitation);
+		} catch (error) {
+			showErrorToast(error);
+			return;
+		}
+		playSuccessHaptic();
+		showToast({ tone: "success", title: `You joined ${invitation.inviterName}` });
+		if (invitation.companyId) {
+			navigation.navigate("Perks");
+		}
 	}
 
 	function confirmDecline(invitation) {

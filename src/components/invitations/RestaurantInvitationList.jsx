@@ -1,7 +1,7 @@
 import { useReceivedInvitationsQuery } from "../../hooks/useInvitations";
 import InvitationList from "./InvitationList";
 
-/** Lets new staff join their restaurant without first saving a place. */
+/** For users who don't reach Home: those without a saved place, and staff of another restaurant. */
 export default function RestaurantInvitationList() {
 	const { data: invitations } = useReceivedInvitationsQuery("restaurant");
 

@@ -3,6 +3,7 @@ import { useState } from "react";
 import { getPlaceKind, PLACE_KIND_OPTIONS } from "../../constants/placeKinds";
 import { useIsKeyboardVisible } from "../../hooks/useIsKeyboardVisible";
 import OnboardingHeader from "../auth/OnboardingHeader";
+import RestaurantInvitationList from "../invitations/RestaurantInvitationList";
 import DraftPlaceCard from "../places/DraftPlaceCard";
 import PlacePicker from "../places/PlacePicker";
 import PlaceRow from "../places/PlaceRow";
@@ -31,11 +32,14 @@ export default function PlacesSetupScreen({ navigation }) {
 			footer={hasFooter && <SavePlacesButton label="Show places nearby" places={drafts} />}
 		>
 			{!isKeyboardVisible && (
-				<OnboardingHeader
-					illustration="round-pushpin"
-					title="Find good food around you"
-					message="Add work, home or both, and we'll show you the places nearby."
-				/>
+				<>
+					<RestaurantInvitationList />
+					<OnboardingHeader
+						illustration="round-pushpin"
+						title="Find good food around you"
+						message="Add work, home or both, and we'll show you the places nearby."
+					/>
+				</>
 			)}
 			<SegmentedControl
 				label="Place"

@@ -6,6 +6,7 @@ import { buildRestaurant } from "../../factories/restaurants";
 import { buildReceivedStaffInvitation } from "../../factories/staff";
 import { expectRoute, renderApp } from "../../support/renderApp";
 import { findButton } from "../../support/renderCheckout";
+import { createStaffApi } from "../../support/renderQueue";
 
 function renderInvitation(route) {
 	return renderApp({ state: { receivedInvitations: [buildReceivedInvitation()] }, route });
@@ -70,6 +71,37 @@ test("accepting a restaurant's invitation opens that restaurant's queue", async 
 
 	await expectRoute("MerchantQueue");
 	expect(await screen.findByText("Early Bird")).toBeOnTheScreen();
+});
+
+test("accepting a restaurant's invitation without a saved place opens the queue", async () => {
+	const { api, user } = await renderApp({
+		state: { savedPlaces: [], receivedInvitations: [buildReceivedStaffInvitation()] },
+	});
+	await expectRoute("PlacesSetup");
+	const acceptButton = await findButton("Accept");
+	api.state.account.role = "staff";
+
+	await user.press(acceptButton);
+
+	await expectRoute("MerchantQueue");
+});
+
+test("accepting another restaurant's invitation in Settings shows a confirmation", async () => {
+	const restaurant = buildRestaurant({ name: "Early Bird" });
+	const invitation = buildReceivedStaffInvitation({
+		restaurantId: restaurant.id,
+		inviterName: restaurant.name,
+	});
+	const { api, user } = await renderApp({
+		api: createStaffApi({ receivedInvitations: [invitation] }),
+		route: { name: "MerchantTabs", params: { screen: "MerchantSettings" } },
+	});
+	await screen.findByText("View as a customer");
+	api.state.merchantRestaurants.push(restaurant);
+
+	await user.press(await findButton("Accept"));
+
+	expect(await screen.findByText("You joined Early Bird")).toBeOnTheScreen();
 });
 
 test("Perks omits a restaurant's invitation", async () => {

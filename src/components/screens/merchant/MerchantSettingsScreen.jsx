@@ -1,5 +1,6 @@
 import { useCurrentRestaurantQuery } from "../../../hooks/useMerchantRestaurants";
 import { getMerchantStatus } from "../../../utils/merchantStatus";
+import RestaurantInvitationList from "../../invitations/RestaurantInvitationList";
 import LeaveRestaurantRow from "../../merchantSetup/LeaveRestaurantRow";
 import OwnerSettings from "../../merchantSetup/OwnerSettings";
 import RestaurantPreviewCard from "../../merchantSetup/RestaurantPreviewCard";
@@ -18,6 +19,7 @@ export default function MerchantSettingsScreen({ navigation }) {
 
 	return (
 		<Screen key={restaurant?.id} title="Settings" overline={restaurant?.name} headerVariant="large">
+			<RestaurantInvitationList />
 			<QueryBoundary query={restaurantQuery} skeleton={<CardListSkeleton cardHeight={200} />}>
 				{() =>
 					restaurant && (
