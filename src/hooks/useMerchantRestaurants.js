@@ -9,10 +9,7 @@ import {
 	uploadRestaurantPhoto,
 } from "../services/api/merchantRestaurants";
 import { removeStaffMember } from "../services/api/staff";
-import {
-	selectRestaurant,
-	useRestaurantSelectionStore,
-} from "../stores/useRestaurantSelectionStore";
+import { useRestaurantSelectionStore } from "../stores/useRestaurantSelectionStore";
 import { accountKeys } from "./useAccount";
 import { restaurantKeys } from "./useRestaurants";
 import { useServices } from "./useServices";
@@ -43,12 +40,11 @@ export function useCurrentRestaurantQuery() {
 	});
 }
 
-/** Creates a draft and makes it the current restaurant. */
+/** Doesn't select the draft, which would silence the alarm of the user's current restaurant. */
 export function useCreateDraftRestaurantMutation() {
 	const queryClient = useQueryClient();
 	return useRestaurantMutation(async (apiClient, fields) => {
 		const restaurant = await createRestaurant(apiClient, { ...fields, isDraft: true });
-		selectRestaurant(restaurant.id);
 		// The user's role is now "staff".
 		await queryClient.invalidateQueries({ queryKey: accountKeys.all });
 		return restaurant;

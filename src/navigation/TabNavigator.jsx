@@ -14,6 +14,7 @@ const Tab = createBottomTabNavigator();
  * @property {string} title
  * @property {string} icon An Ionicons name that also has an "-outline" variant.
  * @property {string} linking The deep link's path.
+ * @property {boolean} [isLazy] If false, the screen mounts before its first focus.
  * @property {() => import("react").ComponentType} getComponent
  */
 
@@ -33,13 +34,14 @@ export default function TabNavigator({ tabs }) {
 				tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, paddingTop: spacing.xs },
 			}}
 		>
-			{tabs.map(({ name, title, icon, getComponent }) => (
+			{tabs.map(({ name, title, icon, isLazy = true, getComponent }) => (
 				<Tab.Screen
 					key={name}
 					name={name}
 					getComponent={getComponent}
 					options={{
 						title,
+						lazy: isLazy,
 						tabBarAccessibilityLabel: title,
 						tabBarIcon: ({ focused, color }) => (
 							<Ionicons name={focused ? icon : `${icon}-outline`} size={24} color={color} />

@@ -1,11 +1,10 @@
-import { Linking } from "react-native";
-
 import {
 	usePushPermissionQuery,
 	useRequestPushPermissionMutation,
 } from "../../hooks/usePushPermission";
 import { showToast } from "../../stores/useToastStore";
 import { getErrorMessage } from "../../utils/getErrorMessage";
+import { openAppSettings } from "../../utils/openAppSettings";
 import Banner from "../ui/Banner";
 
 /**
@@ -41,7 +40,7 @@ export default function QueuePushPrompt({ isQueueEmpty }) {
 				icon="notifications-off"
 				message="Notifications are blocked, so you'll miss orders while Swingby is closed."
 				actionLabel="Allow them"
-				onAction={() => Linking.openSettings()}
+				onAction={() => openAppSettings("notifications")}
 			/>
 		);
 	}

@@ -10,6 +10,8 @@ const TABS = [
 		title: "Orders",
 		icon: "receipt",
 		linking: "merchant/queue",
+		// The screen sets the badge and shows the new-order toast while another tab has the focus.
+		isLazy: false,
 		getComponent: () => require("../../components/screens/merchant/MerchantQueueScreen").default,
 	},
 	{

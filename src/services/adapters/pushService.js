@@ -9,7 +9,7 @@ const ANDROID_CHANNEL_ID = "orders";
 
 /**
  * @typedef {"undetermined" | "granted" | "refused"} PushPermission
- * @typedef {{type: string, orderId?: string, runId?: string}} PushData
+ * @typedef {{type: string, orderId?: string, runId?: string, restaurantId?: string}} PushData
  *
  * @typedef {object} PushService Each `on…` method returns a function that removes the handler.
  * @property {() => Promise<PushPermission>} getPermission

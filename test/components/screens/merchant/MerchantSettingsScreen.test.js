@@ -1,8 +1,9 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
+import { buildQueueEntry } from "../../../factories/merchantQueue";
 import { buildRestaurant } from "../../../factories/restaurants";
 import { expectRoute, renderApp } from "../../../support/renderApp";
-import { createStaffApi } from "../../../support/renderQueue";
+import { createStaffApi, publishQueue } from "../../../support/renderQueue";
 
 async function renderSettings(...merchantRestaurants) {
 	const app = await renderApp({
@@ -61,4 +62,12 @@ test("MerchantSettings opens Home after staff leave their only restaurant", asyn
 	await user.press(await screen.findByRole("button", { name: "Leave restaurant" }));
 
 	await expectRoute("Home");
+});
+
+test("MerchantSettings announces a new order although the queue was never opened", async () => {
+	const { api } = await renderSettings(buildRestaurant());
+
+	publishQueue(api, [buildQueueEntry({ pickupCode: "1111" })]);
+
+	expect(await screen.findByText("New order 1111")).toBeOnTheScreen();
 });

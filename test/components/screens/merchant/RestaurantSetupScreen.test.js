@@ -1,12 +1,13 @@
-import { screen } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
 import { setSetupProgress } from "../../../../src/stores/useSetupProgressStore";
 import { buildRestaurantFormValues } from "../../../../src/utils/restaurantForm";
 import { buildMenuItem } from "../../../factories/menus";
+import { buildQueueEntry } from "../../../factories/merchantQueue";
 import { buildRestaurant } from "../../../factories/restaurants";
 import { createInMemoryApi } from "../../../support/api/createInMemoryApi";
 import { renderApp, restartApp } from "../../../support/renderApp";
-import { createStaffApi } from "../../../support/renderQueue";
+import { createStaffApi, publishQueue } from "../../../support/renderQueue";
 
 const ROUTE = { name: "RestaurantSetup" };
 const STEP_INDEXES = { ordering: 3, menu: 6, preview: 7 };
@@ -80,4 +81,20 @@ test("RestaurantSetup reports the review of a pending restaurant", async () => {
 	await user.press(await screen.findByRole("button", { name: "Submit my restaurant" }));
 
 	expect(await screen.findByText("Kumo Noodle Bar is being reviewed")).toBeOnTheScreen();
+});
+
+test("RestaurantSetup keeps the current restaurant's alarm after creating another draft", async () => {
+	const api = createStaffApi();
+	setSetupProgress({
+		userId: api.state.account.id,
+		stepIndex: STEP_INDEXES.ordering,
+		values: buildRestaurantFormValues(buildRestaurant()),
+	});
+	const { services, user } = await renderApp({ api, route: ROUTE });
+	await user.press(await screen.findByRole("button", { name: "Continue" }));
+	await screen.findByText("Reward your regulars");
+
+	publishQueue(api, [buildQueueEntry()]);
+
+	await waitFor(() => expect(services.alarmService.startAlarm).toHaveBeenCalledTimes(1));
 });
