@@ -4,6 +4,7 @@ import { useCurrentRestaurantQuery } from "../../hooks/useMerchantRestaurants";
 import EmptyStateView from "../ui/EmptyStateView";
 import QueryBoundary from "../ui/QueryBoundary";
 import Screen from "../ui/Screen";
+import NoRestaurantView from "./NoRestaurantView";
 
 /**
  * Renders a merchant screen with the current restaurant. Until then, or without access, it renders
@@ -40,13 +41,7 @@ export default function StaffGuard({
 							onAction={() => navigation.popTo("MerchantTabs", { screen: "MerchantQueue" })}
 						/>
 					) : (
-						<EmptyStateView
-							illustration="convenience-store"
-							title="No restaurant to show"
-							message="You're not on a restaurant's staff at the moment."
-							actionLabel="Order food"
-							onAction={() => navigation.popTo("CustomerTabs")}
-						/>
+						<NoRestaurantView />
 					)
 				}
 			</QueryBoundary>

@@ -10,20 +10,21 @@ import {
 } from "../../../utils/closedDates";
 import { getErrorMessage } from "../../../utils/getErrorMessage";
 import AddClosureSheet from "../../merchantSetup/AddClosureSheet";
-import OwnedRestaurantBoundary from "../../merchantSetup/OwnedRestaurantBoundary";
+import StaffGuard from "../../staff/StaffGuard";
 import AppText from "../../ui/AppText";
 import Banner from "../../ui/Banner";
 import Button from "../../ui/Button";
 import EmptyStateView from "../../ui/EmptyStateView";
+import FormSkeleton from "../../ui/FormSkeleton";
 import ListCard from "../../ui/ListCard";
 import ListRow from "../../ui/ListRow";
 import Screen from "../../ui/Screen";
 
 export default function ClosedDatesScreen() {
 	return (
-		<OwnedRestaurantBoundary>
+		<StaffGuard isOwnerRequired title="Closed dates" skeleton={<FormSkeleton />}>
 			{(restaurant) => <ClosedDatesContent restaurant={restaurant} />}
-		</OwnedRestaurantBoundary>
+		</StaffGuard>
 	);
 }
 

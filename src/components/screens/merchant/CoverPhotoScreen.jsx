@@ -1,11 +1,12 @@
 import CoverPhotoField from "../../merchantSetup/CoverPhotoField";
-import OwnedRestaurantBoundary from "../../merchantSetup/OwnedRestaurantBoundary";
+import StaffGuard from "../../staff/StaffGuard";
 import AppText from "../../ui/AppText";
+import FormSkeleton from "../../ui/FormSkeleton";
 import Screen from "../../ui/Screen";
 
 export default function CoverPhotoScreen() {
 	return (
-		<OwnedRestaurantBoundary>
+		<StaffGuard isOwnerRequired title="Cover photo" skeleton={<FormSkeleton />}>
 			{(restaurant) => (
 				<Screen title="Cover photo">
 					<CoverPhotoField restaurant={restaurant} />
@@ -14,6 +15,6 @@ export default function CoverPhotoScreen() {
 					</AppText>
 				</Screen>
 			)}
-		</OwnedRestaurantBoundary>
+		</StaffGuard>
 	);
 }

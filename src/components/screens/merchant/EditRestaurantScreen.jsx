@@ -7,24 +7,23 @@ import { getErrorMessage } from "../../../utils/getErrorMessage";
 import { playSuccessHaptic } from "../../../utils/haptics";
 import { buildRestaurantFormValues, buildRestaurantRequest } from "../../../utils/restaurantForm";
 import { FORM_SECTIONS } from "../../merchantSetup/formSections";
-import OwnedRestaurantBoundary from "../../merchantSetup/OwnedRestaurantBoundary";
 import ConfirmDialog from "../../modals/ConfirmDialog";
+import StaffGuard from "../../staff/StaffGuard";
 import Banner from "../../ui/Banner";
 import Button from "../../ui/Button";
+import FormSkeleton from "../../ui/FormSkeleton";
 import Screen from "../../ui/Screen";
 
 /** Route params: `sectionId`, a key of FORM_SECTIONS. */
 export default function EditRestaurantScreen({ route }) {
+	const section = FORM_SECTIONS[route.params.sectionId];
+
 	return (
-		<OwnedRestaurantBoundary>
+		<StaffGuard isOwnerRequired title={section.label} skeleton={<FormSkeleton />}>
 			{(restaurant) => (
-				<SectionForm
-					key={restaurant.id}
-					restaurant={restaurant}
-					section={FORM_SECTIONS[route.params.sectionId]}
-				/>
+				<SectionForm key={restaurant.id} restaurant={restaurant} section={section} />
 			)}
-		</OwnedRestaurantBoundary>
+		</StaffGuard>
 	);
 }
 

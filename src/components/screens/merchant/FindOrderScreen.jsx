@@ -1,6 +1,6 @@
 import { useCurrentRestaurantQuery } from "../../../hooks/useMerchantRestaurants";
-import NoQueueView from "../../queue/NoQueueView";
 import OrderLookup from "../../queue/OrderLookup";
+import NoRestaurantView from "../../staff/NoRestaurantView";
 import QueryBoundary from "../../ui/QueryBoundary";
 import Screen from "../../ui/Screen";
 import Skeleton from "../../ui/Skeleton";
@@ -11,7 +11,9 @@ export default function FindOrderScreen() {
 	return (
 		<Screen title="Find an order">
 			<QueryBoundary query={restaurantQuery} skeleton={<Skeleton height={360} radius="hero" />}>
-				{(restaurant) => (restaurant ? <OrderLookup restaurant={restaurant} /> : <NoQueueView />)}
+				{(restaurant) =>
+					restaurant ? <OrderLookup restaurant={restaurant} /> : <NoRestaurantView />
+				}
 			</QueryBoundary>
 		</Screen>
 	);

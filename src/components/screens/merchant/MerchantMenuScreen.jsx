@@ -1,7 +1,7 @@
 import { useCurrentRestaurantQuery } from "../../../hooks/useMerchantRestaurants";
 import MenuEditor from "../../menuEditor/MenuEditor";
 import MenuEditorSkeleton from "../../menuEditor/MenuEditorSkeleton";
-import EmptyStateView from "../../ui/EmptyStateView";
+import NoRestaurantView from "../../staff/NoRestaurantView";
 import QueryBoundary from "../../ui/QueryBoundary";
 import Screen from "../../ui/Screen";
 
@@ -17,15 +17,7 @@ export default function MerchantMenuScreen() {
 		>
 			<QueryBoundary query={restaurantQuery} skeleton={<MenuEditorSkeleton />}>
 				{(restaurant) =>
-					restaurant ? (
-						<MenuEditor restaurant={restaurant} />
-					) : (
-						<EmptyStateView
-							illustration="convenience-store"
-							title="No menu to show"
-							message="You're not on a restaurant's staff at the moment."
-						/>
-					)
+					restaurant ? <MenuEditor restaurant={restaurant} /> : <NoRestaurantView />
 				}
 			</QueryBoundary>
 		</Screen>

@@ -2,10 +2,10 @@ import { StyleSheet } from "react-native";
 
 import { useCurrentRestaurantQuery } from "../../../hooks/useMerchantRestaurants";
 import { useThemedStyles } from "../../../hooks/useThemedStyles";
-import NoQueueView from "../../queue/NoQueueView";
 import QueueBoard from "../../queue/QueueBoard";
 import QueueHeader from "../../queue/QueueHeader";
 import QueueSkeleton from "../../queue/QueueSkeleton";
+import NoRestaurantView from "../../staff/NoRestaurantView";
 import OfflineBanner from "../../ui/OfflineBanner";
 import QueryBoundary from "../../ui/QueryBoundary";
 import Screen from "../../ui/Screen";
@@ -24,7 +24,7 @@ export default function MerchantQueueScreen() {
 				<>
 					<OfflineBanner style={styles.offlineBanner} />
 					<QueryBoundary query={restaurantQuery} skeleton={<QueueSkeleton />}>
-						{() => <NoQueueView />}
+						{() => <NoRestaurantView />}
 					</QueryBoundary>
 				</>
 			)}

@@ -2,8 +2,8 @@ import { useNavigation } from "@react-navigation/native";
 
 import EmptyStateView from "../ui/EmptyStateView";
 
-/** Replaces the queue for a user who is staff at no restaurant. */
-export default function NoQueueView() {
+/** Replaces a merchant screen's content for a user who is staff at no restaurant. */
+export default function NoRestaurantView() {
 	const navigation = useNavigation();
 
 	return (
