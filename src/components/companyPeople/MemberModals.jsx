@@ -7,11 +7,11 @@ import {
 } from "../../hooks/useCompanyMembers";
 import { getAdminStatusDialog } from "../../utils/companyMembers";
 import BottomSheet from "../modals/BottomSheet";
+import MutationDialog from "../modals/MutationDialog";
 import AppText from "../ui/AppText";
 import ListCard from "../ui/ListCard";
 import ListRow from "../ui/ListRow";
 import AssignPlanSheet from "./AssignPlanSheet";
-import MutationDialog from "./MutationDialog";
 
 /**
  * One member's action sheet, named "actions", and the modals that it leads to.

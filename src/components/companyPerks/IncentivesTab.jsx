@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 
 import { useDeleteIncentiveMutation, useIncentivesQuery } from "../../hooks/useIncentives";
-import MutationDialog from "../companyPeople/MutationDialog";
+import MutationDialog from "../modals/MutationDialog";
 import Button from "../ui/Button";
 import CardListSkeleton from "../ui/CardListSkeleton";
 import EmptyStateView from "../ui/EmptyStateView";

@@ -1,6 +1,6 @@
 import { showToast } from "../../stores/useToastStore";
-import MutationDialog from "../companyPeople/MutationDialog";
 import BottomSheet from "../modals/BottomSheet";
+import MutationDialog from "../modals/MutationDialog";
 import AppText from "../ui/AppText";
 import Banner from "../ui/Banner";
 import Button from "../ui/Button";

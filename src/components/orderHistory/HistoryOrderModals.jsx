@@ -1,8 +1,8 @@
 import { useFormatPrice } from "../../hooks/useFormatPrice";
 import { useRefundOrderMutation } from "../../hooks/useOrderHistory";
 import { describeRefund, getGrossCents, isSale } from "../../utils/orderHistory";
-import MutationDialog from "../companyPeople/MutationDialog";
 import BottomSheet from "../modals/BottomSheet";
+import MutationDialog from "../modals/MutationDialog";
 import Button from "../ui/Button";
 import HistoryOrderDetails from "./HistoryOrderDetails";
 

@@ -4,7 +4,7 @@ import { useAccountQuery } from "../../hooks/useAccount";
 import { useRemoveStaffMutation } from "../../hooks/useStaff";
 import { formatPersonCount } from "../../utils/formatCount";
 import { getStaffRole } from "../../utils/staffMessages";
-import MutationDialog from "../companyPeople/MutationDialog";
+import MutationDialog from "../modals/MutationDialog";
 import Avatar from "../ui/Avatar";
 import Badge from "../ui/Badge";
 import IconButton from "../ui/IconButton";

@@ -1,5 +1,5 @@
 import { showToast } from "../../stores/useToastStore";
-import ConfirmDialog from "../modals/ConfirmDialog";
+import ConfirmDialog from "./ConfirmDialog";
 
 /**
  * Runs a mutation once the user confirms it. Other props go to ConfirmDialog.
