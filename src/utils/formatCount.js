@@ -6,3 +6,7 @@ export function formatCount(count, singularNoun, pluralNoun = `${singularNoun}s`
 export function formatPersonCount(personCount) {
 	return formatCount(personCount, "person", "people");
 }
+
+export function formatDishCount(itemCount) {
+	return formatCount(itemCount, "dish", "dishes");
+}

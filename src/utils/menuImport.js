@@ -1,4 +1,4 @@
-import { formatCount } from "./formatCount";
+import { formatDishCount } from "./formatCount";
 import { getSpreadsheetErrorMessage } from "./getErrorMessage";
 
 /** @import * as Schema from "../services/api/schema" */
@@ -36,10 +36,6 @@ export function findMappedColumn({ columns, mapping }, fieldName) {
 
 export function formatColumnName({ header, index }) {
 	return header || `Column ${index + 1}`;
-}
-
-export function formatDishCount(itemCount) {
-	return formatCount(itemCount, "dish", "dishes");
 }
 
 /**

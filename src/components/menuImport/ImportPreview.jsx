@@ -2,11 +2,8 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useThemedStyles } from "../../hooks/useThemedStyles";
-import {
-	describeMenuRowError,
-	formatDishCount,
-	getImportErrorMessage,
-} from "../../utils/menuImport";
+import { formatDishCount } from "../../utils/formatCount";
+import { describeMenuRowError, getImportErrorMessage } from "../../utils/menuImport";
 import RowErrorList from "../imports/RowErrorList";
 import Banner from "../ui/Banner";
 import Button from "../ui/Button";

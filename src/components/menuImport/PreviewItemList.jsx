@@ -1,8 +1,8 @@
 import { FlatList, StyleSheet, View } from "react-native";
 
 import { useThemedStyles } from "../../hooks/useThemedStyles";
-import { formatCount } from "../../utils/formatCount";
-import { formatDishCount, isExistingItem } from "../../utils/menuImport";
+import { formatCount, formatDishCount } from "../../utils/formatCount";
+import { isExistingItem } from "../../utils/menuImport";
 import Banner from "../ui/Banner";
 import Divider from "../ui/Divider";
 import SectionHeader from "../ui/SectionHeader";

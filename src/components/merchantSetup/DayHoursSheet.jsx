@@ -10,9 +10,9 @@ import {
 } from "../../utils/shifts";
 import BottomSheet from "../modals/BottomSheet";
 import Button from "../ui/Button";
+import ChipMultiSelect from "../ui/ChipMultiSelect";
 import FieldError from "../ui/FieldError";
 import SegmentedControl from "../ui/SegmentedControl";
-import ChipMultiSelect from "./ChipMultiSelect";
 import ShiftList from "./ShiftList";
 
 const MODE_OPTIONS = [

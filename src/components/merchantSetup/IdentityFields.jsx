@@ -1,8 +1,8 @@
 import { useController } from "react-hook-form";
 
 import { CUISINES } from "../../constants/cuisines";
+import ChipMultiSelect from "../ui/ChipMultiSelect";
 import FormTextField from "../ui/FormTextField";
-import ChipMultiSelect from "./ChipMultiSelect";
 
 const MAX_NAME_LENGTH = 80;
 const MAX_CUISINE_COUNT = 5;

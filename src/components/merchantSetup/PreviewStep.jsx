@@ -2,7 +2,7 @@ import { useFormatPrice } from "../../hooks/useFormatPrice";
 import { useMediaUrl } from "../../hooks/useMediaUrl";
 import { useSubmitRestaurantMutation } from "../../hooks/useMerchantRestaurants";
 import { useMenuQuery } from "../../hooks/useRestaurants";
-import { formatCount } from "../../utils/formatCount";
+import { formatDishCount } from "../../utils/formatCount";
 import ListCard from "../ui/ListCard";
 import ListRow from "../ui/ListRow";
 import SectionHeader from "../ui/SectionHeader";
@@ -31,7 +31,7 @@ export default function PreviewStep({ progress, restaurant }) {
 			<RestaurantPreviewCard restaurant={restaurant} />
 			{menuItems && (
 				<>
-					<SectionHeader title="Menu" caption={formatCount(menuItems.length, "dish", "dishes")} />
+					<SectionHeader title="Menu" caption={formatDishCount(menuItems.length)} />
 					<ListCard>
 						{menuItems.slice(0, PREVIEW_ITEM_COUNT).map((menuItem) => (
 							<PreviewItemRow key={menuItem.id} menuItem={menuItem} />

@@ -1,21 +1,18 @@
 import moment from "moment";
 import { useController } from "react-hook-form";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 
 import { useNow } from "../../hooks/useNow";
-import { useThemedStyles } from "../../hooks/useThemedStyles";
 import { CUTOFF_STEP_MINUTES, MAX_CUTOFF_MINUTES, MIN_CUTOFF_MINUTES } from "../../utils/runCutoff";
 import { formatTime } from "../../utils/time";
 import AppText from "../ui/AppText";
-import Card from "../ui/Card";
-import Chip from "../ui/Chip";
-import Stepper from "../ui/Stepper";
+import PresetStepperCard from "../ui/PresetStepperCard";
 
 const PRESETS = [
-	{ minutes: 5, label: "5 min" },
-	{ minutes: 15, label: "15 min" },
-	{ minutes: 30, label: "30 min" },
-	{ minutes: 60, label: "1 hr" },
+	{ value: 5, label: "5 min" },
+	{ value: 15, label: "15 min" },
+	{ value: 30, label: "30 min" },
+	{ value: 60, label: "1 hr" },
 ];
 const CLOCK_INTERVAL_MS = 5000;
 
@@ -27,54 +24,29 @@ const CLOCK_INTERVAL_MS = 5000;
  * @param {string} [props.timeZone] Defaults to the device's.
  */
 export default function RunCutoffField({ control, timeZone }) {
-	const styles = useThemedStyles(createStyleSheet);
 	const {
 		field: { value: cutoffMinutes, onChange },
 	} = useController({ control, name: "cutoffMinutes" });
 	const cutoffAt = moment(useNow(CLOCK_INTERVAL_MS)).add(cutoffMinutes, "minutes").toDate();
 
 	return (
-		<Card style={styles.card}>
-			<View style={styles.row}>
-				<View accessible>
-					<AppText variant="overline" color="textSecondary">
-						Orders close at
-					</AppText>
-					<AppText variant="code">{formatTime(cutoffAt, timeZone)}</AppText>
-				</View>
-				<Stepper
-					label="cutoff"
-					unit="min"
-					min={MIN_CUTOFF_MINUTES}
-					max={MAX_CUTOFF_MINUTES}
-					step={CUTOFF_STEP_MINUTES}
-					value={cutoffMinutes}
-					onChange={onChange}
-				/>
+		<PresetStepperCard
+			label="cutoff"
+			unit="min"
+			min={MIN_CUTOFF_MINUTES}
+			max={MAX_CUTOFF_MINUTES}
+			step={CUTOFF_STEP_MINUTES}
+			presets={PRESETS}
+			presetsLabel="Common cutoffs"
+			value={cutoffMinutes}
+			onChange={onChange}
+		>
+			<View accessible>
+				<AppText variant="overline" color="textSecondary">
+					Orders close at
+				</AppText>
+				<AppText variant="code">{formatTime(cutoffAt, timeZone)}</AppText>
 			</View>
-			<View role="radiogroup" aria-label="Common cutoffs" style={styles.row}>
-				{PRESETS.map(({ minutes, label }) => (
-					<Chip
-						key={minutes}
-						role="radio"
-						label={label}
-						isSelected={minutes === cutoffMinutes}
-						onPress={() => onChange(minutes)}
-					/>
-				))}
-			</View>
-		</Card>
+		</PresetStepperCard>
 	);
-}
-
-function createStyleSheet({ spacing }) {
-	return StyleSheet.create({
-		card: { gap: spacing.sm, paddingBottom: spacing.md },
-		row: {
-			flexDirection: "row",
-			flexWrap: "wrap",
-			alignItems: "center",
-			justifyContent: "space-between",
-		},
-	});
 }

@@ -1,14 +1,14 @@
 import { StyleSheet, View } from "react-native";
 
 import { useThemedStyles } from "../../hooks/useThemedStyles";
-import AppText from "../ui/AppText";
-import Chip from "../ui/Chip";
-import FieldError from "../ui/FieldError";
+import AppText from "./AppText";
+import Chip from "./Chip";
+import FieldError from "./FieldError";
 
 /**
  * @param {object} props
  * @param {string} props.label
- * @param {{id: string | number, label: string}[]} props.options
+ * @param {{id: string | number, label: string, icon?: string}[]} props.options
  * @param {(string | number)[]} props.selectedIds In order of selection.
  * @param {(selectedIds: (string | number)[]) => void} props.onChange
  * @param {number} [props.maxCount]
@@ -31,6 +31,7 @@ export default function ChipMultiSelect({
 			<Chip
 				key={option.id}
 				label={option.label}
+				icon={option.icon}
 				isSelected={isSelected}
 				disabled={otherIds.length >= maxCount}
 				onPress={() => onChange(isSelected ? otherIds : [...otherIds, option.id])}
@@ -44,7 +45,9 @@ export default function ChipMultiSelect({
 				{label}
 			</AppText>
 			<FieldError message={errorMessage} />
-			<View style={styles.chips}>{options.map(renderChip)}</View>
+			<View role="group" aria-label={label} style={styles.chips}>
+				{options.map(renderChip)}
+			</View>
 		</View>
 	);
 }
