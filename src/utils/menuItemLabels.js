@@ -12,10 +12,15 @@ export function listMenuItemBadges(menuItem, isServedNow) {
 		.filter(([tag]) => menuItem.dietaryTags.includes(tag))
 		.map(([, badge]) => badge);
 	return [
-		isSoldOut(menuItem) && { label: menuItem.soldOutUntil ? "Sold out today" : "Sold out" },
+		isSoldOut(menuItem) && { label: getSoldOutLabel(menuItem) },
 		menuItem.timeWindow && { label: formatTimeWindow(menuItem.timeWindow, isServedNow) },
 		...dietaryBadges,
 	].filter(Boolean);
+}
+
+/** @param {{soldOutUntil?: string | null}} itemOrOption */
+export function getSoldOutLabel({ soldOutUntil }) {
+	return soldOutUntil ? "Sold out today" : "Sold out";
 }
 
 /** Formats ["wheat", "tree_nuts"] as "Contains wheat, tree nuts". */

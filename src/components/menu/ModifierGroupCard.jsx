@@ -2,6 +2,7 @@ import { StyleSheet, View } from "react-native";
 
 import { useFormatPrice } from "../../hooks/useFormatPrice";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
+import { getSoldOutLabel } from "../../utils/menuItemLabels";
 import {
 	formatSelectionRule,
 	isRadioGroup,
@@ -29,11 +30,11 @@ export default function ModifierGroupCard({ group, optionIds, onChange, disabled
 	// With a max of 1, a press replaces the selection, so the other options stay enabled.
 	const isAtMax = group.max > 1 && chosenOptions.length >= group.max;
 
-	function getTrailingLabel({ available, priceCents }) {
-		if (!available) {
-			return "Sold out";
+	function getTrailingLabel(option) {
+		if (!option.available) {
+			return getSoldOutLabel(option);
 		}
-		return priceCents > 0 ? `+${formatPrice(priceCents)}` : undefined;
+		return option.priceCents > 0 ? `+${formatPrice(option.priceCents)}` : undefined;
 	}
 
 	return (
