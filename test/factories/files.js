@@ -7,3 +7,7 @@ export function buildPickedFile({ name = "roster.csv", text = "email\nmaya@examp
 export function buildPickedPhoto({ sizeBytes = 2_000_000 } = {}) {
 	return { uri: "file:///cache/photo.jpg", sizeBytes, file: new File(["jpeg"], "photo.jpg") };
 }
+
+export function buildPhoto() {
+	return { thumbnailPath: "/media/thumbnail.webp", headerPath: "/media/header.webp" };
+}

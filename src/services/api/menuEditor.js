@@ -2,9 +2,6 @@
 /** @import * as Schema from "./schema" */
 /** @typedef {{id: string, restaurantId: string}} MenuItemReference */
 
-const RESTAURANT_PATH = "/merchant/restaurants/{restaurant_id}";
-const ITEM_PATH = `${RESTAURANT_PATH}/menu-items/{menu_item_id}`;
-
 /**
  * @param {ApiClient} apiClient
  * @param {string} restaurantId
@@ -12,7 +9,7 @@ const ITEM_PATH = `${RESTAURANT_PATH}/menu-items/{menu_item_id}`;
  * @returns {Promise<Schema.MenuItemResponse>}
  */
 export function createMenuItem(apiClient, restaurantId, body) {
-	return apiClient.POST(`${RESTAURANT_PATH}/menu-items`, {
+	return apiClient.POST("/merchant/restaurants/{restaurant_id}/menu-items", {
 		params: { path: { restaurant_id: restaurantId } },
 		body,
 	});
@@ -25,7 +22,10 @@ export function createMenuItem(apiClient, restaurantId, body) {
  * @returns {Promise<Schema.MenuItemResponse>}
  */
 export function updateMenuItem(apiClient, menuItem, body) {
-	return apiClient.PATCH(ITEM_PATH, { params: buildItemParams(menuItem), body });
+	return apiClient.PATCH("/merchant/restaurants/{restaurant_id}/menu-items/{menu_item_id}", {
+		params: buildItemParams(menuItem),
+		body,
+	});
 }
 
 /**
@@ -33,7 +33,9 @@ export function updateMenuItem(apiClient, menuItem, body) {
  * @param {MenuItemReference} menuItem
  */
 export function deleteMenuItem(apiClient, menuItem) {
-	return apiClient.DELETE(ITEM_PATH, { params: buildItemParams(menuItem) });
+	return apiClient.DELETE("/merchant/restaurants/{restaurant_id}/menu-items/{menu_item_id}", {
+		params: buildItemParams(menuItem),
+	});
 }
 
 /**
@@ -42,11 +44,15 @@ export function deleteMenuItem(apiClient, menuItem) {
  * @returns {Promise<Schema.MenuItemResponse>}
  */
 export function uploadMenuItemPhoto(apiClient, menuItem, { pickedFile, onProgress }) {
-	return apiClient.uploadFile("PUT", `${ITEM_PATH}/photo`, {
-		params: buildItemParams(menuItem),
-		pickedFile,
-		onProgress,
-	});
+	return apiClient.uploadFile(
+		"PUT",
+		"/merchant/restaurants/{restaurant_id}/menu-items/{menu_item_id}/photo",
+		{
+			params: buildItemParams(menuItem),
+			pickedFile,
+			onProgress,
+		},
+	);
 }
 
 /**
@@ -54,7 +60,9 @@ export function uploadMenuItemPhoto(apiClient, menuItem, { pickedFile, onProgres
  * @param {MenuItemReference} menuItem
  */
 export function deleteMenuItemPhoto(apiClient, menuItem) {
-	return apiClient.DELETE(`${ITEM_PATH}/photo`, { params: buildItemParams(menuItem) });
+	return apiClient.DELETE("/merchant/restaurants/{restaurant_id}/menu-items/{menu_item_id}/photo", {
+		params: buildItemParams(menuItem),
+	});
 }
 
 /**
@@ -64,7 +72,10 @@ export function deleteMenuItemPhoto(apiClient, menuItem) {
  * @returns {Promise<Schema.MenuItemResponse>}
  */
 export function setStockStatus(apiClient, menuItem, body) {
-	return apiClient.PUT(`${ITEM_PATH}/stock`, { params: buildItemParams(menuItem), body });
+	return apiClient.PUT("/merchant/restaurants/{restaurant_id}/menu-items/{menu_item_id}/stock", {
+		params: buildItemParams(menuItem),
+		body,
+	});
 }
 
 /**
@@ -73,7 +84,7 @@ export function setStockStatus(apiClient, menuItem, body) {
  * @param {string[]} menuItemIds
  */
 export function sortMenu(apiClient, restaurantId, menuItemIds) {
-	return apiClient.PUT(`${RESTAURANT_PATH}/menu/order`, {
+	return apiClient.PUT("/merchant/restaurants/{restaurant_id}/menu/order", {
 		params: { path: { restaurant_id: restaurantId } },
 		body: { menuItemIds },
 	});
@@ -85,7 +96,7 @@ export function sortMenu(apiClient, restaurantId, menuItemIds) {
  * @param {Schema.CategoryRename} body
  */
 export function renameCategory(apiClient, restaurantId, body) {
-	return apiClient.POST(`${RESTAURANT_PATH}/menu/category-renames`, {
+	return apiClient.POST("/merchant/restaurants/{restaurant_id}/menu/category-renames", {
 		params: { path: { restaurant_id: restaurantId } },
 		body,
 	});

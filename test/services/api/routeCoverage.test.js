@@ -5,7 +5,9 @@ import { CONTRACT_ROUTES } from "../../support/api/contract";
 import { ROUTE_HANDLERS } from "../../support/api/routeRegistry";
 
 const API_DIRECTORY = path.resolve(__dirname, "../../../src/services/api");
-const API_CALL_PATTERN = /apiClient\s*\.(GET|POST|PUT|PATCH|DELETE)\(\s*"?([^",)]+)/g;
+// Matches both apiClient.PUT(path) and apiClient.uploadFile("PUT", path).
+const API_CALL_PATTERN =
+	/apiClient\s*\.(?:uploadFile\(\s*")?(GET|POST|PUT|PATCH|DELETE)(?:\(|",)\s*"?([^",)]+)/g;
 
 function findCalledRoutes() {
 	return readdirSync(API_DIRECTORY)

@@ -1,10 +1,10 @@
+import { buildPhoto } from "../../../factories/files";
 import { buildMenuItem, buildModifierOption } from "../../../factories/menus";
 import { buildTimestamp } from "../../../factories/time";
 import { getRecordById } from "../responses";
 
 const RESTAURANT_PATH = "/merchant/restaurants/{restaurant_id}";
 const ITEM_PATH = `${RESTAURANT_PATH}/menu-items/{menu_item_id}`;
-const PHOTO = { thumbnailPath: "/media/thumbnail.webp", headerPath: "/media/header.webp" };
 
 export const routes = {
 	[`POST ${RESTAURANT_PATH}/menu-items`]: ({ state, params, body }) => {
@@ -20,7 +20,7 @@ export const routes = {
 	[`DELETE ${ITEM_PATH}`]: ({ state, params }) => {
 		state.menuItems = state.menuItems.filter(({ id }) => id !== params.menu_item_id);
 	},
-	[`PUT ${ITEM_PATH}/photo`]: (request) => Object.assign(getItem(request), { photo: PHOTO }),
+	[`PUT ${ITEM_PATH}/photo`]: (request) => Object.assign(getItem(request), { photo: buildPhoto() }),
 	[`DELETE ${ITEM_PATH}/photo`]: (request) => {
 		getItem(request).photo = null;
 	},

@@ -1,3 +1,4 @@
+import { buildPhoto } from "../../../factories/files";
 import { buildRestaurant } from "../../../factories/restaurants";
 import { createList, getRecordById } from "../responses";
 
@@ -19,4 +20,9 @@ export const routes = {
 		updateRestaurant(request, request.body),
 	"POST /merchant/restaurants/{restaurant_id}/submit": (request) =>
 		updateRestaurant(request, { status: "pending" }),
+	"PUT /merchant/restaurants/{restaurant_id}/photo": (request) =>
+		updateRestaurant(request, { photo: buildPhoto() }),
+	"DELETE /merchant/restaurants/{restaurant_id}/photo": (request) => {
+		updateRestaurant(request, { photo: null });
+	},
 };
