@@ -48,7 +48,7 @@ export default function CopyMenuSheet({ isVisible, restaurant, sourceRestaurants
 		>
 			<AppText color="textSecondary">
 				Its dishes are added to {restaurant.name}. Dishes that are on both menus take its prices,
-				options and photos. No dish is removed.
+				descriptions, options, allergens and photos. No dish is removed.
 			</AppText>
 			{copyMutation.isError && (
 				<Banner tone="danger" message={getErrorMessage(copyMutation.error)} />
