@@ -82,6 +82,7 @@ async def withdraw_staff_invitation(session: AsyncSession, restaurant_id: UUID, 
     if invitation is None or invitation.restaurant_id != restaurant_id:
         raise NotFoundError("invitation", invitation_id)
     await publish_to_invitees(session, [invitation_id])
+    await publish_restaurant_change(session, restaurant_id)
     await session.delete(invitation)
     await session.commit()
 

@@ -4,6 +4,8 @@ from typing import Protocol
 
 from swingby.menus.models import MenuItem
 
+DEFAULT_CATEGORY = "Menu"
+
 
 class NamedItem(Protocol):
     @property
@@ -14,7 +16,7 @@ class NamedItem(Protocol):
 
 
 def build_item_key(item: NamedItem) -> tuple[str, str]:
-    return (item.category or "").casefold(), item.name.casefold()
+    return (item.category or DEFAULT_CATEGORY).casefold(), item.name.casefold()
 
 
 def match_items(
@@ -23,7 +25,7 @@ def match_items(
     """Return the current item that each incoming item updates, if any.
 
     Category and name are tried first. Among the rest, a name that is unique on both sides is the same item
-    in another category.
+    if either side has no category; otherwise it may be another dish, such as a lunch and a dinner burger.
     """
     items_by_key: dict[tuple[str, str], list[MenuItem]] = {}
     for item in current_items:
@@ -42,7 +44,11 @@ def match_items(
         for item in unmatched_items
         if current_counts[name := item.name.casefold()] == incoming_counts[name] == 1
     }
-    return [
-        match or items_by_unique_name.get(item.name.casefold())
-        for item, match in zip(incoming_items, matches, strict=True)
-    ]
+
+    def match_by_name(item: NamedItem) -> MenuItem | None:
+        candidate = items_by_unique_name.get(item.name.casefold())
+        return (
+            candidate if candidate and (not item.category or candidate.category == DEFAULT_CATEGORY) else None
+        )
+
+    return [match or match_by_name(item) for item, match in zip(incoming_items, matches, strict=True)]

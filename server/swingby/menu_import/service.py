@@ -9,14 +9,13 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from swingby.core.context import Context
 from swingby.core.errors import ValidationFailedError
-from swingby.menu_import.item_matching import match_items
+from swingby.menu_import.item_matching import DEFAULT_CATEGORY, match_items
 from swingby.menu_import.menu_parsing import VARIATION_GROUP_NAME, parse_menu
 from swingby.menu_import.schemas import ColumnMapping, ImportItem, MenuImportPreview, MergeCounts
 from swingby.menus.models import MenuItem
-from swingby.menus.schemas import MAX_GROUPS_PER_ITEM, MenuItemCreate, ModifierGroupInput
+from swingby.menus.schemas import MAX_GROUPS_PER_ITEM, MenuItemCreate, ModifierGroup, ModifierGroupInput
 from swingby.menus.service import add_menu_items, apply_item_changes, change_menu, list_menu_items
 
-DEFAULT_CATEGORY = "Menu"
 # Other requests are served between batches.
 MERGE_BATCH_SIZE = 100
 
@@ -66,17 +65,33 @@ def _build_request(item: ImportItem, current_item: MenuItem | None) -> MenuItemC
     values = {name: value for name, value in item if value is not None}
     values.setdefault("category", current_item.category if current_item else DEFAULT_CATEGORY)
     if current_item:
-        replaced_names = {VARIATION_GROUP_NAME, *(group.name for group in item.modifier_groups)}
-        kept_groups = [group for group in current_item.modifier_groups if group.name not in replaced_names]
-        values["modifier_groups"] = [
-            *item.modifier_groups,
-            *map(ModifierGroupInput.model_validate, kept_groups),
-        ]
+        values["modifier_groups"] = _merge_groups(item.modifier_groups, current_item.modifier_groups)
         if len(values["modifier_groups"]) > MAX_GROUPS_PER_ITEM:
             raise ValidationFailedError(
                 f"item {item.name!r} would exceed {MAX_GROUPS_PER_ITEM} modifier groups"
             )
     return MenuItemCreate(**values)
+
+
+def _merge_groups(
+    file_groups: Sequence[ModifierGroupInput], current_groups: Sequence[ModifierGroup]
+) -> list[ModifierGroupInput]:
+    """A renamed variation group is recognized by its options; keeping it would charge a size twice."""
+    kept_groups = list(current_groups)
+    merged_groups = []
+    for file_group in file_groups:
+        match = next((group for group in kept_groups if _is_same_group(file_group, group)), None)
+        if match:
+            kept_groups.remove(match)
+        merged_groups.append(file_group.model_copy(update={"name": (match or file_group).name}))
+    kept_groups = [group for group in kept_groups if group.name != VARIATION_GROUP_NAME]
+    return [*merged_groups, *map(ModifierGroupInput.model_validate, kept_groups)]
+
+
+def _is_same_group(file_group: ModifierGroupInput, group: ModifierGroup) -> bool:
+    file_option_names = {option.name.casefold() for option in file_group.options}
+    shared_option_count = sum(option.name.casefold() in file_option_names for option in group.options)
+    return group.name == file_group.name or (group.required and shared_option_count >= 2)
 
 
 async def _merge_items(

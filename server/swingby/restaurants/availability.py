@@ -37,12 +37,13 @@ def calculate_availability(restaurant: OrderingSettings, schedule: Schedule, now
 
 
 def get_end_of_business_day(restaurant: Restaurant, now: datetime) -> datetime:
-    """Return the closing time during an opening that runs past midnight, and otherwise the next midnight."""
+    """Return the next midnight, or the closing time if the current or today's next opening runs past it."""
     time_zone = restaurant.time_zone
+    midnight = get_end_of_day(get_local_date(now, time_zone), time_zone)
     opening = find_next_opening(restaurant.schedule, now)
-    if opening and opening.start <= now and opening.end - opening.start <= ONE_DAY:
+    if opening and opening.start < midnight and opening.end - opening.start <= ONE_DAY:
         return max(opening.end, get_end_of_day(get_local_date(opening.start, time_zone), time_zone))
-    return get_end_of_day(get_local_date(now, time_zone), time_zone)
+    return midnight
 
 
 def require_taking_orders(restaurant: Restaurant, now: datetime) -> None:

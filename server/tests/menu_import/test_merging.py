@@ -62,10 +62,20 @@ async def test_import_updates_the_price_and_keeps_what_the_file_lacks(
     assert await get_menu(owner, restaurant) == [sized_item | {"priceCents": 1100}]
 
 
-async def test_import_moves_an_item_whose_category_changed(owner, restaurant, menu_item, import_file):
-    await import_file("Category,Name,Price\nSoups,Tonkotsu ramen,10\n")
+async def test_import_leaves_an_item_of_the_same_name_in_another_category(
+    owner, restaurant, menu_item, import_file
+):
+    await import_file("Category,Name,Price\nDinner,Tonkotsu ramen,15\n")
 
-    assert await get_menu(owner, restaurant) == [menu_item | {"category": "Soups"}]
+    assert [item["priceCents"] for item in await get_menu(owner, restaurant)] == [1000, 1500]
+
+
+async def test_import_replaces_a_variation_group_that_has_another_name(
+    owner, restaurant, sized_item, import_file
+):
+    await import_file("Name,Variation,Price\nChicken udon,Regular,9\nChicken udon,Large,10.50\n")
+
+    assert await get_menu(owner, restaurant) == [sized_item]
 
 
 async def test_repeated_copy_adds_each_item_once_and_in_stock(owner, restaurant, sized_item):
