@@ -82,6 +82,7 @@ export const ERROR_MESSAGES = {
 	capture_failed:
 		"The customer's payment didn't go through, so the order was rejected. Don't make it.",
 	owner_required: "Only the owner can do that.",
+	restaurant_not_draft: "This restaurant has already been submitted, so it can't be deleted.",
 	menu_full: "Your menu is full. Remove a dish to add another.",
 	invalid_image: "That file isn't a photo we can use. Choose another.",
 };

@@ -5,12 +5,20 @@ import { requestAccountDeletion } from "../services/api/account";
 import { useDeletionNoticeStore } from "../stores/useDeletionNoticeStore";
 import { usePreferencesStore } from "../stores/usePreferencesStore";
 import { useReadyAlertStore } from "../stores/useReadyAlertStore";
+import { useRestaurantSelectionStore } from "../stores/useRestaurantSelectionStore";
 import { useRunChecklistStore } from "../stores/useRunChecklistStore";
 import { useSessionStore } from "../stores/useSessionStore";
+import { useSetupProgressStore } from "../stores/useSetupProgressStore";
 import { useServices } from "./useServices";
 
 // These survive a sign-out. `useSessionLifecycle` clears the other stores.
-const DEVICE_STORES = [usePreferencesStore, useReadyAlertStore, useRunChecklistStore];
+const DEVICE_STORES = [
+	usePreferencesStore,
+	useReadyAlertStore,
+	useRestaurantSelectionStore,
+	useRunChecklistStore,
+	useSetupProgressStore,
+];
 
 /** Success ends the session and clears the device. A failure changes nothing. */
 export function useRequestAccountDeletionMutation() {

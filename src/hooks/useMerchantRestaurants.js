@@ -2,6 +2,7 @@ import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 
 import {
 	createRestaurant,
+	deleteDraftRestaurant,
 	deleteRestaurantPhoto,
 	listMerchantRestaurants,
 	submitRestaurant,
@@ -82,10 +83,23 @@ export function useDeleteRestaurantPhotoMutation(restaurantId) {
 
 /** Its variable is the signed-in user's id. */
 export function useLeaveRestaurantMutation(restaurantId) {
+	return useRestaurantRemovalMutation((apiClient, userId) =>
+		removeStaffMember(apiClient, restaurantId, userId),
+	);
+}
+
+export function useDeleteDraftRestaurantMutation(restaurantId) {
+	return useRestaurantRemovalMutation((apiClient) =>
+		deleteDraftRestaurant(apiClient, restaurantId),
+	);
+}
+
+/** Also refetches the account, whose role changes when its last restaurant is removed. */
+function useRestaurantRemovalMutation(sendRequest) {
 	const { apiClient } = useServices();
 	const queryClient = useQueryClient();
 	return useMutation({
-		mutationFn: (userId) => removeStaffMember(apiClient, restaurantId, userId),
+		mutationFn: (variables) => sendRequest(apiClient, variables),
 		onSuccess: () =>
 			Promise.all([
 				queryClient.invalidateQueries({ queryKey: accountKeys.all }),

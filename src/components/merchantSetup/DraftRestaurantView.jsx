@@ -3,6 +3,7 @@ import { useNavigation } from "@react-navigation/native";
 import EmptyStateView from "../ui/EmptyStateView";
 import ListCard from "../ui/ListCard";
 import Screen from "../ui/Screen";
+import DeleteDraftRow from "./DeleteDraftRow";
 import RestaurantSwitcher from "./RestaurantSwitcher";
 import SwitchToOrderingRow from "./SwitchToOrderingRow";
 
@@ -22,6 +23,7 @@ export default function DraftRestaurantView({ restaurant }) {
 			<RestaurantSwitcher currentRestaurantId={restaurant.id} />
 			<ListCard>
 				<SwitchToOrderingRow />
+				{restaurant.isOwner && <DeleteDraftRow restaurant={restaurant} />}
 			</ListCard>
 		</Screen>
 	);

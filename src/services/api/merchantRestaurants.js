@@ -35,6 +35,16 @@ export function updateRestaurant(apiClient, restaurantId, body) {
 /**
  * @param {ApiClient} apiClient
  * @param {string} restaurantId
+ */
+export function deleteDraftRestaurant(apiClient, restaurantId) {
+	return apiClient.DELETE("/merchant/restaurants/{restaurant_id}", {
+		params: { path: { restaurant_id: restaurantId } },
+	});
+}
+
+/**
+ * @param {ApiClient} apiClient
+ * @param {string} restaurantId
  * @returns {Promise<Schema.MerchantRestaurantResponse>}
  */
 export function submitRestaurant(apiClient, restaurantId) {

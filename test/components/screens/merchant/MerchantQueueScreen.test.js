@@ -182,6 +182,16 @@ test("a draft restaurant leads back to its setup", async () => {
 	await expectRoute("RestaurantSetup");
 });
 
+test("deleting the only draft returns its owner to ordering", async () => {
+	const merchantRestaurants = [buildRestaurant({ status: "draft", isOwner: true })];
+	const { user } = await renderApp({ api: createStaffApi({ merchantRestaurants }) });
+
+	await user.press(await screen.findByRole("button", { name: "Delete this draft" }));
+	await user.press(await screen.findByRole("button", { name: "Delete draft" }));
+
+	await expectRoute("Home");
+});
+
 test("the push permission is requested only by Turn on", async () => {
 	const { services, user } = await renderApp({
 		api: createStaffApi(),

@@ -18,6 +18,14 @@ export const routes = {
 	},
 	"PATCH /merchant/restaurants/{restaurant_id}": (request) =>
 		updateRestaurant(request, request.body),
+	"DELETE /merchant/restaurants/{restaurant_id}": ({ state, params }) => {
+		state.merchantRestaurants = state.merchantRestaurants.filter(
+			({ id }) => id !== params.restaurant_id,
+		);
+		if (state.merchantRestaurants.length === 0) {
+			state.account.role = "customer";
+		}
+	},
 	"POST /merchant/restaurants/{restaurant_id}/submit": (request) =>
 		updateRestaurant(request, { status: "pending" }),
 	"PUT /merchant/restaurants/{restaurant_id}/photo": (request) =>
