@@ -5,6 +5,7 @@ from pydantic_settings import SettingsConfigDict
 from swingby.core.settings import DatabaseEnvironment, DatabaseUrl, Settings
 
 SERVER_DIRECTORY = Path(__file__).resolve().parent.parent
+DEV_SECRET_KEY = "development-only-secret-key-0123456789"
 
 
 class DevEnvironment(DatabaseEnvironment):
@@ -18,7 +19,7 @@ class DevEnvironment(DatabaseEnvironment):
 def build_dev_settings(database_url: str, media_directory: Path) -> Settings:
     return Settings(
         database_url=database_url,
-        secret_key="development-only-secret-key-0123456789",
+        secret_key=DEV_SECRET_KEY,
         media_directory=media_directory,
         currency="USD",
         requires_operator_approval=False,

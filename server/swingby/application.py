@@ -12,6 +12,8 @@ from swingby.core.context import Runtime
 from swingby.core.database import Database
 from swingby.core.error_handlers import add_error_handlers
 from swingby.core.health import router as health_router
+from swingby.core.load_shedding import LoadSheddingMiddleware
+from swingby.core.request_logging import RequestLoggingMiddleware
 from swingby.core.schemas import ErrorResponse
 from swingby.core.settings import Settings
 from swingby.discovery.router import router as discovery_router
@@ -83,6 +85,7 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
         lifespan=manage_lifespan,
         responses={"default": {"model": ErrorResponse, "description": "An error."}},
         generate_unique_id_function=lambda route: route.name,
+        telemetry={"tracing": False, "metrics": False, "logs": False, "operation_spans": False},
         separate_input_output_schemas=False,
         # Both pages load their scripts from a third party.
         docs_url=None,
@@ -91,6 +94,8 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     app.state.runtime = runtime
     app.state.event_hub = event_hub
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(LoadSheddingMiddleware)
+    app.add_middleware(RequestLoggingMiddleware)
     add_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)

@@ -1,14 +1,18 @@
 """The production entry point: uvicorn swingby.main:app"""
 
+import gc
+
 from swingby.adapters.gorush_push_service import GorushPushService
 from swingby.adapters.http_card_vault import HttpCardVault
 from swingby.adapters.interfaces import Adapters
 from swingby.adapters.smtp_mailer import SmtpMailer
 from swingby.adapters.system_clock import SystemClock
 from swingby.application import create_app
+from swingby.core.request_logging import configure_logging
 from swingby.core.settings import ProductionEnvironment, Settings, load_environment
 
 environment = load_environment(ProductionEnvironment)
+configure_logging()
 
 app = create_app(
     Settings(
@@ -26,3 +30,6 @@ app = create_app(
         clock=SystemClock(),
     ),
 )
+
+# What start-up created lives as long as the process, so garbage collections need not scan it.
+gc.freeze()

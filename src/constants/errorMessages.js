@@ -6,6 +6,7 @@ export const ERROR_MESSAGES = {
 	network_unreachable: "We can't reach Swingby. Check your connection and try again.",
 	timeout: "This is taking longer than it should. Please try again.",
 	database_unavailable: "Swingby is busy right now. Try again in a moment.",
+	server_overloaded: "Swingby is busy right now. Try again in a moment.",
 	rate_limited: "Too many tries. Wait a few minutes and try again.",
 	payload_too_large: "That's too large to send.",
 	validation_failed: "Some of those details don't look right. Check them and try again.",

@@ -8,13 +8,15 @@ from fastapi import Depends
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from sqlmodel import bindparam, select
 
+from swingby.accounts.errors import SessionEndedError
 from swingby.accounts.models import AuthSession, User
 from swingby.core.context import Context, RequestContext
 from swingby.core.errors import UnauthenticatedError
+from swingby.core.rows import fetch_rows
 
 TOKEN_ALGORITHM = "HS256"
 
-# Built once, because it runs on every request.
+_SELECT_SESSION = select(1).where(AuthSession.id == bindparam("auth_session_id"))
 _SELECT_SESSION_USER = select(User).join(AuthSession).where(AuthSession.id == bindparam("auth_session_id"))
 
 BearerCredentials = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))]
@@ -32,8 +34,8 @@ def _load_key(secret_key: str) -> jwt.Key:
 
 
 def encode_token(secret_key: str, auth_session: AuthSession) -> str:
-    claims = {"sub": str(auth_session.user_id), "sid": str(auth_session.id)}
-    return jwt.encode(claims, _load_key(secret_key), TOKEN_ALGORITHM)
+    claims = {"sub": auth_session.user_id.hex, "sid": auth_session.id.hex}
+    return jwt.encode(claims, _load_key(secret_key), TOKEN_ALGORITHM, headers={"typ": None})
 
 
 def decode_token(secret_key: str, token: str) -> TokenClaims:
@@ -50,7 +52,7 @@ async def get_session_user(context: Context, claims: TokenClaims) -> User:
     )
     user = result.first()
     if user is None:
-        raise UnauthenticatedError("the session of the bearer token has ended")
+        raise SessionEndedError
     return user
 
 
@@ -65,8 +67,10 @@ async def get_current_user(context: RequestContext, credentials: BearerCredentia
 
 
 async def get_current_claims(context: RequestContext, credentials: BearerCredentials) -> TokenClaims:
+    """Authenticate without loading the user, for routes that need only their id."""
     claims = _decode_credentials(context, credentials)
-    await get_session_user(context, claims)
+    if not await fetch_rows(context.session, _SELECT_SESSION, {"auth_session_id": claims.auth_session_id}):
+        raise SessionEndedError
     return claims
 
 

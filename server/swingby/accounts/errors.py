@@ -9,6 +9,11 @@ class InvalidCodeError(UnauthenticatedError):
         super().__init__("code is wrong, expired or already used")
 
 
+class SessionEndedError(UnauthenticatedError):
+    def __init__(self) -> None:
+        super().__init__("the session of the bearer token has ended")
+
+
 class RoleConflictError(ConflictError):
     code = "role_conflict"
 

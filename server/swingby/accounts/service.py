@@ -1,18 +1,17 @@
 from collections.abc import Iterable, Sequence
 from uuid import UUID
 
-from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from swingby.accounts.errors import AccountDeletionPendingError, RoleConflictError
 from swingby.accounts.models import User, UserRole
 from swingby.core.events import EventType, publish_event
-from swingby.core.locking import lock_rows
+from swingby.core.locking import lock_by_ids
 
 
 async def lock_users(session: AsyncSession, user_ids: Iterable[UUID | None]) -> Sequence[User]:
     """Lock the rows that guard each user's role, cards and balances."""
-    return await lock_rows(session, select(User).where(col(User.id).in_(user_ids)).order_by(col(User.id)))
+    return await lock_by_ids(session, User, user_ids)
 
 
 async def lock_acting_user(session: AsyncSession, user: User) -> None:

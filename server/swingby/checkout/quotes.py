@@ -26,7 +26,6 @@ class Quote:
     lines: list[OrderLine]
     amounts: OrderAmounts
     pickup_times: PickupTimes
-    rewards_available: int
     funding: Funding | None
 
 
@@ -48,16 +47,17 @@ async def build_quote(
     lines = build_order_lines(
         cart.lines, items_by_id, pickup_times.promised_at.astimezone(restaurant.zone_info)
     )
-    rewards_available = await get_reward_count(context.session, user.id, restaurant.id)
     funding = await find_funding(context, user.id, restaurant.id)
-    uses_reward = cart.use_stamp_reward and rewards_available > 0
+    uses_reward = (
+        cart.use_stamp_reward and await get_reward_count(context.session, user.id, restaurant.id) > 0
+    )
     amounts = calculate_amounts(
         lines,
         restaurant.tax_rate_percent,
         usable_credit_cents=funding.usable_cents if funding else 0,
         reward_value_cents=restaurant.reward_value_cents if uses_reward else 0,
     )
-    return Quote(lines, amounts, pickup_times, rewards_available, funding)
+    return Quote(lines, amounts, pickup_times, funding)
 
 
 async def quote_cart(context: Context, user: User, cart: QuoteRequest) -> QuoteResponse:
@@ -73,7 +73,7 @@ async def quote_cart(context: Context, user: User, cart: QuoteRequest) -> QuoteR
         **dict(quote.amounts),
         lines=quote.lines,
         promised_at=quote.pickup_times.promised_at,
-        rewards_available=quote.rewards_available,
+        rewards_available=await get_reward_count(context.session, user.id, restaurant.id),
         perk=describe_funding(quote.funding) if quote.funding else None,
     )
 

@@ -11,7 +11,6 @@ from swingby.orders.schemas import OrderResponse, OrderState
 from swingby.orders.service import lock_order
 from swingby.payments.attempts import authorize_attempt
 from swingby.payments.models import PaymentAttempt
-from swingby.restaurants.models import Restaurant
 from swingby.runs.access import lock_run
 from swingby.runs.errors import RunClosedError
 from swingby.runs.schemas import RunState
@@ -19,14 +18,12 @@ from swingby.runs.schemas import RunState
 
 async def place_order(context: Context, user: User, request: OrderCreate) -> OrderResponse:
     """Reserve, authorize, confirm. No lock or connection is held while the vault is called."""
-    reservation = await reserve_order(context, user, request)
-    order = reservation.order
-    restaurant = await context.session.get_one(Restaurant, order.restaurant_id)
+    order, restaurant, payment = await reserve_order(context, user, request)
     await context.session.commit()
 
-    if reservation.attempt:
-        payment_intent_id = await authorize_attempt(context, reservation.attempt)
-        await _confirm_attempt(context, order, reservation.attempt, payment_intent_id)
+    if payment:
+        payment_intent_id = await authorize_attempt(context, payment.attempt, payment.payment_method)
+        await _confirm_attempt(context, order, payment.attempt, payment_intent_id)
     return build_order_response(order, restaurant, context.now)
 
 

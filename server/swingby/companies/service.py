@@ -10,7 +10,7 @@ from swingby.companies.models import Company, CompanyMember
 from swingby.core.approval import ApprovalStatus
 from swingby.core.errors import NotFoundError
 from swingby.core.events import EventType, publish_event
-from swingby.core.locking import lock_rows
+from swingby.core.locking import lock_by_ids
 from swingby.core.sql import build_any_condition
 
 
@@ -21,7 +21,7 @@ def require_approved(company: Company) -> None:
 
 async def lock_company(session: AsyncSession, company_id: UUID) -> Company:
     """Lock the row that guards the company's members and invitations."""
-    companies = await lock_rows(session, select(Company).where(Company.id == company_id))
+    companies = await lock_by_ids(session, Company, [company_id])
     if not companies:
         raise NotFoundError("company", company_id)
     return companies[0]

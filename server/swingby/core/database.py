@@ -1,4 +1,5 @@
-from sqlalchemy import URL, make_url
+from sqlalchemy import URL, event, make_url
+from sqlalchemy.engine.interfaces import DBAPIConnection
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -12,7 +13,7 @@ def build_driver_url(database_url: str) -> URL:
 
 
 def _create_engine(database_url: str, isolation_level: str) -> AsyncEngine:
-    return create_async_engine(
+    engine = create_async_engine(
         build_driver_url(database_url),
         isolation_level=isolation_level,
         pool_size=POOL_SIZE,
@@ -22,6 +23,14 @@ def _create_engine(database_url: str, isolation_level: str) -> AsyncEngine:
         # Bound parameters hold personal data, and exception text reaches the log.
         hide_parameters=True,
     )
+    event.listen(engine.sync_engine, "connect", _configure_connection)
+    return engine
+
+
+def _configure_connection(connection: DBAPIConnection, _record: object) -> None:
+    # JSON built in SQL has times in the session's zone. JIT compilation takes longer than any query here.
+    connection.cursor().execute("SET timezone = 'UTC'; SET jit = off")
+    connection.commit()
 
 
 class Database:

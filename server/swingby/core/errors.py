@@ -68,3 +68,11 @@ class ServiceUnavailableError(ApiError):
 
 class DatabaseUnavailableError(ServiceUnavailableError):
     code = "database_unavailable"
+
+
+class ServerOverloadedError(ServiceUnavailableError):
+    code = "server_overloaded"
+
+    def __init__(self, max_request_count: int) -> None:
+        super().__init__(f"this process is already handling {max_request_count} requests")
+        self.headers["Retry-After"] = "1"

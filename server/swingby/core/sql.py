@@ -1,11 +1,13 @@
 from collections.abc import Iterable
 from typing import TypeVar
 
-from sqlalchemy import ColumnElement, any_, literal, or_
+from sqlalchemy import ColumnElement, DateTime, any_, bindparam, literal, or_
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped
 
 ValueT = TypeVar("ValueT")
+
+NOW_PARAMETER = bindparam("now", type_=DateTime(timezone=True))
 
 
 def build_any_condition(column: Mapped[ValueT], values: Iterable[ValueT]) -> ColumnElement[bool]:

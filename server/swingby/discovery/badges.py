@@ -1,13 +1,14 @@
 """The SQL behind RestaurantBadges, shared by the search and the single restaurant."""
 
 from datetime import datetime, timedelta
+from uuid import UUID
 
 from sqlalchemy import Uuid, bindparam, exists, func, select
 from sqlmodel import col
 
-from swingby.accounts.models import User
 from swingby.companies.models import Company, CompanyMember
 from swingby.core.approval import ApprovalStatus
+from swingby.core.sql import NOW_PARAMETER
 from swingby.discovery.models import Favorite
 from swingby.perks.incentives import select_bonus_percent
 from swingby.restaurants.models import Restaurant
@@ -26,7 +27,7 @@ _OWN_COMPANY_ID = (
 )
 
 BADGE_COLUMNS = (
-    select_bonus_percent(_OWN_COMPANY_ID, col(Restaurant.id), bindparam("now")).label("bonus_percent"),
+    select_bonus_percent(_OWN_COMPANY_ID, col(Restaurant.id), NOW_PARAMETER).label("bonus_percent"),
     (col(Restaurant.created_at) > bindparam("new_since")).label("is_new"),
     exists().where(_IS_OWN_FAVORITE).label("is_favorite"),
     *(
@@ -38,5 +39,5 @@ BADGE_COLUMNS = (
 )
 
 
-def build_badge_parameters(user: User, now: datetime) -> dict[str, object]:
-    return {"user_id": user.id, "now": now, "new_since": now - NEW_RESTAURANT_DURATION}
+def build_badge_parameters(user_id: UUID, now: datetime) -> dict[str, object]:
+    return {"user_id": user_id, "now": now, "new_since": now - NEW_RESTAURANT_DURATION}

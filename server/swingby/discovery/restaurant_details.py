@@ -18,7 +18,7 @@ _SELECT_BADGES = select(*BADGE_COLUMNS).where(col(Restaurant.id) == bindparam("r
 
 async def get_restaurant_details(context: Context, user: User, restaurant_id: UUID) -> RestaurantResponse:
     restaurant = await get_visible_restaurant(context, user, restaurant_id)
-    parameters = build_badge_parameters(user, context.now) | {"restaurant_id": restaurant_id}
+    parameters = build_badge_parameters(user.id, context.now) | {"restaurant_id": restaurant_id}
     [badges] = await fetch_rows(context.session, _SELECT_BADGES, parameters)
     return RestaurantResponse(
         **RestaurantSummary.read_fields(restaurant),

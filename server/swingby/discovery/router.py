@@ -3,7 +3,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query
 
-from swingby.accounts.authentication import CurrentUser
+from swingby.accounts.authentication import CurrentClaims, CurrentUser
 from swingby.core.context import RequestContext
 from swingby.core.pagination import Page
 from swingby.discovery import favorites, popular_items, search
@@ -21,10 +21,10 @@ router = APIRouter(prefix="/restaurants", tags=["discovery"])
 
 @router.get("")
 async def search_restaurants(
-    context: RequestContext, user: CurrentUser, query: Annotated[RestaurantSearchQuery, Query()]
+    context: RequestContext, claims: CurrentClaims, query: Annotated[RestaurantSearchQuery, Query()]
 ) -> Page[RestaurantListItem]:
     """List approved restaurants within radius of (lat, lng), nearest first."""
-    return await search.search_restaurants(context, user, query)
+    return await search.search_restaurants(context, claims.user_id, query)
 
 
 @router.get("/{restaurant_id}")

@@ -1,14 +1,13 @@
-from collections.abc import Sequence
 from datetime import datetime
 from typing import NamedTuple
 from uuid import UUID
 
 from pydantic import FiniteFloat, TypeAdapter
 
-from swingby.accounts.models import User
+from swingby.core.approval import ApprovalStatus
 from swingby.core.context import Context
 from swingby.core.pagination import Page, build_page, decode_cursor
-from swingby.core.rows import AnyRow, fetch_rows
+from swingby.core.rows import fetch_rows
 from swingby.discovery.badges import build_badge_parameters
 from swingby.discovery.schemas import RestaurantListItem, RestaurantSearchQuery
 from swingby.discovery.search_statement import SearchFilters, TextMode, build_search_statement
@@ -16,7 +15,7 @@ from swingby.discovery.text_patterns import build_like_pattern, build_typo_patte
 from swingby.restaurants.availability import calculate_availability
 from swingby.restaurants.opening_hours import parse_schedule
 from swingby.restaurants.position import calculate_position
-from swingby.restaurants.schemas import Availability
+from swingby.restaurants.schemas import UnavailableReason
 
 # Opening hours are evaluated in Python, so openNow reads further rows in batches until the page is full.
 OPEN_NOW_BATCH_SIZE = 250
@@ -28,16 +27,26 @@ class SearchCursor(NamedTuple):
     last_id: UUID = UUID(int=0)
 
 
-class SearchMatch(NamedTuple):
-    row: AnyRow
-    availability: Availability
+class SearchRow(RestaurantListItem):
+    """A list item plus what its availability and the cursor derive from, which the response leaves out."""
+
+    status: ApprovalStatus
+    paused_until: datetime | None
+    hours_json: str
+    closed_dates_json: str
+    distance: float
+    is_open: bool = False
+    unavailable_reason: UnavailableReason | None = None
+    closes_at: datetime | None = None
+    opens_at: datetime | None = None
 
 
+_ROWS_ADAPTER = TypeAdapter(list[SearchRow])
 _CURSOR_ADAPTER = TypeAdapter(SearchCursor)
 
 
 async def search_restaurants(
-    context: Context, user: User, query: RestaurantSearchQuery
+    context: Context, user_id: UUID, query: RestaurantSearchQuery
 ) -> Page[RestaurantListItem]:
     """Search nearest first. Typos are considered only if nothing matches query.q as typed."""
     if query.q and not split_terms(query.q):
@@ -46,32 +55,30 @@ async def search_restaurants(
     cursor = SearchCursor(TextMode.EXACT if query.q else TextMode.NONE)
     if query.cursor:
         cursor = decode_cursor(query.cursor, _CURSOR_ADAPTER)
-    matches = await _find_matches(context, user, query, cursor)
+    matches = await _find_matches(context, user_id, query, cursor)
     if query.q and not query.cursor and not matches:
         cursor = SearchCursor(TextMode.TYPO)
-        matches = await _find_matches(context, user, query, cursor)
+        matches = await _find_matches(context, user_id, query, cursor)
 
     return build_page(
         matches,
         query,
-        get_sort_key=lambda match: SearchCursor(cursor.text_mode, match.row.distance, match.row.id),
-        build_item=lambda match: RestaurantListItem(
-            **match.row._asdict(), **dict(match.availability), distance_meters=round(match.row.distance)
-        ),
+        get_sort_key=lambda match: SearchCursor(cursor.text_mode, match.distance, match.id),
+        build_item=lambda match: match,
     )
 
 
 async def _find_matches(
-    context: Context, user: User, query: RestaurantSearchQuery, cursor: SearchCursor
-) -> list[SearchMatch]:
+    context: Context, user_id: UUID, query: RestaurantSearchQuery, cursor: SearchCursor
+) -> list[SearchRow]:
     """Return more than query.limit matches after cursor, or all of them if there are fewer."""
     now = context.now
-    matches: list[SearchMatch] = []
+    matches: list[SearchRow] = []
     row_limit = query.limit + 1
     while True:
-        rows = await _fetch_batch(context, user, query, cursor, row_limit)
-        batch = (_evaluate_row(row, now) for row in rows)
-        matches += (match for match in batch if match.availability.is_open or not query.open_now)
+        rows = await _fetch_batch(context, user_id, query, cursor, row_limit)
+        batch = (_add_availability(row, now) for row in rows)
+        matches += (match for match in batch if match.is_open or not query.open_now)
         if len(matches) > query.limit or len(rows) < row_limit:
             return matches
         cursor = SearchCursor(cursor.text_mode, rows[-1].distance, rows[-1].id)
@@ -79,8 +86,8 @@ async def _find_matches(
 
 
 async def _fetch_batch(
-    context: Context, user: User, query: RestaurantSearchQuery, cursor: SearchCursor, row_limit: int
-) -> Sequence[AnyRow]:
+    context: Context, user_id: UUID, query: RestaurantSearchQuery, cursor: SearchCursor, row_limit: int
+) -> list[SearchRow]:
     filters = SearchFilters(
         cursor.text_mode,
         has_cuisine=bool(query.cuisine),
@@ -90,7 +97,7 @@ async def _fetch_batch(
     build_pattern = build_typo_pattern if cursor.text_mode is TextMode.TYPO else build_like_pattern
     parameters = {
         **calculate_position(query.lat, query.lng),
-        **build_badge_parameters(user, context.now),
+        **build_badge_parameters(user_id, context.now),
         "radius": query.radius,
         "cuisine": query.cuisine,
         "patterns": [build_pattern(term) for term in split_terms(query.q)],
@@ -98,9 +105,11 @@ async def _fetch_batch(
         "last_id": cursor.last_id,
         "row_limit": row_limit,
     }
-    return await fetch_rows(context.session, build_search_statement(filters), parameters)
+    [(rows_json,)] = await fetch_rows(context.session, build_search_statement(filters), parameters)
+    return _ROWS_ADAPTER.validate_json(rows_json)
 
 
-def _evaluate_row(row: AnyRow, now: datetime) -> SearchMatch:
+def _add_availability(row: SearchRow, now: datetime) -> SearchRow:
     schedule = parse_schedule(row.hours_json, row.time_zone, row.closed_dates_json)
-    return SearchMatch(row, calculate_availability(row, schedule, now))
+    vars(row).update(vars(calculate_availability(row, schedule, now)))
+    return row

@@ -19,12 +19,13 @@ from sqlalchemy import (
     true,
     tuple_,
 )
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.dialects.postgresql import ARRAY, aggregate_order_by
 from sqlmodel import col
 
-from swingby.core.rows import AnySelect
+from swingby.core.rows import AnySelect, build_json_object
 from swingby.discovery.badges import BADGE_COLUMNS
 from swingby.discovery.models import Favorite
+from swingby.discovery.schemas import MatchingMenuItem
 from swingby.menus.models import MenuItem
 from swingby.restaurants.models import IS_LISTED, MENU_SEARCH_TEXT, Restaurant
 from swingby.restaurants.position import POSITION_COLUMNS
@@ -53,21 +54,23 @@ class SearchFilters:
 
 @cache
 def build_search_statement(filters: SearchFilters) -> AnySelect:
-    """Select plain rows, because loading 30 ORM instances would double the cost of the request."""
+    """Select the page as the JSON text of a list of SearchRow."""
     page = _build_page_subquery(filters)
-    return (
-        select(
-            *(getattr(Restaurant, name) for name in RestaurantSummary.model_fields),
-            *BADGE_COLUMNS,
-            col(Restaurant.status),
-            col(Restaurant.paused_until),
-            cast(Restaurant.hours, Text).label("hours_json"),
-            cast(Restaurant.closed_dates, Text).label("closed_dates_json"),
-            page.c.distance,
-            page.c.matching_item,
-        )
-        .join(page, page.c.id == Restaurant.id)
-        .order_by(page.c.distance, page.c.id)
+    row = build_json_object(
+        RestaurantSummary,
+        Restaurant,
+        *BADGE_COLUMNS,
+        col(Restaurant.status).label("status"),
+        col(Restaurant.paused_until).label("paused_until"),
+        cast(Restaurant.hours, Text).label("hours_json"),
+        cast(Restaurant.closed_dates, Text).label("closed_dates_json"),
+        page.c.distance.label("distance"),
+        func.round(page.c.distance).label("distance_meters"),
+        page.c.matching_item.label("matching_item"),
+    )
+    rows = func.json_agg(aggregate_order_by(row, page.c.distance, page.c.id))
+    return select(func.coalesce(cast(rows, Text), "[]")).join_from(
+        Restaurant, page, page.c.id == Restaurant.id
     )
 
 
@@ -107,39 +110,33 @@ def _select_nearest_first(filters: SearchFilters) -> AnySelect:
 
 def _filter_by_name_or_menu_item(nearest_first: AnySelect) -> AnySelect:
     """Keep the restaurants where every pattern matches the name and cuisines plus at most one menu item."""
-    candidates = (
-        nearest_first.add_columns(col(Restaurant.search_text))
-        .where((col(Restaurant.search_text) + MENU_SEARCH_TEXT).like(_ALL_PATTERNS))
-        # OFFSET makes the planner sort first, so that menu items are read only until the page is full.
+    # Each OFFSET keeps the planner from merging a subquery, so rows are read only until the page is full.
+    candidates = nearest_first.offset(0).subquery()
+    restaurant = (
+        select(col(Restaurant.id), col(Restaurant.search_text))
+        .where(
+            col(Restaurant.id) == candidates.c.id,
+            (col(Restaurant.search_text) + MENU_SEARCH_TEXT).like(_ALL_PATTERNS),
+        )
         .offset(0)
-        .subquery()
+        .lateral()
     )
-    name_matches: ColumnElement[bool] = candidates.c.search_text.like(_ALL_PATTERNS)
+    name_matches: ColumnElement[bool] = restaurant.c.search_text.like(_ALL_PATTERNS)
     item_matches = col(MenuItem.search_text).like(_ALL_PATTERNS)
-    both_match_together = ~name_matches & (candidates.c.search_text + MenuItem.search_text).like(
+    both_match_together = ~name_matches & (restaurant.c.search_text + MenuItem.search_text).like(
         _ALL_PATTERNS
     )
     matching_item = (
-        select(
-            func.json_build_object(
-                "id",
-                MenuItem.id,
-                "name",
-                MenuItem.name,
-                "price_cents",
-                MenuItem.price_cents,
-                "available",
-                MenuItem.available,
-            ).label("json")
-        )
-        .where(col(MenuItem.restaurant_id) == candidates.c.id, item_matches | both_match_together)
+        select(build_json_object(MatchingMenuItem, MenuItem).label("json"))
+        .where(col(MenuItem.restaurant_id) == restaurant.c.id, item_matches | both_match_together)
         .order_by(col(MenuItem.available).desc(), col(MenuItem.sort_index))
         .limit(1)
         .lateral()
     )
     return (
         select(candidates.c.id, candidates.c.distance, matching_item.c.json.label("matching_item"))
-        .outerjoin_from(candidates, matching_item, true())
+        .join_from(candidates, restaurant, true())
+        .outerjoin(matching_item, true())
         .where(name_matches | matching_item.c.json.is_not(None))
         .order_by(candidates.c.distance, candidates.c.id)
     )

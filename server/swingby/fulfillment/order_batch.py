@@ -2,11 +2,9 @@ from collections.abc import AsyncIterator, Sequence
 from contextlib import asynccontextmanager
 from dataclasses import dataclass
 
-from sqlmodel import col, select
-
 from swingby.accounts.service import lock_users
 from swingby.core.context import Context
-from swingby.core.locking import lock_rows
+from swingby.core.locking import lock_by_ids
 from swingby.fulfillment.run_progress import advance_run
 from swingby.orders.errors import InvalidOrderTransitionError
 from swingby.orders.lifecycle import can_transition
@@ -38,8 +36,7 @@ async def change_orders(context: Context, batch: OrderBatch) -> AsyncIterator[No
     session = context.session
     run_id = batch.orders[0].run_id
     run = await lock_run(session, run_id) if run_id else None
-    order_ids = [order.id for order in batch.orders]
-    await lock_rows(session, select(Order).where(col(Order.id).in_(order_ids)).order_by(col(Order.id)))
+    await lock_by_ids(session, Order, [order.id for order in batch.orders])
     await lock_users(session, [run.runner_id if run else None, *(order.user_id for order in batch.orders)])
 
     yield

@@ -2,7 +2,7 @@ from collections.abc import AsyncIterator, Iterable, Sequence
 from contextlib import asynccontextmanager
 from uuid import UUID
 
-from sqlmodel import col, func, select, update
+from sqlmodel import bindparam, col, func, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from swingby.core.context import Context
@@ -16,25 +16,28 @@ from swingby.menus.schemas import MAX_MENU_ITEMS, MenuItemCreate, MenuItemUpdate
 from swingby.restaurants.models import MENU_SEARCH_TEXT, Restaurant
 from swingby.restaurants.service import lock_restaurant
 
+# The merchant's order, with the items of each category adjacent.
+MENU_ORDER = (func.min(MenuItem.sort_index).over(partition_by=MenuItem.category), col(MenuItem.sort_index))
+
+_SELECT_ITEMS_BY_ID = select(MenuItem).where(
+    MenuItem.restaurant_id == bindparam("restaurant_id"),
+    col(MenuItem.id).in_(bindparam("ids", expanding=True)),
+)
+
 
 async def list_menu_items(session: AsyncSession, restaurant_id: UUID) -> list[MenuItem]:
-    """Return the menu in the merchant's order, with the items of each category adjacent."""
-    statement = (
-        select(MenuItem).where(MenuItem.restaurant_id == restaurant_id).order_by(col(MenuItem.sort_index))
+    return list(
+        await session.exec(
+            select(MenuItem).where(MenuItem.restaurant_id == restaurant_id).order_by(*MENU_ORDER)
+        )
     )
-    items_by_category: dict[str, list[MenuItem]] = {}
-    for item in await session.exec(statement):
-        items_by_category.setdefault(item.category, []).append(item)
-    return [item for items in items_by_category.values() for item in items]
 
 
 async def get_menu_items_by_id(
     session: AsyncSession, restaurant_id: UUID, menu_item_ids: Iterable[UUID]
 ) -> dict[UUID, MenuItem]:
-    statement = select(MenuItem).where(
-        MenuItem.restaurant_id == restaurant_id, col(MenuItem.id).in_(menu_item_ids)
-    )
-    return {item.id: item for item in await session.exec(statement)}
+    parameters = {"restaurant_id": restaurant_id, "ids": list(menu_item_ids)}
+    return {item.id: item for item in await session.exec(_SELECT_ITEMS_BY_ID, params=parameters)}
 
 
 @asynccontextmanager

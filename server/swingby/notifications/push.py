@@ -3,20 +3,28 @@ from datetime import datetime, timedelta
 from enum import StrEnum
 from uuid import UUID
 
+from sqlalchemy import Uuid, any_, bindparam
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlmodel import col, delete, select
 from sqlmodel.ext.asyncio.session import AsyncSession
-from sqlmodel.sql.expression import SelectOfScalar
 
 from swingby.accounts.models import User
 from swingby.adapters.errors import UnregisteredDeviceError
 from swingby.adapters.interfaces import PushMessage
 from swingby.core.context import Context
+from swingby.core.rows import fetch_rows
 from swingby.notifications.models import DeviceToken
 from swingby.outbox.models import OutboxTask
 from swingby.outbox.service import TaskPayload, enqueue_tasks
 
 # After a longer gateway outage, a push would describe a state that is out of date.
 PUSH_LIFETIME = timedelta(hours=1)
+
+_SELECT_DEVICES = (
+    select(User.id, col(User.notification_settings), DeviceToken.token)
+    .join(DeviceToken)
+    .where(col(User.id) == any_(bindparam("user_ids", type_=ARRAY(Uuid))))
+)
 
 
 class PushCategory(StrEnum):
@@ -40,20 +48,16 @@ class SendPushTask(TaskPayload):
 
 async def enqueue_push(
     context: Context,
-    user_ids: Iterable[UUID | None] | SelectOfScalar[UUID],
+    user_ids: Iterable[UUID | None],
     category: PushCategory,
     message: PushMessage,
 ) -> None:
     """Enqueue message for every device of those user_ids who have category enabled."""
-    statement = (
-        select(User.id, col(User.notification_settings), DeviceToken.token)
-        .join(DeviceToken)
-        .where(col(User.id).in_(user_ids))
-    )
+    devices = await fetch_rows(context.session, _SELECT_DEVICES, {"user_ids": list(user_ids)})
     expires_at = context.now + PUSH_LIFETIME
     tasks = [
         SendPushTask(user_id=user_id, token=token, message=message, expires_at=expires_at)
-        for user_id, notification_settings, token in await context.session.exec(statement)
+        for user_id, notification_settings, token in devices
         if getattr(notification_settings, category)
     ]
     await enqueue_tasks(context, tasks)

@@ -59,7 +59,7 @@ def is_order_active(order: Order, now: datetime) -> bool:
     )
 
 
-def build_active_condition(now: datetime) -> ColumnElement[bool]:
+def build_active_condition(now: datetime | ColumnElement[datetime]) -> ColumnElement[bool]:
     """Return is_order_active as a SQL condition."""
     is_authorizing = and_(
         Order.state == OrderState.PENDING_PAYMENT, col(Order.payment_attempt_id).is_not(None)
@@ -67,5 +67,5 @@ def build_active_condition(now: datetime) -> ColumnElement[bool]:
     return and_(
         or_(is_authorizing, col(Order.state).in_(IN_PROGRESS_STATES)),
         col(Order.refunded_at).is_(None),
-        Order.due_at > now - ACTIVE_DURATION,
+        col(Order.due_at) > now - ACTIVE_DURATION,
     )

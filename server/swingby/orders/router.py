@@ -3,7 +3,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query
 
-from swingby.accounts.authentication import CurrentUser
+from swingby.accounts.authentication import CurrentClaims, CurrentUser
 from swingby.core.context import RequestContext
 from swingby.core.pagination import Page
 from swingby.orders import history, receipts
@@ -14,15 +14,14 @@ router = APIRouter(prefix="/orders", tags=["orders"])
 
 @router.get("")
 async def list_orders(
-    context: RequestContext, user: CurrentUser, query: Annotated[OrderListQuery, Query()]
+    context: RequestContext, claims: CurrentClaims, query: Annotated[OrderListQuery, Query()]
 ) -> Page[OrderResponse]:
-    return await history.list_orders(context, user, query)
+    return await history.list_orders(context, claims.user_id, query)
 
 
 @router.get("/{order_id}")
-async def get_order(context: RequestContext, user: CurrentUser, order_id: UUID) -> OrderResponse:
-    order, restaurant = await history.get_own_order(context, user, order_id)
-    return history.build_order_response(order, restaurant, context.now)
+async def get_order(context: RequestContext, claims: CurrentClaims, order_id: UUID) -> OrderResponse:
+    return await history.get_order_response(context, claims.user_id, order_id)
 
 
 @router.get("/{order_id}/receipt")

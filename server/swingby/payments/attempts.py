@@ -14,10 +14,10 @@ class ReleasePaymentTask(TaskPayload):
     attempt_id: UUID
 
 
-async def authorize_attempt(context: Context, attempt: PaymentAttempt) -> str | None:
+async def authorize_attempt(
+    context: Context, attempt: PaymentAttempt, payment_method: PaymentMethod
+) -> str | None:
     """Return the payment intent id, or None for a decline. A repeat gives the same answer."""
-    payment_method = await context.session.get_one(PaymentMethod, attempt.payment_method_id)
-    await context.release_connection()
     try:
         return await context.adapters.card_vault.authorize(
             payment_method.provider_ref, attempt.amount_cents, idempotency_key=str(attempt.id)
@@ -42,7 +42,9 @@ async def release_payment(context: Context, task: ReleasePaymentTask) -> None:
     payment_intent_id = attempt.payment_intent_id
     if payment_intent_id is None and attempt.settled_at is None:
         # The outcome was never recorded; repeating the call under the same key reveals it.
-        payment_intent_id = await authorize_attempt(context, attempt)
+        payment_method = await context.session.get_one(PaymentMethod, attempt.payment_method_id)
+        await context.release_connection()
+        payment_intent_id = await authorize_attempt(context, attempt, payment_method)
     if payment_intent_id is not None:
         try:
             await context.adapters.card_vault.void(payment_intent_id)

@@ -1,9 +1,8 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlmodel import col, select, update
+from sqlmodel import bindparam, col, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
-from sqlmodel.sql.expression import SelectOfScalar
 
 from swingby.accounts.models import User
 from swingby.accounts.service import lock_acting_user
@@ -16,27 +15,25 @@ from swingby.payments.schemas import PaymentMethodCreate, PaymentMethodUpdate
 MAX_CARDS_PER_USER = 20
 
 
-def _select_payment_methods(user: User) -> SelectOfScalar[PaymentMethod]:
-    return select(PaymentMethod).where(
-        PaymentMethod.user_id == user.id, col(PaymentMethod.deleted_at).is_(None)
-    )
+_SELECT_WALLET = (
+    select(PaymentMethod)
+    .where(PaymentMethod.user_id == bindparam("user_id"), col(PaymentMethod.deleted_at).is_(None))
+    .order_by(col(PaymentMethod.created_at))
+)
 
 
 async def list_payment_methods(session: AsyncSession, user: User) -> Sequence[PaymentMethod]:
-    return (await session.exec(_select_payment_methods(user).order_by(col(PaymentMethod.created_at)))).all()
+    return (await session.exec(_SELECT_WALLET, params={"user_id": user.id})).all()
 
 
 async def get_checkout_payment_method(
     session: AsyncSession, user: User, payment_method_id: UUID | None
 ) -> PaymentMethod:
     """Return the user's card payment_method_id, or their default card if it is None."""
-    condition = (
-        col(PaymentMethod.id) == payment_method_id if payment_method_id else col(PaymentMethod.is_default)
-    )
-    payment_method = (await session.exec(_select_payment_methods(user).where(condition))).first()
-    if payment_method is None:
-        raise PaymentMethodRequiredError(payment_method_id)
-    return payment_method
+    for method in await list_payment_methods(session, user):
+        if method.id == payment_method_id or (payment_method_id is None and method.is_default):
+            return method
+    raise PaymentMethodRequiredError(payment_method_id)
 
 
 async def add_payment_method(context: Context, user: User, request: PaymentMethodCreate) -> PaymentMethod:
@@ -71,11 +68,10 @@ async def add_payment_method(context: Context, user: User, request: PaymentMetho
 
 async def lock_payment_method(session: AsyncSession, user: User, payment_method_id: UUID) -> PaymentMethod:
     await lock_acting_user(session, user)
-    statement = _select_payment_methods(user).where(PaymentMethod.id == payment_method_id)
-    payment_method = (await session.exec(statement)).first()
-    if payment_method is None:
-        raise NotFoundError("payment method", payment_method_id)
-    return payment_method
+    for method in await list_payment_methods(session, user):
+        if method.id == payment_method_id:
+            return method
+    raise NotFoundError("payment method", payment_method_id)
 
 
 async def update_payment_method(

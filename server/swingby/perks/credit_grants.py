@@ -42,7 +42,7 @@ async def grant_credit(context: Context, company: Company, request: CreditGrantC
         insert(CreditBalance).from_select(["user_id", "credit_grant_id", "remaining_cents"], balances)
     )
 
-    await enqueue_push(context, recipients, PushCategory.PERKS, _build_push(context, company, grant))
+    await enqueue_push(context, member_ids, PushCategory.PERKS, _build_push(context, company, grant))
     await publish_to_admins(session, company.id, *member_ids)
     await session.commit()
     return grant

@@ -3,6 +3,7 @@
 from dataclasses import dataclass
 from datetime import UTC, date, datetime, time
 from functools import lru_cache
+from typing import NamedTuple
 from zoneinfo import ZoneInfo
 
 from pydantic import ConfigDict, TypeAdapter
@@ -27,8 +28,7 @@ class OpeningHours(ApiModel):
     close: ClockTime
 
 
-@dataclass(frozen=True)
-class Schedule:
+class Schedule(NamedTuple):
     # A frozenset computes its hash once, which makes a schedule a cheap cache key.
     hours: frozenset[OpeningHours]
     time_zone: ZoneInfo
@@ -57,7 +57,10 @@ class Opening:
 def find_next_opening(schedule: Schedule, now: datetime) -> Opening | None:
     """Return the opening that contains now or, failing that, the next one within LOOKAHEAD_DAYS."""
     openings = _list_merged_openings(schedule, now.astimezone(schedule.time_zone).date())
-    return next((opening for opening in openings if opening.end > now), None)
+    for opening in openings:
+        if opening.end > now:
+            return opening
+    return None
 
 
 @lru_cache(maxsize=SCHEDULE_CACHE_SIZE)

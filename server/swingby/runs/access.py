@@ -10,7 +10,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from swingby.accounts.models import User
 from swingby.core.errors import NotFoundError
 from swingby.core.events import EventType, publish_events
-from swingby.core.locking import lock_rows
+from swingby.core.locking import lock_by_ids
 from swingby.orders.models import Order
 from swingby.orders.schemas import OrderState
 from swingby.runs.models import Run, RunParticipant
@@ -35,7 +35,7 @@ async def get_visible_run(session: AsyncSession, user: User, run_id: UUID) -> Ru
 
 async def lock_run(session: AsyncSession, run_id: UUID) -> Run:
     """Lock the row that guards the run's state, its participants and the states of its orders."""
-    [run] = await lock_rows(session, select(Run).where(Run.id == run_id))
+    [run] = await lock_by_ids(session, Run, [run_id])
     return run
 
 

@@ -50,8 +50,8 @@ async def start_run(context: Context, runner: User, request: RunCreate) -> Run:
     context.session.add(run)
     await add_participant(context, run.id, runner.id)
 
-    colleague_ids = select(TeamMember.user_id).where(
-        TeamMember.team_id == run.team_id, TeamMember.user_id != runner.id
+    colleague_ids = await context.session.exec(
+        select(TeamMember.user_id).where(TeamMember.team_id == run.team_id, TeamMember.user_id != runner.id)
     )
     await enqueue_push(
         context, colleague_ids, PushCategory.TEAM_RUNS, build_run_started_push(run, runner, restaurant)

@@ -6,7 +6,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from swingby.accounts.models import User
 from swingby.core.context import Context
 from swingby.core.errors import NotFoundError
-from swingby.core.locking import lock_rows
+from swingby.core.locking import lock_by_ids, lock_rows
 from swingby.teams import members
 from swingby.teams.errors import InvalidInviteCodeError, TeamOwnerRequiredError
 from swingby.teams.invite_codes import allocate_invite_code
@@ -76,7 +76,7 @@ async def remove_team_member(session: AsyncSession, user: User, team_id: UUID, m
 
 
 async def _lock_team(session: AsyncSession, user: User, team_id: UUID, *, requires_owner: bool) -> Team:
-    teams = await lock_rows(session, select(Team).where(Team.id == team_id))
+    teams = await lock_by_ids(session, Team, [team_id])
     membership = await members.get_membership(session, team_id, user.id)
     if requires_owner and not membership.is_owner:
         raise TeamOwnerRequiredError(team_id)
