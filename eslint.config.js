@@ -18,7 +18,7 @@ module.exports = defineConfig([
 		"coverage/",
 		"dist/",
 		"playwright-report/",
-		"server/",
+		"server/.venv/",
 		"src/services/api/schema.d.ts",
 		"test-results/",
 	]),
