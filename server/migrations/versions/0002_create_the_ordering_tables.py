@@ -187,6 +187,7 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("user_id", "restaurant_id", name=op.f("pk_favorites")),
     )
+    op.create_index(op.f("ix_favorites_restaurant_id"), "favorites", ["restaurant_id"], unique=False)
     op.create_table(
         "incentives",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -207,6 +208,7 @@ def upgrade() -> None:
         ["company_id", "restaurant_id"],
         unique=False,
     )
+    op.create_index(op.f("ix_incentives_restaurant_id"), "incentives", ["restaurant_id"], unique=False)
     op.create_table(
         "meal_plans",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -365,6 +367,7 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("user_id", "restaurant_id", name=op.f("pk_stamp_cards")),
     )
+    op.create_index(op.f("ix_stamp_cards_restaurant_id"), "stamp_cards", ["restaurant_id"], unique=False)
     op.create_table(
         "teams",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -501,13 +504,7 @@ def upgrade() -> None:
         unique=False,
         postgresql_where=sa.text("runs.state = 'open'"),
     )
-    op.create_index(
-        op.f("ix_runs_restaurant_id"),
-        "runs",
-        ["restaurant_id"],
-        unique=False,
-        postgresql_where=sa.text("runs.state = 'open'"),
-    )
+    op.create_index(op.f("ix_runs_restaurant_id_state"), "runs", ["restaurant_id", "state"], unique=False)
     op.create_index(op.f("ix_runs_runner_id"), "runs", ["runner_id"], unique=False)
     op.create_index(op.f("ix_runs_team_id_created_at"), "runs", ["team_id", "created_at"], unique=False)
     op.create_table(
@@ -668,6 +665,9 @@ def upgrade() -> None:
         ),
     )
     op.create_index(op.f("ix_points_entries_from_user_id"), "points_entries", ["from_user_id"], unique=False)
+    op.create_index(
+        op.f("ix_points_entries_restaurant_id"), "points_entries", ["restaurant_id"], unique=False
+    )
     op.create_index(op.f("ix_points_entries_to_user_id"), "points_entries", ["to_user_id"], unique=False)
     op.create_index(
         op.f("ix_points_entries_user_id_created_at"),
@@ -775,6 +775,7 @@ def upgrade() -> None:
         ["company_id", "spend_date"],
         unique=False,
     )
+    op.create_index(op.f("ix_perk_charges_restaurant_id"), "perk_charges", ["restaurant_id"], unique=False)
     op.create_index(
         op.f("ix_perk_charges_user_id_spend_date"), "perk_charges", ["user_id", "spend_date"], unique=False
     )
@@ -782,6 +783,7 @@ def upgrade() -> None:
 
 def downgrade() -> None:
     op.drop_index(op.f("ix_perk_charges_user_id_spend_date"), table_name="perk_charges")
+    op.drop_index(op.f("ix_perk_charges_restaurant_id"), table_name="perk_charges")
     op.drop_index(op.f("ix_perk_charges_company_id_spend_date"), table_name="perk_charges")
     op.drop_table("perk_charges")
     op.drop_index(op.f("ix_payment_attempts_payment_method_id"), table_name="payment_attempts")
@@ -801,6 +803,7 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_points_entries_user_id_created_at"), table_name="points_entries")
     op.drop_index(op.f("ix_points_entries_to_user_id"), table_name="points_entries")
+    op.drop_index(op.f("ix_points_entries_restaurant_id"), table_name="points_entries")
     op.drop_index(op.f("ix_points_entries_from_user_id"), table_name="points_entries")
     op.drop_table("points_entries")
     op.drop_index(op.f("ix_orders_user_id_due_at"), table_name="orders")
@@ -818,9 +821,7 @@ def downgrade() -> None:
     op.drop_table("team_members")
     op.drop_index(op.f("ix_runs_team_id_created_at"), table_name="runs")
     op.drop_index(op.f("ix_runs_runner_id"), table_name="runs")
-    op.drop_index(
-        op.f("ix_runs_restaurant_id"), table_name="runs", postgresql_where=sa.text("runs.state = 'open'")
-    )
+    op.drop_index(op.f("ix_runs_restaurant_id_state"), table_name="runs")
     op.drop_index(
         op.f("ix_runs_cutoff_at"), table_name="runs", postgresql_where=sa.text("runs.state = 'open'")
     )
@@ -834,6 +835,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_company_members_company_id"), table_name="company_members")
     op.drop_table("company_members")
     op.drop_table("teams")
+    op.drop_index(op.f("ix_stamp_cards_restaurant_id"), table_name="stamp_cards")
     op.drop_table("stamp_cards")
     op.drop_index(op.f("ix_staff_members_user_id"), table_name="staff_members")
     op.drop_table("staff_members")
@@ -858,8 +860,10 @@ def downgrade() -> None:
     op.drop_table("menu_items")
     op.drop_index(op.f("ix_meal_plans_company_id"), table_name="meal_plans")
     op.drop_table("meal_plans")
+    op.drop_index(op.f("ix_incentives_restaurant_id"), table_name="incentives")
     op.drop_index(op.f("ix_incentives_company_id_restaurant_id"), table_name="incentives")
     op.drop_table("incentives")
+    op.drop_index(op.f("ix_favorites_restaurant_id"), table_name="favorites")
     op.drop_table("favorites")
     op.drop_index(op.f("ix_credit_grants_company_id"), table_name="credit_grants")
     op.drop_table("credit_grants")

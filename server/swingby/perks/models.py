@@ -53,7 +53,7 @@ class Incentive(Table, table=True):
 
     id: UUID = Field(default_factory=uuid4, primary_key=True)
     company_id: UUID = Field(foreign_key="companies.id")
-    restaurant_id: UUID = Field(foreign_key="restaurants.id")
+    restaurant_id: UUID = Field(foreign_key="restaurants.id", index=True)
     bonus_percent: int
     # The last date on which it applies, and the end of that date in the company's time zone.
     ends_at: date
@@ -75,7 +75,7 @@ class PerkCharge(Table, table=True):
     charge_index: int = Field(primary_key=True)
     company_id: UUID = Field(foreign_key="companies.id")
     user_id: UUID | None = Field(foreign_key="users.id", ondelete="SET NULL")
-    restaurant_id: UUID = Field(foreign_key="restaurants.id")
+    restaurant_id: UUID = Field(foreign_key="restaurants.id", index=True)
     meal_plan_id: UUID | None = Field(foreign_key="meal_plans.id")
     credit_grant_id: UUID | None = Field(foreign_key="credit_grants.id")
     # The date of the checkout in the company's time zone.

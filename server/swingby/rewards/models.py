@@ -12,7 +12,9 @@ class StampCard(Table, table=True):
     __table_args__ = (CheckConstraint("stamps >= 0 AND rewards_available >= 0", name="counts_not_negative"),)
 
     user_id: UUID = Field(foreign_key="users.id", ondelete="CASCADE", primary_key=True)
-    restaurant_id: UUID = Field(foreign_key="restaurants.id", ondelete="CASCADE", primary_key=True)
+    restaurant_id: UUID = Field(
+        foreign_key="restaurants.id", ondelete="CASCADE", primary_key=True, index=True
+    )
     stamps: int = 0
     rewards_available: int = 0
     updated_at: datetime
@@ -47,7 +49,7 @@ class PointsEntry(Table, table=True):
     user_id: UUID = Field(foreign_key="users.id", ondelete="CASCADE")
     amount: int
     source: PointsSource = Field(sa_type=build_enum_type(PointsSource))
-    restaurant_id: UUID = Field(foreign_key="restaurants.id")
+    restaurant_id: UUID = Field(foreign_key="restaurants.id", index=True)
     run_id: UUID | None = Field(default=None, foreign_key="runs.id")
     colleague_count: int | None = None
     from_user_id: UUID | None = Field(default=None, foreign_key="users.id", ondelete="SET NULL", index=True)

@@ -15,7 +15,7 @@ class Run(Table, table=True):
     __table_args__ = (
         Index(None, "team_id", "created_at"),
         Index(None, "cutoff_at", postgresql_where=IS_OPEN),
-        Index(None, "restaurant_id", postgresql_where=IS_OPEN),
+        Index(None, "restaurant_id", "state"),
     )
 
     id: UUID = Field(default_factory=uuid4, primary_key=True)
