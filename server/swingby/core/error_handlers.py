@@ -16,6 +16,7 @@ from swingby.core.errors import (
     ServiceUnavailableError,
     ValidationFailedError,
 )
+from swingby.core.request_logging import get_request_id
 from swingby.core.schemas import ErrorResponse
 
 MAX_REPORTED_FIELD_ERRORS = 20
@@ -77,4 +78,8 @@ def add_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(Exception)
     async def handle_unexpected_error(_request: Request, _error: Exception) -> JSONResponse:
-        return _build_response(500, ErrorResponse(code="internal_error", message="unexpected server error"))
+        body = ErrorResponse(code="internal_error", message="unexpected server error")
+        response = _build_response(500, body)
+        # Starlette sends this response from outside RequestLoggingMiddleware.
+        response.headers["X-Request-ID"] = get_request_id() or ""
+        return response

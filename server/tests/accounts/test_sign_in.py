@@ -152,7 +152,9 @@ async def test_responses_are_the_same_for_known_and_unknown_addresses(client, cu
 
     async def record_responses(email):
         responses = [await client.request_code(email), await client.verify_code("999999", email)]
-        return [(response.status_code, set(response.headers), response.content) for response in responses]
+        for response in responses:
+            del response.headers["X-Request-ID"]
+        return [(response.status_code, response.headers, response.content) for response in responses]
 
     assert await record_responses(customer.email) == await record_responses("unknown@example.com")
 
