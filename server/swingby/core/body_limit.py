@@ -7,10 +7,11 @@ MAX_JSON_BYTES = 1 * MEGABYTE
 MAX_IMPORT_BYTES = 5 * MEGABYTE
 MAX_UPLOAD_BYTES = 10 * MEGABYTE
 IMPORT_PATH_SUFFIXES = ("/invitations", "/menu/import")
+UPLOAD_PATH_SUFFIXES = ("/photo", "/roster-preview", "/menu/import-preview")
 
 
-def _get_max_body_bytes(path: str, headers: Headers) -> int:
-    if headers.get("content-type", "").lower().startswith("multipart/form-data"):
+def _get_max_body_bytes(path: str) -> int:
+    if path.endswith(UPLOAD_PATH_SUFFIXES):
         return MAX_UPLOAD_BYTES
     return MAX_IMPORT_BYTES if path.endswith(IMPORT_PATH_SUFFIXES) else MAX_JSON_BYTES
 
@@ -29,9 +30,8 @@ class BodyLimitMiddleware:
             await self._app(scope, receive, send)
             return
 
-        headers = Headers(scope=scope)
-        max_bytes = _get_max_body_bytes(scope["path"], headers)
-        declared_bytes = int(headers.get("content-length", 0))
+        max_bytes = _get_max_body_bytes(scope["path"])
+        declared_bytes = int(Headers(scope=scope).get("content-length", 0))
         received_bytes = 0
 
         def check_size(size_bytes: int) -> None:

@@ -29,6 +29,16 @@ async def test_create_menu_item_with_an_invalid_group_returns_422(owner, restaur
     assert read_error(response) == (422, "validation_failed")
 
 
+async def test_create_menu_item_with_21_groups_returns_422_naming_the_limit(owner, restaurant):
+    groups = [build_modifier_group(name=f"Group {index}") for index in range(21)]
+    request = build_menu_item_request(modifierGroups=groups)
+
+    response = await owner.post(f"/merchant/restaurants/{restaurant['id']}/menu-items", json=request)
+
+    assert read_error(response) == (422, "validation_failed")
+    assert "at most 20" in response.json()["message"]
+
+
 async def test_required_group_has_a_min_of_at_least_one(owner, restaurant):
     menu_item = await create_menu_item(owner, restaurant, modifierGroups=[build_modifier_group(min=0)])
 
