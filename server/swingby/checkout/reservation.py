@@ -62,7 +62,7 @@ async def reserve_order(context: Context, user: User, request: OrderCreate) -> R
     pickup_code = (
         run.pickup_code if run else await allocate_pickup_code(context, restaurant.id, request.pickup_code)
     )
-    payment = await _prepare_payment(context, user, request) if quote.amounts.total_cents else None
+    payment = await _prepare_payment(context, user, request, quote) if quote.amounts.total_cents else None
     values = _build_order_values(request, quote, payment)
     values.update(pickup_code=pickup_code, created_at=context.now)
     # An unpaid order that an earlier post of the same id left is overwritten.
@@ -83,12 +83,14 @@ def _hash_request(request: OrderCreate) -> str:
     return hashlib.sha256(request.model_dump_json(exclude={"pickup_code"}).encode()).hexdigest()
 
 
-async def _prepare_payment(context: Context, user: User, request: OrderCreate) -> PendingPayment:
+async def _prepare_payment(
+    context: Context, user: User, request: OrderCreate, quote: Quote
+) -> PendingPayment:
     payment_method = await get_checkout_payment_method(context.session, user, request.payment_method_id)
     attempt = PaymentAttempt(
         order_id=request.id,
         payment_method_id=payment_method.id,
-        amount_cents=request.expected_total_cents,
+        amount_cents=quote.amounts.total_cents,
         request_hash=_hash_request(request),
         created_at=context.now,
     )

@@ -50,6 +50,8 @@ async def publish_order_changes(session: AsyncSession, orders: Sequence[Order]) 
 
 async def _load_staff_ids(session: AsyncSession, orders: Sequence[Order]) -> dict[UUID, list[UUID]]:
     staff_ids: dict[UUID, list[UUID]] = {order.restaurant_id: [] for order in orders if order.queued_at}
+    if not staff_ids:
+        return {}
     for restaurant_id, user_id in await fetch_rows(
         session, _SELECT_STAFF, {"restaurant_ids": list(staff_ids)}
     ):
