@@ -68,9 +68,19 @@ async def test_always_open_restaurant_has_no_closing_time(customer, restaurant):
     assert (item["isOpen"], item["closesAt"]) == (True, None)
 
 
-@pytest.mark.parametrize("parameters", [{"radius": 10_001}, {"limit": 101}, {"lat": "nan"}], ids=str)
+@pytest.mark.parametrize(
+    "parameters", [{"radius": 10_001}, {"limit": 101}, {"q": "a" * 101}, {"lat": "nan"}], ids=",".join
+)
 async def test_search_past_a_limit_returns_422(customer, parameters):
     assert read_error(await customer.get("/restaurants", params=ORIGIN | parameters)) == (
         422,
         "validation_failed",
     )
+
+
+async def test_search_result_has_only_the_documented_fields(shared_app, customer, restaurant):
+    schema = shared_app.openapi()["components"]["schemas"]["RestaurantListItem"]
+
+    [item] = read_items(await customer.get("/restaurants", params=ORIGIN))
+
+    assert set(item) == set(schema["properties"])

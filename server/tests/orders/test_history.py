@@ -2,9 +2,19 @@ from datetime import timedelta
 
 import pytest
 
-from tests.support.orders import cancel_order, place_order
+from tests.support.orders import build_line, cancel_order, get_order, place_order
 from tests.support.pagination import read_all_pages
 from tests.support.responses import read_error, read_items
+from tests.support.restaurants import get_option_id, update_restaurant
+
+
+async def test_get_order_equals_the_checkout_response(owner, customer, restaurant, sized_item, meal_plan):
+    await update_restaurant(owner, restaurant, taxRatePercent=8.625)
+    line = build_line(sized_item, quantity=2, chosenOptions=[get_option_id(sized_item, "Large")])
+
+    order = await place_order(customer, sized_item, lines=[line])
+
+    assert await get_order(customer, order) == order
 
 
 async def test_get_order_of_another_user_returns_404(other_customer, placed_order):
