@@ -4,6 +4,7 @@ import { screen, waitFor } from "@testing-library/react-native";
 import { useSessionStore } from "../../src/stores/useSessionStore";
 import { buildMenuItem } from "../factories/menus";
 import { buildOrder } from "../factories/orders";
+import { createInMemoryApi } from "../support/api/createInMemoryApi";
 import { addToCart, MENU_ROUTE, renderRestaurantScreen } from "../support/menuScreens";
 import { enableAirplaneMode } from "../support/network";
 import { renderApp, restartApp } from "../support/renderApp";
@@ -62,6 +63,19 @@ test("a stored menu shows while every request is pending", async () => {
 	await restartApp({ api, route });
 
 	expect(await screen.findByText("Gyoza")).toBeOnTheScreen();
+});
+
+test("after a cold start, Home's search doesn't wait for the account or the saved places", async () => {
+	const { api } = await renderApp();
+	await waitUntilStored(api.state.account.id);
+	await waitUntilStored(api.state.savedPlaces[0].address);
+	const restartedApi = createInMemoryApi(api.state);
+	restartedApi.holdRoute("GET /account");
+	restartedApi.holdRoute("GET /account/places");
+
+	await restartApp({ api: restartedApi });
+
+	await waitFor(() => expect(restartedApi.getRequests("GET /restaurants")).toHaveLength(1));
 });
 
 test("the server's menu replaces the stored one", async () => {
