@@ -6,6 +6,7 @@ import { buildMenuItem } from "../../factories/menus";
 import { addToCart, renderRestaurantScreen } from "../../support/menuScreens";
 
 const HEADER_HEIGHT = 260;
+const VIEWPORT_SIZE = { width: 390, height: 700 };
 const INITIAL_WINDOW = Dimensions.get("window");
 
 function buildMenu({ itemCount, categorySize }) {
@@ -25,6 +26,22 @@ function sumHeights(elements) {
 	return elements.reduce((sum, { props }) => sum + StyleSheet.flatten(props.style).height, 0);
 }
 
+function scrollToRow(rowIndex) {
+	const list = screen.getByTestId("menu-list");
+	const { data: rows, getItemLayout } = list.props;
+	const lastRowLayout = getItemLayout(rows, rows.length - 1);
+	const contentSize = { ...VIEWPORT_SIZE, height: lastRowLayout.offset + lastRowLayout.length };
+	fireEvent(list, "layout", { nativeEvent: { layout: VIEWPORT_SIZE } });
+	fireEvent(list, "contentSizeChange", contentSize.width, contentSize.height);
+	fireEvent.scroll(list, {
+		nativeEvent: {
+			contentOffset: { x: 0, y: getItemLayout(rows, rowIndex).offset },
+			contentSize,
+			layoutMeasurement: VIEWPORT_SIZE,
+		},
+	});
+}
+
 afterEach(() => {
 	jest.restoreAllMocks();
 	setFontScale(INITIAL_WINDOW.fontScale);
@@ -34,6 +51,15 @@ test("a 500-item menu initially mounts only its first rows", async () => {
 	await renderRestaurantScreen({ menuItems: buildMenu({ itemCount: 500, categorySize: 25 }) });
 
 	expect(screen.getAllByLabelText(/^Item \d+/).length).toBeLessThan(20);
+});
+
+test("a 500-item menu scrolled to its middle mounts only the rows near the viewport", async () => {
+	await renderRestaurantScreen({ menuItems: buildMenu({ itemCount: 500, categorySize: 500 }) });
+
+	scrollToRow(250);
+
+	expect(await screen.findByLabelText(/^Item 250,/)).toBeOnTheScreen();
+	expect(screen.getAllByLabelText(/^Item \d+/).length).toBeLessThan(60);
 });
 
 test("a cart change re-renders only the row of its item", async () => {
