@@ -9,6 +9,7 @@ import { selectRestaurant } from "../stores/useRestaurantSelectionStore";
 import { navigationRef } from "./navigationRef";
 import { openOrder } from "./openOrder";
 import { openQueue } from "./openQueue";
+import { hasMerchantTabs } from "./useHasMerchantTabs";
 import { openRun } from "./openRun";
 import QueueListener from "./QueueListener";
 import { useNavigationStage } from "./useNavigationStage";
@@ -41,7 +42,7 @@ function openPushTarget({ type, orderId, runId, restaurantId }) {
 
 function openRestaurantQueue(restaurantId) {
 	// The route is missing if the user has been removed from the staff since the push.
-	if (navigationRef.getRootState().routeNames.includes("MerchantTabs")) {
+	if (hasMerchantTabs()) {
 		selectRestaurant(restaurantId);
 		openQueue();
 	}

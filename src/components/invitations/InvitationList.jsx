@@ -1,13 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import { useEffect } from "react";
 
-import { useAccountQuery } from "../../hooks/useAccount";
 import { useConfirmDialog } from "../../hooks/useConfirmDialog";
 import { useFormatPrice } from "../../hooks/useFormatPrice";
 import {
 	useAcceptInvitationMutation,
 	useDeclineInvitationMutation,
 } from "../../hooks/useInvitations";
+import { useHasMerchantTabs } from "../../navigation/useHasMerchantTabs";
 import { showToast } from "../../stores/useToastStore";
 import { describeCompanyInvitation } from "../../utils/describeCompanyInvitation";
 import { getErrorMessage } from "../../utils/getErrorMessage";
@@ -27,17 +27,16 @@ export default function InvitationList({ invitations = [] }) {
 	const acceptMutation = useAcceptInvitationMutation();
 	const declineMutation = useDeclineInvitationMutation();
 	const { openDialog, dialogProps } = useConfirmDialog();
-	const isStaff = useAccountQuery().data.role === "staff";
+	const hasMerchantTabs = useHasMerchantTabs();
 	const joinedRestaurantId = acceptMutation.isSuccess
 		? acceptMutation.variables.restaurantId
 		: null;
 
-	// The merchant tabs exist only after the root stack has rendered with the staff role.
 	useEffect(() => {
-		if (joinedRestaurantId && isStaff) {
+		if (joinedRestaurantId && hasMerchantTabs) {
 			navigation.popTo("MerchantTabs");
 		}
-	}, [isStaff, joinedRestaurantId, navigation]);
+	}, [hasMerchantTabs, joinedRestaurantId, navigation]);
 
 	// Joining a restaurant can unmount the list, which cancels mutate's callbacks.
 	async function acceptInvitation(invitation) {
