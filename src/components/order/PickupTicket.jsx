@@ -1,5 +1,4 @@
 import { StyleSheet, View } from "react-native";
-import QRCode from "react-native-qrcode-svg";
 
 import { useAppTheme } from "../../hooks/useAppTheme";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
@@ -7,9 +6,9 @@ import AppText from "../ui/AppText";
 import Gradient from "../ui/Gradient";
 import NotchedDivider from "./NotchedDivider";
 import PickupCode from "./PickupCode";
+import QrCode from "./QrCode";
 
 const QR_CODE_SIZE = 104;
-const QR_CODE_QUIET_ZONE = 14;
 
 /**
  * A pickup code in digits and as a QR code, which encodes nothing else.
@@ -39,7 +38,7 @@ export default function PickupTicket({ code, label, trailingLabel }) {
 					/>
 				</View>
 				<View accessible role="img" aria-label="QR code for pickup" style={styles.qrCode}>
-					<QRCode value={code} size={QR_CODE_SIZE} quietZone={QR_CODE_QUIET_ZONE} />
+					<QrCode value={code} size={QR_CODE_SIZE} />
 				</View>
 			</View>
 			<NotchedDivider color="onPrimary" />

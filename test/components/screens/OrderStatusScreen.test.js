@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
-import QRCode from "react-native-qrcode-svg";
 
+import QrCode from "../../../src/components/order/QrCode";
 import { buildOrder, buildOrderLine } from "../../factories/orders";
 import { buildRestaurant } from "../../factories/restaurants";
 import { createInMemoryApi } from "../../support/api/createInMemoryApi";
@@ -54,7 +54,7 @@ describe("pickup code", () => {
 	test("is the only content of the QR code", async () => {
 		await renderOrderStatus(buildOrder({ pickupCode: "0042" }));
 
-		expect(screen.UNSAFE_getByType(QRCode).props.value).toBe("0042");
+		expect(screen.UNSAFE_getByType(QrCode).props.value).toBe("0042");
 	});
 
 	test.each([
