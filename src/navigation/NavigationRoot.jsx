@@ -3,7 +3,9 @@ import { useFonts } from "expo-font";
 import * as SplashScreen from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
 import { useMemo } from "react";
+import { ErrorBoundary } from "react-error-boundary";
 
+import CrashScreen from "../components/screens/CrashScreen";
 import ToastHost from "../components/ui/ToastHost";
 import { FONT_ASSETS } from "../constants/fonts";
 import { useAppFocus } from "../hooks/useAppFocus";
@@ -41,7 +43,9 @@ export default function NavigationRoot() {
 			onReady={SplashScreen.hide}
 		>
 			<StatusBar style={theme.isDark ? "light" : "dark"} />
-			<RootStack />
+			<ErrorBoundary FallbackComponent={CrashScreen} onError={() => SplashScreen.hide()}>
+				<RootStack />
+			</ErrorBoundary>
 			<ToastHost />
 		</NavigationContainer>
 	);
