@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { useFormatPrice } from "../../hooks/useFormatPrice";
 import { useMediaUrl } from "../../hooks/useMediaUrl";
@@ -8,6 +8,9 @@ import AppPressable from "../ui/AppPressable";
 import AppText from "../ui/AppText";
 import Stepper from "../ui/Stepper";
 import Thumbnail from "../ui/Thumbnail";
+
+// Scaled by the font scale, it wraps the stepper below the details before a word of the name breaks.
+const MIN_DETAILS_WIDTH = 160;
 
 /**
  * An editable line of the cart. children are shown below it.
@@ -28,13 +31,18 @@ export default function CartLineRow({
 	children,
 }) {
 	const styles = useThemedStyles(createStyleSheet);
+	const { fontScale } = useWindowDimensions();
 	const formatPrice = useFormatPrice();
 	const photoUrl = useMediaUrl(line.photo?.thumbnailPath);
 
 	return (
 		<View style={styles.line}>
 			<View style={styles.row}>
-				<AppPressable accessibilityHint="Edits this dish" onPress={onEdit} style={styles.details}>
+				<AppPressable
+					accessibilityHint="Edits this dish"
+					onPress={onEdit}
+					style={[styles.details, { flexBasis: MIN_DETAILS_WIDTH * fontScale }]}
+				>
 					<Thumbnail name={line.name} uri={photoUrl} illustration={line.illustration} />
 					<View style={styles.texts}>
 						<AppText variant="bodyStrong">{line.name}</AppText>
@@ -74,9 +82,16 @@ export default function CartLineRow({
 function createStyleSheet({ sizes, spacing }) {
 	return StyleSheet.create({
 		line: { gap: spacing.sm, paddingVertical: spacing.md },
-		row: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+		row: {
+			flexDirection: "row",
+			flexWrap: "wrap",
+			alignItems: "center",
+			justifyContent: "flex-end",
+			gap: spacing.sm,
+		},
 		details: {
-			flex: 1,
+			flexGrow: 1,
+			flexShrink: 1,
 			flexDirection: "row",
 			alignItems: "center",
 			gap: spacing.md,

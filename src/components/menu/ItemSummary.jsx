@@ -23,7 +23,7 @@ export default function ItemSummary({ menuItem, timeZone }) {
 	return (
 		<View style={styles.summary}>
 			<View style={styles.titleRow}>
-				<AppText role="heading" variant="title" style={styles.flexibleText}>
+				<AppText role="heading" variant="title" style={styles.name}>
 					{name}
 				</AppText>
 				<AppText variant="subheading">{formatPrice(priceCents)}</AppText>
@@ -39,7 +39,7 @@ export default function ItemSummary({ menuItem, timeZone }) {
 			{allergens.length > 0 && (
 				<View style={styles.allergens}>
 					<Icon name="information-circle-outline" size={16} color="textSecondary" />
-					<AppText variant="caption" color="textSecondary" style={styles.flexibleText}>
+					<AppText variant="caption" color="textSecondary" style={styles.allergenText}>
 						{formatAllergens(allergens)}
 					</AppText>
 				</View>
@@ -51,9 +51,17 @@ export default function ItemSummary({ menuItem, timeZone }) {
 function createStyleSheet({ spacing }) {
 	return StyleSheet.create({
 		summary: { gap: spacing.sm, paddingHorizontal: spacing.page },
-		titleRow: { flexDirection: "row", alignItems: "baseline", gap: spacing.md },
-		flexibleText: { flex: 1 },
+		// The price wraps below a name that needs the full width.
+		titleRow: {
+			flexDirection: "row",
+			flexWrap: "wrap",
+			alignItems: "baseline",
+			columnGap: spacing.md,
+			rowGap: spacing.xs,
+		},
+		name: { flexGrow: 1, flexShrink: 1 },
 		badges: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
 		allergens: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
+		allergenText: { flex: 1 },
 	});
 }

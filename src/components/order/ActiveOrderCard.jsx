@@ -37,7 +37,7 @@ export default function ActiveOrderCard({ order }) {
 					<AppText variant="captionStrong" style={{ color }}>
 						{headline}
 					</AppText>
-					<AppText variant="subheading" numberOfLines={2}>
+					<AppText variant="bodyStrong" numberOfLines={3}>
 						{order.restaurant.name}
 					</AppText>
 					<AppText variant="caption" color="textSecondary" numberOfLines={1}>

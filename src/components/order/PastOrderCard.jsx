@@ -71,11 +71,19 @@ function createStyleSheet({ spacing }) {
 		footer: {
 			flexDirection: "row",
 			alignItems: "center",
+			gap: spacing.sm,
 			paddingHorizontal: spacing.lg,
 			paddingBottom: spacing.md,
 		},
 		texts: { flex: 1, gap: 2 },
-		titleRow: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
-		title: { flex: 1 },
+		// The badge wraps below a title that needs the full width.
+		titleRow: {
+			flexDirection: "row",
+			flexWrap: "wrap",
+			alignItems: "center",
+			columnGap: spacing.sm,
+			rowGap: 2,
+		},
+		title: { flexGrow: 1, flexShrink: 1 },
 	});
 }

@@ -52,7 +52,7 @@ export default function RunCard({ run }) {
 			<AppPressable onPress={openRun} style={styles.summary}>
 				<Avatar name={run.runnerName ?? run.restaurant.name} />
 				<View style={styles.texts}>
-					<AppText variant="bodyStrong" numberOfLines={2}>
+					<AppText variant="bodyStrong" numberOfLines={3}>
 						{formatRunTitle(run)}
 					</AppText>
 					<AppText variant="caption" color="textSecondary">

@@ -5,6 +5,7 @@ import {
 	getParticipantStatus,
 } from "../../utils/runParticipants";
 import Badge from "../ui/Badge";
+import Icon from "../ui/Icon";
 import ListCard from "../ui/ListCard";
 import ListRow from "../ui/ListRow";
 import OptionRow from "../ui/OptionRow";
@@ -54,6 +55,7 @@ export default function RunOrderChecklist({ run }) {
 						accessible
 						title={formatName(participant)}
 						subtitle="No bag to collect"
+						leading={<Icon name="remove-circle-outline" size={22} color="textSecondary" />}
 						trailing={<Badge {...PARTICIPANT_BADGES[getParticipantStatus(participant)]} />}
 					/>
 				))}

@@ -34,6 +34,15 @@ export default function TeamOverview({ team }) {
 						</AppText>
 						<AppText color="textSecondary">{formatTeamSize(team)}</AppText>
 					</View>
+				</View>
+				<View style={styles.controls}>
+					<SegmentedControl
+						label="Team sections"
+						options={SECTIONS}
+						value={section}
+						onChange={setSection}
+						style={styles.sections}
+					/>
 					<Button
 						variant="secondary"
 						size="small"
@@ -42,12 +51,6 @@ export default function TeamOverview({ team }) {
 						onPress={openInviteSheet}
 					/>
 				</View>
-				<SegmentedControl
-					label="Team sections"
-					options={SECTIONS}
-					value={section}
-					onChange={setSection}
-				/>
 			</View>
 			{section === "runs" ? (
 				<TeamRunList team={team} onInvite={openInviteSheet} />
@@ -68,5 +71,7 @@ function createStyleSheet({ spacing }) {
 		header: { gap: spacing.lg, paddingHorizontal: spacing.page, paddingVertical: spacing.xs },
 		summary: { flexDirection: "row", alignItems: "center", gap: spacing.md },
 		texts: { flex: 1 },
+		controls: { flexDirection: "row", gap: spacing.sm },
+		sections: { flex: 1 },
 	});
 }
