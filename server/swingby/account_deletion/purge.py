@@ -3,6 +3,8 @@
 Foreign keys to users cascade or become null, so only personal data that they do not reach is handled here.
 """
 
+from uuid import UUID
+
 from sqlmodel import col, delete, select, update
 
 from swingby.account_deletion.service import cancel_open_activity
@@ -11,6 +13,7 @@ from swingby.accounts.service import lock_users
 from swingby.adapters.interfaces import MailMessage
 from swingby.core.context import Context
 from swingby.core.locking import lock_rows
+from swingby.core.row_processing import process_rows
 from swingby.memberships.company_members import suspend_solely_administered_company
 from swingby.memberships.models import Invitation
 from swingby.notifications.mail import enqueue_mail
@@ -31,14 +34,19 @@ CONFIRMATION_TEXT = (
 
 
 async def purge_deleted_users(context: Context) -> None:
-    statement = select(User).where(col(User.deletion_requested_at).is_not(None))
-    for user in (await context.session.exec(statement)).all():
-        # Finishes the cancellations of a request that was interrupted.
-        await cancel_open_activity(context, user)
-        active_orders = select(Order.id).where(Order.user_id == user.id, build_active_condition(context.now))
-        if not (await context.session.exec(active_orders)).first():
-            await _purge_user(context, user)
-        await context.session.commit()
+    statement = select(User.id).where(col(User.deletion_requested_at).is_not(None))
+    await process_rows(context, statement, _purge_user_if_inactive)
+
+
+async def _purge_user_if_inactive(context: Context, user_id: UUID) -> None:
+    user = await context.session.get(User, user_id)
+    if user is None:
+        return
+    # Finishes the cancellations of a request that was interrupted.
+    await cancel_open_activity(context, user)
+    active_orders = select(Order.id).where(Order.user_id == user.id, build_active_condition(context.now))
+    if not (await context.session.exec(active_orders)).first():
+        await _purge_user(context, user)
 
 
 async def _purge_user(context: Context, user: User) -> None:

@@ -1,10 +1,12 @@
 """What customers, staff and the timeout job do to placed orders, other than accepting them."""
 
 from datetime import timedelta
+from uuid import UUID
 
 from sqlmodel import select
 
 from swingby.core.context import Context
+from swingby.core.row_processing import process_rows
 from swingby.fulfillment import transitions
 from swingby.fulfillment.order_batch import OrderBatch, change_orders
 from swingby.fulfillment.order_pushes import build_delayed_push
@@ -67,12 +69,15 @@ async def cancel_order(context: Context, order: Order, restaurant: Restaurant) -
 
 
 async def reject_unanswered_orders(context: Context) -> None:
-    statement = (
-        select(Order, Restaurant)
-        .join(Restaurant)
-        .where(Order.state == OrderState.PLACED, IS_QUEUED, Order.due_at <= context.now - ACCEPTANCE_TIMEOUT)
+    statement = select(Order.id).where(
+        Order.state == OrderState.PLACED, IS_QUEUED, Order.due_at <= context.now - ACCEPTANCE_TIMEOUT
     )
-    for order, restaurant in (await context.session.exec(statement)).all():
-        async with change_orders(context, OrderBatch(restaurant, [order])):
-            if can_transition(order, OrderState.REJECTED):
-                await transitions.apply_rejection(context, order, restaurant, RejectionCause.TIMEOUT)
+    await process_rows(context, statement, _reject_unanswered_order)
+
+
+async def _reject_unanswered_order(context: Context, order_id: UUID) -> None:
+    order = await context.session.get_one(Order, order_id)
+    restaurant = await context.session.get_one(Restaurant, order.restaurant_id)
+    async with change_orders(context, OrderBatch(restaurant, [order])):
+        if can_transition(order, OrderState.REJECTED):
+            await transitions.apply_rejection(context, order, restaurant, RejectionCause.TIMEOUT)

@@ -1,5 +1,6 @@
 """The three ways in which an open run ends: its cutoff, Send order and Cancel run."""
 
+import logging
 from collections.abc import Sequence
 from uuid import UUID
 
@@ -10,6 +11,7 @@ from swingby.accounts.models import User
 from swingby.accounts.service import lock_users
 from swingby.core.context import Context
 from swingby.core.locking import lock_rows
+from swingby.core.row_processing import process_rows
 from swingby.fulfillment.transitions import apply_cancellation
 from swingby.notifications.push import PushCategory, enqueue_push
 from swingby.orders.models import Order
@@ -26,12 +28,26 @@ from swingby.runs.schemas import RunCancellationCause, RunState
 
 DUE_RUN_BATCH_SIZE = 50
 
+logger = logging.getLogger(__name__)
+
 
 async def send_due_runs(context: Context) -> None:
-    statement = select(Run).where(IS_OPEN, Run.cutoff_at <= context.now).limit(DUE_RUN_BATCH_SIZE)
-    while runs := await lock_rows(context.session, statement, skip_locked=True):
+    due_conditions = (IS_OPEN, col(Run.cutoff_at) <= context.now)
+    statement = select(Run).where(*due_conditions).limit(DUE_RUN_BATCH_SIZE)
+    try:
+        while runs := await lock_rows(context.session, statement, skip_locked=True):
+            await _send_runs(context, runs)
+            await context.session.commit()
+    except Exception:
+        logger.exception("batch of due runs failed; retrying with one transaction per run")
+        await context.session.rollback()
+        await process_rows(context, select(Run.id).where(*due_conditions), _send_run_if_open)
+
+
+async def _send_run_if_open(context: Context, run_id: UUID) -> None:
+    statement = select(Run).where(IS_OPEN, Run.id == run_id)
+    if runs := await lock_rows(context.session, statement, skip_locked=True):
         await _send_runs(context, runs)
-        await context.session.commit()
 
 
 async def send_run(context: Context, runner: User, run_id: UUID) -> None:

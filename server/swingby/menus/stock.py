@@ -7,6 +7,7 @@ from sqlmodel import col, select
 
 from swingby.core.context import Context
 from swingby.core.errors import NotFoundError
+from swingby.core.row_processing import process_rows
 from swingby.menus.models import MenuItem
 from swingby.menus.schemas import ModifierOption, StockStatus, StockUpdate
 from swingby.menus.service import change_menu, get_menu_item
@@ -32,16 +33,18 @@ async def set_stock_status(
 
 
 async def restock_due_items(context: Context) -> None:
+    statement = select(MenuItem.restaurant_id).where(col(MenuItem.next_restock_at) <= context.now).distinct()
+    await process_rows(context, statement, _restock_menu)
+
+
+async def _restock_menu(context: Context, restaurant_id: UUID) -> None:
     now = context.now
-    is_due = col(MenuItem.next_restock_at) <= now
-    for restaurant_id in (
-        await context.session.exec(select(MenuItem.restaurant_id).where(is_due).distinct())
-    ).all():
-        async with change_menu(context.session, restaurant_id):
-            for item in await context.session.exec(
-                select(MenuItem).where(MenuItem.restaurant_id == restaurant_id, is_due)
-            ):
-                _restock_item(item, now)
+    statement = select(MenuItem).where(
+        MenuItem.restaurant_id == restaurant_id, col(MenuItem.next_restock_at) <= now
+    )
+    async with change_menu(context.session, restaurant_id):
+        for item in await context.session.exec(statement):
+            _restock_item(item, now)
 
 
 def _restock_item(item: MenuItem, now: datetime) -> None:
