@@ -48,7 +48,7 @@ class Order(Table, table=True):
     pickup_at: datetime | None
     # The slot whose capacity the order uses, which an ASAP order has too.
     slot_at: datetime | None
-    # When the kitchen has to start.
+    # When preparation has to start.
     due_at: datetime
     promised_at: datetime
 
