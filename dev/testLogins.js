@@ -1,14 +1,12 @@
 /** Accounts, a team and an address that server/dev/seed creates. */
 
-export const CUSTOMER_LOGIN = { email: "sam@example.com", displayName: "Sam Rivera" };
-
 export const COLLEAGUE_LOGINS = {
 	maya: { email: "maya@example.com", displayName: "Maya Okafor" },
 	priya: { email: "priya@example.com", displayName: "Priya Nair" },
 	jon: { email: "jon@example.com", displayName: "Jon Keller" },
 };
 
-/** `CUSTOMER_LOGIN` owns the team, and `COLLEAGUE_LOGINS` are its other members. */
+/** sam@example.com owns the team, and `COLLEAGUE_LOGINS` are its other members. */
 export const SAMPLE_TEAM = { name: "Design team", inviteCode: "DESK24" };
 
 /** `COLLEAGUE_LOGINS` are on the company's weekday plan. */

@@ -1,8 +1,7 @@
 import { useMutation, useQueryClient } from "@tanstack/react-query";
 
 import { setFavorite } from "../services/api/favorites";
-import { showToast } from "../stores/useToastStore";
-import { getErrorMessage } from "../utils/getErrorMessage";
+import { showErrorToast } from "../utils/showErrorToast";
 import { restaurantKeys } from "./useRestaurants";
 import { useServices } from "./useServices";
 
@@ -38,11 +37,7 @@ export function useSetFavoriteMutation(restaurantId) {
 		},
 		onError(error, isFavorite) {
 			updateCache(!isFavorite);
-			showToast({
-				tone: "danger",
-				title: "Couldn't update your favourites",
-				message: getErrorMessage(error),
-			});
+			showErrorToast("Couldn't update your favourites", error);
 		},
 		onSettled() {
 			allQueryFilters.forEach((filters) => queryClient.invalidateQueries(filters));

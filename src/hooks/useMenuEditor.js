@@ -11,10 +11,10 @@ import {
 	updateMenuItem,
 	uploadMenuItemPhoto,
 } from "../services/api/menuEditor";
-import { showToast } from "../stores/useToastStore";
-import { getErrorMessage } from "../utils/getErrorMessage";
 import { sortItemsByIds } from "../utils/menuOrder";
 import { applyStockChange } from "../utils/menuStock";
+import { showErrorToast } from "../utils/showErrorToast";
+import { upsertById } from "../utils/upsertById";
 import { restaurantKeys } from "./useRestaurants";
 import { useServices } from "./useServices";
 
@@ -28,7 +28,7 @@ export function useSaveMenuItemMutation(restaurantId) {
 			menuItem
 				? updateMenuItem(apiClient, menuItem, body)
 				: createMenuItem(apiClient, restaurantId, body),
-		updateMenu: upsertItem,
+		updateMenu: upsertById,
 	});
 }
 
@@ -45,7 +45,7 @@ export function useUploadItemPhotoMutation(restaurantId) {
 	const { apiClient } = useServices();
 	return useMenuMutation(restaurantId, {
 		mutationFn: ({ menuItem, ...upload }) => uploadMenuItemPhoto(apiClient, menuItem, upload),
-		updateMenu: upsertItem,
+		updateMenu: upsertById,
 	});
 }
 
@@ -67,13 +67,9 @@ export function useStockMutation(restaurantId, { onError } = {}) {
 		scope: { id: `stock:${restaurantId}` },
 		mutationFn: ({ menuItemId, ...body }) =>
 			setStockStatus(apiClient, { id: menuItemId, restaurantId }, body),
-		updateMenu: upsertItem,
+		updateMenu: upsertById,
 		onError(error) {
-			showToast({
-				tone: "danger",
-				title: "That stock change wasn't saved",
-				message: getErrorMessage(error),
-			});
+			showErrorToast("That stock change wasn't saved", error);
 			onError?.(error);
 		},
 	});
@@ -124,10 +120,4 @@ function useMenuMutation(restaurantId, { updateMenu, ...mutationOptions }) {
 			);
 		},
 	});
-}
-
-function upsertItem(menuItems, savedItem) {
-	return menuItems.some(({ id }) => id === savedItem.id)
-		? menuItems.map((menuItem) => (menuItem.id === savedItem.id ? savedItem : menuItem))
-		: [...menuItems, savedItem];
 }

@@ -39,8 +39,12 @@ export function useMenuScroll(sections, scrollY) {
 
 	function scrollToSection(sectionIndex) {
 		const offset = headerHeight + sectionOffsets[sectionIndex];
-		const isNear = Math.abs(offset - scrollY.get()) < viewportHeight * MAX_ANIMATED_VIEWPORT_COUNT;
-		listRef.current.scrollToOffset({ offset, animated: isNear && !isMotionReduced });
+		const isWithinAnimationRange =
+			Math.abs(offset - scrollY.get()) < viewportHeight * MAX_ANIMATED_VIEWPORT_COUNT;
+		listRef.current.scrollToOffset({
+			offset,
+			animated: isWithinAnimationRange && !isMotionReduced,
+		});
 	}
 
 	return {

@@ -11,6 +11,7 @@ import {
 } from "../services/api/merchantRestaurants";
 import { removeStaffMember } from "../services/api/staff";
 import { useRestaurantSelectionStore } from "../stores/useRestaurantSelectionStore";
+import { upsertById } from "../utils/upsertById";
 import { accountKeys } from "./useAccount";
 import { restaurantKeys } from "./useRestaurants";
 import { useServices } from "./useServices";
@@ -117,11 +118,7 @@ function useRestaurantMutation(sendRequest) {
 		onSuccess(savedRestaurant) {
 			queryClient.invalidateQueries({ queryKey: restaurantKeys.detail(savedRestaurant.id) });
 			queryClient.setQueryData(merchantRestaurantKeys.all, (restaurants = []) =>
-				restaurants.some(({ id }) => id === savedRestaurant.id)
-					? restaurants.map((restaurant) =>
-							restaurant.id === savedRestaurant.id ? savedRestaurant : restaurant,
-						)
-					: [...restaurants, savedRestaurant],
+				upsertById(restaurants, savedRestaurant),
 			);
 		},
 	});

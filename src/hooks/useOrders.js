@@ -1,11 +1,10 @@
 import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 
+import { MAX_PAGE_SIZE } from "../constants/pagination";
 import { cancelOrder, getOrder, listOrders } from "../services/api/orders";
 import { CURSOR_PAGINATION } from "../services/queryClient";
 import { usePollInterval } from "./usePollInterval";
 import { useServices } from "./useServices";
-
-const MAX_PAGE_SIZE = 100;
 
 export const orderKeys = {
 	all: ["orders"],

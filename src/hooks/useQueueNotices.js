@@ -1,7 +1,5 @@
 import { useCallback, useState } from "react";
 
-import { showToast } from "../stores/useToastStore";
-import { getErrorMessage } from "../utils/getErrorMessage";
 import { playErrorHaptic } from "../utils/haptics";
 import {
 	formatTargetName,
@@ -9,6 +7,7 @@ import {
 	getConflictMessage,
 } from "../utils/queueMessages";
 import { labelRunOrders } from "../utils/queueRuns";
+import { showErrorToast } from "../utils/showErrorToast";
 
 /**
  * Holds the notices about removed entries and refused transitions. They stay until dismissed,
@@ -37,8 +36,7 @@ export function useQueueNotices() {
 			if (conflictMessage) {
 				addResponseNotice([target], conflictMessage);
 			} else {
-				const title = `Couldn't update ${formatTargetName(target)}`;
-				showToast({ tone: "danger", title, message: getErrorMessage(error) });
+				showErrorToast(`Couldn't update ${formatTargetName(target)}`, error);
 			}
 		},
 		[addResponseNotice],

@@ -3,12 +3,11 @@ import { useMutation } from "@tanstack/react-query";
 
 import { prepareReorder } from "../services/api/checkout";
 import { useCartStore } from "../stores/useCartStore";
-import { showToast } from "../stores/useToastStore";
 import { subtractLines } from "../utils/cartLines";
-import { getErrorMessage } from "../utils/getErrorMessage";
 import { getReplaceCartDialog } from "../utils/getReplaceCartDialog";
 import { playImpactHaptic } from "../utils/haptics";
 import { describeUnavailableOrder } from "../utils/reorder";
+import { showErrorToast } from "../utils/showErrorToast";
 import { useConfirmDialog } from "./useConfirmDialog";
 import { useServices } from "./useServices";
 
@@ -60,8 +59,7 @@ export function useReorder() {
 	function startReorder(order) {
 		mutation.mutate(order.id, {
 			onSuccess: (reorder) => handleResponse(order.restaurant, reorder),
-			onError: (error) =>
-				showToast({ tone: "danger", title: "Couldn't reorder", message: getErrorMessage(error) }),
+			onError: (error) => showErrorToast("Couldn't reorder", error),
 		});
 	}
 

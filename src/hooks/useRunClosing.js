@@ -17,13 +17,13 @@ export function useRunClosing(run) {
 	function sendRun() {
 		sendMutation.mutate(run.id, {
 			onSuccess: playSuccessHaptic,
-			onError: (error) => showFailure("Couldn't send the order", error),
+			onError: (error) => showRunErrorToast("Couldn't send the order", error),
 		});
 	}
 
 	function cancelRun() {
 		cancelMutation.mutate(run.id, {
-			onError: (error) => showFailure("Couldn't cancel the run", error),
+			onError: (error) => showRunErrorToast("Couldn't cancel the run", error),
 		});
 	}
 
@@ -56,7 +56,7 @@ export function useRunClosing(run) {
 	};
 }
 
-function showFailure(title, error) {
+function showRunErrorToast(title, error) {
 	// The general text for run_closed addresses a member who is ordering.
 	const message =
 		error.code === "run_closed" ? "The run had already closed." : getErrorMessage(error);

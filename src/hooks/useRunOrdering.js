@@ -2,10 +2,10 @@ import { useNavigation } from "@react-navigation/native";
 
 import { useCartStore } from "../stores/useCartStore";
 import { showToast } from "../stores/useToastStore";
-import { getErrorMessage } from "../utils/getErrorMessage";
 import { getReplaceCartDialog } from "../utils/getReplaceCartDialog";
 import { playImpactHaptic } from "../utils/haptics";
 import { describeUnavailableOrder } from "../utils/reorder";
+import { showErrorToast } from "../utils/showErrorToast";
 import { useConfirmDialog } from "./useConfirmDialog";
 import { usePrepareReorderMutation } from "./useReorder";
 import { useJoinRunMutation } from "./useRuns";
@@ -26,12 +26,7 @@ export function useRunOrdering(run) {
 		mutation.mutate(variables, {
 			// The user can open another screen during the request.
 			onSuccess: (response) => navigation.isFocused() && onSuccess(response),
-			onError: (error) =>
-				showToast({
-					tone: "danger",
-					title: "Couldn't start your order",
-					message: getErrorMessage(error),
-				}),
+			onError: (error) => showErrorToast("Couldn't start your order", error),
 		});
 	}
 

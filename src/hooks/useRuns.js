@@ -1,5 +1,6 @@
 import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 
+import { MAX_PAGE_SIZE } from "../constants/pagination";
 import {
 	cancelRun,
 	getRun,
@@ -17,7 +18,6 @@ import { orderKeys } from "./useOrders";
 import { usePollInterval } from "./usePollInterval";
 import { useServices } from "./useServices";
 
-const MAX_PAGE_SIZE = 100;
 const LIST_EVENTS = [{ type: "run" }, { type: "team" }];
 // A run embeds the user's order, so a mutation that invalidates `orderKeys.all` must match runs too.
 const ROOT_KEY = [...orderKeys.all, "runs"];

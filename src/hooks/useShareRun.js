@@ -1,8 +1,7 @@
 import { createURL } from "expo-linking";
 
-import { showToast } from "../stores/useToastStore";
-import { getErrorMessage } from "../utils/getErrorMessage";
 import { formatRunTitle } from "../utils/runSummary";
+import { showErrorToast } from "../utils/showErrorToast";
 import { formatTime } from "../utils/time";
 import { useServices } from "./useServices";
 
@@ -20,11 +19,7 @@ export function useShareRun(run) {
 		try {
 			await sharingService.shareText({ title, text });
 		} catch (error) {
-			showToast({
-				tone: "danger",
-				title: "Couldn't share the run",
-				message: getErrorMessage(error),
-			});
+			showErrorToast("Couldn't share the run", error);
 		}
 	};
 }

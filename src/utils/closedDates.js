@@ -1,6 +1,6 @@
 import moment from "moment";
 
-import { CALENDAR_DATE_FORMAT } from "./calendarDates";
+import { addDays, countDays } from "./calendarDates";
 
 const MAX_CLOSED_DATE_COUNT = 366;
 
@@ -53,12 +53,4 @@ export function removeExpiredDates(dates, today) {
 export function formatClosure({ from, to }) {
 	const lastDay = moment.utc(to).format("ddd, MMM D, YYYY");
 	return from === to ? lastDay : `${moment.utc(from).format("ddd, MMM D")} – ${lastDay}`;
-}
-
-function countDays({ from, to }) {
-	return moment.utc(to).diff(moment.utc(from), "days") + 1;
-}
-
-function addDays(date, dayCount) {
-	return moment.utc(date).add(dayCount, "days").format(CALENDAR_DATE_FORMAT);
 }

@@ -1,4 +1,5 @@
 import { formatPersonCount } from "./formatCount";
+import { formatList } from "./formatList";
 
 /**
  * @typedef {import("../services/api/schema").CompanyMemberResponse[] | null} SelectedMembers
@@ -29,7 +30,7 @@ export function formatNameList(names) {
 	const omittedCount = names.length - MAX_LISTED_NAME_COUNT;
 	const parts =
 		omittedCount > 0 ? [...names.slice(0, MAX_LISTED_NAME_COUNT), `${omittedCount} more`] : names;
-	return parts.length === 1 ? parts[0] : `${parts.slice(0, -1).join(", ")} and ${parts.at(-1)}`;
+	return formatList(parts);
 }
 
 /** Returns the ConfirmDialog content for inverting `member.isAdmin`. */

@@ -1,12 +1,12 @@
 import moment from "moment";
 
-import { CALENDAR_DATE_FORMAT } from "./calendarDates";
+import { addDays } from "./calendarDates";
 import { formatPersonCount } from "./formatCount";
 
 const DEFAULT_VALIDITY_DAYS = 30;
 
 export function getDefaultExpiryDate(today) {
-	return moment.utc(today).add(DEFAULT_VALIDITY_DAYS, "days").format(CALENDAR_DATE_FORMAT);
+	return addDays(today, DEFAULT_VALIDITY_DAYS);
 }
 
 export function formatExpiryDate(expiresOn) {

@@ -1,6 +1,6 @@
 import moment from "moment";
 
-import { CALENDAR_DATE_FORMAT } from "./calendarDates";
+import { CALENDAR_DATE_FORMAT, countDays } from "./calendarDates";
 
 /** @import { CalendarDate } from "./calendarDates" */
 /** @typedef {{from: CalendarDate, to: CalendarDate}} DateRange Both dates are inclusive. */
@@ -76,9 +76,7 @@ export function getRangeError({ from, to }) {
 	if (to < from) {
 		return "Choose an end date on or after the start";
 	}
-	return moment.utc(to).diff(moment.utc(from), "days") >= MAX_DAY_COUNT
-		? "Choose a year or less"
-		: undefined;
+	return countDays({ from, to }) > MAX_DAY_COUNT ? "Choose a year or less" : undefined;
 }
 
 function getTrailingRange(lastDate, dayCount) {

@@ -1,6 +1,5 @@
 import { formatPickupTime } from "./pickupSlots";
-
-const MINUTE_MS = 60_000;
+import { MINUTE_MS } from "./time";
 
 /**
  * Returns the user's text for when to leave `origin` so as to arrive at `order.promisedAt`. It is

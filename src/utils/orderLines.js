@@ -1,11 +1,12 @@
+import { formatCount } from "./formatCount";
+
 export function sumQuantities(lines) {
 	return lines.reduce((sum, line) => sum + line.quantity, 0);
 }
 
 /** Formats the total quantity of `lines` as "1 item" or "3 items". */
 export function formatItemCount(lines) {
-	const itemCount = sumQuantities(lines);
-	return itemCount === 1 ? "1 item" : `${itemCount} items`;
+	return formatCount(sumQuantities(lines), "item");
 }
 
 /** Formats `line` as "2× Gyoza". */

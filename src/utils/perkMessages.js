@@ -1,7 +1,9 @@
 import moment from "moment";
 
+import { formatList } from "./formatList";
 import { WEEKDAYS } from "./mealPlanMessages";
 import { toZonedDate, toZonedMoment } from "./time";
+import { formatTimeZone } from "./timeZones";
 
 /** @import * as Schema from "../services/api/schema" */
 
@@ -58,8 +60,7 @@ export function formatAllowedDays(allowedDays) {
 	if (isRange) {
 		return `${names[0]} to ${names.at(-1)}`;
 	}
-	const pluralNames = names.map((name) => `${name}s`);
-	return [pluralNames.slice(0, -1).join(", "), pluralNames.at(-1)].filter(Boolean).join(" and ");
+	return formatList(names.map((name) => `${name}s`));
 }
 
 /** Returns null if the device has the same UTC offset as `timeZone`. */
@@ -67,7 +68,7 @@ export function getTimeZoneNote(timeZone, now) {
 	if (toZonedMoment(now, timeZone).utcOffset() === moment(now).utcOffset()) {
 		return null;
 	}
-	return `Your plan's days follow ${timeZone.split("/").at(-1).replaceAll("_", " ")} time.`;
+	return `Your plan's days follow ${formatTimeZone(timeZone)}.`;
 }
 
 export function describeInactiveCompany(companyName) {

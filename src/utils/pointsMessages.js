@@ -1,3 +1,4 @@
+import { formatCount } from "./formatCount";
 import { formatShortName } from "./formatShortName";
 import { getErrorMessage } from "./getErrorMessage";
 
@@ -31,7 +32,7 @@ export function describePointsProgress(rewards) {
 export function describePointsEntry(entry) {
 	const { source, amount, restaurantName, colleagueCount } = entry;
 	if (source === "platform_run") {
-		const detail = colleagueCount === 1 ? "1 colleague" : `${colleagueCount} colleagues`;
+		const detail = formatCount(colleagueCount, "colleague");
 		return { title: `Run to ${restaurantName}`, icon: "walk", detail };
 	}
 	if (source === "redemption") {

@@ -1,3 +1,5 @@
+import { formatCount } from "./formatCount";
+import { formatList } from "./formatList";
 import { formatShortName } from "./formatShortName";
 
 /** @import { QueueEntry, RunOrder } from "../services/api/schema" */
@@ -49,13 +51,12 @@ export function getTransitionVariables({ id, runId }) {
 
 /** Formats the length of `runOrders` as "1 bag" or "3 bags". */
 export function formatRunOrderCount(runOrders) {
-	return runOrders.length === 1 ? "1 bag" : `${runOrders.length} bags`;
+	return formatCount(runOrders.length, "bag");
 }
 
 /** Formats the labels of `runOrders` as "Jon P., Maya O. and Priya N.". */
 export function formatRunOrderLabels(runOrders) {
-	const labels = runOrders.map(({ label }) => label);
-	return labels.length === 1 ? labels[0] : `${labels.slice(0, -1).join(", ")} and ${labels.at(-1)}`;
+	return formatList(runOrders.map(({ label }) => label));
 }
 
 function getUniqueLabel(runOrder, runOrders) {

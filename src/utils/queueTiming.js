@@ -1,8 +1,7 @@
-import { formatCountdown, formatTime } from "./time";
+import { formatCountdown, formatTime, MINUTE_MS } from "./time";
 
 /** @import { QueueEntry } from "../services/api/schema" */
 
-const MINUTE_MS = 60_000;
 const AUTO_REJECT_WARNING_MS = 3 * MINUTE_MS;
 
 /**

@@ -1,3 +1,5 @@
+import { formatCount } from "./formatCount";
+
 /**
  * @typedef {object} StampProgress
  * @property {import("../services/api/schema").RestaurantSummary} restaurant
@@ -43,7 +45,7 @@ export function formatRewardValue({ rewardValueCents }, formatPrice) {
 }
 
 export function formatRewardCount(rewardsAvailable) {
-	return rewardsAvailable === 1 ? "1 reward ready" : `${rewardsAvailable} rewards ready`;
+	return `${formatCount(rewardsAvailable, "reward")} ready`;
 }
 
 /** @param {StampProgress} stampCard */

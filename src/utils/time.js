@@ -2,6 +2,8 @@ import moment from "moment";
 
 /** @typedef {string | number | Date} Instant An ISO 8601 string, epoch milliseconds or a Date. */
 
+export const MINUTE_MS = 60_000;
+
 // Constructing a formatter is slow on Hermes.
 const formattersByTimeZone = new Map();
 

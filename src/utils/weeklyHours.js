@@ -1,5 +1,6 @@
 import moment from "moment";
 
+import { listDayShifts } from "./shifts";
 import { formatTimeOfDay } from "./time";
 
 const ISO_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
@@ -13,10 +14,7 @@ export function formatWeeklyHours(hours) {
 	return ISO_WEEKDAYS.map((day) => ({
 		day,
 		name: moment.weekdays(day % 7),
-		intervals: hours
-			.filter((interval) => interval.day === day)
-			.sort((first, second) => first.open.localeCompare(second.open))
-			.map(formatInterval),
+		intervals: listDayShifts(hours, day).map(formatInterval),
 	}));
 }
 

@@ -1,7 +1,7 @@
+import { MAX_PAGE_SIZE } from "../../constants/pagination";
+
 /** @import { ApiClient } from "./client" */
 /** @import * as Schema from "./schema" */
-
-const MAX_PAGE_SIZE = 100;
 
 /**
  * @param {ApiClient} apiClient

@@ -1,0 +1,2 @@
+/** The largest `limit` that the API's list routes accept. */
+export const MAX_PAGE_SIZE = 100;

@@ -1,0 +1,7 @@
+import { showToast } from "../stores/useToastStore";
+import { getErrorMessage } from "./getErrorMessage";
+
+/** Shows a toast with `title` and the user's text for `error`. */
+export function showErrorToast(title, error) {
+	showToast({ tone: "danger", title, message: getErrorMessage(error) });
+}
