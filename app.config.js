@@ -26,11 +26,11 @@ module.exports = {
 			foregroundImage: "./assets/adaptive-icon.png",
 			backgroundColor: DARK_BACKGROUND_COLOR,
 		},
-		// Expo's project template declares these by default.
+		// Expo's project template declares these by default. WRITE_EXTERNAL_STORAGE must stay
+		// declared: expo-image-picker doesn't open the camera without it on Android 9 and older.
 		blockedPermissions: [
 			"android.permission.READ_EXTERNAL_STORAGE",
 			"android.permission.SYSTEM_ALERT_WINDOW",
-			"android.permission.WRITE_EXTERNAL_STORAGE",
 		],
 	},
 	plugins: [
