@@ -1,7 +1,6 @@
-import { Linking } from "react-native";
-
 import { useRequestPushPermissionMutation } from "../../hooks/usePushPermission";
 import { getErrorMessage } from "../../utils/getErrorMessage";
+import { openAppSettings } from "../../utils/openAppSettings";
 import Banner from "../ui/Banner";
 import Button from "../ui/Button";
 import ListCard from "../ui/ListCard";
@@ -45,7 +44,7 @@ export default function PushPermissionStatus({ permission }) {
 				/>
 			)}
 			{permission === "refused" && (
-				<Button label="Open Settings" onPress={() => Linking.openSettings()} />
+				<Button label="Open Settings" onPress={() => openAppSettings("notifications")} />
 			)}
 		</>
 	);

@@ -1,4 +1,4 @@
-import { Linking, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import {
 	usePushPermissionQuery,
@@ -6,6 +6,7 @@ import {
 } from "../../hooks/usePushPermission";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
 import { getErrorMessage } from "../../utils/getErrorMessage";
+import { openAppSettings } from "../../utils/openAppSettings";
 import Button from "../ui/Button";
 import Card from "../ui/Card";
 import FieldError from "../ui/FieldError";
@@ -44,7 +45,7 @@ export default function PushPermissionCard() {
 					label="Open Settings"
 					variant="secondary"
 					size="small"
-					onPress={() => Linking.openSettings()}
+					onPress={() => openAppSettings("notifications")}
 				/>
 			</PermissionPrompt>
 		);
