@@ -18,31 +18,28 @@ export default function MenuActions({ restaurant, categoryCount }) {
 	const styles = useThemedStyles(createStyleSheet);
 
 	return (
-		<View style={styles.container}>
-			<View style={styles.actions}>
+		<View style={styles.actions}>
+			<Chip
+				role="button"
+				icon="document-text-outline"
+				label="Import a file"
+				onPress={() => navigation.navigate("MenuImport", { restaurantId })}
+			/>
+			{categoryCount > 1 && (
 				<Chip
 					role="button"
-					icon="document-text-outline"
-					label="Import a file"
-					onPress={() => navigation.navigate("MenuImport", { restaurantId })}
+					icon="swap-vertical"
+					label="Reorder categories"
+					onPress={() => navigation.navigate("MenuSort", { restaurantId })}
 				/>
-				{categoryCount > 1 && (
-					<Chip
-						role="button"
-						icon="swap-vertical"
-						label="Reorder categories"
-						onPress={() => navigation.navigate("MenuSort", { restaurantId })}
-					/>
-				)}
-			</View>
-			<CopyMenuButton restaurant={restaurant} />
+			)}
+			<CopyMenuButton restaurant={restaurant} isCompact />
 		</View>
 	);
 }
 
 function createStyleSheet({ spacing }) {
 	return StyleSheet.create({
-		container: { gap: spacing.sm },
 		actions: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.sm },
 	});
 }

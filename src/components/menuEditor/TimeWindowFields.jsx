@@ -36,9 +36,21 @@ export default function TimeWindowFields({ control }) {
 				onChange={switchField.onChange}
 			/>
 			{switchField.value && (
-				<View style={styles.times}>
-					<TimeField label="From" value={startField.value} onChange={startField.onChange} />
-					<TimeField label="Until" value={endField.value} onChange={endField.onChange} />
+				<View style={styles.fields}>
+					<View style={styles.times}>
+						<TimeField
+							label="From"
+							value={startField.value}
+							onChange={startField.onChange}
+							style={styles.time}
+						/>
+						<TimeField
+							label="Until"
+							value={endField.value}
+							onChange={endField.onChange}
+							style={styles.time}
+						/>
+					</View>
 					<FieldError message={fieldState.error?.message} />
 				</View>
 			)}
@@ -48,6 +60,8 @@ export default function TimeWindowFields({ control }) {
 
 function createStyleSheet({ spacing }) {
 	return StyleSheet.create({
-		times: { gap: spacing.md, paddingVertical: spacing.lg },
+		fields: { gap: spacing.sm, paddingVertical: spacing.lg },
+		times: { flexDirection: "row", gap: spacing.md },
+		time: { flex: 1 },
 	});
 }

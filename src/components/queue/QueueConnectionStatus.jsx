@@ -25,15 +25,15 @@ export default function QueueConnectionStatus({ queueQuery }) {
 	if (isDisconnected) {
 		return (
 			<View accessible role="alert" style={styles.alert}>
-				<Icon name="cloud-offline" size={44} color="background" />
-				<View style={styles.texts}>
-					<AppText variant="title" color="background">
+				<View style={styles.titleRow}>
+					<Icon name="cloud-offline" size={28} color="background" />
+					<AppText variant="title" color="background" style={styles.title}>
 						{DISCONNECTED_TITLE}
 					</AppText>
-					<AppText variant="bodyStrong" color="background">
-						{"New orders can't reach you. Check your Wi-Fi or mobile data. We'll keep trying."}
-					</AppText>
 				</View>
+				<AppText variant="bodyStrong" color="background">
+					{"New orders can't reach you. Check your Wi-Fi or mobile data. We'll keep trying."}
+				</AppText>
 			</View>
 		);
 	}
@@ -55,15 +55,14 @@ export default function QueueConnectionStatus({ queueQuery }) {
 function createStyleSheet({ colors, spacing }) {
 	return StyleSheet.create({
 		alert: {
-			flexDirection: "row",
-			alignItems: "center",
-			gap: spacing.lg,
-			marginVertical: spacing.sm,
+			gap: spacing.xs,
+			marginVertical: spacing.xs,
 			paddingHorizontal: spacing.page,
-			paddingVertical: spacing.xl,
+			paddingVertical: spacing.md,
 			backgroundColor: colors.danger,
 		},
-		texts: { flex: 1, gap: spacing.xs },
+		titleRow: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+		title: { flex: 1 },
 		banner: { marginHorizontal: spacing.page, marginVertical: spacing.xs },
 	});
 }

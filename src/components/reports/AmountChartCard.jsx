@@ -34,7 +34,7 @@ export default function AmountChartCard({ metricName, days, today }) {
 		<Card style={styles.card}>
 			<View aria-hidden style={styles.header}>
 				<AppText variant="bodyStrong">{title}</AppText>
-				<AppText variant="caption" color="textSecondary" align="right" style={styles.value}>
+				<AppText variant="caption" color="textSecondary" style={styles.value}>
 					{valueText}
 				</AppText>
 			</View>
@@ -55,8 +55,14 @@ export default function AmountChartCard({ metricName, days, today }) {
 function createStyleSheet({ spacing }) {
 	return StyleSheet.create({
 		card: { gap: spacing.md },
-		header: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
-		value: { flex: 1, fontVariant: ["tabular-nums"] },
-		chart: { gap: spacing.sm, paddingHorizontal: spacing.xs },
+		header: {
+			flexDirection: "row",
+			flexWrap: "wrap",
+			alignItems: "center",
+			justifyContent: "space-between",
+			columnGap: spacing.sm,
+		},
+		value: { fontVariant: ["tabular-nums"] },
+		chart: { gap: spacing.sm, paddingHorizontal: spacing.md },
 	});
 }

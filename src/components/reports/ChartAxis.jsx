@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import AppText from "../ui/AppText";
 
@@ -6,18 +6,20 @@ const MAX_TICK_COUNT = 5;
 const TICK_WIDTH = 64;
 
 /**
- * Shows evenly spaced labels, each centered under its bar of a BarChart.
+ * Shows evenly spaced labels, each centered under its bar of a BarChart. Larger text gets fewer.
  * @param {{labels: string[]}} props One label for each bar.
  */
 export default function ChartAxis({ labels }) {
-	const tickStep = Math.ceil(labels.length / MAX_TICK_COUNT);
+	const fontScale = Math.max(1, useWindowDimensions().fontScale);
+	const tickStep = Math.ceil((labels.length * fontScale) / MAX_TICK_COUNT);
+	const tickStyle = { width: TICK_WIDTH * fontScale };
 
 	return (
 		<View aria-hidden style={styles.axis}>
 			{labels.map((label, index) => (
 				<View key={index} style={styles.column}>
 					{index % tickStep === 0 && (
-						<AppText variant="label" color="textSecondary" align="center" style={styles.tick}>
+						<AppText variant="label" color="textSecondary" align="center" style={tickStyle}>
 							{label}
 						</AppText>
 					)}
@@ -30,5 +32,4 @@ export default function ChartAxis({ labels }) {
 const styles = StyleSheet.create({
 	axis: { flexDirection: "row" },
 	column: { flex: 1, alignItems: "center" },
-	tick: { width: TICK_WIDTH },
 });
