@@ -30,6 +30,8 @@ module.exports = defineConfig({
 		{
 			name: "screenshots",
 			testDir: "e2e/screenshots",
+			// A test captures many states, each in two themes and at every size in SCREENSHOT_SIZES.
+			timeout: 300_000,
 			use: { deviceScaleFactor: Number(process.env.SCREENSHOT_SCALE ?? 1) },
 		},
 	],

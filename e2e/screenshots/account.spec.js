@@ -13,7 +13,7 @@ test("account and edit place", async ({ api, openApp }) => {
 	await captureScreen(page, "account-sign-out");
 
 	await page.getByRole("button", { name: "Stay signed in" }).click();
-	await page.getByRole("button", { name: "Work" }).click();
+	await page.getByRole("button", { name: /^Work/ }).click();
 	await captureScreen(page, "edit-place");
 
 	await page.getByRole("button", { name: "Remove" }).click();
