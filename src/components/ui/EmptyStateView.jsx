@@ -1,9 +1,12 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { useThemedStyles } from "../../hooks/useThemedStyles";
 import AppText from "./AppText";
 import Button from "./Button";
 import Illustration from "./Illustration";
+
+// Below this window height, the full-size illustration would push the action out of view on Home.
+const COMPACT_BREAKPOINT_HEIGHT = 740;
 
 /**
  * Fills its container with an illustration, an explanation and the next action.
@@ -25,11 +28,12 @@ export default function EmptyStateView({
 	isActionLoading,
 }) {
 	const styles = useThemedStyles(createStyleSheet);
+	const isCompact = useWindowDimensions().height < COMPACT_BREAKPOINT_HEIGHT;
 
 	return (
-		<View style={styles.container}>
-			<View style={styles.circle}>
-				<Illustration name={illustration} size={88} />
+		<View style={[styles.container, isCompact && styles.compactContainer]}>
+			<View style={[styles.circle, isCompact && styles.compactCircle]}>
+				<Illustration name={illustration} size={isCompact ? 52 : 88} />
 			</View>
 			<AppText role="heading" variant="heading" style={styles.text}>
 				{title}
@@ -62,12 +66,14 @@ function createStyleSheet({ radii, spacing, tones }) {
 			paddingHorizontal: spacing.page,
 			paddingVertical: spacing.xxxl,
 		},
+		compactContainer: { paddingVertical: spacing.sm },
 		circle: {
 			marginBottom: spacing.sm,
 			padding: spacing.xxxl,
 			borderRadius: radii.pill,
 			backgroundColor: tones.accent.tint,
 		},
+		compactCircle: { marginBottom: 0, padding: spacing.lg },
 		text: { maxWidth: 300, textAlign: "center" },
 		action: { marginTop: spacing.sm },
 	});
