@@ -4,9 +4,9 @@ import { useSpendReportQuery } from "../../hooks/useCompanySpend";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
 import DateRangePicker from "../reports/DateRangePicker";
 import ReportSkeleton from "../reports/ReportSkeleton";
+import EmptyStateView from "../ui/EmptyStateView";
 import QueryBoundary from "../ui/QueryBoundary";
 import QueryRefreshControl from "../ui/QueryRefreshControl";
-import EmptySpendView from "./EmptySpendView";
 import SetupChecklist from "./SetupChecklist";
 import SpendOverview from "./SpendOverview";
 
@@ -40,7 +40,11 @@ export default function SpendTab({ company, range, today, onRangeChange }) {
 							memberCount={company.memberCount}
 						/>
 					) : (
-						<EmptySpendView />
+						<EmptyStateView
+							illustration="bar-chart"
+							title="Nothing spent in this period"
+							message="Orders paid with company credit show up here once the restaurant accepts them."
+						/>
 					)
 				}
 			</QueryBoundary>

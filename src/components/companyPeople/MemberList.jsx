@@ -47,7 +47,7 @@ export default function MemberList({ company, onInvite, onStartSelection }) {
 					<ListRow
 						leading={<Avatar name={member.displayName} />}
 						title={member.displayName}
-						subtitle={member.isAdmin ? `Admin · ${member.email}` : member.email}
+						subtitle={member.isAdmin ? `Admin\n${member.email}` : member.email}
 						trailing={<MealPlanBadge mealPlanId={member.mealPlanId} mealPlans={mealPlans} />}
 						onPress={() => openActions(member)}
 					/>

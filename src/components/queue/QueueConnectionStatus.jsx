@@ -32,7 +32,7 @@ export default function QueueConnectionStatus({ queueQuery }) {
 					</AppText>
 				</View>
 				<AppText variant="bodyStrong" color="background">
-					{"New orders can't reach you. Check your Wi-Fi or mobile data. We'll keep trying."}
+					{"New orders can't reach you. We'll keep trying. Check your Wi-Fi or mobile data."}
 				</AppText>
 			</View>
 		);
