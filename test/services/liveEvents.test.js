@@ -9,7 +9,7 @@ beforeEach(() => {
 
 afterEach(() => Math.random.mockRestore());
 
-async function subscribe({ createWebSocket }) {
+async function openSubscription({ createWebSocket }) {
 	const handlers = { onConnect: jest.fn(), onDisconnect: jest.fn(), onEvent: jest.fn() };
 	const unsubscribe = subscribeToLiveEvents({
 		url: "wss://api.swingby.test/events",
@@ -24,14 +24,14 @@ async function subscribe({ createWebSocket }) {
 test("sends the token as the first message", async () => {
 	const server = createEventServer();
 
-	await subscribe(server);
+	await openSubscription(server);
 
 	expect(server.receivedMessages).toEqual([{ token: "session-token" }]);
 });
 
 test("forwards events, but not the ready message", async () => {
 	const server = createEventServer();
-	const { onEvent } = await subscribe(server);
+	const { onEvent } = await openSubscription(server);
 
 	server.publish({ type: "order", id: "order-id" });
 
@@ -47,7 +47,7 @@ test.each([
 ])("backs off exponentially up to 15 s: after %d ms, %d attempts", async (elapsedMs, expected) => {
 	const server = createEventServer();
 	server.stop();
-	await subscribe(server);
+	await openSubscription(server);
 
 	await jest.advanceTimersByTimeAsync(elapsedMs);
 
@@ -55,7 +55,7 @@ test.each([
 });
 
 test("reports a disconnect when the handshake takes 15 s", async () => {
-	const { onDisconnect } = await subscribe({ createWebSocket: () => ({ close() {} }) });
+	const { onDisconnect } = await openSubscription({ createWebSocket: () => ({ close() {} }) });
 
 	await jest.advanceTimersByTimeAsync(15_000);
 
@@ -64,7 +64,7 @@ test("reports a disconnect when the handshake takes 15 s", async () => {
 
 test("stops reconnecting after unsubscribing", async () => {
 	const server = createEventServer();
-	const { unsubscribe } = await subscribe(server);
+	const { unsubscribe } = await openSubscription(server);
 	server.stop();
 
 	unsubscribe();

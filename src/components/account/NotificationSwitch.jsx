@@ -1,7 +1,6 @@
 import { useAccountQuery, useUpdateAccountMutation } from "../../hooks/useAccount";
 import { useIsOffline } from "../../hooks/useIsOffline";
-import { showToast } from "../../stores/useToastStore";
-import { getErrorMessage } from "../../utils/getErrorMessage";
+import { showErrorToast } from "../../utils/showErrorToast";
 import SwitchRow from "../ui/SwitchRow";
 
 /** @param {{category: {key: string, icon: string, title: string, description: string}}} props */
@@ -16,11 +15,7 @@ export default function NotificationSwitch({ category: { key, icon, title, descr
 		try {
 			await accountMutation.mutateAsync({ notificationSettings: { [key]: isEnabled } });
 		} catch (error) {
-			showToast({
-				tone: "danger",
-				title: "Couldn't save that setting",
-				message: getErrorMessage(error),
-			});
+			showErrorToast("Couldn't save that setting", error);
 		}
 	}
 

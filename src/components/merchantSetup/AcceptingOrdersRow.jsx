@@ -1,7 +1,6 @@
 import { useIsOffline } from "../../hooks/useIsOffline";
 import { useUpdateRestaurantMutation } from "../../hooks/useMerchantRestaurants";
-import { showToast } from "../../stores/useToastStore";
-import { getErrorMessage } from "../../utils/getErrorMessage";
+import { showErrorToast } from "../../utils/showErrorToast";
 import SwitchRow from "../ui/SwitchRow";
 
 /** @param {{restaurant: import("../../services/api/schema").MerchantRestaurantResponse}} props */
@@ -25,5 +24,5 @@ export default function AcceptingOrdersRow({ restaurant }) {
 }
 
 function showSaveError(error) {
-	showToast({ tone: "danger", title: "That wasn't saved", message: getErrorMessage(error) });
+	showErrorToast("That wasn't saved", error);
 }

@@ -6,9 +6,8 @@ import { useHasPassed } from "../../hooks/useHasPassed";
 import { merchantRestaurantKeys } from "../../hooks/useMerchantRestaurants";
 import { useResumeOrdersMutation } from "../../hooks/useOrderPause";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
-import { showToast } from "../../stores/useToastStore";
-import { getErrorMessage } from "../../utils/getErrorMessage";
 import { formatPauseMessage } from "../../utils/merchantStatus";
+import { showErrorToast } from "../../utils/showErrorToast";
 import AppText from "../ui/AppText";
 import Button from "../ui/Button";
 import Icon from "../ui/Icon";
@@ -53,7 +52,7 @@ export default function PauseBanner({ restaurant }) {
 }
 
 function showResumeError(error) {
-	showToast({ tone: "danger", title: "Couldn't resume orders", message: getErrorMessage(error) });
+	showErrorToast("Couldn't resume orders", error);
 }
 
 function createStyleSheet({ radii, spacing, tones }) {

@@ -4,7 +4,7 @@ import { useAccountQuery } from "../../hooks/useAccount";
 import { useMailReceiptMutation, useShareReceiptMutation } from "../../hooks/useReceipt";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
 import { showToast } from "../../stores/useToastStore";
-import { getErrorMessage } from "../../utils/getErrorMessage";
+import { showErrorToast } from "../../utils/showErrorToast";
 import Button from "../ui/Button";
 
 export default function ReceiptActions({ orderId }) {
@@ -15,7 +15,7 @@ export default function ReceiptActions({ orderId }) {
 
 	function shareReceipt() {
 		shareMutation.mutate(orderId, {
-			onError: (error) => showFailure("Couldn't share the receipt", error),
+			onError: (error) => showErrorToast("Couldn't share the receipt", error),
 		});
 	}
 
@@ -27,7 +27,7 @@ export default function ReceiptActions({ orderId }) {
 					title: "Receipt on its way",
 					message: `Look for it at ${email}.`,
 				}),
-			onError: (error) => showFailure("Couldn't send the receipt", error),
+			onError: (error) => showErrorToast("Couldn't send the receipt", error),
 		});
 	}
 
@@ -52,10 +52,6 @@ export default function ReceiptActions({ orderId }) {
 			/>
 		</View>
 	);
-}
-
-function showFailure(title, error) {
-	showToast({ tone: "danger", title, message: getErrorMessage(error) });
 }
 
 function createStyleSheet({ spacing }) {

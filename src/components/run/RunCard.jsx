@@ -5,9 +5,8 @@ import { useHasPassed } from "../../hooks/useHasPassed";
 import { useNow } from "../../hooks/useNow";
 import { useJoinRunMutation } from "../../hooks/useRuns";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
-import { showToast } from "../../stores/useToastStore";
-import { getErrorMessage } from "../../utils/getErrorMessage";
 import { CLOSED_RUN_BADGES, formatJoinedCount, formatRunTitle } from "../../utils/runSummary";
+import { showErrorToast } from "../../utils/showErrorToast";
 import { formatCountdown, formatDay } from "../../utils/time";
 import AppPressable from "../ui/AppPressable";
 import AppText from "../ui/AppText";
@@ -40,8 +39,7 @@ export default function RunCard({ run }) {
 
 	function joinAndOpenRun() {
 		joinMutation.mutate(run.id, {
-			onError: (error) =>
-				showToast({ tone: "danger", title: "Couldn't join", message: getErrorMessage(error) }),
+			onError: (error) => showErrorToast("Couldn't join", error),
 		});
 		openRun();
 	}

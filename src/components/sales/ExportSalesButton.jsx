@@ -1,6 +1,5 @@
 import { useExportSalesMutation } from "../../hooks/useSales";
-import { showToast } from "../../stores/useToastStore";
-import { getErrorMessage } from "../../utils/getErrorMessage";
+import { showErrorToast } from "../../utils/showErrorToast";
 import Button from "../ui/Button";
 
 /**
@@ -19,15 +18,11 @@ export default function ExportSalesButton({ restaurantId, range }) {
 			label="Export CSV"
 			requiresConnection
 			isLoading={exportMutation.isPending}
-			onPress={() => exportMutation.mutate(range, { onError: showErrorToast })}
+			onPress={() => exportMutation.mutate(range, { onError: showExportError })}
 		/>
 	);
 }
 
-function showErrorToast(error) {
-	showToast({
-		tone: "danger",
-		title: "Couldn't export your sales",
-		message: getErrorMessage(error),
-	});
+function showExportError(error) {
+	showErrorToast("Couldn't export your sales", error);
 }

@@ -2,8 +2,7 @@ import { useState } from "react";
 import { RefreshControl } from "react-native";
 
 import { useAppTheme } from "../../hooks/useAppTheme";
-import { showToast } from "../../stores/useToastStore";
-import { getErrorMessage } from "../../utils/getErrorMessage";
+import { showErrorToast } from "../../utils/showErrorToast";
 
 /**
  * Pull to refresh for a list's refreshControl prop. Other props go to RefreshControl, because
@@ -22,7 +21,7 @@ export default function QueryRefreshControl({ query, ...refreshControlProps }) {
 		const { isRefetchError, error } = await query.refetch();
 		setIsRefreshing(false);
 		if (isRefetchError) {
-			showToast({ tone: "danger", title: "Couldn't refresh", message: getErrorMessage(error) });
+			showErrorToast("Couldn't refresh", error);
 		}
 	}
 
