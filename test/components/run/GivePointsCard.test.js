@@ -29,7 +29,7 @@ test("the amounts are limited to the balance", async () => {
 test("a balance of 0 shows how to earn points", async () => {
 	await renderWithBalance(0);
 
-	expect(await screen.findByText(/Lead a run to earn/)).toBeOnTheScreen();
+	expect(await screen.findByText(/Leading a run earns 10 points/)).toBeOnTheScreen();
 });
 
 test("a refused gift shows the reason", async () => {
