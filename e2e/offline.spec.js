@@ -1,6 +1,12 @@
 import { createCustomer } from "./setup/accounts";
 import { getPayButton, openCheckout } from "./setup/checkout";
-import { getOfflineBanner, openCheckoutFromMenu, openMenuFromHome } from "./setup/offline";
+import {
+	createIsolatedRestaurant,
+	getOfflineBanner,
+	ISOLATED_PLACE,
+	openCheckoutFromMenu,
+	openMenuFromHome,
+} from "./setup/offline";
 import { createRestaurant } from "./setup/restaurants";
 import { expect, test } from "./support/fixtures";
 import { disconnectServer, enableAirplaneMode, holdRoute } from "./support/network";
@@ -11,8 +17,8 @@ test("acceptance check 10: in airplane mode, after a cold start, the menu shows 
 	api,
 	openApp,
 }) => {
-	await createRestaurant(api);
-	const page = await openApp(await createCustomer(api));
+	await createIsolatedRestaurant(api);
+	const page = await openApp(await createCustomer(api, { place: ISOLATED_PLACE }));
 	await openMenuFromHome(page);
 
 	await enableAirplaneMode(page);

@@ -1,8 +1,13 @@
 import { createCustomer } from "../setup/accounts";
 import { getPayButton } from "../setup/checkout";
-import { getOfflineBanner, openCheckoutFromMenu, openMenuFromHome } from "../setup/offline";
+import {
+	createIsolatedRestaurant,
+	getOfflineBanner,
+	ISOLATED_PLACE,
+	openCheckoutFromMenu,
+	openMenuFromHome,
+} from "../setup/offline";
 import { placeOrder } from "../setup/orders";
-import { createRestaurant } from "../setup/restaurants";
 import { captureScreen } from "../support/captureScreen";
 import { expect, test } from "../support/fixtures";
 import { enableAirplaneMode } from "../support/network";
@@ -19,9 +24,9 @@ function pressBack(page) {
 }
 
 test("offline", async ({ api, openApp }) => {
-	const customer = await createCustomer(api);
-	await placeOrder(customer, await createRestaurant(api));
-	await createRestaurant(api, { name: "Ninth Pleat" });
+	const customer = await createCustomer(api, { place: ISOLATED_PLACE });
+	await placeOrder(customer, await createIsolatedRestaurant(api));
+	await createIsolatedRestaurant(api, { name: "Ninth Pleat" });
 	const page = await openApp(customer);
 	await openMenuFromHome(page);
 	await openCheckoutFromMenu(page);

@@ -1,9 +1,22 @@
+import { createRestaurant } from "./restaurants";
+
+/** Out of range of the restaurants of other tests, which share the worker's server. */
+export const ISOLATED_PLACE = {
+	address: "200 E Santa Clara St, San Jose, CA 95113",
+	lat: 37.338,
+	lng: -121.886,
+};
+
+export function createIsolatedRestaurant(api, overrides) {
+	return createRestaurant(api, { lat: 37.339, lng: -121.883, ...overrides });
+}
+
 /** Returns the focused screen's banner. The screens below it stay mounted with their own. */
 export function getOfflineBanner(page) {
 	return page.getByText(/^You're offline/).filter({ visible: true });
 }
 
-/** Opens the default test restaurant from Home, and resolves once its menu is shown. */
+/** Opens the first restaurant from Home, and resolves once its menu is shown. */
 export async function openMenuFromHome(page) {
 	await page.getByTestId("restaurant-card").first().click();
 	await getGyozaRow(page).waitFor();
