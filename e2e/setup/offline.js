@@ -2,13 +2,13 @@ import { createRestaurant } from "./restaurants";
 
 /** Out of range of the restaurants of other tests, which share the worker's server. */
 export const ISOLATED_PLACE = {
-	address: "200 E Santa Clara St, San Jose, CA 95113",
-	lat: 37.338,
-	lng: -121.886,
+	address: "100 Santa Rosa Ave, Santa Rosa, CA 95404",
+	lat: 38.438,
+	lng: -122.712,
 };
 
 export function createIsolatedRestaurant(api, overrides) {
-	return createRestaurant(api, { lat: 37.339, lng: -121.883, ...overrides });
+	return createRestaurant(api, { lat: 38.439, lng: -122.709, ...overrides });
 }
 
 /** Returns the focused screen's banner. The screens below it stay mounted with their own. */
