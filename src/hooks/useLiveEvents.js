@@ -32,7 +32,7 @@ export function useLiveEvents() {
 				onConnect() {
 					setConnectionState("connected");
 					// The server doesn't replay the events from before this connection.
-					queryClient.invalidateQueries({ predicate: ({ meta }) => Boolean(meta?.invalidatedBy) });
+					refreshSubscribedQueries(queryClient);
 				},
 				onDisconnect: () => setConnectionState("disconnected"),
 				onEvent: (event) => invalidateQueriesForEvent(queryClient, event),
@@ -54,6 +54,13 @@ export function useLiveEvents() {
 			setConnectionState("connecting");
 		};
 	}, [apiClient, createWebSocket, isOffline, queryClient, setConnectionState, token]);
+}
+
+/** Active queries are refetched without invalidation, which would disable Pay during the request. */
+function refreshSubscribedQueries(queryClient) {
+	const predicate = ({ meta }) => Boolean(meta?.invalidatedBy);
+	queryClient.invalidateQueries({ predicate, type: "inactive", refetchType: "none" });
+	queryClient.refetchQueries({ predicate, type: "active" });
 }
 
 /**
