@@ -43,7 +43,7 @@ export default function InvitationList({ invitations = [] }) {
 		try {
 			await acceptMutation.mutateAsync(invitation);
 		} catch (error) {
-			showErrorToast(error);
+			showInvitationError(error);
 			return;
 		}
 		playSuccessHaptic();
@@ -60,7 +60,7 @@ export default function InvitationList({ invitations = [] }) {
 			confirmLabel: "Decline invitation",
 			cancelLabel: "Keep it",
 			isDestructive: true,
-			onConfirm: () => declineMutation.mutate(invitation, { onError: showErrorToast }),
+			onConfirm: () => declineMutation.mutate(invitation, { onError: showInvitationError }),
 		});
 	}
 
@@ -89,7 +89,7 @@ function isMutationPending({ isPending, variables }, invitation) {
 	return isPending && variables.id === invitation.id;
 }
 
-function showErrorToast(error) {
+function showInvitationError(error) {
 	showToast({
 		tone: "danger",
 		title: "Couldn't answer the invitation",
