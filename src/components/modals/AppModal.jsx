@@ -1,7 +1,6 @@
-import { Pressable, StyleSheet } from "react-native";
+import { Pressable, StyleSheet, useWindowDimensions } from "react-native";
 import Modal from "react-native-modal";
 import { useReducedMotion } from "react-native-reanimated";
-import { useSafeAreaFrame } from "react-native-safe-area-context";
 
 import { useThemedStyles } from "../../hooks/useThemedStyles";
 
@@ -14,20 +13,20 @@ const REDUCED_MOTION_DURATION_MS = 1;
  *
  * @param {object} props
  * @param {boolean} props.isVisible
- * @param {() => void} props.onClose Called for a backdrop press, Android's back button, VoiceOver's
- *   escape gesture and a completed swipe.
+ * @param {() => void} props.onClose Called for a backdrop press, Android's back button and
+ *   VoiceOver's escape gesture.
  */
 export default function AppModal({ onClose, ...modalProps }) {
 	const styles = useThemedStyles(createStyleSheet);
-	const frame = useSafeAreaFrame();
+	const { width, height } = useWindowDimensions();
 	const durationMs = useReducedMotion() ? REDUCED_MOTION_DURATION_MS : TRANSITION_DURATION_MS;
 
 	return (
 		<Modal
 			statusBarTranslucent
 			navigationBarTranslucent
-			deviceWidth={frame.width}
-			deviceHeight={frame.height}
+			deviceWidth={width}
+			deviceHeight={height}
 			// The default backdrop is an unlabeled element for screen readers.
 			customBackdrop={
 				<Pressable accessible={false} tabIndex={-1} onPress={onClose} style={styles.backdrop} />
@@ -39,7 +38,6 @@ export default function AppModal({ onClose, ...modalProps }) {
 			backdropTransitionOutTiming={durationMs}
 			onBackButtonPress={onClose}
 			onAccessibilityEscape={onClose}
-			onSwipeComplete={onClose}
 			{...modalProps}
 		/>
 	);

@@ -1,6 +1,9 @@
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
+import { GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler";
+import Animated from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useSwipeToDismiss } from "../../hooks/useSwipeToDismiss";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
 import AppText from "../ui/AppText";
 import IconButton from "../ui/IconButton";
@@ -17,43 +20,53 @@ import AppModal from "./AppModal";
  *   here, because iOS presents one at a time.
  * @param {import("react").ReactNode} [props.footer] Stays above the keyboard and the home bar.
  */
-export default function BottomSheet({ isVisible, title, onClose, onHidden, footer, children }) {
+export default function BottomSheet({ isVisible, onClose, onHidden, ...contentProps }) {
 	const styles = useThemedStyles(createStyleSheet);
-	const insets = useSafeAreaInsets();
 
 	return (
-		<AppModal
-			isVisible={isVisible}
-			onClose={onClose}
-			onModalHide={onHidden}
-			swipeDirection="down"
-			propagateSwipe
-			style={styles.modal}
-		>
-			{/* react-native-modal's avoidKeyboard has no effect on Android. */}
-			<KeyboardAvoidingView
-				behavior="padding"
-				keyboardVerticalOffset={-insets.bottom}
-				style={[styles.container, { paddingTop: insets.top }]}
-			>
-				<View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
-					<View style={styles.dragHandle} />
-					<View style={styles.header}>
-						<AppText role="heading" variant="heading" style={styles.title}>
-							{title}
-						</AppText>
-						<IconButton icon="close" variant="filled" label="Close" onPress={onClose} />
-					</View>
-					<ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled">
-						{/* Claims touches before the modal's swipe responder, which would block scrolling. */}
-						<View onStartShouldSetResponder={() => true} style={styles.content}>
-							{children}
-						</View>
-					</ScrollView>
-					{footer ? <View style={styles.footer}>{footer}</View> : null}
-				</View>
-			</KeyboardAvoidingView>
+		<AppModal isVisible={isVisible} onClose={onClose} onModalHide={onHidden} style={styles.modal}>
+			<SheetContent onClose={onClose} {...contentProps} />
 		</AppModal>
+	);
+}
+
+function SheetContent({ title, onClose, footer, children }) {
+	const styles = useThemedStyles(createStyleSheet);
+	const insets = useSafeAreaInsets();
+	const { swipeGesture, swipeStyle } = useSwipeToDismiss(onClose);
+
+	return (
+		// react-native-modal's avoidKeyboard has no effect on Android.
+		<KeyboardAvoidingView
+			behavior="padding"
+			keyboardVerticalOffset={-insets.bottom}
+			style={[styles.container, { paddingTop: insets.top }]}
+		>
+			<Animated.View style={[styles.sheet, { paddingBottom: insets.bottom }, swipeStyle]}>
+				{/* On Android a modal is a separate window, outside the app's gesture root. */}
+				<GestureHandlerRootView style={styles.gestureRoot}>
+					<GestureDetector gesture={swipeGesture}>
+						<View>
+							<View style={styles.dragHandle} />
+							<View style={styles.header}>
+								<AppText role="heading" variant="heading" style={styles.title}>
+									{title}
+								</AppText>
+								<IconButton icon="close" variant="filled" label="Close" onPress={onClose} />
+							</View>
+						</View>
+					</GestureDetector>
+				</GestureHandlerRootView>
+				<ScrollView
+					alwaysBounceVertical={false}
+					keyboardShouldPersistTaps="handled"
+					contentContainerStyle={styles.content}
+				>
+					{children}
+				</ScrollView>
+				{footer ? <View style={styles.footer}>{footer}</View> : null}
+			</Animated.View>
+		</KeyboardAvoidingView>
 	);
 }
 
@@ -71,6 +84,7 @@ function createStyleSheet({ colors, radii, spacing }) {
 			borderTopRightRadius: radii.hero,
 			backgroundColor: colors.surface,
 		},
+		gestureRoot: { flexGrow: 0 },
 		dragHandle: {
 			alignSelf: "center",
 			width: 36,
