@@ -1,5 +1,5 @@
-const expoConfig = require("eslint-config-expo/flat");
 const { defineConfig, globalIgnores } = require("eslint/config");
+const expoConfig = require("eslint-config-expo/flat");
 
 const JEST_GLOBALS = [
 	"afterAll",
@@ -11,6 +11,15 @@ const JEST_GLOBALS = [
 	"jest",
 	"test",
 ];
+
+// A directory of src/ may import only those that follow it.
+const LAYERS = ["navigation", "components", "hooks", "services", "stores", "utils", "constants"];
+
+const LAYER_ZONES = LAYERS.slice(1).map((layer, index) => ({
+	target: `./src/${layer}`,
+	from: LAYERS.slice(0, index + 1).map((higherLayer) => `./src/${higherLayer}`),
+	message: `The import order is ${LAYERS.join(" > ")}.`,
+}));
 
 module.exports = defineConfig([
 	globalIgnores([
@@ -26,6 +35,7 @@ module.exports = defineConfig([
 	{
 		// Without this, the import rules parse the source of every imported package.
 		settings: { "import/ignore": ["node_modules"] },
+		rules: { "import/order": ["error", { alphabetize: { order: "asc", caseInsensitive: true } }] },
 	},
 	{
 		files: ["index.js", "src/**/*.{js,jsx}"],
@@ -40,6 +50,7 @@ module.exports = defineConfig([
 							from: ["./dev", "./e2e", "./test"],
 							message: "Production code receives stand-ins through <App services>.",
 						},
+						...LAYER_ZONES,
 					],
 				},
 			],

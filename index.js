@@ -2,19 +2,19 @@ import { registerRootComponent } from "expo";
 import Constants from "expo-constants";
 
 import App from "./src/App";
+import CodeScanner from "./src/components/native/CodeScanner";
+import DatePicker from "./src/components/native/DatePicker";
+import MapView from "./src/components/native/MapView";
+import TimePicker from "./src/components/native/TimePicker";
 import { createAlarmService } from "./src/services/adapters/alarmService";
 import { createCardVault } from "./src/services/adapters/cardVault";
-import CodeScanner from "./src/services/adapters/CodeScanner";
-import DatePicker from "./src/services/adapters/DatePicker";
 import { fileService } from "./src/services/adapters/fileService";
 import { keepAwakeService } from "./src/services/adapters/keepAwakeService";
 import { locationService } from "./src/services/adapters/locationService";
-import MapView from "./src/services/adapters/MapView";
 import { photoService } from "./src/services/adapters/photoService";
 import { createPushService } from "./src/services/adapters/pushService";
 import { sendUpload } from "./src/services/adapters/sendUpload";
 import { sharingService } from "./src/services/adapters/sharingService";
-import TimePicker from "./src/services/adapters/TimePicker";
 import { tokenStorage } from "./src/services/adapters/tokenStorage";
 import { createApiClient } from "./src/services/api/client";
 

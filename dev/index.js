@@ -29,14 +29,14 @@ function loadPlatformServices() {
 	}
 	return {
 		alarmService: require("../src/services/adapters/alarmService").createAlarmService(),
-		CodeScanner: require("../src/services/adapters/CodeScanner").default,
-		DatePicker: require("../src/services/adapters/DatePicker").default,
+		CodeScanner: require("../src/components/native/CodeScanner").default,
+		DatePicker: require("../src/components/native/DatePicker").default,
 		fileService: require("../src/services/adapters/fileService").fileService,
 		keepAwakeService: require("../src/services/adapters/keepAwakeService").keepAwakeService,
-		MapView: require("../src/services/adapters/MapView").default,
+		MapView: require("../src/components/native/MapView").default,
 		photoService: require("../src/services/adapters/photoService").photoService,
 		sharingService: require("../src/services/adapters/sharingService").sharingService,
-		TimePicker: require("../src/services/adapters/TimePicker").default,
+		TimePicker: require("../src/components/native/TimePicker").default,
 		tokenStorage: require("../src/services/adapters/tokenStorage").tokenStorage,
 	};
 }

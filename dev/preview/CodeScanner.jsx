@@ -5,7 +5,7 @@ import { useThemedStyles } from "../../src/hooks/useThemedStyles";
 
 /**
  * Replaces the camera with a transparent text input: type a code's text and press Enter to scan it.
- * @param {import("../../src/services/adapters/CodeScanner").CodeScannerProps} props
+ * @param {import("../../src/components/native/CodeScanner").CodeScannerProps} props
  */
 export default function CodeScanner({ onScan, style }) {
 	const styles = useThemedStyles(createStyleSheet);

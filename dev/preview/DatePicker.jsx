@@ -1,6 +1,6 @@
 import PickerInput from "./PickerInput";
 
-/** @param {import("../../src/services/adapters/DatePicker").DatePickerProps} props */
+/** @param {import("../../src/components/native/DatePicker").DatePickerProps} props */
 export default function DatePicker({ label, value, minDate, maxDate, onChange, children }) {
 	return (
 		<PickerInput

@@ -9,7 +9,7 @@ import StreetGrid from "./StreetGrid";
 
 /**
  * Replaces react-native-maps in the browser: drawn streets, with pins at true relative positions.
- * @param {import("../../src/services/adapters/MapView").MapViewProps} props
+ * @param {import("../../src/components/native/MapView").MapViewProps} props
  */
 export default function MapView({
 	markers,

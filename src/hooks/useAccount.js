@@ -1,10 +1,9 @@
 import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 
 import { getAccount, updateAccount } from "../services/api/account";
+import { accountKeys } from "../services/queryKeys";
 import { selectIsSignedIn, useSessionStore } from "../stores/useSessionStore";
 import { useServices } from "./useServices";
-
-export const accountKeys = { all: ["account"] };
 
 /** `data` is defined on every signed-in screen, because the root stack waits for it. */
 export function useAccountQuery() {

@@ -10,28 +10,17 @@ import { useEffect } from "react";
 
 import { listPickupSlots, placeOrder, quoteOrder } from "../services/api/checkout";
 import { getOrder } from "../services/api/orders";
+import { checkoutKeys, orderKeys, restaurantKeys, walletKeys } from "../services/queryKeys";
 import { useCartStore } from "../stores/useCartStore";
 import { useIsOffline } from "./useIsOffline";
-import { orderKeys } from "./useOrders";
-import { restaurantKeys } from "./useRestaurants";
 import { useRunQuery } from "./useRuns";
 import { useServices } from "./useServices";
-import { walletKeys } from "./useWallet";
 
 // Pickup times move with the clock.
 const REFETCH_INTERVAL_MS = 60_000;
 // Exceeds REFETCH_INTERVAL_MS, so that a routine refetch doesn't disable Pay.
 const QUOTE_STALE_TIME_MS = 90_000;
 const SUBMITTED_ORDER_POLL_INTERVAL_MS = 5_000;
-
-export const checkoutKeys = {
-	all: ["checkout"],
-	pickupSlots: (restaurantId) => ["checkout", "pickupSlots", restaurantId],
-	quotes: ["checkout", "quote"],
-	quote: (cart) => [...checkoutKeys.quotes, cart],
-	submittedOrder: (orderId) => ["checkout", "submittedOrder", orderId],
-	placeOrder: ["checkout", "placeOrder"],
-};
 
 export function usePickupSlotsQuery(restaurantId) {
 	const { apiClient } = useServices();

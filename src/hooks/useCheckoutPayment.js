@@ -1,7 +1,7 @@
 import { hashKey } from "@tanstack/react-query";
 import { useEffect, useEffectEvent } from "react";
 
-import { resetToPlacedOrder } from "../navigation/resetToPlacedOrder";
+import { resetToPlacedOrder } from "../services/navigation/resetToPlacedOrder";
 import { useCartStore } from "../stores/useCartStore";
 import { showToast } from "../stores/useToastStore";
 import { areLinesEquivalent } from "../utils/cartLines";

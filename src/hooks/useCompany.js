@@ -1,11 +1,9 @@
 import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 
 import { createCompany, getCompany } from "../services/api/companies";
-import { accountKeys } from "./useAccount";
+import { accountKeys, companyKeys } from "../services/queryKeys";
 import { invalidateQueriesForEvent } from "./useLiveEvents";
 import { useServices } from "./useServices";
-
-export const companyKeys = { detail: (companyId) => ["companies", companyId] };
 
 /** Fails with `not_found` once the user is no longer an admin of the company. */
 export function useCompanyQuery(companyId) {

@@ -8,7 +8,8 @@ import {
 	withdrawInvitation,
 } from "../services/api/companyInvitations";
 import { CURSOR_PAGINATION } from "../services/queryClient";
-import { companyKeys, useCompanyMutation } from "./useCompany";
+import { companyKeys } from "../services/queryKeys";
+import { useCompanyMutation } from "./useCompany";
 import { useServices } from "./useServices";
 
 export function useSentInvitationsQuery(companyId, searchText) {

@@ -8,7 +8,8 @@ import {
 	updateCompanyMember,
 } from "../services/api/companyMembers";
 import { CURSOR_PAGINATION } from "../services/queryClient";
-import { companyKeys, useCompanyMutation } from "./useCompany";
+import { companyKeys } from "../services/queryKeys";
+import { useCompanyMutation } from "./useCompany";
 import { useServices } from "./useServices";
 
 export function useCompanyMembersQuery(companyId, searchText) {

@@ -1,7 +1,7 @@
 import { useMutation, useQuery } from "@tanstack/react-query";
 
 import { downloadSpendCsv, getSpendReport } from "../services/api/companySpend";
-import { companyKeys } from "./useCompany";
+import { companyKeys } from "../services/queryKeys";
 import { useServices } from "./useServices";
 
 /**

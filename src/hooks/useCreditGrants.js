@@ -4,7 +4,8 @@ import { useState } from "react";
 
 import { grantCredit, listCreditGrants } from "../services/api/creditGrants";
 import { CURSOR_PAGINATION } from "../services/queryClient";
-import { companyKeys, useCompanyMutation } from "./useCompany";
+import { companyKeys } from "../services/queryKeys";
+import { useCompanyMutation } from "./useCompany";
 import { useServices } from "./useServices";
 
 export function useCreditGrantsQuery(companyId) {

@@ -1,9 +1,9 @@
 import { useMutation, useQuery } from "@tanstack/react-query";
 
+import { openLocationSettings } from "../services/appSettings";
 import { usePreferencesStore } from "../stores/usePreferencesStore";
 import { showToast } from "../stores/useToastStore";
 import { calculateDistanceMeters } from "../utils/distance";
-import { openLocationSettings } from "../utils/openLocationSettings";
 import { useIsOffline } from "./useIsOffline";
 import { useServices } from "./useServices";
 

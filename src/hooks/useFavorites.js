@@ -1,8 +1,8 @@
 import { useMutation, useQueryClient } from "@tanstack/react-query";
 
 import { setFavorite } from "../services/api/favorites";
-import { showErrorToast } from "../utils/showErrorToast";
-import { restaurantKeys } from "./useRestaurants";
+import { restaurantKeys } from "../services/queryKeys";
+import { showErrorToast } from "../services/showErrorToast";
 import { useServices } from "./useServices";
 
 // Keys match partially, so empty filters match every list.

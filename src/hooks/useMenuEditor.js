@@ -11,11 +11,11 @@ import {
 	updateMenuItem,
 	uploadMenuItemPhoto,
 } from "../services/api/menuEditor";
+import { restaurantKeys } from "../services/queryKeys";
+import { showErrorToast } from "../services/showErrorToast";
 import { sortItemsByIds } from "../utils/menuOrder";
 import { applyStockChange } from "../utils/menuStock";
-import { showErrorToast } from "../utils/showErrorToast";
 import { upsertById } from "../utils/upsertById";
-import { restaurantKeys } from "./useRestaurants";
 import { useServices } from "./useServices";
 
 const getStockMutationKey = (restaurantId) => ["stock", restaurantId];

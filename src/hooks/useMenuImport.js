@@ -2,8 +2,8 @@ import { useMutation, useQueryClient } from "@tanstack/react-query";
 import { useState } from "react";
 
 import { copyMenu, importMenu, previewMenuImport } from "../services/api/menuImport";
+import { restaurantKeys } from "../services/queryKeys";
 import { assignColumn } from "../utils/menuImport";
-import { restaurantKeys } from "./useRestaurants";
 import { useServices } from "./useServices";
 
 /** Holds a picked menu file and its preview. A cancelled or failed read keeps the previous ones. */

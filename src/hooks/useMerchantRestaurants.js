@@ -10,16 +10,13 @@ import {
 	uploadRestaurantPhoto,
 } from "../services/api/merchantRestaurants";
 import { removeStaffMember } from "../services/api/staff";
+import { accountKeys, merchantRestaurantKeys, restaurantKeys } from "../services/queryKeys";
 import { useRestaurantSelectionStore } from "../stores/useRestaurantSelectionStore";
 import { upsertById } from "../utils/upsertById";
-import { accountKeys } from "./useAccount";
-import { restaurantKeys } from "./useRestaurants";
 import { useServices } from "./useServices";
 
 // No event is sent when a restaurant opens or closes.
 const REFETCH_INTERVAL_MS = 60_000;
-
-export const merchantRestaurantKeys = { all: ["merchantRestaurants"] };
 
 /** The restaurants where the user is staff, oldest first. `options` go to useQuery. */
 export function useMerchantRestaurantsQuery(options) {

@@ -1,7 +1,7 @@
 import { useMutation, useQueryClient } from "@tanstack/react-query";
 
 import { pauseOrders, resumeOrders } from "../services/api/merchantQueue";
-import { merchantRestaurantKeys } from "./useMerchantRestaurants";
+import { merchantRestaurantKeys } from "../services/queryKeys";
 import { useServices } from "./useServices";
 
 /** Variables: `{minutes}`, which is null for the rest of the day. */

@@ -3,15 +3,9 @@ import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from "@tansta
 import { MAX_PAGE_SIZE } from "../constants/pagination";
 import { cancelOrder, getOrder, listOrders } from "../services/api/orders";
 import { CURSOR_PAGINATION } from "../services/queryClient";
+import { orderKeys } from "../services/queryKeys";
 import { usePollInterval } from "./usePollInterval";
 import { useServices } from "./useServices";
-
-export const orderKeys = {
-	all: ["orders"],
-	lists: ["orders", "list"],
-	list: (status) => [...orderKeys.lists, status],
-	detail: (orderId) => ["orders", "detail", orderId],
-};
 
 export function useActiveOrdersQuery() {
 	const { apiClient } = useServices();

@@ -1,15 +1,11 @@
 import { keepPreviousData, useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 
 import { deletePlace, listSavedPlaces, savePlace, searchAddresses } from "../services/api/places";
+import { placeKeys } from "../services/queryKeys";
 import { selectIsSignedIn, useSessionStore } from "../stores/useSessionStore";
 import { useServices } from "./useServices";
 
 const MIN_SEARCH_TEXT_LENGTH = 2;
-
-export const placeKeys = {
-	saved: ["places", "saved"],
-	search: (query) => ["places", "search", query],
-};
 
 /** `data` is defined on every signed-in screen, because the root stack waits for it. */
 export function useSavedPlacesQuery() {

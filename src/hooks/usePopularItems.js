@@ -1,7 +1,7 @@
 import { useQuery } from "@tanstack/react-query";
 
 import { listPopularItemIds } from "../services/api/popularItems";
-import { restaurantKeys } from "./useRestaurants";
+import { restaurantKeys } from "../services/queryKeys";
 import { useServices } from "./useServices";
 
 export function usePopularItemIdsQuery(restaurantId) {

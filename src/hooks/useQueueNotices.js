@@ -1,5 +1,6 @@
 import { useCallback, useState } from "react";
 
+import { showErrorToast } from "../services/showErrorToast";
 import { playErrorHaptic } from "../utils/haptics";
 import {
 	formatTargetName,
@@ -7,7 +8,6 @@ import {
 	getConflictMessage,
 } from "../utils/queueMessages";
 import { labelRunOrders } from "../utils/queueRuns";
-import { showErrorToast } from "../utils/showErrorToast";
 
 /**
  * Holds the notices about removed entries and refused transitions. They stay until dismissed,

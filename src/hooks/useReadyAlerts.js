@@ -1,7 +1,7 @@
 import { useQueryClient } from "@tanstack/react-query";
 import { useEffect, useEffectEvent } from "react";
 
-import { isToastRedundant } from "../navigation/isToastRedundant";
+import { isToastRedundant } from "../services/navigation/isToastRedundant";
 import { showAlertOnce } from "../stores/useReadyAlertStore";
 import { invalidateQueriesForEvent } from "./useLiveEvents";
 import { useActiveOrdersQuery } from "./useOrders";

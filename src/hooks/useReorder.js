@@ -2,12 +2,12 @@ import { useNavigation } from "@react-navigation/native";
 import { useMutation } from "@tanstack/react-query";
 
 import { prepareReorder } from "../services/api/checkout";
+import { showErrorToast } from "../services/showErrorToast";
 import { useCartStore } from "../stores/useCartStore";
 import { subtractLines } from "../utils/cartLines";
 import { getReplaceCartDialog } from "../utils/getReplaceCartDialog";
 import { playImpactHaptic } from "../utils/haptics";
 import { describeUnavailableOrder } from "../utils/reorder";
-import { showErrorToast } from "../utils/showErrorToast";
 import { useConfirmDialog } from "./useConfirmDialog";
 import { useServices } from "./useServices";
 

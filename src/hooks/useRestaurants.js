@@ -2,6 +2,7 @@ import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
 
 import { getMenu, getRestaurant, listRestaurants } from "../services/api/restaurants";
 import { CURSOR_PAGINATION } from "../services/queryClient";
+import { restaurantKeys } from "../services/queryKeys";
 import { refetchQueries } from "../utils/refetchQueries";
 import { useServices } from "./useServices";
 
@@ -9,12 +10,6 @@ import { useServices } from "./useServices";
 const AVAILABILITY_REFETCH_INTERVAL_MS = 60_000;
 // A restaurant carries the user's stamps and their company's incentive.
 const BADGE_EVENTS = [{ type: "rewards" }, { type: "company" }];
-
-export const restaurantKeys = {
-	list: (filters) => ["restaurants", "list", filters],
-	detail: (restaurantId) => ["restaurants", "detail", restaurantId],
-	menu: (restaurantId) => [...restaurantKeys.detail(restaurantId), "menu"],
-};
 
 /** @param {import("../utils/restaurantFilters").RestaurantFilters & {lat: number, lng: number, acceptsPoints?: boolean}} filters */
 export function useNearbyRestaurantsQuery(filters) {

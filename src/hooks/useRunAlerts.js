@@ -1,12 +1,12 @@
 import { useQueryClient } from "@tanstack/react-query";
 import { useEffect, useEffectEvent, useRef } from "react";
 
-import { isToastRedundant } from "../navigation/isToastRedundant";
 import { getRun } from "../services/api/runs";
+import { isToastRedundant } from "../services/navigation/isToastRedundant";
+import { orderKeys } from "../services/queryKeys";
 import { showAlertOnce } from "../stores/useReadyAlertStore";
 import { getRunAlert } from "../utils/runOrdering";
 import { invalidateQueriesForEvent } from "./useLiveEvents";
-import { orderKeys } from "./useOrders";
 import { useActiveRunsQuery } from "./useRuns";
 import { useServices } from "./useServices";
 

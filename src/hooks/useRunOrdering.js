@@ -1,11 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 
+import { showErrorToast } from "../services/showErrorToast";
 import { useCartStore } from "../stores/useCartStore";
 import { showToast } from "../stores/useToastStore";
 import { getReplaceCartDialog } from "../utils/getReplaceCartDialog";
 import { playImpactHaptic } from "../utils/haptics";
 import { describeUnavailableOrder } from "../utils/reorder";
-import { showErrorToast } from "../utils/showErrorToast";
 import { useConfirmDialog } from "./useConfirmDialog";
 import { usePrepareReorderMutation } from "./useReorder";
 import { useJoinRunMutation } from "./useRuns";

@@ -11,24 +11,14 @@ import {
 	startRun,
 } from "../services/api/runs";
 import { CURSOR_PAGINATION } from "../services/queryClient";
+import { orderKeys, runKeys } from "../services/queryKeys";
 import { generatePickupCode } from "../utils/generatePickupCode";
 import { isRunFinished } from "../utils/runSummary";
 import { invalidateQueriesForEvent } from "./useLiveEvents";
-import { orderKeys } from "./useOrders";
 import { usePollInterval } from "./usePollInterval";
 import { useServices } from "./useServices";
 
 const LIST_EVENTS = [{ type: "run" }, { type: "team" }];
-// A run embeds the user's order, so a mutation that invalidates `orderKeys.all` must match runs too.
-const ROOT_KEY = [...orderKeys.all, "runs"];
-
-export const runKeys = {
-	all: ROOT_KEY,
-	active: [...ROOT_KEY, "active"],
-	team: (teamId) => [...ROOT_KEY, "team", teamId],
-	detail: (runId) => [...ROOT_KEY, "detail", runId],
-};
-
 /** The query is idle without `runId`. */
 export function useRunQuery(runId) {
 	const { apiClient } = useServices();

@@ -1,7 +1,7 @@
 import { createURL } from "expo-linking";
 
+import { showErrorToast } from "../services/showErrorToast";
 import { formatRunTitle } from "../utils/runSummary";
-import { showErrorToast } from "../utils/showErrorToast";
 import { formatTime } from "../utils/time";
 import { useServices } from "./useServices";
 

@@ -7,10 +7,9 @@ import {
 	listPaymentMethods,
 	updatePaymentMethod,
 } from "../services/api/wallet";
+import { walletKeys } from "../services/queryKeys";
 import { replacePaymentMethod } from "../utils/paymentMethods";
 import { useServices } from "./useServices";
-
-export const walletKeys = { paymentMethods: ["wallet", "paymentMethods"] };
 
 export function usePaymentMethodsQuery() {
 	const { apiClient } = useServices();

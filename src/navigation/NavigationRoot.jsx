@@ -14,9 +14,9 @@ import { useConnectivityMonitor } from "../hooks/useConnectivityMonitor";
 import { useLiveEvents } from "../hooks/useLiveEvents";
 import { useQueryPersistence } from "../hooks/useQueryPersistence";
 import { useSessionLifecycle } from "../hooks/useSessionLifecycle";
+import { navigationRef } from "../services/navigation/navigationRef";
 import { useSessionStore } from "../stores/useSessionStore";
 import { linking } from "./linking";
-import { navigationRef } from "./navigationRef";
 import RootStack from "./RootStack";
 
 export default function NavigationRoot() {

@@ -1,12 +1,12 @@
 import { useEffect } from "react";
 
 import { useSubmittedOrderQuery } from "../hooks/useCheckout";
+import { navigationRef } from "../services/navigation/navigationRef";
+import { openOrder } from "../services/navigation/openOrder";
 import { useCartStore } from "../stores/useCartStore";
 import { showToast } from "../stores/useToastStore";
 import { areLinesEquivalent } from "../utils/cartLines";
 import { isOrderVoided } from "../utils/orderStatus";
-import { navigationRef } from "./navigationRef";
-import { openOrder } from "./openOrder";
 
 /**
  * Clears a cart whose order was placed by a request with a lost response. The lookup runs at launch,

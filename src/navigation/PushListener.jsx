@@ -1,16 +1,16 @@
 import { useEffect } from "react";
 
 import { QUEUE_PUSH_TYPES } from "../constants/pushTypes";
+import { hasMerchantTabs } from "../hooks/useMerchantTabs";
 import { usePushRegistration } from "../hooks/usePushRegistration";
 import { useReadyAlerts } from "../hooks/useReadyAlerts";
 import { useRunAlerts } from "../hooks/useRunAlerts";
 import { useServices } from "../hooks/useServices";
+import { navigationRef } from "../services/navigation/navigationRef";
+import { openOrder } from "../services/navigation/openOrder";
+import { openQueue } from "../services/navigation/openQueue";
+import { openRun } from "../services/navigation/openRun";
 import { selectRestaurant } from "../stores/useRestaurantSelectionStore";
-import { navigationRef } from "./navigationRef";
-import { openOrder } from "./openOrder";
-import { openQueue } from "./openQueue";
-import { hasMerchantTabs } from "./useHasMerchantTabs";
-import { openRun } from "./openRun";
 import QueueListener from "./QueueListener";
 import { useNavigationStage } from "./useNavigationStage";
 

@@ -4,13 +4,13 @@ import { useEffect, useSyncExternalStore } from "react";
 import { useIsQueueDisconnected } from "../hooks/useIsQueueDisconnected";
 import { useQueueQuery } from "../hooks/useMerchantQueue";
 import { useCurrentRestaurantQuery } from "../hooks/useMerchantRestaurants";
+import { useIsMerchantMode } from "../hooks/useMerchantTabs";
 import { useDisconnectionAlert, useNewOrderAlarm } from "../hooks/useQueueAlarm";
 import { useQueueAlerts } from "../hooks/useQueueAlerts";
 import { useServices } from "../hooks/useServices";
+import { navigationRef } from "../services/navigation/navigationRef";
+import { openQueue } from "../services/navigation/openQueue";
 import { showToast } from "../stores/useToastStore";
-import { navigationRef } from "./navigationRef";
-import { openQueue } from "./openQueue";
-import { useIsMerchantMode } from "./useIsMerchantMode";
 
 /** Plays the current restaurant's alerts on every screen, and keeps the merchant screens awake. */
 export default function QueueListener() {

@@ -1,8 +1,8 @@
 import { createURL } from "expo-linking";
 import { Linking } from "react-native";
 
+import { navigationRef } from "../services/navigation/navigationRef";
 import { createLinkingScreens } from "./createLinkingScreens";
-import { navigationRef } from "./navigationRef";
 import { SIGNED_IN_ROUTES } from "./routes";
 import { CUSTOMER_TABS_ROUTE } from "./routes/customerTabs";
 import { MERCHANT_TABS_ROUTE } from "./routes/merchantTabs";

@@ -1,6 +1,6 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
-import { navigationRef } from "../../src/navigation/navigationRef";
+import { navigationRef } from "../../src/services/navigation/navigationRef";
 import { buildAccount } from "../factories/account";
 import { buildMenuItem } from "../factories/menus";
 import { buildRestaurant } from "../factories/restaurants";

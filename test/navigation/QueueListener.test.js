@@ -1,7 +1,7 @@
 import { focusManager } from "@tanstack/react-query";
 import { act, screen, waitFor } from "@testing-library/react-native";
 
-import { navigationRef } from "../../src/navigation/navigationRef";
+import { navigationRef } from "../../src/services/navigation/navigationRef";
 import { buildQueueEntry } from "../factories/merchantQueue";
 import { buildRestaurant } from "../factories/restaurants";
 import { expectRoute, renderApp } from "../support/renderApp";

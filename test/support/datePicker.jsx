@@ -1,7 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { View } from "react-native";
 
-/** @param {import("../../src/services/adapters/DatePicker").DatePickerProps} props */
+/** @param {import("../../src/components/native/DatePicker").DatePickerProps} props */
 export function FakeDatePicker({ label, valueText, ...pickerProps }) {
 	return (
 		<View accessible role="button" aria-label={label} aria-valuetext={valueText} {...pickerProps} />

@@ -3,7 +3,7 @@ import "./asyncEnvironment";
 import { act, render, screen, userEvent, waitFor } from "@testing-library/react-native";
 
 import App from "../../src/App";
-import { navigationRef } from "../../src/navigation/navigationRef";
+import { navigationRef } from "../../src/services/navigation/navigationRef";
 import { useNetworkStore } from "../../src/stores/useNetworkStore";
 import { useSessionStore } from "../../src/stores/useSessionStore";
 import { SESSION_TOKEN } from "../factories/account";

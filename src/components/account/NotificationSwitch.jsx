@@ -1,6 +1,6 @@
 import { useAccountQuery, useUpdateAccountMutation } from "../../hooks/useAccount";
 import { useIsOffline } from "../../hooks/useIsOffline";
-import { showErrorToast } from "../../utils/showErrorToast";
+import { showErrorToast } from "../../services/showErrorToast";
 import SwitchRow from "../ui/SwitchRow";
 
 /** @param {{category: {key: string, icon: string, title: string, description: string}}} props */

@@ -1,6 +1,6 @@
 import { useRequestPushPermissionMutation } from "../../hooks/usePushPermission";
+import { openAppSettings } from "../../services/appSettings";
 import { getErrorMessage } from "../../utils/getErrorMessage";
-import { openAppSettings } from "../../utils/openAppSettings";
 import Banner from "../ui/Banner";
 import Button from "../ui/Button";
 import ListCard from "../ui/ListCard";

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
 import { useThemedStyles } from "../../hooks/useThemedStyles";
-import { resetToPlacedOrder } from "../../navigation/resetToPlacedOrder";
+import { resetToPlacedOrder } from "../../services/navigation/resetToPlacedOrder";
 import { useCartStore } from "../../stores/useCartStore";
 import { subtractLines } from "../../utils/cartLines";
 import { isOrderVoided } from "../../utils/orderStatus";

@@ -7,7 +7,7 @@ import {
 	useAcceptInvitationMutation,
 	useDeclineInvitationMutation,
 } from "../../hooks/useInvitations";
-import { useHasMerchantTabs } from "../../navigation/useHasMerchantTabs";
+import { useHasMerchantTabs } from "../../hooks/useMerchantTabs";
 import { showToast } from "../../stores/useToastStore";
 import { describeCompanyInvitation } from "../../utils/describeCompanyInvitation";
 import { getErrorMessage } from "../../utils/getErrorMessage";

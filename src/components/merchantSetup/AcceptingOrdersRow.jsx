@@ -1,6 +1,6 @@
 import { useIsOffline } from "../../hooks/useIsOffline";
 import { useUpdateRestaurantMutation } from "../../hooks/useMerchantRestaurants";
-import { showErrorToast } from "../../utils/showErrorToast";
+import { showErrorToast } from "../../services/showErrorToast";
 import SwitchRow from "../ui/SwitchRow";
 
 /** @param {{restaurant: import("../../services/api/schema").MerchantRestaurantResponse}} props */

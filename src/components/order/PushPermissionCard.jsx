@@ -5,8 +5,8 @@ import {
 	useRequestPushPermissionMutation,
 } from "../../hooks/usePushPermission";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
+import { openAppSettings } from "../../services/appSettings";
 import { getErrorMessage } from "../../utils/getErrorMessage";
-import { openAppSettings } from "../../utils/openAppSettings";
 import Button from "../ui/Button";
 import Card from "../ui/Card";
 import FieldError from "../ui/FieldError";

@@ -4,7 +4,7 @@ import { useMediaUrl } from "../../hooks/useMediaUrl";
 import { usePhotoUpload } from "../../hooks/usePhotoUpload";
 import { useServices } from "../../hooks/useServices";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
-import { openCameraSettings } from "../../utils/openAppSettings";
+import { openCameraSettings } from "../../services/appSettings";
 import { getPhotoErrorMessage } from "../../utils/photoErrors";
 import AppText from "../ui/AppText";
 import Banner from "../ui/Banner";

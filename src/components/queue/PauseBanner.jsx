@@ -3,11 +3,11 @@ import { useEffect } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useHasPassed } from "../../hooks/useHasPassed";
-import { merchantRestaurantKeys } from "../../hooks/useMerchantRestaurants";
 import { useResumeOrdersMutation } from "../../hooks/useOrderPause";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
+import { merchantRestaurantKeys } from "../../services/queryKeys";
+import { showErrorToast } from "../../services/showErrorToast";
 import { formatPauseMessage } from "../../utils/merchantStatus";
-import { showErrorToast } from "../../utils/showErrorToast";
 import AppText from "../ui/AppText";
 import Button from "../ui/Button";
 import Icon from "../ui/Icon";

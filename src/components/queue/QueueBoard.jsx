@@ -7,7 +7,7 @@ import { useQueueEntrySheet } from "../../hooks/useQueueEntrySheet";
 import { useQueueNotices } from "../../hooks/useQueueNotices";
 import { useQueueTabBadge } from "../../hooks/useQueueTabBadge";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
-import { openQueue } from "../../navigation/openQueue";
+import { openQueue } from "../../services/navigation/openQueue";
 import { showToast } from "../../stores/useToastStore";
 import { formatTargetName } from "../../utils/queueMessages";
 import QueryBoundary from "../ui/QueryBoundary";

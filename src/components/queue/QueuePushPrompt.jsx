@@ -2,9 +2,9 @@ import {
 	usePushPermissionQuery,
 	useRequestPushPermissionMutation,
 } from "../../hooks/usePushPermission";
+import { openAppSettings } from "../../services/appSettings";
 import { showToast } from "../../stores/useToastStore";
 import { getErrorMessage } from "../../utils/getErrorMessage";
-import { openAppSettings } from "../../utils/openAppSettings";
 import Banner from "../ui/Banner";
 
 /**

@@ -3,8 +3,8 @@ import { StyleSheet, View } from "react-native";
 import { useAccountQuery } from "../../hooks/useAccount";
 import { useMailReceiptMutation, useShareReceiptMutation } from "../../hooks/useReceipt";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
+import { showErrorToast } from "../../services/showErrorToast";
 import { showToast } from "../../stores/useToastStore";
-import { showErrorToast } from "../../utils/showErrorToast";
 import Button from "../ui/Button";
 
 export default function ReceiptActions({ orderId }) {

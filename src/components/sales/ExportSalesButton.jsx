@@ -1,5 +1,5 @@
 import { useExportSalesMutation } from "../../hooks/useSales";
-import { showErrorToast } from "../../utils/showErrorToast";
+import { showErrorToast } from "../../services/showErrorToast";
 import Button from "../ui/Button";
 
 /**

@@ -2,7 +2,7 @@ import { useState } from "react";
 import { RefreshControl } from "react-native";
 
 import { useAppTheme } from "../../hooks/useAppTheme";
-import { showErrorToast } from "../../utils/showErrorToast";
+import { showErrorToast } from "../../services/showErrorToast";
 
 /**
  * Pull to refresh for a list's refreshControl prop. Other props go to RefreshControl, because

@@ -1,11 +1,7 @@
 import { hashKey } from "@tanstack/react-query";
 
-import { accountKeys } from "../../hooks/useAccount";
-import { orderKeys } from "../../hooks/useOrders";
-import { placeKeys } from "../../hooks/usePlaces";
-import { restaurantKeys } from "../../hooks/useRestaurants";
-import { runKeys } from "../../hooks/useRuns";
 import { isRunFinished, isUserInvolved } from "../../utils/runSummary";
+import { accountKeys, orderKeys, placeKeys, restaurantKeys, runKeys } from "../queryKeys";
 
 /** This entry also restores each active order's own query, so a finished order leaves no entry. */
 export const ACTIVE_ORDERS_KEY = orderKeys.list("active");

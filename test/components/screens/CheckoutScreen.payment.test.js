@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import { navigationRef } from "../../../src/navigation/navigationRef";
+import { navigationRef } from "../../../src/services/navigation/navigationRef";
 import { useCartStore } from "../../../src/stores/useCartStore";
 import { buildQuote } from "../../factories/orders";
 import { buildPaymentMethod } from "../../factories/wallet";

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
-import { navigationRef } from "../../../src/navigation/navigationRef";
+import { navigationRef } from "../../../src/services/navigation/navigationRef";
 import { useCartStore } from "../../../src/stores/useCartStore";
 import { playImpactHaptic } from "../../../src/utils/haptics";
 import { buildMenuItem, buildModifierGroup, buildModifierOption } from "../../factories/menus";

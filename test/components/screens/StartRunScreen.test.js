@@ -1,6 +1,6 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
-import { navigationRef } from "../../../src/navigation/navigationRef";
+import { navigationRef } from "../../../src/services/navigation/navigationRef";
 import { buildRestaurant } from "../../factories/restaurants";
 import { buildTeam } from "../../factories/teams";
 import { enableAirplaneMode } from "../../support/network";

@@ -1,6 +1,6 @@
 import { act, screen } from "@testing-library/react-native";
 
-import { navigationRef } from "../../../src/navigation/navigationRef";
+import { navigationRef } from "../../../src/services/navigation/navigationRef";
 import { useNetworkStore } from "../../../src/stores/useNetworkStore";
 import { buildPaymentMethod } from "../../factories/wallet";
 import { renderApp } from "../../support/renderApp";

@@ -1,10 +1,12 @@
-import { accountKeys } from "../../../src/hooks/useAccount";
-import { checkoutKeys } from "../../../src/hooks/useCheckout";
-import { orderKeys } from "../../../src/hooks/useOrders";
-import { placeKeys } from "../../../src/hooks/usePlaces";
-import { restaurantKeys } from "../../../src/hooks/useRestaurants";
-import { walletKeys } from "../../../src/hooks/useWallet";
 import { isPersistedKey } from "../../../src/services/persistence/persistedQueries";
+import {
+	accountKeys,
+	checkoutKeys,
+	orderKeys,
+	placeKeys,
+	restaurantKeys,
+	walletKeys,
+} from "../../../src/services/queryKeys";
 
 const ORIGIN = { lat: 37.79, lng: -122.4 };
 

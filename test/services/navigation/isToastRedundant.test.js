@@ -1,12 +1,12 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
-import { playSuccessHaptic } from "../../src/utils/haptics";
-import { buildOrder } from "../factories/orders";
-import { buildRun } from "../factories/runs";
-import { renderApp } from "../support/renderApp";
-import { renderRunDetail } from "../support/renderRunDetail";
+import { playSuccessHaptic } from "../../../src/utils/haptics";
+import { buildOrder } from "../../factories/orders";
+import { buildRun } from "../../factories/runs";
+import { renderApp } from "../../support/renderApp";
+import { renderRunDetail } from "../../support/renderRunDetail";
 
-jest.mock("../../src/utils/haptics");
+jest.mock("../../../src/utils/haptics");
 
 beforeEach(() => playSuccessHaptic.mockClear());
 

@@ -3,11 +3,11 @@ import { useEffect, useMemo, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import NativeMapView, { Marker, PROVIDER_GOOGLE } from "react-native-maps";
 
-import { getMapColors } from "../../components/map/mapColors";
-import MapPin from "../../components/map/MapPin";
-import OriginDot from "../../components/map/OriginDot";
 import { useAppTheme } from "../../hooks/useAppTheme";
 import { calculateMapRegion } from "../../utils/mapRegion";
+import { getMapColors } from "../map/mapColors";
+import MapPin from "../map/MapPin";
+import OriginDot from "../map/OriginDot";
 
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 

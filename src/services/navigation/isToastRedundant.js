@@ -1,5 +1,5 @@
-import { orderKeys } from "../hooks/useOrders";
-import { useNetworkStore } from "../stores/useNetworkStore";
+import { useNetworkStore } from "../../stores/useNetworkStore";
+import { orderKeys } from "../queryKeys";
 import { navigationRef } from "./navigationRef";
 
 /** Returns whether the focused screen makes a toast about the order or run `targetId` unnecessary. */

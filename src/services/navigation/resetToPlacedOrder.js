@@ -1,8 +1,6 @@
 import { navigationRef } from "./navigationRef";
-import { CUSTOMER_TABS_ROUTE } from "./routes/customerTabs";
-import { MERCHANT_TABS_ROUTE } from "./routes/merchantTabs";
 
-const TAB_ROUTE_NAMES = [CUSTOMER_TABS_ROUTE.name, MERCHANT_TABS_ROUTE.name];
+const TAB_ROUTE_NAMES = ["CustomerTabs", "MerchantTabs"];
 
 /**
  * Replaces every screen above the tabs with the order's run or its Order status, so that Back can't

@@ -1,5 +1,5 @@
 import { showToast } from "../stores/useToastStore";
-import { getErrorMessage } from "./getErrorMessage";
+import { getErrorMessage } from "../utils/getErrorMessage";
 
 /** Shows a toast with `title` and the user's text for `error`. */
 export function showErrorToast(title, error) {

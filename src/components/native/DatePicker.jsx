@@ -3,9 +3,9 @@ import moment from "moment";
 import { useState } from "react";
 import { Keyboard, Platform, StyleSheet } from "react-native";
 
-import AppPressable from "../../components/ui/AppPressable";
 import { useAppTheme } from "../../hooks/useAppTheme";
 import { CALENDAR_DATE_FORMAT } from "../../utils/calendarDates";
+import AppPressable from "../ui/AppPressable";
 
 /** @import { CalendarDate } from "../../utils/calendarDates" */
 

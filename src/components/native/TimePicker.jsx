@@ -2,9 +2,9 @@ import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/d
 import moment from "moment";
 import { Keyboard, Platform, StyleSheet } from "react-native";
 
-import AppPressable from "../../components/ui/AppPressable";
 import { useAppTheme } from "../../hooks/useAppTheme";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
+import AppPressable from "../ui/AppPressable";
 
 // The picker takes a Date. This day has no daylight saving transition, so every time exists on it.
 const REFERENCE_DATE = "2001-01-15";

@@ -15,3 +15,7 @@ export function openAppSettings(permissionName) {
 export function openCameraSettings() {
 	openAppSettings("the camera");
 }
+
+export function openLocationSettings() {
+	openAppSettings("location");
+}

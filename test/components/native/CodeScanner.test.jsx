@@ -1,7 +1,7 @@
 import { fireEvent, render, screen } from "@testing-library/react-native";
 import { CameraView, useCameraPermissions } from "expo-camera";
 
-import CodeScanner from "../../../src/services/adapters/CodeScanner";
+import CodeScanner from "../../../src/components/native/CodeScanner";
 
 jest.mock("expo-camera", () => ({ CameraView: "CameraView", useCameraPermissions: jest.fn() }));
 

@@ -2,11 +2,11 @@ import { CameraView, useCameraPermissions } from "expo-camera";
 import { useEffect, useRef } from "react";
 import { AppState, ScrollView, StyleSheet, View } from "react-native";
 
-import AppText from "../../components/ui/AppText";
-import Button from "../../components/ui/Button";
-import Icon from "../../components/ui/Icon";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
-import { openCameraSettings } from "../../utils/openAppSettings";
+import { openCameraSettings } from "../../services/appSettings";
+import AppText from "../ui/AppText";
+import Button from "../ui/Button";
+import Icon from "../ui/Icon";
 
 /**
  * @typedef {object} CodeScannerProps

@@ -2,7 +2,7 @@ import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/d
 import { fireEvent, render, screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
 
-import TimePicker from "../../../src/services/adapters/TimePicker";
+import TimePicker from "../../../src/components/native/TimePicker";
 
 jest.mock("@react-native-community/datetimepicker", () => ({
 	__esModule: true,

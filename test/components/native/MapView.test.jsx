@@ -1,7 +1,7 @@
 import { fireEvent, render, screen } from "@testing-library/react-native";
 import NativeMapView from "react-native-maps";
 
-import MapView from "../../../src/services/adapters/MapView";
+import MapView from "../../../src/components/native/MapView";
 
 jest.mock("react-native-maps", () => ({
 	__esModule: true,

@@ -2,7 +2,7 @@ import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/d
 import { fireEvent, render, screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
 
-import DatePicker from "../../../src/services/adapters/DatePicker";
+import DatePicker from "../../../src/components/native/DatePicker";
 
 jest.mock("@react-native-community/datetimepicker", () => ({
 	__esModule: true,

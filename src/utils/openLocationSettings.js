@@ -1,5 +1,0 @@
-import { openAppSettings } from "./openAppSettings";
-
-export function openLocationSettings() {
-	openAppSettings("location");
-}
