@@ -1,11 +1,4 @@
-import moment from "moment";
-
 import { formatPersonCount } from "./formatCount";
-
-export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7].map((day) => ({
-	day,
-	name: moment.weekdays(day % 7),
-}));
 
 /** @param {import("../services/api/schema").MealPlanResponse} mealPlan */
 export function describePlanRestaurants({ restaurantIds, restaurants }) {

@@ -1,7 +1,7 @@
 import moment from "moment";
 
+import { WEEKDAYS } from "../constants/weekdays";
 import { formatList } from "./formatList";
-import { WEEKDAYS } from "./mealPlanMessages";
 import { toZonedDate, toZonedMoment } from "./time";
 import { formatTimeZone } from "./timeZones";
 

@@ -1,9 +1,9 @@
 import { useController } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 
+import { WEEKDAYS } from "../../constants/weekdays";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
 import { playSelectionHaptic } from "../../utils/haptics";
-import { WEEKDAYS } from "../../utils/mealPlanMessages";
 import AppPressable from "../ui/AppPressable";
 import AppText from "../ui/AppText";
 import FieldError from "../ui/FieldError";

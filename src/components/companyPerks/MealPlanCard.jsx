@@ -1,9 +1,10 @@
 import { StyleSheet, View } from "react-native";
 
+import { WEEKDAYS } from "../../constants/weekdays";
 import { useFormatPrice } from "../../hooks/useFormatPrice";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
 import { formatPersonCount } from "../../utils/formatCount";
-import { describePlanRestaurants, WEEKDAYS } from "../../utils/mealPlanMessages";
+import { describePlanRestaurants } from "../../utils/mealPlanMessages";
 import { formatAllowedDays } from "../../utils/perkMessages";
 import AppText from "../ui/AppText";
 import Badge from "../ui/Badge";

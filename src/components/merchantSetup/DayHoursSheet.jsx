@@ -1,6 +1,6 @@
 import { useState } from "react";
 
-import { WEEKDAYS } from "../../utils/mealPlanMessages";
+import { WEEKDAYS } from "../../constants/weekdays";
 import {
 	ALL_DAY_SHIFT,
 	DEFAULT_SHIFT,

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
+import { WEEKDAYS } from "../../constants/weekdays";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
-import { WEEKDAYS } from "../../utils/mealPlanMessages";
 import { formatAllowedDays } from "../../utils/perkMessages";
 import AppText from "../ui/AppText";
 
