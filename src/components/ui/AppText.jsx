@@ -2,6 +2,10 @@ import { Text } from "react-native";
 
 import { useAppTheme } from "../../hooks/useAppTheme";
 
+// The largest iOS text size is over 3 times the default, which would break words in a title.
+const MAX_FONT_SCALE = 2;
+const MAX_TITLE_FONT_SCALE = 1.5;
+
 /**
  * Text in the app's type scale. Other props go to Text.
  *
@@ -12,9 +16,11 @@ import { useAppTheme } from "../../hooks/useAppTheme";
  */
 export default function AppText({ variant = "body", color = "text", align, style, ...textProps }) {
 	const { colors, typography } = useAppTheme();
+	const isTitle = typography[variant].fontSize >= typography.title.fontSize;
 
 	return (
 		<Text
+			maxFontSizeMultiplier={isTitle ? MAX_TITLE_FONT_SCALE : MAX_FONT_SCALE}
 			style={[typography[variant], { color: colors[color], textAlign: align }, style]}
 			{...textProps}
 		/>

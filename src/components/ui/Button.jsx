@@ -61,6 +61,7 @@ export default function Button({
 				styles.button,
 				styles[size],
 				isFilled && !hasGradient && styles.filled,
+				variant === "danger" && !isDisabled && styles.danger,
 				!isFilled && styles.unfilled,
 				style,
 			]}
@@ -90,7 +91,7 @@ export default function Button({
 	);
 }
 
-function createStyleSheet({ colors, radii, sizes, spacing }) {
+function createStyleSheet({ colors, radii, sizes, spacing, tones }) {
 	return StyleSheet.create({
 		button: {
 			justifyContent: "center",
@@ -102,6 +103,7 @@ function createStyleSheet({ colors, radii, sizes, spacing }) {
 		large: { minHeight: sizes.control, paddingHorizontal: spacing.lg },
 		small: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.lg },
 		filled: { borderWidth: 1, borderColor: colors.border, backgroundColor: colors.surfaceElevated },
+		danger: { backgroundColor: tones.danger.tint },
 		unfilled: { paddingHorizontal: spacing.sm },
 		content: {
 			flexDirection: "row",

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from "react-native";
 
 import { useThemedStyles } from "../../hooks/useThemedStyles";
-import AppText from "./AppText";
 import Chip from "./Chip";
 import FieldError from "./FieldError";
+import FieldLabel from "./FieldLabel";
 
 /**
  * @param {object} props
@@ -41,9 +41,7 @@ export default function ChipMultiSelect({
 
 	return (
 		<View style={styles.field}>
-			<AppText variant="captionStrong" color="textSecondary">
-				{label}
-			</AppText>
+			<FieldLabel>{label}</FieldLabel>
 			<FieldError message={errorMessage} />
 			<View role="group" aria-label={label} style={styles.chips}>
 				{options.map(renderChip)}

@@ -5,6 +5,7 @@ import { useServices } from "../../hooks/useServices";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
 import AppText from "./AppText";
 import FieldError from "./FieldError";
+import FieldLabel from "./FieldLabel";
 import Icon from "./Icon";
 
 /** @import { CalendarDate } from "../../utils/calendarDates" */
@@ -27,9 +28,7 @@ export default function DateField({ label, value, onChange, minDate, maxDate, er
 
 	return (
 		<View style={styles.field}>
-			<AppText aria-hidden variant="captionStrong" color="textSecondary">
-				{label}
-			</AppText>
+			<FieldLabel aria-hidden>{label}</FieldLabel>
 			<DatePicker
 				label={label}
 				valueText={valueText}

@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
 
@@ -9,7 +10,8 @@ import AppText from "./AppText";
 const SLIDE_DURATION_MS = 200;
 
 /**
- * Equal-width segments with a sliding indicator. Inside a row, style must set a width or a flex.
+ * Segments with a sliding indicator. They share the space that their labels leave free, so a long
+ * label is not cramped. Inside a row, style must set a width or a flex.
  *
  * @template Value
  * @param {object} props
@@ -22,11 +24,12 @@ const SLIDE_DURATION_MS = 200;
 export default function SegmentedControl({ options, value, onChange, label, style }) {
 	const styles = useThemedStyles(createStyleSheet);
 	const selectedIndex = options.findIndex((option) => option.value === value);
-	const slideStyle = useAnimatedStyle(() => ({
-		transform: [
-			{ translateX: withTiming(`${selectedIndex * 100}%`, { duration: SLIDE_DURATION_MS }) },
-		],
-	}));
+	const [layoutsByIndex, setLayoutsByIndex] = useState({});
+	const selectedLayout = layoutsByIndex[selectedIndex];
+
+	function storeLayout(index, layout) {
+		setLayoutsByIndex((layouts) => ({ ...layouts, [index]: layout }));
+	}
 
 	function selectOption(option) {
 		playSelectionHaptic();
@@ -35,19 +38,14 @@ export default function SegmentedControl({ options, value, onChange, label, styl
 
 	return (
 		<View role="tablist" aria-label={label} style={[styles.track, style]}>
-			{selectedIndex >= 0 && (
-				<Animated.View
-					style={[styles.indicatorFrame, { width: `${100 / options.length}%` }, slideStyle]}
-				>
-					<View style={styles.indicator} />
-				</Animated.View>
-			)}
+			{selectedLayout && <Indicator x={selectedLayout.x} width={selectedLayout.width} />}
 			{options.map((option, index) => (
 				<AppPressable
 					key={option.value}
 					role="tab"
 					aria-selected={index === selectedIndex}
 					onPress={() => selectOption(option)}
+					onLayout={(event) => storeLayout(index, event.nativeEvent.layout)}
 					style={styles.segment}
 				>
 					<AppText
@@ -64,6 +62,20 @@ export default function SegmentedControl({ options, value, onChange, label, styl
 				</AppPressable>
 			))}
 		</View>
+	);
+}
+
+function Indicator({ x, width }) {
+	const styles = useThemedStyles(createStyleSheet);
+	const slideStyle = useAnimatedStyle(() => ({
+		width: withTiming(width, { duration: SLIDE_DURATION_MS }),
+		transform: [{ translateX: withTiming(x, { duration: SLIDE_DURATION_MS }) }],
+	}));
+
+	return (
+		<Animated.View style={[styles.indicatorFrame, slideStyle]}>
+			<View style={styles.indicator} />
+		</Animated.View>
 	);
 }
 
@@ -84,10 +96,11 @@ function createStyleSheet({ colors, radii, sizes, spacing, tones }) {
 			backgroundColor: tones.accent.tint,
 		},
 		segment: {
-			flex: 1,
+			flexGrow: 1,
+			flexShrink: 1,
 			justifyContent: "center",
 			minHeight: sizes.touchTarget,
-			paddingHorizontal: spacing.xs,
+			paddingHorizontal: spacing.sm,
 			paddingVertical: spacing.sm,
 		},
 		selectedLabel: { color: tones.accent.text },

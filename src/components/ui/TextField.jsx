@@ -5,6 +5,7 @@ import { useAppTheme } from "../../hooks/useAppTheme";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
 import AppText from "./AppText";
 import FieldError from "./FieldError";
+import FieldLabel from "./FieldLabel";
 import Icon from "./Icon";
 import IconButton from "./IconButton";
 
@@ -52,11 +53,7 @@ export default function TextField({
 
 	return (
 		<View style={[styles.field, style]}>
-			{!isLabelHidden && (
-				<AppText aria-hidden variant="captionStrong" color="textSecondary">
-					{label}
-				</AppText>
-			)}
+			{!isLabelHidden && <FieldLabel aria-hidden>{label}</FieldLabel>}
 			<View
 				style={[styles.frame, isFocused && styles.focused, Boolean(errorMessage) && styles.invalid]}
 			>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { useServices } from "../../hooks/useServices";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
 import AppText from "./AppText";
+import FieldLabel from "./FieldLabel";
 
 /**
  * A controlled input for a time of day.
@@ -20,9 +21,7 @@ export default function TimeField({ label, value, onChange, style }) {
 
 	return (
 		<View style={[styles.field, style]}>
-			<AppText aria-hidden variant="captionStrong" color="textSecondary">
-				{label}
-			</AppText>
+			<FieldLabel aria-hidden>{label}</FieldLabel>
 			<TimePicker label={label} valueText={valueText} value={value} onChange={onChange}>
 				<View style={styles.frame}>
 					<AppText variant="bodyStrong">{valueText}</AppText>

@@ -1,0 +1,12 @@
+import { render, screen } from "@testing-library/react-native";
+
+import AppText from "../../../src/components/ui/AppText";
+
+test.each([
+	["body", 2],
+	["largeTitle", 1.5],
+])("AppText lets the %s variant grow by a factor of at most %d", (variant, expectedScale) => {
+	render(<AppText variant={variant}>Rewards</AppText>);
+
+	expect(screen.getByText("Rewards")).toHaveProp("maxFontSizeMultiplier", expectedScale);
+});
