@@ -1,6 +1,6 @@
 from datetime import datetime
 from typing import Annotated
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from pydantic import Field, StringConstraints
 
@@ -17,6 +17,9 @@ class InviteCodeProposal(ApiModel):
 
 
 class TeamCreate(InviteCodeProposal):
+    id: UUID = Field(
+        default_factory=uuid4, description="Posting the same id again returns the existing team."
+    )
     name: Name
 
 

@@ -4,6 +4,7 @@ from sqlmodel import col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from swingby.accounts.models import User
+from swingby.accounts.service import lock_acting_user
 from swingby.core.context import Context
 from swingby.core.errors import NotFoundError
 from swingby.core.locking import lock_by_ids, lock_rows
@@ -38,16 +39,19 @@ async def get_team(session: AsyncSession, user: User, team_id: UUID) -> TeamResp
 
 async def add_team(context: Context, owner: User, request: TeamCreate) -> Team:
     invite_code = await allocate_invite_code(context.session, request.invite_code)
-    team = Team(name=request.name, invite_code=invite_code, created_at=context.now)
+    team = Team(id=request.id, name=request.name, invite_code=invite_code, created_at=context.now)
     context.session.add(team)
     await members.add_member(context, team, owner.id, is_owner=True)
     return team
 
 
 async def create_team(context: Context, owner: User, request: TeamCreate) -> TeamResponse:
-    team = await add_team(context, owner, request)
+    # The lock makes a concurrent repeat wait until the first request's team is visible.
+    await lock_acting_user(context.session, owner)
+    if await context.session.get(Team, request.id) is None:
+        await add_team(context, owner, request)
     await context.session.commit()
-    return await get_team(context.session, owner, team.id)
+    return await get_team(context.session, owner, request.id)
 
 
 async def join_team(context: Context, user: User, invite_code: str) -> TeamResponse:
@@ -73,6 +77,12 @@ async def remove_team_member(session: AsyncSession, user: User, team_id: UUID, m
     team = await _lock_team(session, user, team_id, requires_owner=member_user_id != user.id)
     await members.remove_member(session, team, member_user_id)
     await session.commit()
+
+
+async def lock_company_team(session: AsyncSession, company_id: UUID) -> Team | None:
+    """Return None for a new company, and for one whose team everybody has left."""
+    teams = await lock_rows(session, select(Team).where(Team.company_id == company_id))
+    return teams[0] if teams else None
 
 
 async def _lock_team(session: AsyncSession, user: User, team_id: UUID, *, requires_owner: bool) -> Team:

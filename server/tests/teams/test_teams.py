@@ -1,4 +1,6 @@
+import asyncio
 from datetime import timedelta
+from uuid import uuid4
 
 import pytest
 
@@ -17,6 +19,26 @@ async def test_create_team_replaces_a_taken_invite_code(customer, other_customer
     teams = [await create_team(client, inviteCode="LUNCH2") for client in (customer, other_customer)]
 
     assert [team["inviteCode"] == "LUNCH2" for team in teams] == [True, False]
+
+
+async def test_create_team_with_a_repeated_id_returns_the_existing_team(customer):
+    team = await create_team(customer, id=str(uuid4()))
+
+    assert await create_team(customer, id=team["id"]) == team
+
+
+async def test_concurrent_creations_with_one_id_return_one_team(customer):
+    team_id = str(uuid4())
+
+    teams = await asyncio.gather(*(create_team(customer, id=team_id) for _ in range(4)))
+
+    assert teams == read_items(await customer.get("/teams")) * 4
+
+
+async def test_create_team_with_the_id_of_another_users_team_returns_404(owner, team):
+    response = await owner.post("/teams", json={"id": team["id"], "name": "Sales"})
+
+    assert read_error(response) == (404, "not_found")
 
 
 async def test_join_team_ignores_case_and_surrounding_spaces(owner, team):
