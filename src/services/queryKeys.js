@@ -31,6 +31,7 @@ export const restaurantKeys = {
 	list: (filters) => ["restaurants", "list", filters],
 	detail: (restaurantId) => ["restaurants", "detail", restaurantId],
 	menu: (restaurantId) => [...restaurantKeys.detail(restaurantId), "menu"],
+	popularItems: (restaurantId) => [...restaurantKeys.detail(restaurantId), "popularItems"],
 };
 
 // A run embeds the user's order, so a mutation that invalidates `orderKeys.all` must match runs too.
