@@ -46,7 +46,14 @@ const SHARED_TOKENS = {
 	radii: RADII,
 	sizes: SIZES,
 	typography: TYPOGRAPHY,
-	gradients: { primary: ["#FBBF24", "#F59E0B"], hero: ["#FCD34D", "#F59E0B"] },
+	gradients: {
+		// Text on these is `onPrimary`.
+		primary: ["#FBBF24", "#F59E0B"],
+		hero: ["#FCD34D", "#F59E0B"],
+		// Text on these is `onOverlay`.
+		perk: ["#6D28D9", "#0369A1"],
+		neutral: ["#475569", "#1E293B"],
+	},
 	avatarColors: ["#FCD34D", "#7DD3FC", "#C4B5FD", "#FDA4AF", "#6EE7B7", "#FDBA74"],
 };
 

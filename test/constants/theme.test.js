@@ -28,7 +28,8 @@ function calculateContrast(foreground, background) {
 }
 
 function listTextPairs({ avatarColors, colors, gradients, tones }) {
-	const fills = [colors.primary, ...Object.values(gradients).flat(), ...avatarColors];
+	const fills = [colors.primary, ...gradients.primary, ...gradients.hero, ...avatarColors];
+	const darkFills = [...gradients.perk, ...gradients.neutral];
 	return [
 		...TEXT_NAMES.flatMap((text) =>
 			SURFACE_NAMES.map((surface) => [`${text} on ${surface}`, colors[text], colors[surface]]),
@@ -38,6 +39,7 @@ function listTextPairs({ avatarColors, colors, gradients, tones }) {
 			[`textSecondary on the ${name} tint`, colors.textSecondary, tone.tint],
 		]),
 		...[...new Set(fills)].map((fill) => [`onPrimary on ${fill}`, colors.onPrimary, fill]),
+		...darkFills.map((fill) => [`onOverlay on ${fill}`, colors.onOverlay, fill]),
 		["onOverlay on overlay over a white photo", colors.onOverlay, colors.overlay],
 	];
 }

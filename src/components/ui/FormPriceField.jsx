@@ -33,6 +33,8 @@ export default function FormPriceField({
 	...textFieldProps
 }) {
 	const formatPrice = useFormatPrice();
+	// Hermes on iOS has no Intl.NumberFormat.formatToParts.
+	const currencySymbol = formatPrice(0).replace(/[\d.\s]/g, "");
 	const validate = (amountCents = null) =>
 		findPriceError(amountCents, { minCents, maxCents, isOptional }, formatPrice);
 	const {
@@ -60,7 +62,8 @@ export default function FormPriceField({
 			ref={ref}
 			inputMode="decimal"
 			autoComplete="off"
-			placeholder={formatPrice(0)}
+			prefix={currencySymbol}
+			placeholder="0.00"
 			maxLength={MAX_TEXT_LENGTH}
 			value={isInputTextCurrent ? inputText : formatPriceInput(value)}
 			onChangeText={handleChangeText}

@@ -61,7 +61,7 @@ export default function Stepper({
 				/>
 			)}
 			<AppText aria-live="polite" variant="bodyStrong" align="center" style={styles.value}>
-				{unit ? `${value} ${unit}` : value}
+				{unit ? [value, unit].join(unit === "%" ? "" : " ") : value}
 			</AppText>
 			<IconButton
 				icon="add"

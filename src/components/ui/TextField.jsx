@@ -18,6 +18,9 @@ import IconButton from "./IconButton";
  * @param {string} props.value
  * @param {(text: string) => void} props.onChangeText
  * @param {string} [props.icon] Ionicons name.
+ * @param {string} [props.prefix] Fixed text before the value, such as a currency symbol.
+ * @param {string} [props.suffix] Fixed text after the value, such as "%".
+ * @param {number} [props.minLineCount] The height of an empty multiline input.
  * @param {string} [props.hint] Shown under the input unless there is an errorMessage.
  * @param {string} [props.errorMessage]
  * @param {boolean} [props.hasCounter] Shows the length of value out of maxLength.
@@ -27,6 +30,9 @@ export default function TextField({
 	label,
 	isLabelHidden = false,
 	icon,
+	prefix,
+	suffix,
+	minLineCount = 3,
 	hint,
 	errorMessage,
 	hasCounter = false,
@@ -36,10 +42,11 @@ export default function TextField({
 	style,
 	...inputProps
 }) {
-	const { colors, isDark } = useAppTheme();
+	const { colors, isDark, spacing, typography } = useAppTheme();
 	const styles = useThemedStyles(createStyleSheet);
 	const [isFocused, setIsFocused] = useState(false);
 	const { value, onChangeText, maxLength, multiline } = inputProps;
+	const multilineMinHeight = minLineCount * typography.body.lineHeight + 2 * spacing.md;
 
 	function handleFocus(event) {
 		setIsFocused(true);
@@ -58,6 +65,11 @@ export default function TextField({
 				style={[styles.frame, isFocused && styles.focused, Boolean(errorMessage) && styles.invalid]}
 			>
 				{icon ? <Icon name={icon} color="textSecondary" style={styles.icon} /> : null}
+				{prefix ? (
+					<AppText aria-hidden color="textSecondary" style={styles.prefix}>
+						{prefix}
+					</AppText>
+				) : null}
 				<TextInput
 					aria-label={label}
 					accessibilityHint={errorMessage || hint}
@@ -70,10 +82,16 @@ export default function TextField({
 					style={[
 						styles.input,
 						Boolean(icon) && styles.inputWithIcon,
-						multiline && styles.multilineInput,
+						Boolean(prefix) && styles.inputWithPrefix,
+						multiline && [styles.multilineInput, { minHeight: multilineMinHeight }],
 					]}
 					{...inputProps}
 				/>
+				{suffix ? (
+					<AppText aria-hidden color="textSecondary" style={styles.suffix}>
+						{suffix}
+					</AppText>
+				) : null}
 				{hasCounter && (
 					<AppText variant="caption" color="textSecondary" style={styles.counter}>
 						{value.length}/{maxLength}
@@ -129,7 +147,10 @@ function createStyleSheet({ colors, radii, sizes, spacing, tones, typography }) 
 			outlineWidth: 0,
 		},
 		inputWithIcon: { paddingLeft: sizes.touchTarget },
-		multilineInput: { minHeight: 80, maxHeight: 160, textAlignVertical: "top" },
+		prefix: { paddingLeft: spacing.lg },
+		inputWithPrefix: { paddingLeft: spacing.xs },
+		suffix: { paddingRight: spacing.lg },
+		multilineInput: { maxHeight: 160, textAlignVertical: "top" },
 		counter: {
 			alignSelf: "flex-end",
 			paddingRight: spacing.lg,
