@@ -13,6 +13,7 @@ from swingby.teams.schemas import (
     TeamCreate,
     TeamJoinRequest,
     TeamMemberResponse,
+    TeamPreview,
     TeamResponse,
 )
 
@@ -30,6 +31,15 @@ async def create_team(
 ) -> TeamResponse:
     await enforce_invite_code_limits(context, user, client_ip)
     return await service.create_team(context, user, body)
+
+
+@router.post("/preview")
+async def preview_team(
+    context: RequestContext, user: CurrentUser, client_ip: ClientIp, body: TeamJoinRequest
+) -> TeamPreview:
+    """Describe the team of an invite code without joining it."""
+    await enforce_invite_code_limits(context, user, client_ip)
+    return await service.preview_team(context.session, body.invite_code)
 
 
 @router.post("/join")

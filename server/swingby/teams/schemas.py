@@ -27,6 +27,11 @@ class TeamJoinRequest(ApiModel):
     invite_code: InviteCode
 
 
+class TeamPreview(ApiModel):
+    name: str
+    member_count: int
+
+
 class TeamFields(ApiModel):
     id: UUID
     name: str

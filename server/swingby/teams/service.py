@@ -12,13 +12,14 @@ from swingby.teams import members
 from swingby.teams.errors import InvalidInviteCodeError, TeamOwnerRequiredError
 from swingby.teams.invite_codes import allocate_invite_code
 from swingby.teams.models import Team, TeamMember
-from swingby.teams.schemas import TeamCreate, TeamFields, TeamResponse
+from swingby.teams.schemas import TeamCreate, TeamFields, TeamPreview, TeamResponse
+
+_MEMBER_COUNT = select(func.count()).where(TeamMember.team_id == Team.id).correlate(Team).scalar_subquery()
 
 
 async def list_teams(session: AsyncSession, user: User, team_id: UUID | None = None) -> list[TeamResponse]:
-    member_count = select(func.count()).where(TeamMember.team_id == Team.id).correlate(Team).scalar_subquery()
     statement = (
-        select(Team, TeamMember.is_owner, member_count).join(TeamMember).where(TeamMember.user_id == user.id)
+        select(Team, TeamMember.is_owner, _MEMBER_COUNT).join(TeamMember).where(TeamMember.user_id == user.id)
     )
     if team_id:
         statement = statement.where(Team.id == team_id)
@@ -52,6 +53,16 @@ async def create_team(context: Context, owner: User, request: TeamCreate) -> Tea
         await add_team(context, owner, request)
     await context.session.commit()
     return await get_team(context.session, owner, request.id)
+
+
+async def preview_team(session: AsyncSession, invite_code: str) -> TeamPreview:
+    row = (
+        await session.exec(select(Team.name, _MEMBER_COUNT).where(Team.invite_code == invite_code))
+    ).first()
+    if row is None:
+        raise InvalidInviteCodeError
+    name, member_count = row
+    return TeamPreview(name=name, member_count=member_count)
 
 
 async def join_team(context: Context, user: User, invite_code: str) -> TeamResponse:

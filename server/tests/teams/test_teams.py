@@ -15,6 +15,10 @@ async def join_team(client, invite_code):
     return await client.post("/teams/join", json={"inviteCode": invite_code})
 
 
+async def preview_team(client, invite_code):
+    return await client.post("/teams/preview", json={"inviteCode": invite_code})
+
+
 async def test_create_team_replaces_a_taken_invite_code(customer, other_customer):
     teams = [await create_team(client, inviteCode="LUNCH2") for client in (customer, other_customer)]
 
@@ -39,6 +43,23 @@ async def test_create_team_with_the_id_of_another_users_team_returns_404(owner, 
     response = await owner.post("/teams", json={"id": team["id"], "name": "Sales"})
 
     assert read_error(response) == (404, "not_found")
+
+
+async def test_preview_team_returns_only_the_name_and_member_count(owner, team):
+    response = await preview_team(owner, team["inviteCode"])
+
+    assert read_json(response) == {"name": "Design team", "memberCount": 3}
+
+
+async def test_preview_team_with_an_unknown_code_returns_404(customer):
+    assert read_error(await preview_team(customer, "ZZZZZZ")) == (404, "invalid_invite_code")
+
+
+async def test_preview_team_shares_the_rate_limit_of_joining(owner, team):
+    for _ in range(INVITE_CODES_PER_USER.max_count):
+        await join_team(owner, "000000")
+
+    assert read_error(await preview_team(owner, team["inviteCode"])) == (429, "rate_limited")
 
 
 async def test_join_team_ignores_case_and_surrounding_spaces(owner, team):
