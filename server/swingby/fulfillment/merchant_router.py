@@ -72,7 +72,7 @@ async def mark_order_collected(context: RequestContext, batch: StaffOrder) -> Me
 
 @router.post("/orders/{order_id}/delay")
 async def delay_order(context: RequestContext, batch: StaffOrder, body: DelayRequest) -> MerchantOrderFields:
-    await order_actions.delay_orders(context, batch, body.minutes)
+    await order_actions.delay_orders(context, batch, body)
     return _build_order_response(batch)
 
 
@@ -116,5 +116,5 @@ async def mark_run_collected(context: RequestContext, batch: StaffRun) -> Page[M
 async def delay_run(
     context: RequestContext, batch: StaffRun, body: DelayRequest
 ) -> Page[MerchantOrderFields]:
-    await order_actions.delay_orders(context, batch, body.minutes)
+    await order_actions.delay_orders(context, batch, body)
     return _build_run_response(batch)

@@ -10,6 +10,7 @@ from swingby.core.row_processing import process_rows
 from swingby.fulfillment import transitions
 from swingby.fulfillment.order_batch import OrderBatch, change_orders
 from swingby.fulfillment.order_pushes import build_delayed_push
+from swingby.fulfillment.schemas import DelayRequest
 from swingby.notifications.push import PushCategory, enqueue_push
 from swingby.orders.lifecycle import IS_QUEUED, can_transition, require_transition
 from swingby.orders.models import Order
@@ -38,21 +39,25 @@ async def mark_orders_collected(context: Context, batch: OrderBatch) -> None:
             await transitions.apply_collection(context, order, batch.restaurant)
 
 
-async def delay_orders(context: Context, batch: OrderBatch, minutes: int) -> None:
-    """Add minutes to the promised time, counting from now if that has already passed."""
+async def delay_orders(context: Context, batch: OrderBatch, request: DelayRequest) -> None:
+    """Add request.minutes to the promised time, counting from now if that has already passed."""
     async with change_orders(context, batch):
         orders = batch.require_transition(OrderState.READY)
+        promised_times = {order.promised_at for order in orders}
+        if request.expected_promised_at and request.expected_promised_at not in promised_times:
+            return
         for order in orders:
-            order.promised_at = max(order.promised_at, context.now) + timedelta(minutes=minutes)
-        recipient_ids = [order.user_id for order in orders]
-        if orders[0].run_id:
-            recipient_ids.append((await context.session.get_one(Run, orders[0].run_id)).runner_id)
-        await enqueue_push(
-            context,
-            recipient_ids,
-            PushCategory.ORDER_UPDATES,
-            build_delayed_push(orders[0], batch.restaurant),
-        )
+            order.promised_at = max(order.promised_at, context.now) + timedelta(minutes=request.minutes)
+        await _enqueue_delayed_push(context, orders, batch.restaurant)
+
+
+async def _enqueue_delayed_push(context: Context, orders: list[Order], restaurant: Restaurant) -> None:
+    recipient_ids = [order.user_id for order in orders]
+    if run_id := orders[0].run_id:
+        run = await context.session.get_one(Run, run_id)
+        recipient_ids.append(run.runner_id)
+    message = build_delayed_push(orders[0], restaurant)
+    await enqueue_push(context, recipient_ids, PushCategory.ORDER_UPDATES, message)
 
 
 async def refund_order(context: Context, batch: OrderBatch) -> None:

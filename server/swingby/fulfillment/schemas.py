@@ -4,7 +4,7 @@ from uuid import UUID
 
 from pydantic import Field
 
-from swingby.core.field_types import constrain_line
+from swingby.core.field_types import Timestamp, constrain_line
 from swingby.core.pagination import PageQuery
 from swingby.core.schemas import ApiModel
 from swingby.orders.schemas import OrderAmounts, OrderLine, OrderState, PickupCode, RejectionCause
@@ -21,6 +21,10 @@ class RejectRequest(ApiModel):
 
 class DelayRequest(ApiModel):
     minutes: Annotated[int, Field(ge=1, le=60)]
+    expected_promised_at: Timestamp | None = Field(
+        default=None,
+        description="The promisedAt that staff saw. If no accepted order still has it, nothing changes.",
+    )
 
 
 class OrderHistoryQuery(PageQuery):

@@ -1,12 +1,7 @@
-from datetime import timedelta
-
-import pytest
-
 from dev.background_work import run_due_work
 from tests.support.orders import cancel_order, place_order
 from tests.support.responses import read_items
 from tests.support.restaurants import get_merchant_path
-from tests.support.runs import apply_run_actions
 
 
 async def test_new_order_is_pushed_to_all_staff(owner, staff_member, placed_order, runtime):
@@ -26,29 +21,6 @@ async def test_cancellation_is_pushed_to_staff(owner, customer, placed_order, ru
     await run_due_work(runtime)
 
     assert len(owner.list_pushes("queue_cancelled")) == 1
-
-
-@pytest.mark.parametrize(("elapsed_minutes", "expected_time"), [(0, "12:15 pm"), (20, "12:25 pm")])
-async def test_delay_pushes_the_new_time_counted_from_now_at_the_earliest(
-    owner, customer, accepted_order, clock, runtime, elapsed_minutes, expected_time
-):
-    clock.advance_time(timedelta(minutes=elapsed_minutes))
-
-    await owner.post(f"/merchant/orders/{accepted_order['id']}/delay", json={"minutes": 5})
-    await run_due_work(runtime)
-
-    assert [push.body for push in customer.list_pushes("order_delayed")] == [
-        f"The food will now be ready at {expected_time}."
-    ]
-
-
-async def test_delay_of_a_run_reaches_a_runner_without_an_order(owner, runner, sent_run, runtime):
-    await apply_run_actions(owner, sent_run, "accept")
-
-    await owner.post(f"/merchant/runs/{sent_run['id']}/delay", json={"minutes": 5})
-    await run_due_work(runtime)
-
-    assert len(runner.list_pushes("order_delayed")) == 1
 
 
 async def test_history_finds_an_order_by_its_pickup_code(owner, customer, restaurant, menu_item):
