@@ -37,6 +37,7 @@ class Street(Table, table=True):
 
 class StreetAddress(Table, table=True):
     __tablename__ = "street_addresses"
+    __table_args__ = (Index(None, "lat", "lng"),)
 
     street_id: int = Field(foreign_key="streets.id", ondelete="CASCADE", primary_key=True)
     number: str = Field(sa_type=KEY_TYPE, primary_key=True)

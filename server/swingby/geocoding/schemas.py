@@ -10,6 +10,11 @@ class GeocodeQuery(ApiModel):
     lng: Longitude | None = None
 
 
+class ReverseGeocodeQuery(ApiModel):
+    lat: Latitude
+    lng: Longitude
+
+
 class Precision(StrEnum):
     """What the coordinates locate. Every value but ADDRESS is approximate."""
 

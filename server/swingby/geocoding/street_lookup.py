@@ -36,9 +36,9 @@ class Candidate(NamedTuple):
     matched_names: list[str]
 
 
-def build_distance_km(origin: Point) -> ColumnElement[float]:
-    lat_delta = col(Street.lat) - origin.lat
-    lng_delta = (col(Street.lng) - origin.lng) * math.cos(math.radians(origin.lat))
+def build_distance_km(table: type[Street | StreetAddress], origin: Point) -> ColumnElement[float]:
+    lat_delta = col(table.lat) - origin.lat
+    lng_delta = (col(table.lng) - origin.lng) * math.cos(math.radians(origin.lat))
     return func.sqrt(lat_delta * lat_delta + lng_delta * lng_delta, type_=Float) * KM_PER_DEGREE
 
 
@@ -74,7 +74,7 @@ def build_locality_condition(locality: str, towns: list[Town]) -> ColumnElement[
         col(Street.area_key) == build_key(locality),
     ]
     for town in towns:
-        distance_km = build_distance_km(town.point)
+        distance_km = build_distance_km(Street, town.point)
         conditions += [
             and_(Street.city_key == build_key(town.name), distance_km < NAMED_CITY_RADIUS_KM),
             and_(Street.city_key == "", distance_km < UNNAMED_CITY_RADIUS_KM),

@@ -74,7 +74,7 @@ class StreetSearch:
             return []
         ordering = [name_ordering]
         if self.origin:
-            distance_km = street_lookup.build_distance_km(self.origin)
+            distance_km = street_lookup.build_distance_km(Street, self.origin)
             ordering = [(distance_km < NEARBY_RADIUS_KM).desc(), name_ordering, distance_km]
         candidates = await street_lookup.find_candidates(
             session, condition_by_name, ordering, self.query.house_number
