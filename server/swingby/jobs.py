@@ -17,7 +17,7 @@ from swingby.core.pubsub import run_listener
 from swingby.events.hub import EventHub
 from swingby.fulfillment.order_actions import reject_unanswered_orders
 from swingby.fulfillment.run_closing import send_due_runs
-from swingby.memberships.invitation_delivery import SendInvitationTask, send_invitation
+from swingby.invitations.delivery import SendInvitationTask, send_invitation
 from swingby.menus.stock import restock_due_items
 from swingby.notifications.mail import SendMailTask, send_mail
 from swingby.notifications.push import SendPushTask, send_push

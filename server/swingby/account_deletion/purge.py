@@ -14,8 +14,8 @@ from swingby.adapters.interfaces import MailMessage
 from swingby.core.context import Context
 from swingby.core.locking import lock_rows
 from swingby.core.row_processing import process_rows
+from swingby.invitations.models import Invitation
 from swingby.memberships.company_members import suspend_solely_administered_company
-from swingby.memberships.models import Invitation
 from swingby.notifications.mail import enqueue_mail
 from swingby.notifications.push import discard_pushes
 from swingby.orders.lifecycle import build_active_condition

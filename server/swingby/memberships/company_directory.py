@@ -10,8 +10,9 @@ from swingby.companies.schemas import CompanySummary
 from swingby.core.pagination import Page, build_page, paginate_alphabetically
 from swingby.core.rows import AnySelect, fetch_rows
 from swingby.core.sql import build_contains_condition
-from swingby.memberships.models import Invitation
+from swingby.invitations.models import Invitation
 from swingby.memberships.schemas import CompanyMemberResponse, CompanyResponse, PeopleQuery
+from swingby.perks.funding import has_funded_order
 
 
 async def describe_company(session: AsyncSession, company: Company) -> CompanyResponse:
@@ -20,7 +21,11 @@ async def describe_company(session: AsyncSession, company: Company) -> CompanyRe
         select(func.count()).where(col(Invitation.company_id) == company.id).label("invitation_count"),
     )
     [counts] = await fetch_rows(session, statement)
-    return CompanyResponse(**CompanySummary.read_fields(company), **counts._asdict())
+    return CompanyResponse(
+        **CompanySummary.read_fields(company),
+        **counts._asdict(),
+        is_time_zone_locked=await has_funded_order(session, company.id),
+    )
 
 
 async def list_company_members(

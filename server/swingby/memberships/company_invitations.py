@@ -19,9 +19,9 @@ from swingby.core.errors import NotFoundError
 from swingby.core.field_types import parse_email_address
 from swingby.core.pagination import Page, build_page, paginate_alphabetically
 from swingby.core.sql import build_any_condition, build_contains_condition
+from swingby.invitations.delivery import deliver_invitations, publish_to_invitees
+from swingby.invitations.models import Invitation
 from swingby.memberships.errors import InvalidEmailsError
-from swingby.memberships.invitation_delivery import deliver_invitations, publish_to_invitees
-from swingby.memberships.models import Invitation
 from swingby.memberships.roster_parsing import parse_roster
 from swingby.memberships.schemas import (
     CompanyInvitationRequest,

@@ -14,12 +14,10 @@ from swingby.companies.service import list_admin_ids, lock_company, publish_to_a
 from swingby.core.approval import ApprovalStatus, get_submitted_status
 from swingby.core.context import Context
 from swingby.core.errors import NotFoundError
-from swingby.core.locking import lock_rows
 from swingby.memberships.errors import AlreadyInCompanyError, LastAdminError
 from swingby.teams import members as team_members
-from swingby.teams.models import Team
 from swingby.teams.schemas import TeamCreate
-from swingby.teams.service import add_team
+from swingby.teams.service import add_team, lock_company_team
 
 
 async def create_company(context: Context, admin: User, request: CompanyCreate) -> Company:
@@ -41,7 +39,7 @@ async def add_company_member(
 ) -> None:
     """Requires the company's lock."""
     session = context.session
-    team = await _lock_company_team(session, company)
+    team = await lock_company_team(session, company.id)
     await lock_acting_user(session, user)
     if await find_employment(session, user.id):
         raise AlreadyInCompanyError(user.id)
@@ -86,7 +84,7 @@ async def remove_company_member(session: AsyncSession, company: Company, user_id
             raise LastAdminError(company.id)
         company.status = ApprovalStatus.SUSPENDED
 
-    if team := await _lock_company_team(session, company):
+    if team := await lock_company_team(session, company.id):
         await team_members.remove_member(session, team, user_id)
     # This also locks the user, so no checkout spends the company's credit after the removal.
     await revoke_role(session, user_id, UserRole.ADMIN)
@@ -119,9 +117,3 @@ async def _lock_member(session: AsyncSession, company: Company, user_id: UUID) -
     if employment is None or employment.company.id != company.id:
         raise NotFoundError("member", user_id)
     return employment.member
-
-
-async def _lock_company_team(session: AsyncSession, company: Company) -> Team | None:
-    """Return None for a new company, and for one whose team everybody has left."""
-    teams = await lock_rows(session, select(Team).where(Team.company_id == company.id))
-    return teams[0] if teams else None

@@ -5,10 +5,16 @@ from fastapi import APIRouter, Query, UploadFile
 
 from swingby.accounts.authentication import CurrentUser
 from swingby.companies.access import AdministeredCompany
-from swingby.companies.schemas import CompanyCreate
+from swingby.companies.schemas import CompanyCreate, CompanyUpdate
 from swingby.core.context import RequestContext
 from swingby.core.pagination import Page
-from swingby.memberships import company_directory, company_invitations, company_members, schemas
+from swingby.memberships import (
+    company_directory,
+    company_invitations,
+    company_members,
+    company_settings,
+    schemas,
+)
 
 router = APIRouter(prefix="/companies", tags=["companies"])
 
@@ -25,6 +31,15 @@ async def create_company(
 
 @router.get("/{company_id}")
 async def get_company(context: RequestContext, company: AdministeredCompany) -> schemas.CompanyResponse:
+    return await company_directory.describe_company(context.session, company)
+
+
+@router.patch("/{company_id}")
+async def update_company(
+    context: RequestContext, company: AdministeredCompany, body: CompanyUpdate
+) -> schemas.CompanyResponse:
+    """A different timeZone gets 409 time_zone_locked once the company has funded an order."""
+    await company_settings.update_company(context, company, body)
     return await company_directory.describe_company(context.session, company)
 
 

@@ -12,8 +12,8 @@ from swingby.companies.service import lock_company, publish_to_admins, require_a
 from swingby.core.approval import ApprovalStatus
 from swingby.core.context import Context
 from swingby.core.errors import NotFoundError
+from swingby.invitations.models import Invitation
 from swingby.memberships.company_members import add_company_member
-from swingby.memberships.models import Invitation
 from swingby.memberships.restaurant_staff import add_staff_member
 from swingby.memberships.schemas import ReceivedInvitation
 from swingby.perks.models import MealPlan

@@ -12,9 +12,9 @@ from swingby.accounts.service import grant_role, lock_users, revoke_role
 from swingby.core.approval import ApprovalStatus
 from swingby.core.context import Context
 from swingby.core.errors import NotFoundError
+from swingby.invitations.delivery import deliver_invitations, publish_to_invitees
+from swingby.invitations.models import Invitation
 from swingby.memberships.errors import AlreadyStaffError, LastOwnerError, RestaurantNotDraftError
-from swingby.memberships.invitation_delivery import deliver_invitations, publish_to_invitees
-from swingby.memberships.models import Invitation
 from swingby.memberships.schemas import (
     StaffInvitation,
     StaffInvitationRequest,

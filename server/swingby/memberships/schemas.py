@@ -21,6 +21,7 @@ class AccountResponse(UserResponse):
 class CompanyResponse(CompanySummary):
     member_count: int
     invitation_count: int
+    is_time_zone_locked: bool = Field(description="True once the company has funded an order.")
 
 
 class PeopleQuery(PageQuery):

@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlmodel import col, delete, update
+from sqlmodel import col, delete, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from swingby.core.context import Context
@@ -98,6 +98,11 @@ async def mark_credit_billable(session: AsyncSession, order_id: UUID) -> None:
     await session.exec(
         update(PerkCharge).where(col(PerkCharge.order_id) == order_id).values(is_billable=True)
     )
+
+
+async def has_funded_order(session: AsyncSession, company_id: UUID) -> bool:
+    statement = select(PerkCharge.order_id).where(PerkCharge.company_id == company_id).limit(1)
+    return (await session.exec(statement)).first() is not None
 
 
 async def _adjust_balance(session: AsyncSession, charge: PerkCharge, delta_cents: int) -> None:

@@ -1,9 +1,9 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, select
+from sqlalchemy import ColumnElement
 from sqlalchemy.orm import Mapped
-from sqlmodel import col, delete
+from sqlmodel import col, delete, func, select
 
 from swingby.accounts.models import User
 from swingby.companies.models import Company
@@ -67,6 +67,15 @@ async def create_incentive(
     return IncentiveResponse(
         **dict(request), id=incentive.id, restaurant=RestaurantSummary.model_validate(restaurant)
     )
+
+
+async def recalculate_incentive_expiries(context: Context, company: Company) -> None:
+    """Move the expiry of each current incentive to the end of its last date in company.time_zone."""
+    statement = select(Incentive).where(
+        col(Incentive.company_id) == company.id, col(Incentive.expires_at) > context.now
+    )
+    for incentive in await context.session.exec(statement):
+        incentive.expires_at = get_end_of_day(incentive.ends_at, company.time_zone)
 
 
 async def delete_incentive(context: Context, company: Company, incentive_id: UUID) -> None:

@@ -10,6 +10,7 @@ from swingby.core.context import Context
 from swingby.core.errors import NotFoundError
 from swingby.core.field_types import MAX_AMOUNT_CENTS
 from swingby.core.sql import build_any_condition
+from swingby.invitations.models import Invitation
 from swingby.perks.models import MealPlan
 from swingby.perks.periods import count_max_periods_per_month
 from swingby.perks.schemas import (
@@ -49,14 +50,25 @@ async def list_plan_restaurants(session: AsyncSession, *plans: MealPlan) -> list
     ]
 
 
+async def _count_invitations_by_plan(session: AsyncSession, company_id: UUID) -> dict[UUID | None, int]:
+    statement = (
+        select(Invitation.meal_plan_id, func.count())
+        .where(Invitation.company_id == company_id)
+        .group_by(col(Invitation.meal_plan_id))
+    )
+    return dict((await session.exec(statement)).all())
+
+
 async def list_meal_plans(session: AsyncSession, company_id: UUID) -> list[MealPlanResponse]:
     rows = await list_plans_with_member_counts(session, company_id)
     restaurants = await list_plan_restaurants(session, *(plan for plan, _ in rows))
+    invited_counts = await _count_invitations_by_plan(session, company_id)
     return [
         MealPlanResponse(
             **MealPlanFields.read_fields(plan),
             restaurants=[restaurant for restaurant in restaurants if restaurant.id in plan.restaurant_ids],
             member_count=member_count,
+            invited_count=invited_counts.get(plan.id, 0),
             max_monthly_cents=_calculate_max_monthly_cents(plan, member_count),
         )
         for plan, member_count in rows

@@ -56,6 +56,7 @@ class MealPlanFields(ApiModel):
 class MealPlanResponse(MealPlanFields):
     restaurants: list[RestaurantSummary]
     member_count: int
+    invited_count: int = Field(description="Open invitations that carry this plan.")
     max_monthly_cents: int
 
 

@@ -128,6 +128,14 @@ async def test_request_to_one_instance_reaches_a_socket_on_another(open_socket, 
     assert await receive_event(socket) == {"type": "account", "id": customer.user_id}
 
 
+async def test_company_update_reaches_a_members_socket(meal_plan, open_socket, admin, customer, company):
+    socket = await open_socket(customer.token)
+
+    await admin.patch(company.path, json={"timeZone": "UTC"})
+
+    assert await receive_event(socket) == {"type": "company", "id": company.id}
+
+
 async def test_mark_ready_reaches_the_customers_socket_and_the_push_adapter(
     notified_order, open_socket, live_address, customer, owner, adapters
 ):

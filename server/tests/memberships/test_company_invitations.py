@@ -48,6 +48,16 @@ async def test_accepting_adds_the_person_to_the_company_team(customer, company, 
     assert [team["companyId"] for team in read_items(await customer.get("/teams"))] == [company.id]
 
 
+async def test_meal_plan_counts_only_the_open_invitations_that_carry_it(admin, company, meal_plan):
+    await company.create_meal_plan(name="Dinner")
+    await company.invite_people("a@example.com", "b@example.com", plan=meal_plan)
+    await company.invite_people("c@example.com")
+
+    plans = read_items(await admin.get(f"{company.path}/meal-plans"))
+
+    assert {plan["name"]: plan["invitedCount"] for plan in plans} == {"Lunch": 2, "Dinner": 0}
+
+
 async def test_declining_deletes_the_invitation(customer, company, invitation):
     await customer.post(f"/invitations/{invitation['id']}/decline")
 

@@ -10,7 +10,7 @@ from swingby.adapters.interfaces import MailMessage
 from swingby.companies.models import Company
 from swingby.core.context import Context
 from swingby.core.sql import build_any_condition
-from swingby.memberships.models import Invitation
+from swingby.invitations.models import Invitation
 from swingby.notifications.mail import SendMailTask, send_mail
 from swingby.outbox.service import TaskPayload, enqueue_tasks
 from swingby.restaurants.models import Restaurant
