@@ -19,6 +19,8 @@ jest.mock("expo-font", () => ({
 	useFonts: () => [true, null],
 }));
 
+jest.mock("react-native/Libraries/Modal/Modal", () => require("./FakeModal"));
+
 jest.mock(
 	"react-native-safe-area-context",
 	() => require("react-native-safe-area-context/jest/mock").default,
