@@ -1,4 +1,4 @@
-import { Pressable, StyleSheet, useWindowDimensions } from "react-native";
+import { Platform, Pressable, StyleSheet, useWindowDimensions } from "react-native";
 import Modal from "react-native-modal";
 import { useReducedMotion } from "react-native-reanimated";
 
@@ -15,11 +15,14 @@ const REDUCED_MOTION_DURATION_MS = 1;
  * @param {boolean} props.isVisible
  * @param {() => void} props.onClose Called for a backdrop press, Android's back button and
  *   VoiceOver's escape gesture.
+ * @param {() => void} [props.onHidden] Called once another modal can open.
  */
-export default function AppModal({ onClose, ...modalProps }) {
+export default function AppModal({ onClose, onHidden, ...modalProps }) {
 	const styles = useThemedStyles(createStyleSheet);
 	const { width, height } = useWindowDimensions();
 	const durationMs = useReducedMotion() ? REDUCED_MOTION_DURATION_MS : TRANSITION_DURATION_MS;
+	// On iOS, onModalHide precedes the native dismissal, during which no other modal can open.
+	const hiddenProps = Platform.OS === "ios" ? { onDismiss: onHidden } : { onModalHide: onHidden };
 
 	return (
 		<Modal
@@ -38,6 +41,7 @@ export default function AppModal({ onClose, ...modalProps }) {
 			backdropTransitionOutTiming={durationMs}
 			onBackButtonPress={onClose}
 			onAccessibilityEscape={onClose}
+			{...hiddenProps}
 			{...modalProps}
 		/>
 	);

@@ -24,7 +24,7 @@ export default function BottomSheet({ isVisible, onClose, onHidden, ...contentPr
 	const styles = useThemedStyles(createStyleSheet);
 
 	return (
-		<AppModal isVisible={isVisible} onClose={onClose} onModalHide={onHidden} style={styles.modal}>
+		<AppModal isVisible={isVisible} onClose={onClose} onHidden={onHidden} style={styles.modal}>
 			<SheetContent onClose={onClose} {...contentProps} />
 		</AppModal>
 	);
@@ -42,9 +42,10 @@ function SheetContent({ title, onClose, footer, children }) {
 			keyboardVerticalOffset={-insets.bottom}
 			style={[styles.container, { paddingTop: insets.top }]}
 		>
-			<Animated.View style={[styles.sheet, { paddingBottom: insets.bottom }, swipeStyle]}>
-				{/* On Android a modal is a separate window, outside the app's gesture root. */}
-				<GestureHandlerRootView style={styles.gestureRoot}>
+			{/* On Android a modal is a separate window, outside the app's gesture root. A pan is
+			    measured relative to this root, so it must not move with the sheet. */}
+			<GestureHandlerRootView style={styles.gestureRoot}>
+				<Animated.View style={[styles.sheet, { paddingBottom: insets.bottom }, swipeStyle]}>
 					<GestureDetector gesture={swipeGesture}>
 						<View>
 							<View style={styles.dragHandle} />
@@ -56,16 +57,16 @@ function SheetContent({ title, onClose, footer, children }) {
 							</View>
 						</View>
 					</GestureDetector>
-				</GestureHandlerRootView>
-				<ScrollView
-					alwaysBounceVertical={false}
-					keyboardShouldPersistTaps="handled"
-					contentContainerStyle={styles.content}
-				>
-					{children}
-				</ScrollView>
-				{footer ? <View style={styles.footer}>{footer}</View> : null}
-			</Animated.View>
+					<ScrollView
+						alwaysBounceVertical={false}
+						keyboardShouldPersistTaps="handled"
+						contentContainerStyle={styles.content}
+					>
+						{children}
+					</ScrollView>
+					{footer ? <View style={styles.footer}>{footer}</View> : null}
+				</Animated.View>
+			</GestureHandlerRootView>
 		</KeyboardAvoidingView>
 	);
 }
@@ -74,17 +75,19 @@ function createStyleSheet({ colors, radii, spacing }) {
 	return StyleSheet.create({
 		modal: { margin: 0 },
 		container: { flex: 1, justifyContent: "flex-end", pointerEvents: "box-none" },
-		sheet: {
+		gestureRoot: {
 			flexShrink: 1,
 			alignSelf: "center",
 			width: "100%",
 			maxWidth: 560,
 			marginTop: spacing.xxl,
+		},
+		sheet: {
+			flexShrink: 1,
 			borderTopLeftRadius: radii.hero,
 			borderTopRightRadius: radii.hero,
 			backgroundColor: colors.surface,
 		},
-		gestureRoot: { flexGrow: 0 },
 		dragHandle: {
 			alignSelf: "center",
 			width: 36,

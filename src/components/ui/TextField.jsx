@@ -77,6 +77,8 @@ export default function TextField({
 					placeholderTextColor={colors.textSecondary}
 					cursorColor={colors.accent}
 					keyboardAppearance={isDark ? "dark" : "light"}
+					// iOS leaves a multiline input under the keyboard if the input itself can scroll.
+					scrollEnabled={multiline ? false : undefined}
 					onFocus={handleFocus}
 					onBlur={handleBlur}
 					style={[
@@ -150,7 +152,7 @@ function createStyleSheet({ colors, radii, sizes, spacing, tones, typography }) 
 		prefix: { paddingLeft: spacing.lg },
 		inputWithPrefix: { paddingLeft: spacing.xs },
 		suffix: { paddingRight: spacing.lg },
-		multilineInput: { maxHeight: 160, textAlignVertical: "top" },
+		multilineInput: { textAlignVertical: "top" },
 		counter: {
 			alignSelf: "flex-end",
 			paddingRight: spacing.lg,
