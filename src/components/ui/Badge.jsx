@@ -24,7 +24,11 @@ export default function Badge({ label, tone = "neutral", icon, style }) {
 		<View style={[styles.container, style]}>
 			<View style={[styles.badge, { backgroundColor }]}>
 				{icon ? <Icon name={icon} size={13} style={{ color }} /> : null}
-				<AppText variant="captionStrong" numberOfLines={1} style={[styles.label, { color }]}>
+				<AppText
+					variant="captionStrong"
+					numberOfLines={1}
+					style={[styles.label, /\d/.test(label) && styles.numericLabel, { color }]}
+				>
 					{label}
 				</AppText>
 			</View>
@@ -45,6 +49,8 @@ function createStyleSheet({ radii, spacing }) {
 			paddingVertical: 3,
 			borderRadius: radii.pill,
 		},
-		label: { flexShrink: 1, fontSize: 12, fontVariant: ["tabular-nums"] },
+		label: { flexShrink: 1, fontSize: 12 },
+		// Keeps a countdown's width constant. It also widens hyphens, so words don't get it.
+		numericLabel: { fontVariant: ["tabular-nums"] },
 	});
 }

@@ -8,6 +8,9 @@ import Photo from "./Photo";
 
 // Keeps the three illustrations within a 360-point screen.
 const MAX_CENTER_SIZE = 132;
+const MAX_SINGLE_SIZE = 160;
+const MAX_CIRCLE_SIZE = 240;
+const CENTER_SCALE = 0.78;
 const SIDE_SCALE = 0.58;
 
 /**
@@ -17,11 +20,12 @@ const SIDE_SCALE = 0.58;
  * @param {string} props.seed Selects the gradient and side illustrations, such as a restaurant id.
  * @param {string | null} [props.uri] The photo's absolute URL.
  * @param {string} [props.cuisineId]
- * @param {string | null} [props.illustration] Replaces the cuisine's center illustration.
+ * @param {string | null} [props.illustration] Replaces the cuisine's three illustrations.
  * @param {number} [props.height]
  */
 export default function CoverImage({ seed, uri, cuisineId, illustration, height = 150, style }) {
 	const cuisine = getCuisine(cuisineId);
+	const circleSize = Math.min(height * 1.6, MAX_CIRCLE_SIZE);
 
 	return (
 		<Gradient
@@ -31,35 +35,36 @@ export default function CoverImage({ seed, uri, cuisineId, illustration, height 
 			<Photo
 				uri={uri}
 				fallback={
-					<CoverIllustrations
-						seed={seed}
-						centerName={illustration ?? cuisine.illustration}
-						sideNames={cuisine.coverIllustrations}
-						height={height}
-					/>
+					<>
+						<View style={[styles.circle, { width: circleSize, height: circleSize }]} />
+						{illustration ? (
+							<Illustration
+								name={illustration}
+								size={Math.min(height * CENTER_SCALE, MAX_SINGLE_SIZE)}
+							/>
+						) : (
+							<CuisineIllustrations seed={seed} cuisine={cuisine} height={height} />
+						)}
+					</>
 				}
 			/>
 		</Gradient>
 	);
 }
 
-function CoverIllustrations({ seed, centerName, sideNames, height }) {
-	const leftCandidates = sideNames.filter((name) => name !== centerName);
+function CuisineIllustrations({ seed, cuisine, height }) {
+	const leftCandidates = cuisine.coverIllustrations.filter((name) => name !== cuisine.illustration);
 	const leftName = selectBySeed(leftCandidates, `left:${seed}`);
 	const rightCandidates = leftCandidates.filter((name) => name !== leftName);
 	const rightName = selectBySeed(rightCandidates, `right:${seed}`);
-	const centerSize = Math.min(height * 0.78, MAX_CENTER_SIZE);
-	const circleSize = height * 1.6;
+	const centerSize = Math.min(height * CENTER_SCALE, MAX_CENTER_SIZE);
 
 	return (
-		<>
-			<View style={[styles.circle, { width: circleSize, height: circleSize }]} />
-			<View style={styles.row}>
-				<Illustration name={leftName} size={centerSize * SIDE_SCALE} style={styles.left} />
-				<Illustration name={centerName} size={centerSize} style={styles.center} />
-				<Illustration name={rightName} size={centerSize * SIDE_SCALE} style={styles.right} />
-			</View>
-		</>
+		<View style={styles.row}>
+			<Illustration name={leftName} size={centerSize * SIDE_SCALE} style={styles.left} />
+			<Illustration name={cuisine.illustration} size={centerSize} style={styles.center} />
+			<Illustration name={rightName} size={centerSize * SIDE_SCALE} style={styles.right} />
+		</View>
 	);
 }
 

@@ -6,13 +6,13 @@ import { ILLUSTRATIONS } from "../../constants/illustrations";
 const FALLBACK_SOURCE = ILLUSTRATIONS["fork-and-knife-with-plate"];
 
 /**
- * A decorative bundled illustration, hidden from screen readers.
+ * A decorative bundled illustration, hidden from screen readers. Other props go to Image.
  *
  * @param {object} props
  * @param {keyof typeof ILLUSTRATIONS} props.name
  * @param {number} [props.size]
  */
-export default function Illustration({ name, size = 40, style }) {
+export default function Illustration({ name, size = 40, style, ...imageProps }) {
 	return (
 		<Image
 			aria-hidden
@@ -20,6 +20,7 @@ export default function Illustration({ name, size = 40, style }) {
 			source={ILLUSTRATIONS[name] ?? FALLBACK_SOURCE}
 			contentFit="contain"
 			style={[{ width: size, height: size }, style]}
+			{...imageProps}
 		/>
 	);
 }
