@@ -1,3 +1,4 @@
+import { refundOrder } from "./setup/merchantQueue";
 import { createSplitPaymentOrder } from "./setup/orderHistory";
 import { listPayments } from "./setup/wallet";
 import { expect, test } from "./support/fixtures";
@@ -44,9 +45,11 @@ test("a refund returns the card amount, the credit and the reward", async ({ api
 
 test("two simultaneous refunds return each amount once", async ({ api }) => {
 	const { merchant, customer, order } = await createSplitPaymentOrder(api);
-	const refundOrder = () => merchant.owner.api.post(`/merchant/orders/${order.id}/refund`);
 
-	const results = await Promise.allSettled([refundOrder(), refundOrder()]);
+	const results = await Promise.allSettled([
+		refundOrder(merchant.owner, order),
+		refundOrder(merchant.owner, order),
+	]);
 
 	expect(results.map(({ status }) => status).sort()).toEqual(["fulfilled", "rejected"]);
 	await expect.poll(() => getBalances(customer)).toMatchObject(REFUNDED_BALANCES);

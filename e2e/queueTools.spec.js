@@ -1,7 +1,8 @@
 import { createCustomer } from "./setup/accounts";
-import { acceptOrder, pauseOrders } from "./setup/merchantQueue";
+import { acceptOrder, pauseOrders, refundOrder } from "./setup/merchantQueue";
 import { placeOrder } from "./setup/orders";
 import { createRestaurant } from "./setup/restaurants";
+import { addStaffMember } from "./setup/staff";
 import { expect, test } from "./support/fixtures";
 
 test.use({ isSeeded: false });
@@ -20,6 +21,20 @@ test("a customer's cancellation replaces the alarm with one alert", async ({ api
 		.toEqual({ isActive: false, cancellationAlertCount: 1 });
 });
 
+test("an owner's refund of an accepted order alerts the kitchen", async ({ api, openApp }) => {
+	const merchant = await createRestaurant(api);
+	const order = await placeOrder(await createCustomer(api), merchant);
+	await acceptOrder(merchant.owner, order);
+	const page = await openApp(await addStaffMember(merchant));
+	await page.getByRole("tab", { name: "Preparing 1" }).waitFor();
+
+	await refundOrder(merchant.owner, order);
+
+	await expect(page.getByRole("alert")).toHaveText(
+		`Don't make order ${order.pickupCode}Refunded by an owner.`,
+	);
+});
+
 test("Add time moves the customer's promised time", async ({ api, openApp }) => {
 	const merchant = await createRestaurant(api);
 	const customer = await createCustomer(api);
@@ -30,7 +45,7 @@ test("Add time moves the customer's promised time", async ({ api, openApp }) => 
 	await page.getByRole("button", { name: "Add time" }).click();
 	await page.getByRole("button", { name: "+10 min" }).click();
 
-	await page.getByText("Added 10 min").waitFor();
+	await page.getByText("Added time").waitFor();
 	const { promisedAt } = await customer.api.get(`/orders/${order.id}`);
 	expect(Date.parse(promisedAt) - Date.parse(order.promisedAt)).toBe(10 * 60_000);
 });

@@ -14,6 +14,10 @@ export function markOrderCollected(staff, order) {
 	return staff.api.post(`/merchant/orders/${order.id}/collect`);
 }
 
+export function refundOrder(owner, order) {
+	return owner.api.post(`/merchant/orders/${order.id}/refund`);
+}
+
 export function pauseOrders({ owner, restaurant }, minutes = 30) {
 	return owner.api.put(`/merchant/restaurants/${restaurant.id}/pause`, { minutes });
 }

@@ -16,7 +16,7 @@ import {
 import { useServices } from "./useServices";
 
 // An unanswered order is rejected, so the queue doesn't rely on the WebSocket alone.
-export const QUEUE_POLL_INTERVAL_MS = 30_000;
+const QUEUE_POLL_INTERVAL_MS = 30_000;
 const RECOVERY_POLL_INTERVAL_MS = 3_000;
 
 const queueKeys = {
@@ -56,19 +56,16 @@ export function useMarkOrderCollectedMutation() {
 	return useTransitionMutation("collect", markOrderCollected, markRunCollected);
 }
 
-/** Variables: `{orderId, minutes}` or `{runId, minutes}`. */
+/** Variables: `orderId` or `runId`, with `minutes` and `expectedPromisedAt`. */
 export function useDelayOrderMutation() {
 	return useTransitionMutation("delay", delayOrder, delayRun);
 }
 
-/**
- * Returns whether this device has a pending or successful transition of the order or run
- * `targetId`. Without `transitionName`, any transition matches.
- */
+/** Returns whether this device has a pending or successful `transitionName` of an order or a run. */
 export function hasLocalTransition(queryClient, targetId, transitionName) {
 	return queryClient
 		.getMutationCache()
-		.findAll({ mutationKey: transitionName ? queueKeys.transition(transitionName) : queueKeys.all })
+		.findAll({ mutationKey: queueKeys.transition(transitionName) })
 		.some(
 			({ state: { status, variables } }) =>
 				(variables.runId ?? variables.orderId) === targetId && status !== "error",

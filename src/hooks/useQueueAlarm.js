@@ -12,14 +12,14 @@ export const DISCONNECTION_ALERT_INTERVAL_MS = 30_000;
 /**
  * Runs the alarm while a placed entry is due, and for ARRIVAL_ALARM_DURATION_MS after the arrival of
  * one that is scheduled for later.
- * @param {import("@tanstack/react-query").UseQueryResult} queueQuery
+ * @param {import("../services/api/schema").QueueEntry[] | undefined} entries
  * @param {boolean} isEnabled
  */
-export function useNewOrderAlarm(queueQuery, isEnabled) {
+export function useNewOrderAlarm(entries, isEnabled) {
 	const { alarmService } = useServices();
 	const nowMs = useNow(TICK_INTERVAL_MS);
 	const [latestArrival, setLatestArrival] = useState(null);
-	useQueueChanges(queueQuery, { onAdd: ({ id }) => setLatestArrival({ id, timeMs: nowMs }) });
+	useQueueChanges(entries, { onEntryAdd: ({ id }) => setLatestArrival({ id, timeMs: nowMs }) });
 
 	function requiresAlarm(entry) {
 		const isRecentArrival =
@@ -27,7 +27,7 @@ export function useNewOrderAlarm(queueQuery, isEnabled) {
 		return entry.state === "placed" && (isRecentArrival || !isScheduledForLater(entry, nowMs));
 	}
 
-	const isAlarmActive = isEnabled && Boolean(queueQuery.data?.some(requiresAlarm));
+	const isAlarmActive = isEnabled && Boolean(entries?.some(requiresAlarm));
 
 	useEffect(() => {
 		if (!isAlarmActive) {

@@ -6,11 +6,12 @@ import { useQueueQuery } from "../hooks/useMerchantQueue";
 import { useCurrentRestaurantQuery } from "../hooks/useMerchantRestaurants";
 import { useIsMerchantMode } from "../hooks/useMerchantTabs";
 import { useDisconnectionAlert, useNewOrderAlarm } from "../hooks/useQueueAlarm";
-import { useQueueAlerts } from "../hooks/useQueueAlerts";
+import { useQueueRemovals } from "../hooks/useQueueRemovals";
 import { useServices } from "../hooks/useServices";
 import { navigationRef } from "../services/navigation/navigationRef";
 import { openQueue } from "../services/navigation/openQueue";
 import { showToast } from "../stores/useToastStore";
+import { buildRemovalNotice } from "../utils/queueRemovals";
 
 /** Plays the current restaurant's alerts on every screen, and keeps the merchant screens awake. */
 export default function QueueListener() {
@@ -29,15 +30,14 @@ function RestaurantQueueListener({ restaurantId }) {
 	const isForeground = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
 
 	// In the background or without a connection, no refetch would arrive to stop the alarm.
-	useNewOrderAlarm(queueQuery, isForeground && !isDisconnected);
+	useNewOrderAlarm(queueQuery.data, isForeground && !isDisconnected);
 	useDisconnectionAlert(isForeground && isMerchantMode && isDisconnected);
-	useQueueAlerts(queueQuery, {
-		onRemoval(_targets, message) {
-			alarmService.playCancellationAlert();
-			if (navigationRef.getCurrentRoute().name !== "MerchantQueue") {
-				showToast({ tone: "danger", title: "Check your queue", message, onPress: openQueue });
-			}
-		},
+	useQueueRemovals(restaurantId, queueQuery.data, (removedOrders) => {
+		alarmService.playCancellationAlert();
+		if (navigationRef.getCurrentRoute().name !== "MerchantQueue") {
+			const { title, message } = buildRemovalNotice(removedOrders);
+			showToast({ tone: "danger", title, message, onPress: openQueue });
+		}
 	});
 
 	useEffect(() => {

@@ -7,11 +7,7 @@ import {
 	selectPlacedOrders,
 } from "./queueRuns";
 
-/** @import { QueueEntry } from "../services/api/schema" */
-/** @import { LabeledRunOrder, TransitionTarget } from "./queueRuns" */
-
-// The app's estimate of the server's time can be this far behind.
-const CLOCK_TOLERANCE_MS = 5_000;
+/** @import { TransitionTarget } from "./queueRuns" */
 
 const OUTCOMES_BY_STATE = {
 	cancelled: "The customer has just cancelled it. Don't make it.",
@@ -60,84 +56,28 @@ export function describeRejection(target) {
 	};
 }
 
+/** Returns true if `error` means that the order has changed, so that a retry can't succeed. */
+export function isTransitionConflict(error) {
+	return error.code === "invalid_order_transition";
+}
+
 /**
- * Explains an `error` after which `target` is in another state. Returns null if a retry can succeed.
  * @param {TransitionTarget} target
  * @param {import("../services/api/ApiError").ApiError} error
  */
-export function getConflictMessage(target, error) {
-	if (error.code === "capture_failed") {
-		// The error covers only the placed orders of a run; accepted ones must still be made.
-		return target.runId
-			? getCaptureFailureMessage(target, selectPlacedOrders(labelRunOrders(target)))
-			: formatMessage(target, getErrorMessage(error));
+export function describeTransitionError(target, error) {
+	if (target.runId) {
+		// `error` describes some orders of the run, and the others may still have to be made.
+		return error.code === "capture_failed"
+			? "A payment didn't go through."
+			: getErrorMessage(error);
 	}
-	if (error.code === "invalid_order_transition") {
-		return formatMessage(target, describeRefusedTransition(target, error));
+	if (!isTransitionConflict(error)) {
+		return getErrorMessage(error);
 	}
-	return null;
-}
-
-/**
- * Explains why the placed `entry` had left the queue at `nowMs`.
- * @param {QueueEntry} entry
- * @param {number} nowMs
- */
-export function getRemovalMessage(entry, nowMs) {
-	const cause = hasTimedOut(entry, nowMs)
-		? "Nobody accepted it in time, so it was rejected."
-		: "It has just been cancelled.";
-	return formatMessage(entry, `${cause} Don't make it.`);
-}
-
-/**
- * Explains why `runOrders` had left the run `entry` at `nowMs`.
- * @param {QueueEntry} entry
- * @param {LabeledRunOrder[]} runOrders
- * @param {number} nowMs
- */
-export function getRunOrderRemovalMessage(entry, runOrders, nowMs) {
-	// The server rejects unanswered orders one at a time, so the others may be about to follow.
-	if (hasTimedOut(entry, nowMs)) {
-		return formatMessage(entry, formatInstruction(runOrders, "not accepted in time"));
+	// Only a refund blocks a transition without changing the state.
+	if (error.details.state === target.state) {
+		return "It has been refunded.";
 	}
-	return formatRunOrderMessage(entry, runOrders, "just cancelled");
-}
-
-/**
- * @param {QueueEntry} entry
- * @param {LabeledRunOrder[]} runOrders The orders of `entry` whose capture failed.
- */
-export function getCaptureFailureMessage(entry, runOrders) {
-	return formatRunOrderMessage(entry, runOrders, "payment didn't go through");
-}
-
-function describeRefusedTransition(target, error) {
-	if (!target.runId) {
-		return OUTCOMES_BY_STATE[error.details.state] ?? getErrorMessage(error);
-	}
-	// `error.details.state` describes one order of the run, which may differ from the others.
-	return target.state === "placed"
-		? "It has already moved on. Make only the bags that you see under Preparing."
-		: "It has already moved on.";
-}
-
-function hasTimedOut({ autoRejectAt }, nowMs) {
-	return nowMs + CLOCK_TOLERANCE_MS >= Date.parse(autoRejectAt);
-}
-
-function formatInstruction(runOrders, cause) {
-	const noun = runOrders.length === 1 ? "bag" : "bags";
-	return `Don't make the ${noun} for ${formatRunOrderLabels(runOrders)} (${cause}).`;
-}
-
-function formatRunOrderMessage(entry, runOrders, cause) {
-	const instruction = formatInstruction(runOrders, cause);
-	const hasOtherOrders = runOrders.length < entry.runOrders.length;
-	return formatMessage(entry, hasOtherOrders ? `${instruction} The rest go ahead.` : instruction);
-}
-
-function formatMessage(target, outcome) {
-	const name = formatTargetName(target);
-	return `${name[0].toUpperCase()}${name.slice(1)}: ${outcome}`;
+	return OUTCOMES_BY_STATE[error.details.state] ?? getErrorMessage(error);
 }

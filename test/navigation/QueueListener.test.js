@@ -4,8 +4,9 @@ import { act, screen, waitFor } from "@testing-library/react-native";
 import { navigationRef } from "../../src/services/navigation/navigationRef";
 import { buildQueueEntry } from "../factories/merchantQueue";
 import { buildRestaurant } from "../factories/restaurants";
+import { buildTimestamp } from "../factories/time";
 import { expectRoute, renderApp } from "../support/renderApp";
-import { createStaffApi, publishQueue, renderQueue } from "../support/renderQueue";
+import { createStaffApi, publishQueue, recordRemoval, renderQueue } from "../support/renderQueue";
 
 afterEach(() => act(async () => focusManager.setFocused(undefined)));
 
@@ -51,14 +52,26 @@ test("the alarm stops in the background", async () => {
 	expect(services.alarmService.stopAlarm).toHaveBeenCalledTimes(1);
 });
 
-test("a cancellation alerts with a sound and a toast on another screen", async () => {
-	const { api, services, user } = await renderQueue([buildQueueEntry()]);
-	await user.press(screen.getByRole("button", { name: "Find an order" }));
+test("the refund of an accepted order plays the cancellation alert", async () => {
+	const entry = buildQueueEntry({ state: "accepted" });
+	const { api, services } = await renderQueue([entry]);
+	recordRemoval(api, entry, { state: "accepted", refundedAt: buildTimestamp(0) });
 
 	publishQueue(api, []);
 
-	expect(await screen.findByText("Check your queue")).toBeOnTheScreen();
-	expect(services.alarmService.playCancellationAlert).toHaveBeenCalledTimes(1);
+	await waitFor(() => expect(services.alarmService.playCancellationAlert).toHaveBeenCalledTimes(1));
+});
+
+test("the toast for a cancellation leads from another screen to the queue", async () => {
+	const entry = buildQueueEntry();
+	const { api, user } = await renderQueue([entry]);
+	await user.press(screen.getByRole("button", { name: "Find an order" }));
+	recordRemoval(api, entry);
+	publishQueue(api, []);
+
+	await user.press(await screen.findByRole("button", { name: /Don't make order 4827/ }));
+
+	await expectRoute("MerchantQueue");
 });
 
 test("the queue keeps the screen awake", async () => {

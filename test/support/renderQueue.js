@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import { buildAccount } from "../factories/account";
+import { buildHistoryOrder } from "../factories/orderHistory";
 import { createInMemoryApi } from "./api/createInMemoryApi";
 import { renderApp } from "./renderApp";
 
@@ -19,4 +20,9 @@ export async function renderQueue(queueEntries, state) {
 export function publishQueue(api, queueEntries) {
 	api.state.queueEntries = queueEntries;
 	api.events.publish({ type: "queue", id: api.state.merchantRestaurants[0].id });
+}
+
+/** Records in the order history how an order left the queue. */
+export function recordRemoval(api, { id, pickupCode }, outcome = { state: "cancelled" }) {
+	api.state.historyOrders.push(buildHistoryOrder({ id, pickupCode, ...outcome }));
 }

@@ -1,7 +1,9 @@
 import { useDelayOrderMutation } from "../../hooks/useMerchantQueue";
+import { showTransitionError } from "../../services/showTransitionError";
 import { showToast } from "../../stores/useToastStore";
-import { formatTargetName, getConflictMessage } from "../../utils/queueMessages";
+import { formatTargetName, isTransitionConflict } from "../../utils/queueMessages";
 import { getTransitionVariables } from "../../utils/queueRuns";
+import { formatTime } from "../../utils/time";
 import DurationSheet from "./DurationSheet";
 
 const DELAY_OPTIONS = [5, 10, 15, 30].map((minutes) => ({ minutes, label: `+${minutes} min` }));
@@ -11,32 +13,37 @@ const DELAY_OPTIONS = [5, 10, 15, 30].map((minutes) => ({ minutes, label: `+${mi
  *
  * @param {object} props
  * @param {import("../../services/api/schema").QueueEntry} props.target
+ * @param {string} props.timeZone
  * @param {boolean} props.isVisible
  * @param {() => void} props.onClose
- * @param {(target: object, error: Error) => void} props.onConflict Called if target is no longer accepted.
  */
-export default function DelayOrderSheet({ target, isVisible, onClose, onConflict }) {
+export default function DelayOrderSheet({ target, timeZone, isVisible, onClose }) {
 	const delayMutation = useDelayOrderMutation();
 	const targetName = formatTargetName(target);
 	const recipients = target.runId ? "everyone in the run" : "the customer";
 
 	function submitDelay(minutes) {
+		// With expectedPromisedAt, a retry after a lost response doesn't add the minutes twice.
 		delayMutation.mutate(
-			{ ...getTransitionVariables(target), minutes },
+			{ ...getTransitionVariables(target), minutes, expectedPromisedAt: target.promisedAt },
 			{ onSuccess: handleSuccess, onError: handleError },
 		);
 	}
 
-	function handleSuccess(_response, { minutes }) {
+	function handleSuccess({ promisedAt }) {
 		onClose();
-		showToast({ tone: "success", title: `Added ${minutes} min to ${targetName}` });
+		showToast({
+			tone: "success",
+			title: `Added time to ${targetName}`,
+			message: `It's now due at ${formatTime(promisedAt, timeZone)}.`,
+		});
 	}
 
 	function handleError(error) {
-		if (getConflictMessage(target, error)) {
+		if (isTransitionConflict(error)) {
 			delayMutation.reset();
 			onClose();
-			onConflict(target, error);
+			showTransitionError(target, error);
 		}
 	}
 
@@ -44,7 +51,7 @@ export default function DelayOrderSheet({ target, isVisible, onClose, onConflict
 		<DurationSheet
 			isVisible={isVisible}
 			title={`Add time to ${targetName}`}
-			description={`How much longer do you need? We'll tell ${recipients} the new time.`}
+			description={`It's due at ${formatTime(target.promisedAt, timeZone)}. How much longer do you need? We'll tell ${recipients} the new time.`}
 			options={DELAY_OPTIONS}
 			mutation={delayMutation}
 			onSelect={submitDelay}

@@ -2,13 +2,11 @@ import { useState } from "react";
 
 import { useQueueQuery } from "../../hooks/useMerchantQueue";
 import { useQueueEntrySheet } from "../../hooks/useQueueEntrySheet";
-import { useQueueNotices } from "../../hooks/useQueueNotices";
 import QueryBoundary from "../ui/QueryBoundary";
 import Skeleton from "../ui/Skeleton";
 import MissingEntryView from "./MissingEntryView";
 import QueueEntryCard from "./QueueEntryCard";
 import QueueEntrySheet from "./QueueEntrySheet";
-import QueueNoticeBanner from "./QueueNoticeBanner";
 
 /**
  * The queue entry that has pickupCode, with its actions.
@@ -20,7 +18,6 @@ import QueueNoticeBanner from "./QueueNoticeBanner";
  */
 export default function OrderLookupResult({ restaurant, pickupCode, onReset }) {
 	const queueQuery = useQueueQuery(restaurant.id);
-	const notices = useQueueNotices();
 	const { sheet, openRejectSheet, openDelaySheet, closeSheet } = useQueueEntrySheet();
 	const entry = queueQuery.data?.find((candidate) => candidate.pickupCode === pickupCode);
 	const [lastMatchedEntry, setLastMatchedEntry] = useState(entry);
@@ -31,7 +28,6 @@ export default function OrderLookupResult({ restaurant, pickupCode, onReset }) {
 
 	return (
 		<>
-			<QueueNoticeBanner notices={notices} />
 			<QueryBoundary query={queueQuery} skeleton={<Skeleton height={180} radius="card" />}>
 				{() =>
 					entry ? (
@@ -41,8 +37,6 @@ export default function OrderLookupResult({ restaurant, pickupCode, onReset }) {
 							isHighlighted={false}
 							onReject={openRejectSheet}
 							onDelay={openDelaySheet}
-							onRunAccept={notices.reportFailedCaptures}
-							onTransitionError={notices.reportTransitionError}
 						/>
 					) : (
 						<MissingEntryView
@@ -53,11 +47,7 @@ export default function OrderLookupResult({ restaurant, pickupCode, onReset }) {
 					)
 				}
 			</QueryBoundary>
-			<QueueEntrySheet
-				sheet={sheet}
-				onClose={closeSheet}
-				onConflict={notices.reportTransitionError}
-			/>
+			<QueueEntrySheet sheet={sheet} timeZone={restaurant.timeZone} onClose={closeSheet} />
 		</>
 	);
 }

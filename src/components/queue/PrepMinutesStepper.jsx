@@ -9,15 +9,22 @@ const COARSE_STEP_THRESHOLD_MINUTES = 15;
  *
  * @param {object} props
  * @param {number} props.value
+ * @param {(minutes: number) => void} props.onChange
  */
-export default function PrepMinutesStepper({ value, ...stepperProps }) {
+export default function PrepMinutesStepper({ value, onChange, ...stepperProps }) {
+	function handleChange(minutes) {
+		const step = minutes > COARSE_STEP_THRESHOLD_MINUTES ? COARSE_STEP_MINUTES : 1;
+		const roundStepCount = minutes > value ? Math.ceil : Math.floor;
+		onChange(roundStepCount(minutes / step) * step);
+	}
+
 	return (
 		<Stepper
 			label="prep time"
 			unit="min"
 			value={value}
 			max={MAX_PREP_MINUTES}
-			step={value < COARSE_STEP_THRESHOLD_MINUTES ? 1 : COARSE_STEP_MINUTES}
+			onChange={handleChange}
 			{...stepperProps}
 		/>
 	);

@@ -2,9 +2,8 @@ import { useNavigation, useRoute } from "@react-navigation/native";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { useQueueQuery } from "../../hooks/useMerchantQueue";
-import { useQueueAlerts } from "../../hooks/useQueueAlerts";
+import { useQueueChanges } from "../../hooks/useQueueChanges";
 import { useQueueEntrySheet } from "../../hooks/useQueueEntrySheet";
-import { useQueueNotices } from "../../hooks/useQueueNotices";
 import { useQueueTabBadge } from "../../hooks/useQueueTabBadge";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
 import { openQueue } from "../../services/navigation/openQueue";
@@ -16,10 +15,10 @@ import QueueColumn from "./QueueColumn";
 import QueueColumns from "./QueueColumns";
 import QueueConnectionStatus from "./QueueConnectionStatus";
 import QueueEntrySheet from "./QueueEntrySheet";
-import QueueNoticeBanner from "./QueueNoticeBanner";
 import { QUEUE_SECTIONS } from "./queueSections";
 import QueueSkeleton from "./QueueSkeleton";
 import QueueTabs from "./QueueTabs";
+import RemovalNotice from "./RemovalNotice";
 
 const MIN_TABLET_WIDTH = 768;
 
@@ -36,27 +35,23 @@ export default function QueueBoard({ restaurant }) {
 	const selectedState = Object.hasOwn(QUEUE_SECTIONS, requestedState) ? requestedState : "placed";
 	const isTablet = useWindowDimensions().width >= MIN_TABLET_WIDTH;
 	const queueQuery = useQueueQuery(restaurant.id);
-	const notices = useQueueNotices();
 	const { sheet, openRejectSheet, openDelaySheet, closeSheet } = useQueueEntrySheet();
 	const columnProps = {
 		restaurant,
 		queueQuery,
 		onReject: openRejectSheet,
 		onDelay: openDelaySheet,
-		onRunAccept: notices.reportFailedCaptures,
-		onTransitionError: notices.reportTransitionError,
 	};
 
 	useQueueTabBadge(queueQuery.data);
-	useQueueAlerts(queueQuery, {
-		onNewOrder(entry) {
+	useQueueChanges(queueQuery.data, {
+		onEntryAdd(entry) {
 			const isEntryVisible = navigation.isFocused() && (isTablet || selectedState === "placed");
 			if (!isEntryVisible) {
 				const title = `New ${formatTargetName(entry)}`;
 				showToast({ tone: "accent", title, message: "Tap to see it.", onPress: openQueue });
 			}
 		},
-		onRemoval: notices.addRemovalNotice,
 	});
 
 	return (
@@ -74,7 +69,7 @@ export default function QueueBoard({ restaurant }) {
 								/>
 							)}
 							<QueueBanners restaurant={restaurant} isQueueEmpty={entries.length === 0} />
-							<QueueNoticeBanner notices={notices} />
+							<RemovalNotice />
 						</View>
 						{isTablet ? (
 							<QueueColumns {...columnProps} />
@@ -84,11 +79,7 @@ export default function QueueBoard({ restaurant }) {
 					</>
 				)}
 			</QueryBoundary>
-			<QueueEntrySheet
-				sheet={sheet}
-				onClose={closeSheet}
-				onConflict={notices.reportTransitionError}
-			/>
+			<QueueEntrySheet sheet={sheet} timeZone={restaurant.timeZone} onClose={closeSheet} />
 		</>
 	);
 }

@@ -7,6 +7,7 @@ import {
 	useMarkOrderReadyMutation,
 } from "../../hooks/useMerchantQueue";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
+import { showTransitionError } from "../../services/showTransitionError";
 import { playImpactHaptic } from "../../utils/haptics";
 import { formatTargetName } from "../../utils/queueMessages";
 import { getTransitionVariables, isPartlyAccepted } from "../../utils/queueRuns";
@@ -21,33 +22,23 @@ import PrepMinutesStepper from "./PrepMinutesStepper";
  * @param {number} props.defaultPrepMinutes
  * @param {(entry: object) => void} props.onReject
  * @param {(entry: object) => void} props.onDelay
- * @param {(entry: object, updatedOrders: object[]) => void} props.onRunAccept
- * @param {(entry: object, error: Error) => void} props.onTransitionError
  */
-export default function QueueEntryActions({
-	entry,
-	defaultPrepMinutes,
-	onReject,
-	onDelay,
-	onRunAccept,
-	onTransitionError,
-}) {
+export default function QueueEntryActions({ entry, defaultPrepMinutes, onReject, onDelay }) {
 	const styles = useThemedStyles(createStyleSheet);
 	const [prepMinutes, setPrepMinutes] = useState(defaultPrepMinutes);
 	const acceptMutation = useAcceptOrderMutation();
 	const readyMutation = useMarkOrderReadyMutation();
 	const collectMutation = useMarkOrderCollectedMutation();
-	const transitionProps = { entry, onError: onTransitionError };
 
 	if (entry.state === "accepted") {
 		return (
 			<View style={styles.actions}>
 				<TransitionButton
+					entry={entry}
 					label="Mark ready"
 					icon="notifications"
 					mutation={readyMutation}
 					style={styles.primaryButton}
-					{...transitionProps}
 				/>
 				<Button
 					label="Add time"
@@ -65,10 +56,10 @@ export default function QueueEntryActions({
 	if (entry.state === "ready") {
 		return (
 			<TransitionButton
+				entry={entry}
 				label="Mark collected"
 				icon="bag-check"
 				mutation={collectMutation}
-				{...transitionProps}
 			/>
 		);
 	}
@@ -83,12 +74,11 @@ export default function QueueEntryActions({
 			</View>
 			<View style={styles.buttons}>
 				<TransitionButton
+					entry={entry}
 					label={getAcceptLabel(entry)}
 					mutation={acceptMutation}
 					variables={{ prepMinutes }}
-					onSuccess={entry.runId ? onRunAccept : undefined}
 					style={styles.primaryButton}
-					{...transitionProps}
 				/>
 				<Button
 					label="Reject"
@@ -112,26 +102,14 @@ function getAcceptLabel(entry) {
 	return isPartlyAccepted(entry) ? "Accept the rest" : "Accept all";
 }
 
-function TransitionButton({
-	entry,
-	label,
-	mutation,
-	variables,
-	onSuccess,
-	onError,
-	...buttonProps
-}) {
+function TransitionButton({ entry, label, mutation, variables, ...buttonProps }) {
 	// A live event can unmount the card before the response arrives, which cancels mutate's callbacks.
 	async function sendTransition() {
 		try {
-			const response = await mutation.mutateAsync({
-				...getTransitionVariables(entry),
-				...variables,
-			});
+			await mutation.mutateAsync({ ...getTransitionVariables(entry), ...variables });
 			playImpactHaptic();
-			onSuccess?.(entry, response);
 		} catch (error) {
-			onError(entry, error);
+			showTransitionError(entry, error);
 		}
 	}
 

@@ -2,8 +2,13 @@ import { useController, useForm } from "react-hook-form";
 import { View } from "react-native";
 
 import { useRejectOrderMutation } from "../../hooks/useMerchantQueue";
+import { showTransitionError } from "../../services/showTransitionError";
 import { getErrorMessage } from "../../utils/getErrorMessage";
-import { describeRejection, formatTargetName, getConflictMessage } from "../../utils/queueMessages";
+import {
+	describeRejection,
+	formatTargetName,
+	isTransitionConflict,
+} from "../../utils/queueMessages";
 import { getTransitionVariables } from "../../utils/queueRuns";
 import BottomSheet from "../modals/BottomSheet";
 import AppText from "../ui/AppText";
@@ -30,9 +35,8 @@ const REASON_OPTIONS = [
  * @param {import("../../utils/queueRuns").TransitionTarget} props.target
  * @param {boolean} props.isVisible
  * @param {() => void} props.onClose
- * @param {(target: object, error: Error) => void} props.onConflict Called if target is no longer placed.
  */
-export default function RejectOrderSheet({ target, isVisible, onClose, onConflict }) {
+export default function RejectOrderSheet({ target, isVisible, onClose }) {
 	const rejectMutation = useRejectOrderMutation();
 	const { consequence, confirmLabel } = describeRejection(target);
 	const { control, handleSubmit } = useForm({ defaultValues: { option: "", customReason: "" } });
@@ -51,10 +55,10 @@ export default function RejectOrderSheet({ target, isVisible, onClose, onConflic
 	});
 
 	function handleError(error) {
-		if (getConflictMessage(target, error)) {
+		if (isTransitionConflict(error)) {
 			rejectMutation.reset();
 			onClose();
-			onConflict(target, error);
+			showTransitionError(target, error);
 		}
 	}
 

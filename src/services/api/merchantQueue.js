@@ -98,24 +98,28 @@ export function markRunCollected(apiClient, { runId }) {
 
 /**
  * @param {ApiClient} apiClient
- * @param {{orderId: string, minutes: number}} delay
+ * @param {{orderId: string} & Schema.DelayRequest} delay
+ * @returns {Promise<Schema.MerchantOrderFields>}
  */
-export function delayOrder(apiClient, { orderId, minutes }) {
+export function delayOrder(apiClient, { orderId, ...body }) {
 	return apiClient.POST("/merchant/orders/{order_id}/delay", {
 		params: { path: { order_id: orderId } },
-		body: { minutes },
+		body,
 	});
 }
 
 /**
+ * Delays every accepted order of the run, and returns the first of them.
  * @param {ApiClient} apiClient
- * @param {{runId: string, minutes: number}} delay
+ * @param {{runId: string} & Schema.DelayRequest} delay
+ * @returns {Promise<Schema.MerchantOrderFields>}
  */
-export function delayRun(apiClient, { runId, minutes }) {
-	return apiClient.POST("/merchant/runs/{run_id}/delay", {
+export async function delayRun(apiClient, { runId, ...body }) {
+	const { items } = await apiClient.POST("/merchant/runs/{run_id}/delay", {
 		params: { path: { run_id: runId } },
-		body: { minutes },
+		body,
 	});
+	return items.find(({ state, refundedAt }) => state === "accepted" && !refundedAt);
 }
 
 /**

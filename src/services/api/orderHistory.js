@@ -4,7 +4,7 @@
 /**
  * @param {ApiClient} apiClient
  * @param {string} restaurantId
- * @param {{pickupCode?: string, cursor?: string}} query
+ * @param {{pickupCode?: string, cursor?: string, limit?: number}} query
  * @returns {Promise<Schema.PageHistoryOrder>}
  */
 export function listRestaurantOrders(apiClient, restaurantId, query) {

@@ -32,11 +32,13 @@ export const routes = {
 	"DELETE /merchant/restaurants/{restaurant_id}/pause": (request) => setPause(request, null),
 };
 
-function delayEntry(request) {
-	return updateEntry(request, {
-		state: "accepted",
-		promisedAt: buildTimestamp(request.body.minutes),
-	});
+function delayEntry({ state, params, body }) {
+	const entry = getRecordById(state.queueEntries, params.run_id ?? params.order_id);
+	const { minutes, expectedPromisedAt = entry.promisedAt } = body;
+	if (expectedPromisedAt === entry.promisedAt) {
+		entry.promisedAt = new Date(Date.parse(entry.promisedAt) + minutes * 60_000).toISOString();
+	}
+	return entry;
 }
 
 function setPause({ state, params }, pausedUntil) {
