@@ -2,11 +2,15 @@ import { pickBrowserFile } from "./pickBrowserFile";
 
 async function pickPhoto() {
 	const file = await pickBrowserFile("image/*");
-	return file && { uri: URL.createObjectURL(file), sizeBytes: file.size, file };
+	return file && { uri: URL.createObjectURL(file), file };
 }
 
 /**
  * Uses a file input for both the library and the camera.
  * @type {import("../../src/services/adapters/photoService").PhotoService}
  */
-export const photoService = { pickPhoto, takePhoto: pickPhoto };
+export const photoService = {
+	pickPhoto,
+	takePhoto: pickPhoto,
+	willPromptForPermission: async () => false,
+};

@@ -1,7 +1,5 @@
 import { useState } from "react";
 
-import { MAX_PHOTO_BYTES } from "../utils/photoErrors";
-
 /**
  * The state of a photo that is being picked, uploaded or removed. `failure.retry` repeats the
  * failed step, and is absent if repeating it can't succeed.
@@ -40,9 +38,7 @@ export function usePhotoUpload({ onUpload, onRemove }) {
 	/** @param {import("../services/adapters/photoService").PhotoService["pickPhoto"]} openPicker */
 	async function selectPhoto(openPicker) {
 		const pickedPhoto = await openPicker().catch(rejectPhoto);
-		if (pickedPhoto?.sizeBytes > MAX_PHOTO_BYTES) {
-			rejectPhoto({ code: "payload_too_large" });
-		} else if (pickedPhoto) {
+		if (pickedPhoto) {
 			await uploadPhoto(pickedPhoto);
 		}
 	}

@@ -1,13 +1,15 @@
 import { getErrorMessage } from "./getErrorMessage";
 
-export const MAX_PHOTO_BYTES = 10 * 1024 * 1024;
-
-const PHOTO_ERROR_MESSAGES = {
+const REFUSAL_MESSAGES = {
 	camera_refused: "The camera is off for Swingby. Allow it in Settings, or choose a photo.",
-	payload_too_large: "That photo is too large. Choose one under 10 MB and 50 megapixels.",
+	storage_refused: "Taking a photo needs storage. Allow it in Settings, or choose a photo.",
 };
+
+export function isPermissionError(error) {
+	return error.code in REFUSAL_MESSAGES;
+}
 
 /** `getErrorMessage` for picking or uploading a photo. */
 export function getPhotoErrorMessage(error) {
-	return PHOTO_ERROR_MESSAGES[error.code] ?? getErrorMessage(error);
+	return REFUSAL_MESSAGES[error.code] ?? getErrorMessage(error);
 }

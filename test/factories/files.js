@@ -4,8 +4,8 @@ export function buildPickedFile({ name = "roster.csv", text = "email\nmaya@examp
 }
 
 /** A result for `mockResolvedValue` of `services.photoService.pickPhoto` or `takePhoto`. */
-export function buildPickedPhoto({ sizeBytes = 2_000_000 } = {}) {
-	return { uri: "file:///cache/photo.jpg", sizeBytes, file: new File(["jpeg"], "photo.jpg") };
+export function buildPickedPhoto() {
+	return { uri: "file:///cache/photo.jpg", file: new File(["jpeg"], "photo.jpg") };
 }
 
 export function buildPhoto() {

@@ -1,7 +1,7 @@
 import { fakeCardVault } from "../../dev/fakes/cardVault";
 import CodeScanner from "../../dev/preview/CodeScanner";
 import MapView from "../../dev/preview/MapView";
-import { LocationError } from "../../src/services/adapters/LocationError";
+import { DeviceError } from "../../src/services/adapters/DeviceError";
 import { createApiClient } from "../../src/services/api/client";
 import { createFakePushService } from "./createFakePushService";
 import { FakeDatePicker } from "./datePicker";
@@ -32,7 +32,11 @@ export function createTestServices({ api, storedToken, position, pushPermission,
 		},
 		locationService: createLocationService(position),
 		MapView,
-		photoService: { pickPhoto: jest.fn(async () => null), takePhoto: jest.fn(async () => null) },
+		photoService: {
+			pickPhoto: jest.fn(async () => null),
+			takePhoto: jest.fn(async () => null),
+			willPromptForPermission: async () => false,
+		},
 		pushService: createFakePushService(apiClient, {
 			initialPermission: pushPermission,
 			launchPush,
@@ -47,7 +51,7 @@ function createLocationService(position) {
 	return {
 		async getCurrentPosition() {
 			if (!position) {
-				throw new LocationError("location_refused", "location permission status is denied");
+				throw new DeviceError("location_refused", "location permission status is denied");
 			}
 			return position;
 		},

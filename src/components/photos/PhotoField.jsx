@@ -2,15 +2,14 @@ import { StyleSheet, View } from "react-native";
 
 import { useMediaUrl } from "../../hooks/useMediaUrl";
 import { usePhotoUpload } from "../../hooks/usePhotoUpload";
-import { useServices } from "../../hooks/useServices";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
 import { openCameraSettings } from "../../services/appSettings";
-import { getPhotoErrorMessage } from "../../utils/photoErrors";
-import AppText from "../ui/AppText";
+import { getPhotoErrorMessage, isPermissionError } from "../../utils/photoErrors";
 import Banner from "../ui/Banner";
-import Button from "../ui/Button";
+import FieldLabel from "../ui/FieldLabel";
 import IconButton from "../ui/IconButton";
 import Photo from "../ui/Photo";
+import PhotoSourceButtons from "./PhotoSourceButtons";
 import UploadProgress from "./UploadProgress";
 
 /** @import { PickedPhoto } from "../../services/adapters/photoService" */
@@ -30,7 +29,6 @@ const FRAME_HEIGHT = 150;
  * @param {() => Promise<unknown>} props.onRemove
  */
 export default function PhotoField({ label, photo, fallback, onUpload, onRemove }) {
-	const { photoService } = useServices();
 	const styles = useThemedStyles(createStyleSheet);
 	const savedUri = useMediaUrl(photo?.headerPath);
 	const { localUri, progress, isRemoving, failure, selectPhoto, removePhoto } = usePhotoUpload({
@@ -39,19 +37,11 @@ export default function PhotoField({ label, photo, fallback, onUpload, onRemove 
 	});
 	const uri = localUri ?? savedUri;
 	const isBusy = progress !== null || isRemoving;
-	const isCameraRefused = failure?.error.code === "camera_refused";
-	const buttonProps = {
-		variant: "secondary",
-		size: "small",
-		disabled: isBusy,
-		style: styles.button,
-	};
+	const isRefused = failure && isPermissionError(failure.error);
 
 	return (
 		<View role="group" aria-label={label} style={styles.field}>
-			<AppText variant="captionStrong" color="textSecondary">
-				{label}
-			</AppText>
+			<FieldLabel>{label}</FieldLabel>
 			<View style={styles.frame}>
 				<Photo uri={uri} fallback={fallback} />
 				{progress !== null && <UploadProgress progress={progress} />}
@@ -70,24 +60,11 @@ export default function PhotoField({ label, photo, fallback, onUpload, onRemove 
 				<Banner
 					tone="danger"
 					message={getPhotoErrorMessage(failure.error)}
-					actionLabel={isCameraRefused ? "Settings" : "Try again"}
-					onAction={isCameraRefused ? openCameraSettings : failure.retry}
+					actionLabel={isRefused ? "Settings" : "Try again"}
+					onAction={isRefused ? openCameraSettings : failure.retry}
 				/>
 			)}
-			<View style={styles.buttons}>
-				<Button
-					{...buttonProps}
-					icon="camera-outline"
-					label="Take photo"
-					onPress={() => selectPhoto(photoService.takePhoto)}
-				/>
-				<Button
-					{...buttonProps}
-					icon="images-outline"
-					label="Choose photo"
-					onPress={() => selectPhoto(photoService.pickPhoto)}
-				/>
-			</View>
+			<PhotoSourceButtons disabled={isBusy} onSelect={selectPhoto} />
 		</View>
 	);
 }
@@ -103,7 +80,5 @@ function createStyleSheet({ colors, radii, spacing }) {
 			backgroundColor: colors.surfaceElevated,
 		},
 		removeButton: { position: "absolute", top: spacing.sm, right: spacing.sm },
-		buttons: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
-		button: { flexGrow: 1 },
 	});
 }

@@ -1,13 +1,13 @@
 import * as Location from "expo-location";
 
-import { LocationError } from "./LocationError";
+import { DeviceError } from "./DeviceError";
 
 const POSITION_TIMEOUT_MS = 15_000;
 
 /**
  * @typedef {object} LocationService
  * @property {() => Promise<{lat: number, lng: number}>} getCurrentPosition Requests the permission
- *   if necessary. Throws a `LocationError`.
+ *   if necessary. Throws a `DeviceError` with `location_refused` or `location_unavailable`.
  */
 
 /** @type {LocationService} */
@@ -15,13 +15,13 @@ export const locationService = {
 	async getCurrentPosition() {
 		const { granted, status } = await getOrRequestPermission();
 		if (!granted) {
-			throw new LocationError("location_refused", `location permission status is ${status}`);
+			throw new DeviceError("location_refused", `location permission status is ${status}`);
 		}
 		try {
 			const { coords } = await getPositionWithTimeout();
 			return { lat: coords.latitude, lng: coords.longitude };
 		} catch (error) {
-			throw new LocationError("location_unavailable", `no position: ${error.message}`);
+			throw new DeviceError("location_unavailable", `no position: ${error.message}`);
 		}
 	},
 };

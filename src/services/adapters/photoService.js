@@ -1,32 +1,26 @@
 import * as ImagePicker from "expo-image-picker";
+import { Platform } from "react-native";
+
+import { DeviceError } from "./DeviceError";
+import { downscalePhoto } from "./downscalePhoto";
+
+const ANDROID_10_API_LEVEL = 29;
+const PICKER_OPTIONS = { mediaTypes: "images" };
+const IS_WRITE_ONLY = true;
 
 /**
  * @typedef {object} PickedPhoto
  * @property {string} uri A local URI for display.
- * @property {number} [sizeBytes]
- * @property {Blob | {uri: string, name: string, type: string}} file A FormData part that
- *   XMLHttpRequest can send.
+ * @property {import("./sendUpload").FormDataFile} file
  *
- * @typedef {object} PhotoService Both methods resolve with null if the user cancels.
+ * @typedef {object} PhotoService
  * @property {() => Promise<PickedPhoto | null>} pickPhoto Opens the system's photo picker, which
- *   needs no permission.
- * @property {() => Promise<PickedPhoto | null>} takePhoto Requests the camera permission if
- *   necessary, and throws an error with the code `camera_refused` without it.
+ *   needs no permission. Resolves with null if the user cancels.
+ * @property {() => Promise<PickedPhoto | null>} takePhoto The same for the camera. Requests its
+ *   permissions, and throws a `DeviceError` with `camera_refused` or `storage_refused`.
+ * @property {() => Promise<boolean>} willPromptForPermission Whether `takePhoto` would show one of
+ *   the system's permission prompts.
  */
-
-const PICKER_OPTIONS = {
-	mediaTypes: "images",
-	// Below 1, Android re-encodes a HEIC photo as JPEG.
-	quality: 0.7,
-	// The default mode returns HEIC on iOS, which the server rejects.
-	preferredAssetRepresentationMode:
-		ImagePicker.UIImagePickerPreferredAssetRepresentationMode.Compatible,
-};
-
-class CameraPermissionError extends Error {
-	name = "CameraPermissionError";
-	code = "camera_refused";
-}
 
 /** @type {PhotoService} */
 export const photoService = {
@@ -35,19 +29,43 @@ export const photoService = {
 	},
 
 	async takePhoto() {
-		const { granted, status } = await ImagePicker.requestCameraPermissionsAsync();
-		if (!granted) {
-			throw new CameraPermissionError(`camera permission status is ${status}`);
+		assertGranted("camera", await ImagePicker.requestCameraPermissionsAsync());
+		if (isStoragePermissionRequired()) {
+			assertGranted(
+				"storage",
+				await ImagePicker.requestMediaLibraryPermissionsAsync(IS_WRITE_ONLY),
+			);
 		}
 		return toPickedPhoto(await ImagePicker.launchCameraAsync(PICKER_OPTIONS));
 	},
+
+	async willPromptForPermission() {
+		const permissions = [await ImagePicker.getCameraPermissionsAsync()];
+		if (isStoragePermissionRequired()) {
+			permissions.push(await ImagePicker.getMediaLibraryPermissionsAsync(IS_WRITE_ONLY));
+		}
+		return permissions.some(({ granted, canAskAgain }) => !granted && canAskAgain);
+	},
 };
 
-function toPickedPhoto({ canceled, assets }) {
+// expo-image-picker doesn't open the camera without it before Android 10.
+function isStoragePermissionRequired() {
+	return Platform.OS === "android" && Platform.Version < ANDROID_10_API_LEVEL;
+}
+
+function assertGranted(permissionName, { granted, status }) {
+	if (!granted) {
+		throw new DeviceError(
+			`${permissionName}_refused`,
+			`${permissionName} permission status is ${status}`,
+		);
+	}
+}
+
+async function toPickedPhoto({ canceled, assets }) {
 	if (canceled) {
 		return null;
 	}
-	const [{ uri, fileSize, mimeType }] = assets;
-	// The server identifies the format from the content, but Android requires a type for each part.
-	return { uri, sizeBytes: fileSize, file: { uri, name: "photo", type: mimeType ?? "image/jpeg" } };
+	const uri = await downscalePhoto(assets[0].uri);
+	return { uri, file: { uri, name: "photo.webp", type: "image/webp" } };
 }

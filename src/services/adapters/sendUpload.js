@@ -1,3 +1,5 @@
+/** @typedef {Blob | {uri: string, name: string, type: string}} FormDataFile */
+
 /**
  * Sends `request` with `body` through XMLHttpRequest, because fetch reports no upload progress.
  * Like fetch, it rejects only if no response arrives.
