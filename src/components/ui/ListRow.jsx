@@ -11,6 +11,8 @@ import Icon from "./Icon";
  * @param {object} props
  * @param {string} props.title
  * @param {string} [props.subtitle]
+ * @param {number} [props.titleLineCount] Truncates title, which otherwise wraps.
+ * @param {number} [props.subtitleLineCount]
  * @param {string} [props.icon] Ionicons name.
  * @param {import("react").ReactNode} [props.leading] Such as an Avatar or a Thumbnail.
  * @param {import("react").ReactNode} [props.trailing] Replaces the chevron of a pressable row.
@@ -20,6 +22,8 @@ import Icon from "./Icon";
 export default function ListRow({
 	title,
 	subtitle,
+	titleLineCount,
+	subtitleLineCount,
 	icon,
 	leading,
 	trailing,
@@ -36,11 +40,15 @@ export default function ListRow({
 			{icon ? <Icon name={icon} size={22} color={isDestructive ? "danger" : "accent"} /> : null}
 			{leading}
 			<View style={styles.texts}>
-				<AppText variant="bodyStrong" color={isDestructive ? "danger" : "text"}>
+				<AppText
+					variant="bodyStrong"
+					color={isDestructive ? "danger" : "text"}
+					numberOfLines={titleLineCount}
+				>
 					{title}
 				</AppText>
 				{subtitle ? (
-					<AppText variant="caption" color="textSecondary">
+					<AppText variant="caption" color="textSecondary" numberOfLines={subtitleLineCount}>
 						{subtitle}
 					</AppText>
 				) : null}
