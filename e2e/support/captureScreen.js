@@ -5,7 +5,7 @@ import { expect } from "@playwright/test";
 import { findAccessibilityProblems } from "./findAccessibilityProblems";
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, "../../screenshots");
-const VIEWPORTS = parseViewports(process.env.SCREENSHOT_SIZES ?? "360x640,430x932");
+const DEFAULT_VIEWPORTS = parseViewports(process.env.SCREENSHOT_SIZES ?? "360x640,430x932");
 
 // Covers the animations that JavaScript drives, which Playwright can't fast-forward.
 const ANIMATION_DURATION_MS = 300;
@@ -16,9 +16,9 @@ const IDLE_TIMEOUT_MS = 1000;
  * Writes screenshots/<size>/<name>.dark.png and .light.png from the page's current state, at each
  * size in SCREENSHOT_SIZES. At the first size, an accessibility problem fails the test.
  */
-export async function captureScreen(page, name) {
+export async function captureScreen(page, name, { viewports = DEFAULT_VIEWPORTS } = {}) {
 	const initialViewport = page.viewportSize();
-	for (const viewport of VIEWPORTS) {
+	for (const viewport of viewports) {
 		await page.setViewportSize(viewport);
 		for (const colorScheme of ["light", "dark"]) {
 			await page.emulateMedia({ colorScheme });
@@ -28,7 +28,7 @@ export async function captureScreen(page, name) {
 				path: path.join(OUTPUT_DIRECTORY, fileName),
 				animations: "disabled",
 			});
-			if (viewport === VIEWPORTS[0]) {
+			if (viewport === viewports[0]) {
 				expect.soft(await findAccessibilityProblems(page), fileName).toEqual([]);
 			}
 		}
