@@ -9,12 +9,14 @@ import ConfirmDialog from "./ConfirmDialog";
  * @param {unknown} props.variables
  * @param {string} props.successTitle Shown in a toast.
  * @param {() => void} props.onClose
+ * @param {() => void} [props.onSuccess]
  */
 export default function MutationDialog({
 	mutation,
 	variables,
 	successTitle,
 	onClose,
+	onSuccess,
 	...dialogProps
 }) {
 	function closeDialog() {
@@ -25,6 +27,7 @@ export default function MutationDialog({
 	function handleSuccess() {
 		closeDialog();
 		showToast({ tone: "success", title: successTitle });
+		onSuccess?.();
 	}
 
 	return (
