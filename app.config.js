@@ -24,6 +24,8 @@ module.exports = {
 		googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
 		adaptiveIcon: {
 			foregroundImage: "./assets/adaptive-icon.png",
+			// A themed icon uses only the alpha channel.
+			monochromeImage: "./assets/adaptive-icon.png",
 			backgroundColor: DARK_BACKGROUND_COLOR,
 		},
 		// Expo's project template declares these by default. WRITE_EXTERNAL_STORAGE must stay
@@ -81,7 +83,8 @@ module.exports = {
 		[
 			"react-native-maps",
 			{
-				androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_API_KEY,
+				// Without a key in the manifest a map crashes the app. An invalid key only leaves it blank.
+				androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_API_KEY || "unset",
 				iosGoogleMapsApiKey: process.env.GOOGLE_MAPS_IOS_API_KEY,
 			},
 		],

@@ -6,8 +6,8 @@ import NativeMapView, { Marker, PROVIDER_GOOGLE } from "react-native-maps";
 import { useAppTheme } from "../../hooks/useAppTheme";
 import { calculateMapRegion } from "../../utils/mapRegion";
 import { getMapColors } from "../map/mapColors";
-import MapPin from "../map/MapPin";
 import OriginDot from "../map/OriginDot";
+import PinMarker from "./PinMarker";
 
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 
@@ -33,20 +33,30 @@ const PROVIDER = Constants.expoConfig.extra?.hasIosGoogleMapsKey ? PROVIDER_GOOG
  */
 
 /** @param {MapViewProps} props */
-export default function MapView({
+export default function MapView(props) {
+	const { isDark } = useAppTheme();
+	// On Android, react-native-maps loses track of a marker that is inserted or reordered, and doesn't
+	// redraw one whose colors change. The key replaces the map in both cases.
+	const key = [isDark, ...props.markers.map(({ id }) => id)].join();
+
+	return <MapInstance key={key} isDark={isDark} {...props} />;
+}
+
+function MapInstance({
 	markers,
 	origin,
 	onMarkerPress,
 	onMapPress,
 	isInteractive = true,
+	isDark,
 	style,
 }) {
-	const { isDark } = useAppTheme();
 	const mapRef = useRef(null);
 	const [isReady, setIsReady] = useState(false);
 	const googleMapStyle = useMemo(() => createGoogleMapStyle(getMapColors(isDark)), [isDark]);
 	const region = calculateMapRegion(origin ? [origin, ...markers] : markers);
 	const { latitude, longitude, latitudeDelta, longitudeDelta } = region;
+	const selectedMarker = markers.find(({ isSelected }) => isSelected);
 
 	// Depends on the numbers, so that selecting a marker doesn't undo the user's pan and zoom.
 	useEffect(() => {
@@ -60,6 +70,16 @@ export default function MapView({
 		if (action !== "marker-press") {
 			onMapPress?.({ lat: coordinate.latitude, lng: coordinate.longitude });
 		}
+	}
+
+	function getPinProps(marker) {
+		return {
+			accessibilityLabel: marker.label,
+			anchor: CENTER_ANCHOR,
+			coordinate: toLatLng(marker),
+			illustration: marker.illustration,
+			onPress: () => onMarkerPress?.(marker.id),
+		};
 	}
 
 	return (
@@ -85,17 +105,10 @@ export default function MapView({
 					</Marker>
 				) : null}
 				{markers.map((marker) => (
-					<Marker
-						key={marker.id}
-						accessibilityLabel={marker.label}
-						coordinate={toLatLng(marker)}
-						anchor={CENTER_ANCHOR}
-						zIndex={marker.isSelected ? 2 : 1}
-						onPress={() => onMarkerPress?.(marker.id)}
-					>
-						<MapPin illustration={marker.illustration} isSelected={marker.isSelected} />
-					</Marker>
+					<PinMarker key={marker.id} zIndex={1} {...getPinProps(marker)} />
 				))}
+				{/* A separate marker, because changing a marker's zIndex reorders it. */}
+				{selectedMarker && <PinMarker isSelected zIndex={2} {...getPinProps(selectedMarker)} />}
 			</NativeMapView>
 		</View>
 	);
