@@ -1,10 +1,9 @@
 import { getDocumentAsync } from "expo-document-picker";
-import { File } from "expo-file-system";
 
 /**
  * @typedef {object} PickedFile
  * @property {string} name The name that the user knows the file by.
- * @property {Blob} file Can be appended to FormData.
+ * @property {import("./sendUpload").FormDataFile} file
  *
  * @typedef {object} FileService
  * @property {() => Promise<PickedFile | null>} pickSpreadsheet Opens the system's file picker for
@@ -26,7 +25,8 @@ export const fileService = {
 		if (canceled) {
 			return null;
 		}
-		// expo/fetch rejects React Native's `{uri, name, type}` FormData part.
-		return { name: assets[0].name, file: new File(assets[0].uri) };
+		const [{ name, uri }] = assets;
+		// The server identifies the format from the content, but Android requires a type for each part.
+		return { name, file: { uri, name: "spreadsheet", type: "application/octet-stream" } };
 	},
 };

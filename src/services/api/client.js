@@ -2,8 +2,7 @@ import createClient from "openapi-fetch";
 
 import { useClockStore } from "../../stores/useClockStore";
 import { useSessionStore } from "../../stores/useSessionStore";
-import { buildUploadOptions } from "./buildUploadOptions";
-import { sendRequest } from "./sendRequest";
+import { FILE_TRANSFER_TIMEOUT_MS, sendRequest } from "./sendRequest";
 
 /** @typedef {ReturnType<typeof createApiClient>} ApiClient */
 
@@ -44,10 +43,11 @@ export function createApiClient({ baseUrl, fetch, sendUpload }) {
 
 		/** Sends `pickedFile` as the multipart field `file`. `onProgress` gets values from 0 to 1. */
 		uploadFile(method, path, { params, pickedFile, onProgress }) {
-			const { body, timeoutMs } = buildUploadOptions(pickedFile);
+			const body = new FormData();
+			body.append("file", pickedFile.file);
 			return sendAuthorizedRequest(method, path, {
 				params,
-				timeoutMs,
+				timeoutMs: FILE_TRANSFER_TIMEOUT_MS,
 				fetch: (request) => sendUpload(request, body, onProgress),
 			});
 		},

@@ -1,5 +1,3 @@
-import { buildUploadOptions } from "./buildUploadOptions";
-
 /** @import { ApiClient } from "./client" */
 /** @import * as Schema from "./schema" */
 
@@ -22,9 +20,9 @@ export function listSentInvitations(apiClient, companyId, query) {
  * @returns {Promise<Schema.RosterPreview>}
  */
 export function previewRoster(apiClient, companyId, pickedFile) {
-	return apiClient.POST("/companies/{company_id}/roster-preview", {
+	return apiClient.uploadFile("POST", "/companies/{company_id}/roster-preview", {
 		params: { path: { company_id: companyId } },
-		...buildUploadOptions(pickedFile),
+		pickedFile,
 	});
 }
 

@@ -1,4 +1,3 @@
-import { buildUploadOptions } from "./buildUploadOptions";
 import { FILE_TRANSFER_TIMEOUT_MS } from "./sendRequest";
 
 /** @import { ApiClient } from "./client" */
@@ -13,9 +12,9 @@ import { FILE_TRANSFER_TIMEOUT_MS } from "./sendRequest";
  * @returns {Promise<Schema.MenuImportPreview>}
  */
 export function previewMenuImport(apiClient, restaurantId, pickedFile, mapping) {
-	return apiClient.POST("/merchant/restaurants/{restaurant_id}/menu/import-preview", {
+	return apiClient.uploadFile("POST", "/merchant/restaurants/{restaurant_id}/menu/import-preview", {
 		params: { path: { restaurant_id: restaurantId }, query: mapping },
-		...buildUploadOptions(pickedFile),
+		pickedFile,
 	});
 }
 

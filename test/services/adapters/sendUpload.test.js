@@ -21,6 +21,15 @@ test("uploadFile returns the response body", async () => {
 	expect(await uploadPhoto(() => sendResponse(200, { id: "1" }))).toEqual({ id: "1" });
 });
 
+test("uploadFile sends the file's content in the multipart field file", async () => {
+	const onSend = jest.fn(() => sendResponse(200, {}));
+
+	await uploadPhoto(onSend);
+
+	const [body] = onSend.mock.lastCall;
+	expect(await body.get("file").text()).toBe("jpeg");
+});
+
 test("uploadFile sends the session token", async () => {
 	useSessionStore.getState().startSession("session-token");
 
