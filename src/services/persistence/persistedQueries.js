@@ -19,13 +19,12 @@ export function isObsoleteRunQuery({ queryKey, state }) {
 	return isRunKey(queryKey) && (isRunFinished(state.data) || !isUserInvolved(state.data));
 }
 
-/** Returns true for a restaurant, a menu, and a restaurant list without search text. */
+/** Returns true for a restaurant, its menu, its popular items, and a list without search text. */
 export function isRestaurantKey(queryKey) {
 	const parameter = getKeyParameter(queryKey);
-	const { list, detail, menu } = restaurantKeys;
-	return (
-		!parameter?.q && includesKey([list(parameter), detail(parameter), menu(parameter)], queryKey)
-	);
+	const { list, detail, menu, popularItems } = restaurantKeys;
+	const keys = [list, detail, menu, popularItems].map((buildKey) => buildKey(parameter));
+	return !parameter?.q && includesKey(keys, queryKey);
 }
 
 /** Returns the order's id if `queryKey` is the key of one order, and null otherwise. */

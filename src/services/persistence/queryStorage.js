@@ -3,7 +3,7 @@ import { experimental_createQueryPersister } from "@tanstack/query-persist-clien
 
 const KEY_PREFIX = "swingby.query";
 export const MAX_AGE_MS = 7 * 24 * 60 * 60 * 1000;
-export const MAX_ENTRY_COUNT = 80;
+export const MAX_ENTRY_COUNT = 120;
 // In characters. Android limits a row to 2 MB and the database, which also holds the cart, to 6 MB.
 export const MAX_ENTRY_LENGTH = 600_000;
 export const MAX_TOTAL_LENGTH = 1_800_000;

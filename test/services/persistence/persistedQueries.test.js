@@ -16,6 +16,7 @@ test.each([
 	[restaurantKeys.list(ORIGIN), true],
 	[restaurantKeys.detail("restaurant-id"), true],
 	[restaurantKeys.menu("restaurant-id"), true],
+	[restaurantKeys.popularItems("restaurant-id"), true],
 	[orderKeys.list("active"), true],
 	[restaurantKeys.list({ ...ORIGIN, q: "ramen" }), false],
 	[placeKeys.search({ q: "415 Mission" }), false],
