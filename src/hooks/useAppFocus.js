@@ -5,10 +5,14 @@ import { AppState } from "react-native";
 /** Reports the foreground state to TanStack Query, which refetches active queries on return. */
 export function useAppFocus() {
 	useEffect(() => {
-		// iOS is "inactive" under a system prompt, while the app and its connections keep running.
-		const subscription = AppState.addEventListener("change", (appState) =>
-			focusManager.setFocused(appState !== "background"),
-		);
+		// Android can recreate the activity, which remounts the app after its change to "active".
+		updateFocus(AppState.currentState);
+		const subscription = AppState.addEventListener("change", updateFocus);
 		return () => subscription.remove();
 	}, []);
+}
+
+// iOS is "inactive" under a system prompt, while the app and its connections keep running.
+function updateFocus(appState) {
+	focusManager.setFocused(appState !== "background");
 }

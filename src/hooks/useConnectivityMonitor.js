@@ -19,6 +19,8 @@ export function useConnectivityMonitor() {
 	useAnnouncement(useIsOffline() ? "You're offline" : null);
 
 	useEffect(() => {
+		// A monitor starts online, but the store outlives an activity that Android recreates.
+		useNetworkStore.getState().setIsOffline(false);
 		const monitor = startConnectivityMonitor(apiClient, (isOffline) => {
 			if (!isOffline) {
 				// restartQueries invalidates asynchronously, which would enable Pay for one render.

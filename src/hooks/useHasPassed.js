@@ -1,10 +1,11 @@
+import { focusManager } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
 
 import { useClockStore } from "../stores/useClockStore";
 
 /**
- * Returns whether the server's time has reached `instant`. Unlike `useNow`, it re-renders the caller
- * only at that moment.
+ * Returns whether the server's time has reached `instant`. Unlike `useNow`, it doesn't re-render the
+ * caller at an interval.
  * @param {string} instant ISO 8601.
  */
 export function useHasPassed(instant) {
@@ -13,13 +14,16 @@ export function useHasPassed(instant) {
 	const deadlineMs = Date.parse(instant) - offsetMs;
 	const hasPassed = deviceTimeMs >= deadlineMs;
 
+	// Timers don't advance while the device sleeps, so a return to the foreground restarts the timeout.
+	useEffect(() => focusManager.subscribe(() => setDeviceTimeMs(Date.now())), []);
+
 	useEffect(() => {
 		if (hasPassed) {
 			return undefined;
 		}
 		const timer = setTimeout(() => setDeviceTimeMs(deadlineMs), deadlineMs - Date.now());
 		return () => clearTimeout(timer);
-	}, [deadlineMs, hasPassed]);
+	}, [deadlineMs, deviceTimeMs, hasPassed]);
 
 	return hasPassed;
 }

@@ -1,3 +1,4 @@
+import { focusManager } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
 
 import { useClockStore } from "../stores/useClockStore";
@@ -11,8 +12,14 @@ export function useNow(intervalMs) {
 	const [deviceTimeMs, setDeviceTimeMs] = useState(Date.now);
 
 	useEffect(() => {
-		const timer = setInterval(() => setDeviceTimeMs(Date.now()), intervalMs);
-		return () => clearInterval(timer);
+		const updateTime = () => setDeviceTimeMs(Date.now());
+		const timer = setInterval(updateTime, intervalMs);
+		// Timers don't advance while the device sleeps.
+		const unsubscribeFromFocus = focusManager.subscribe(updateTime);
+		return () => {
+			clearInterval(timer);
+			unsubscribeFromFocus();
+		};
 	}, [intervalMs]);
 
 	return deviceTimeMs + offsetMs;

@@ -6,7 +6,7 @@ import { buildMenuItem } from "../factories/menus";
 import { buildRestaurant } from "../factories/restaurants";
 import { addToCart, createMenuApi, renderRestaurantScreen } from "../support/menuScreens";
 import { enableAirplaneMode } from "../support/network";
-import { renderApp } from "../support/renderApp";
+import { remountApp, renderApp } from "../support/renderApp";
 import { findButton } from "../support/renderCheckout";
 
 const GYOZA = buildMenuItem({ name: "Gyoza" });
@@ -39,6 +39,15 @@ test("an unreachable server shows the banner without a NetInfo event", async () 
 	api.disconnectServer();
 
 	expect(await screen.findByText(BANNER_TEXT)).toBeOnTheScreen();
+});
+
+test("a remount doesn't keep the offline state of the previous mount", async () => {
+	const { api } = await renderApp();
+	enableAirplaneMode(api);
+
+	await remountApp();
+
+	expect(screen.queryByText(BANNER_TEXT)).toBeNull();
 });
 
 test("a screen with nothing cached shows the offline message", async () => {

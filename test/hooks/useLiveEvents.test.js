@@ -1,22 +1,14 @@
 import { waitFor } from "@testing-library/react-native";
-import { AppState } from "react-native";
 
 import { useNetworkStore } from "../../src/stores/useNetworkStore";
+import { emitAppState } from "../support/appState";
 import { expectRoute, renderApp } from "../support/renderApp";
-
-beforeEach(() => AppState.addEventListener.mockClear());
 
 /** Deletes the saved places behind the app's cache, so that a refetch leads to PlacesSetup. */
 async function renderWithStaleCache() {
 	const { api } = await renderApp();
 	api.state.savedPlaces = [];
 	return api;
-}
-
-function emitAppState(appState) {
-	for (const [, listener] of AppState.addEventListener.mock.calls) {
-		listener(appState);
-	}
 }
 
 test("opens one WebSocket at the API's address", async () => {

@@ -7,7 +7,7 @@ import { buildOrder } from "../factories/orders";
 import { createInMemoryApi } from "../support/api/createInMemoryApi";
 import { addToCart, MENU_ROUTE, renderRestaurantScreen } from "../support/menuScreens";
 import { enableAirplaneMode } from "../support/network";
-import { renderApp, restartApp } from "../support/renderApp";
+import { expectRoute, remountApp, renderApp, restartApp } from "../support/renderApp";
 import { findButton, renderCheckout } from "../support/renderCheckout";
 
 const GYOZA = buildMenuItem({ name: "Gyoza" });
@@ -19,6 +19,13 @@ async function readStoredQueries() {
 
 function waitUntilStored(text) {
 	return waitFor(async () => expect(await readStoredQueries()).toContain(text));
+}
+
+async function storeAccount() {
+	const { api } = await renderApp();
+	await waitUntilStored(api.state.account.id);
+	await waitUntilStored(api.state.savedPlaces[0].address);
+	return { api };
 }
 
 async function storeMenu() {
@@ -66,9 +73,7 @@ test("a stored menu shows while every request is pending", async () => {
 });
 
 test("after a cold start, Home's search doesn't wait for the account or the saved places", async () => {
-	const { api } = await renderApp();
-	await waitUntilStored(api.state.account.id);
-	await waitUntilStored(api.state.savedPlaces[0].address);
+	const { api } = await storeAccount();
 	const restartedApi = createInMemoryApi(api.state);
 	restartedApi.holdRoute("GET /account");
 	restartedApi.holdRoute("GET /account/places");
@@ -76,6 +81,15 @@ test("after a cold start, Home's search doesn't wait for the account or the save
 	await restartApp({ api: restartedApi });
 
 	await waitFor(() => expect(restartedApi.getRequests("GET /restaurants")).toHaveLength(1));
+});
+
+test("an offline remount opens Home from the stored account and places", async () => {
+	const { api } = await storeAccount();
+	enableAirplaneMode(api);
+
+	await remountApp({ api, shouldWaitForAccount: false });
+
+	await expectRoute("Home");
 });
 
 test("the server's menu replaces the stored one", async () => {

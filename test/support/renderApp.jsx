@@ -58,6 +58,12 @@ export function restartApp(options) {
 	return renderApp(options);
 }
 
+/** Mounts the app again in the same JavaScript runtime, as when Android recreates its activity. */
+export function remountApp(options) {
+	screen.unmount();
+	return renderApp(options);
+}
+
 /** Returns the focused `{name, params}`. */
 export function getCurrentRoute() {
 	return navigationRef.isReady() ? navigationRef.getCurrentRoute() : undefined;
