@@ -17,10 +17,17 @@ export function usePushRegistration() {
 			return undefined;
 		}
 
+		let lastToken;
+
 		async function registerToken(rotatedToken) {
 			try {
-				await pushService.register(rotatedToken ?? (await pushService.getDeviceToken()));
-				setIsPushRegistered(true);
+				const token = rotatedToken ?? (await pushService.getDeviceToken());
+				// getDeviceToken also fires onTokenChange, with the same token.
+				if (token !== lastToken) {
+					lastToken = token;
+					await pushService.register(token);
+					setIsPushRegistered(true);
+				}
 			} catch {
 				// Orders are polled instead.
 				setIsPushRegistered(false);

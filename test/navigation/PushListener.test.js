@@ -26,6 +26,16 @@ test("registers a rotated device token", async () => {
 	await expectRegisteredToken(api, "rotated-token");
 });
 
+test("doesn't register the same token again when it is reported as a change", async () => {
+	const { api, services } = await renderApp();
+	await expectRegisteredToken(api, DEVICE_TOKEN);
+	const registerSpy = jest.spyOn(services.pushService, "register");
+
+	services.pushService.emitTokenChange(DEVICE_TOKEN);
+
+	expect(registerSpy).not.toHaveBeenCalled();
+});
+
 test("a tap on a push opens its order", async () => {
 	const order = buildOrder({ state: "rejected" });
 	const { services } = await renderApp({ state: { orders: [order] } });
