@@ -1,6 +1,7 @@
 import { addEmployee, createCompany, createMealPlan } from "./setup/companies";
-import { chooseRoster, getButton, PEOPLE_PATH } from "./support/companyPeopleScreens";
+import { chooseRoster, PEOPLE_PATH } from "./support/companyPeopleScreens";
 import { expect, test } from "./support/fixtures";
+import { getButton } from "./support/getButton";
 import { interceptRoute } from "./support/network";
 
 test("a roster invites its active people on the chosen plan", async ({ api, openApp }) => {
@@ -43,7 +44,7 @@ test("a credit repeated after a lost response is given once", async ({ api, open
 	await getButton(page, "Give credit").click();
 	await page.getByLabel("Amount per person").click();
 	await page.getByLabel("Amount per person").fill("20");
-	await getButton(page, "Continue").click();
+	await getButton(page, /^Continue/).click();
 	const restoreRoute = await interceptRoute(
 		page,
 		"POST /companies/{id}/credits",
@@ -58,6 +59,6 @@ test("a credit repeated after a lost response is given once", async ({ api, open
 
 	await getButton(page, "Give $20.00").click();
 
-	await expect(page.getByText("$20.00 × 1 person")).toBeVisible();
+	await expect(page.getByText("$20.00 given to 1 person")).toBeVisible();
 	expect((await employee.api.get("/perks")).remainingCents).toBe(2000);
 });

@@ -2,10 +2,7 @@ import { SAMPLE_ADDRESS } from "../dev/testLogins";
 import { addEmployee, createCompany, createMealPlan } from "./setup/companies";
 import { savePlace } from "./setup/places";
 import { expect, test } from "./support/fixtures";
-
-function getButton(page, name) {
-	return page.getByRole("button", { name, exact: true });
-}
+import { getButton } from "./support/getButton";
 
 test("an admin creates a plan with the amount that fits a budget", async ({ api, openApp }) => {
 	const { admin, company } = await createCompany(api);
@@ -19,9 +16,22 @@ test("an admin creates a plan with the amount that fits a budget", async ({ api,
 	await expect(page.getByText("At most $99,912.00 a month for 400 people")).toBeVisible();
 	await getButton(page, "Create plan").click();
 
-	await expect(page.getByText("Lunch is ready")).toBeVisible();
+	await expect(page.getByText("Your plan is ready")).toBeVisible();
 	const { items } = await admin.api.get(`/companies/${company.id}/meal-plans`);
 	expect(items).toMatchObject([{ amountCents: 1086, period: "day", allowedDays: [1, 2, 3, 4, 5] }]);
+});
+
+test("a plan's cost includes the people invited to it", async ({ api, openApp }) => {
+	const { admin, company } = await createCompany(api);
+	const mealPlan = await createMealPlan({ admin, company }, { period: "month" });
+	const page = await openApp(admin, { path: "/company?tab=plans" });
+
+	await admin.api.post(`/companies/${company.id}/invitations`, {
+		emails: ["kim@example.com", "alex@example.com"],
+		mealPlanId: mealPlan.id,
+	});
+
+	await expect(page.getByText("At most $20.00 a month")).toBeVisible();
 });
 
 test("pausing a plan stops its members' credit", async ({ api, openApp }) => {
@@ -46,7 +56,7 @@ test("an incentive gives an employee what its example states", async ({ api, ope
 	await getButton(page, "Create an incentive").click();
 	await getButton(page, /^Choose a restaurant/).click();
 	await getButton(page, /^Kumo Noodle Bar/).click();
-	await expect(page.getByText("a $12.00 order at Kumo Noodle Bar")).toBeVisible();
+	await expect(page.getByText("On a $12.00 order")).toBeVisible();
 
 	await getButton(page, "Start incentive").click();
 

@@ -23,6 +23,19 @@ test("a customer creates a company and lands in its portal", async ({ api, openA
 	expect(company).toMatchObject({ name: "Fernhill", timeZone: "America/Los_Angeles" });
 });
 
+test("renaming the company updates an employee's open Perks", async ({ api, openApp }) => {
+	const employer = await createCompany(api);
+	const employeePage = await openApp(await addEmployee(employer), { path: "/perks" });
+	await employeePage.getByText("You're with Fernhill").waitFor();
+	const adminPage = await openApp(employer.admin, { path: "/company" });
+	await adminPage.getByRole("button", { name: "Company settings" }).click();
+
+	await adminPage.getByLabel("Company name").fill("Oakline");
+	await adminPage.getByRole("button", { name: "Save changes" }).click();
+
+	await expect(employeePage.getByText("You're with Oakline")).toBeVisible();
+});
+
 test("Spend shows the credit that paid for an employee's order", async ({ api, openApp }) => {
 	const employer = await createCompany(api);
 	const employee = await addEmployee(employer, { mealPlan: await createMealPlan(employer) });

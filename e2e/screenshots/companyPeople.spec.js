@@ -1,22 +1,33 @@
 import { ADMIN_LOGIN } from "../../dev/testLogins";
 import { signIn } from "../setup/accounts";
-import { addEmployee, createCompany, createMealPlan } from "../setup/companies";
+import {
+	addEmployee,
+	createCompany,
+	createMealPlan,
+	overrideCompanyStatus,
+} from "../setup/companies";
 import { captureScreen } from "../support/captureScreen";
-import { chooseRoster, getButton, PEOPLE_PATH } from "../support/companyPeopleScreens";
+import { chooseRoster, PEOPLE_PATH } from "../support/companyPeopleScreens";
 import { expect, test } from "../support/fixtures";
-import { holdRoute, interceptRoute } from "../support/network";
+import { getButton } from "../support/getButton";
+import { holdRoute } from "../support/network";
 
 test("a company's members", async ({ api, openApp }) => {
 	const page = await openApp(await signIn(api, ADMIN_LOGIN.email), { path: null });
 	const releaseRoute = await holdRoute(page, "GET /companies/{id}/members");
 	await page.goto(PEOPLE_PATH);
-	await expect(getButton(page, "Select")).toBeVisible();
+	await expect(getButton(page, "Assign plan")).toBeVisible();
 	await captureScreen(page, "people-loading");
 
 	releaseRoute();
 	await expect(page.getByText("Jon Keller")).toBeVisible();
 	await captureScreen(page, "people");
 
+	await page.getByLabel("Search by name or e-mail").fill("zzz");
+	await expect(page.getByText("Nobody matches")).toBeVisible();
+	await captureScreen(page, "people-no-matches");
+
+	await getButton(page, "Clear search").click();
 	await page.getByText("Jon Keller").click();
 	await captureScreen(page, "people-member");
 
@@ -25,13 +36,12 @@ test("a company's members", async ({ api, openApp }) => {
 	await captureScreen(page, "people-remove");
 
 	await getButton(page, "Cancel").click();
-	await getButton(page, "Select").click();
+	await getButton(page, "Assign plan").click();
 	await page.getByRole("checkbox", { name: "Jon Keller" }).click();
 	await page.getByRole("checkbox", { name: "Maya Okafor" }).click();
 	await captureScreen(page, "people-selection");
 
-	await getButton(page, "Set plan").click();
-	await page.getByRole("radio").first().click();
+	await getButton(page, "Continue, 2 people").click();
 	await captureScreen(page, "people-set-plan");
 });
 
@@ -43,6 +53,8 @@ test("inviting people", async ({ api, openApp }) => {
 	await captureScreen(page, "people-empty");
 
 	await getButton(page, "Invite people").click();
+	await captureScreen(page, "invite-people");
+
 	await page
 		.getByLabel("E-mail addresses")
 		.fill("Kim Lee <kim@example.com>\nalex@example\nrobin@example.com");
@@ -50,6 +62,8 @@ test("inviting people", async ({ api, openApp }) => {
 	await captureScreen(page, "invite-people-invalid");
 
 	await page.getByRole("tab", { name: "From a file" }).click();
+	await captureScreen(page, "invite-people-file");
+
 	await chooseRoster(page, ["Contact,Backup", "kim@example.com,lee@example.com"]);
 	await expect(page.getByText("several e-mail columns")).toBeVisible();
 	await captureScreen(page, "invite-people-file-error");
@@ -84,12 +98,9 @@ test("inviting people", async ({ api, openApp }) => {
 });
 
 test("inviting before approval", async ({ api, openApp }) => {
-	const { company, admin } = await createCompany(api);
+	const { admin } = await createCompany(api);
 	const page = await openApp(admin, { path: null });
-	// The dev server approves a company at once.
-	await interceptRoute(page, "GET /companies/{id}", (interception) =>
-		interception.fulfill({ json: { ...company, status: "pending" } }),
-	);
+	await overrideCompanyStatus(page, "pending");
 	await page.goto(PEOPLE_PATH);
 	await getButton(page, "Invite people").click();
 	await expect(page.getByText("We're still reviewing")).toBeVisible();
@@ -100,21 +111,24 @@ test("giving credit", async ({ api, openApp }) => {
 	const { company, admin } = await createCompany(api);
 	await addEmployee({ company, admin });
 	const page = await openApp(admin, { path: PEOPLE_PATH });
-	await page.getByRole("radio", { name: "Credits" }).click();
+	await page.getByRole("tab", { name: "Credits" }).click();
 	await expect(page.getByText("Say thanks with lunch")).toBeVisible();
 	await captureScreen(page, "credits-empty");
 
 	await getButton(page, "Give credit").click();
 	await page.getByRole("checkbox", { name: "Everyone" }).click();
-	await getButton(page, "Give credit").click();
-	await page.getByLabel("Amount per person").fill("25");
+	await getButton(page, "Continue, 2 people").click();
+	await getButton(page, "Continue").click();
+	await captureScreen(page, "give-credit-invalid");
+
+	await page.getByRole("radio", { name: "$25.00" }).click();
 	await page.getByLabel("Message (optional)").fill("Thanks for a great quarter!");
 	await captureScreen(page, "give-credit");
 
-	await getButton(page, "Continue").click();
+	await getButton(page, /^Continue/).click();
 	await captureScreen(page, "give-credit-confirm");
 
 	await getButton(page, "Give $50.00").click();
-	await expect(page.getByText("$25.00 × 2 people")).toBeVisible();
+	await expect(page.getByText("$25.00 each", { exact: true })).toBeVisible();
 	await captureScreen(page, "credits");
 });

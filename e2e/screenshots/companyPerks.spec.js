@@ -3,11 +3,8 @@ import { addEmployee, createCompany, createMealPlan } from "../setup/companies";
 import { savePlace } from "../setup/places";
 import { captureScreen } from "../support/captureScreen";
 import { expect, test } from "../support/fixtures";
+import { getButton } from "../support/getButton";
 import { holdRoute } from "../support/network";
-
-function getButton(page, name) {
-	return page.getByRole("button", { name, exact: true });
-}
 
 async function createCompanyNearRestaurants(api) {
 	const employer = await createCompany(api);
@@ -43,7 +40,7 @@ test("a first meal plan", async ({ api, openApp }) => {
 	await captureScreen(page, "plan-editor-restaurants");
 
 	await getButton(page, "Create plan").click();
-	await expect(page.getByText("Weekday lunch is ready")).toBeVisible();
+	await expect(page.getByText("Your plan is ready")).toBeVisible();
 	await captureScreen(page, "plan-created");
 });
 
@@ -87,6 +84,9 @@ test("incentives", async ({ api, openApp }) => {
 	await captureScreen(page, "incentives-empty");
 
 	await getButton(page, "Create an incentive").click();
+	await getButton(page, "Start incentive").click();
+	await captureScreen(page, "incentive-create-invalid");
+
 	await getButton(page, /^Choose a restaurant/).click();
 	await getButton(page, /^Kumo Noodle Bar/).click();
 	await captureScreen(page, "incentive-create");

@@ -1,23 +1,12 @@
 import { ADMIN_LOGIN } from "../../dev/testLogins";
 import { createCustomer, signIn } from "../setup/accounts";
-import { createMealPlan } from "../setup/companies";
+import { createMealPlan, overrideCompanyStatus } from "../setup/companies";
 import { captureScreen } from "../support/captureScreen";
 import { expect, test } from "../support/fixtures";
-import { failRoute, holdRoute, interceptRoute } from "../support/network";
+import { getButton } from "../support/getButton";
+import { enableAirplaneMode, failRoute, holdRoute } from "../support/network";
 
 const REPORT_ROUTE = "GET /companies/{id}/spend";
-
-function getButton(page, name) {
-	return page.getByRole("button", { name, exact: true });
-}
-
-// The dev server approves every company at once, and only the operator's CLI changes a status.
-function overrideCompanyStatus(page, status) {
-	return interceptRoute(page, "GET /companies/{id}", async (interception) => {
-		const response = await interception.fetch();
-		await interception.fulfill({ response, json: { ...(await response.json()), status } });
-	});
-}
 
 test("a new company", async ({ api, openApp }) => {
 	const admin = await createCustomer(api);
@@ -29,6 +18,14 @@ test("a new company", async ({ api, openApp }) => {
 	await expect(page.getByText("Get started")).toBeVisible();
 	await captureScreen(page, "portal-new");
 
+	await getButton(page, "Company settings").click();
+	await captureScreen(page, "company-settings");
+
+	await getButton(page, /Los Angeles time/).click();
+	await captureScreen(page, "company-time-zone");
+
+	await getButton(page, "Close").click();
+	await getButton(page, "Back").click();
 	const { company } = await admin.api.get("/account");
 	await overrideCompanyStatus(page, "pending");
 	await createMealPlan({ company, admin });
@@ -58,6 +55,11 @@ test("a month of spend", async ({ api, openApp }) => {
 	await expect(page.getByText("Top places")).toBeVisible();
 	await captureScreen(page, "spend");
 
+	const reconnect = await enableAirplaneMode(page);
+	await expect(getButton(page, "Export")).toBeDisabled();
+	await captureScreen(page, "spend-offline");
+
+	await reconnect();
 	await page.getByText("Totals include bonuses").scrollIntoViewIfNeeded();
 	await captureScreen(page, "spend-breakdowns");
 

@@ -63,7 +63,7 @@ test("perks in each state of the plan", async ({ api, openApp }) => {
 	await captureWhenVisible(page, "has paused", "perks-paused");
 
 	await admin.api.post(`${companyPath}/meal-plan-assignments`, { userIds: null, mealPlanId: null });
-	await captureWhenVisible(page, "not on a meal plan", "perks-no-plan");
+	await captureWhenVisible(page, "A gift from", "perks-credit-only");
 
 	await admin.api.post(`${companyPath}/meal-plan-assignments`, {
 		userIds: null,
@@ -74,6 +74,12 @@ test("perks in each state of the plan", async ({ api, openApp }) => {
 
 	await page.getByRole("button", { name: "Leave company" }).click();
 	await captureWhenVisible(page, "Yes, leave", "perks-leave");
+});
+
+test("perks of an admin without a plan", async ({ api, openApp }) => {
+	const { admin } = await createCompany(api);
+	const page = await openApp(admin, { path: "/perks" });
+	await captureWhenVisible(page, "not on a meal plan", "perks-no-plan");
 });
 
 test("perks loading, failed and empty, and an invitation", async ({ api, openApp }) => {

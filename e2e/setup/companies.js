@@ -1,3 +1,4 @@
+import { interceptRoute } from "../support/network";
 import { createCustomer } from "./accounts";
 
 /** Creates an approved company and its admin. */
@@ -31,4 +32,12 @@ export async function addEmployee({ company, admin }, { mealPlan, ...customerOpt
 	const { items } = await employee.api.get("/invitations");
 	await employee.api.post(`/invitations/${items[0].id}/accept`);
 	return employee;
+}
+
+/** The dev server approves every company at once, and only the operator's CLI changes a status. */
+export function overrideCompanyStatus(page, status) {
+	return interceptRoute(page, "GET /companies/{id}", async (interception) => {
+		const response = await interception.fetch();
+		await interception.fulfill({ response, json: { ...(await response.json()), status } });
+	});
 }

@@ -1,6 +1,6 @@
 import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 
-import { createCompany, getCompany } from "../services/api/companies";
+import { createCompany, getCompany, updateCompany } from "../services/api/companies";
 import { accountKeys, companyKeys } from "../services/queryKeys";
 import { invalidateQueriesForEvent } from "./useLiveEvents";
 import { useServices } from "./useServices";
@@ -31,6 +31,12 @@ export function useCreateCompanyMutation() {
 			}));
 		},
 	});
+}
+
+/** Variables: a CompanyUpdate. */
+export function useUpdateCompanyMutation(companyId) {
+	const { apiClient } = useServices();
+	return useCompanyMutation(companyId, (changes) => updateCompany(apiClient, companyId, changes));
 }
 
 /** A mutation that refetches every query that subscribes to the company's event. */

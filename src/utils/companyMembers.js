@@ -25,12 +25,15 @@ export function describeSelectedMembers(members, company) {
 		: formatPersonCount(countSelectedMembers(members, company));
 }
 
-/** Formats `names` as "A", "A, B and C" or "A, B, C and 4 more". */
-export function formatNameList(names) {
-	const omittedCount = names.length - MAX_LISTED_NAME_COUNT;
-	const parts =
-		omittedCount > 0 ? [...names.slice(0, MAX_LISTED_NAME_COUNT), `${omittedCount} more`] : names;
-	return formatList(parts);
+/**
+ * Formats `names` as "A", "A, B and C" or "A, B, C and 4 more".
+ * @param {string[]} names
+ * @param {number} [totalCount] The length of the list that `names` is the start of.
+ */
+export function formatNameList(names, totalCount = names.length) {
+	const listedNames = names.slice(0, MAX_LISTED_NAME_COUNT);
+	const omittedCount = totalCount - listedNames.length;
+	return formatList(omittedCount > 0 ? [...listedNames, `${omittedCount} more`] : listedNames);
 }
 
 /** Returns the ConfirmDialog content for inverting `member.isAdmin`. */

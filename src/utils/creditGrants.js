@@ -1,6 +1,5 @@
-import moment from "moment";
-
 import { addDays } from "./calendarDates";
+import { formatNameList } from "./companyMembers";
 import { formatPersonCount } from "./formatCount";
 
 const DEFAULT_VALIDITY_DAYS = 30;
@@ -9,8 +8,24 @@ export function getDefaultExpiryDate(today) {
 	return addDays(today, DEFAULT_VALIDITY_DAYS);
 }
 
-export function formatExpiryDate(expiresOn) {
-	return moment.utc(expiresOn).format("MMM D, YYYY");
+/**
+ * Returns the words that follow a credit's amount, such as "each for Jon Keller and Maya Okafor".
+ * @param {import("./companyMembers").SelectedMembers} members
+ */
+export function describeRecipients(members, company) {
+	if (members === null) {
+		return `each for everyone (${formatPersonCount(company.memberCount)})`;
+	}
+	const nameList = formatNameList(members.map(({ displayName }) => displayName));
+	return members.length === 1 ? `for ${nameList}` : `each for ${nameList}`;
+}
+
+/** @param {import("../services/api/schema").CreditGrantResponse} grant */
+export function describeGrantRecipients({ recipientNames, recipientCount }) {
+	// `recipientNames` omits deleted accounts.
+	return recipientNames.length > 0
+		? formatNameList(recipientNames, recipientCount)
+		: formatPersonCount(recipientCount);
 }
 
 /**

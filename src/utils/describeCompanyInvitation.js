@@ -1,4 +1,4 @@
-import { formatAllowedDays } from "./perkMessages";
+import { describePlanSchedule } from "./mealPlanMessages";
 
 /**
  * @param {import("../services/api/schema").ReceivedInvitation} invitation
@@ -8,10 +8,10 @@ export function describeCompanyInvitation({ inviterName, mealPlan }, formatPrice
 	return {
 		tone: "perk",
 		illustration: "bento-box",
-		title: `Join ${inviterName} on Swingby`,
+		title: `Join ${inviterName}`,
 		message:
 			mealPlan && !mealPlan.isPaused
-				? `${formatPrice(mealPlan.amountCents)} a ${mealPlan.period}, to use ${formatAllowedDays(mealPlan.allowedDays)}`
+				? `${formatPrice(mealPlan.amountCents)} ${describePlanSchedule(mealPlan)}`
 				: "Order with your colleagues, and get any credit the company gives you.",
 		terms: [
 			{

@@ -1,6 +1,54 @@
+import { WEEKDAYS } from "../constants/weekdays";
 import { formatPersonCount } from "./formatCount";
+import { formatList } from "./formatList";
 
-/** @param {import("../services/api/schema").MealPlanResponse} mealPlan */
+/** @import { MealPlanResponse } from "../services/api/schema" */
+
+/**
+ * @param {string | null} mealPlanId
+ * @param {MealPlanResponse[]} [mealPlans] Undefined until loaded.
+ */
+export function getMealPlanName(mealPlanId, mealPlans) {
+	if (mealPlanId === null) {
+		return "No plan";
+	}
+	return mealPlans?.find(({ id }) => id === mealPlanId)?.name ?? "On a plan";
+}
+
+/** Formats ascending ISO weekdays as "every day", "Monday to Friday" or "Tuesdays and Fridays". */
+export function formatAllowedDays(allowedDays) {
+	if (allowedDays.length === WEEKDAYS.length) {
+		return "every day";
+	}
+	const names = allowedDays.map((day) => WEEKDAYS[day - 1].name);
+	const isRange = names.length > 2 && allowedDays.at(-1) - allowedDays[0] === names.length - 1;
+	if (isRange) {
+		return `${names[0]} to ${names.at(-1)}`;
+	}
+	return formatList(names.map((name) => `${name}s`));
+}
+
+/** Returns the words that follow a plan's amount, such as "a day, Monday to Friday". */
+export function describePlanSchedule({ period, allowedDays }) {
+	if (allowedDays.length === 0) {
+		return `a ${period}`;
+	}
+	// "a month, every day" could be read as a daily amount.
+	const separator = period === "day" ? "," : ", to use";
+	return `a ${period}${separator} ${formatAllowedDays(allowedDays)}`;
+}
+
+/** @param {MealPlanResponse} mealPlan */
+export function describePlanPeople({ memberCount, invitedCount }) {
+	if (invitedCount === 0) {
+		return memberCount === 0 ? "Nobody on it yet" : formatPersonCount(memberCount);
+	}
+	return memberCount === 0
+		? `${formatPersonCount(invitedCount)} invited`
+		: `${formatPersonCount(memberCount)} and ${invitedCount.toLocaleString("en-US")} invited`;
+}
+
+/** @param {MealPlanResponse} mealPlan */
 export function describePlanRestaurants({ restaurantIds, restaurants }) {
 	if (restaurantIds.length === 0) {
 		return "Any restaurant";
@@ -38,14 +86,13 @@ export function describeBudgetFit(estimate, formatPrice) {
 	if (suggestedAmountCents === amountCents) {
 		return { tone: "success", message: "This plan fits your budget." };
 	}
-	const suggestion = `${formatPrice(suggestedAmountCents)} a ${period}`;
 	if (maxMonthlyCents > budgetCents) {
-		const message = `Up to ${formatPrice(maxMonthlyCents - budgetCents)} over budget. ${suggestion} would fit.`;
+		const message = `Up to ${formatPrice(maxMonthlyCents - budgetCents)} over budget.`;
 		return { tone: "accent", message, suggestedAmountCents };
 	}
 	return {
 		tone: "success",
-		message: `Your budget covers up to ${suggestion}.`,
+		message: `Your budget covers up to ${formatPrice(suggestedAmountCents)} a ${period}.`,
 		suggestedAmountCents,
 	};
 }

@@ -1,7 +1,6 @@
 import moment from "moment";
 
-import { WEEKDAYS } from "../constants/weekdays";
-import { formatList } from "./formatList";
+import { formatLastDate } from "./shortDates";
 import { toZonedDate, toZonedMoment } from "./time";
 import { formatTimeZone } from "./timeZones";
 
@@ -46,21 +45,8 @@ export function describePlanStatus({ company, mealPlan }, now) {
 		case "used_up":
 			return `You've used it all ${CURRENT_PERIOD_LABELS[mealPlan.period]}. There's more ${formatNextAllowedDate(resetDate)}.`;
 		default:
-			return `Applied automatically at checkout. ${describeReset(resetDate, today)}`;
+			return `Applied at checkout. ${describeReset(resetDate, today)}`;
 	}
-}
-
-/** Formats ascending ISO weekdays as "every day", "Monday to Friday" or "Tuesdays and Fridays". */
-export function formatAllowedDays(allowedDays) {
-	if (allowedDays.length === WEEKDAYS.length) {
-		return "every day";
-	}
-	const names = allowedDays.map((day) => WEEKDAYS[day - 1].name);
-	const isRange = names.length > 2 && allowedDays.at(-1) - allowedDays[0] === names.length - 1;
-	if (isRange) {
-		return `${names[0]} to ${names.at(-1)}`;
-	}
-	return formatList(names.map((name) => `${name}s`));
 }
 
 /** Returns null if the device has the same UTC offset as `timeZone`. */
@@ -82,21 +68,11 @@ export function describeCreditBalance({ amountCents, remainingCents }, formatPri
 		: `${formatPrice(amountCents)} to spend`;
 }
 
-/** @param {string} lastDate An ISO 8601 date in `timeZone`. */
-export function formatLastDate(lastDate, timeZone, now) {
-	const date = moment.utc(lastDate);
-	const today = toZonedDate(now, timeZone);
-	if (date.isSame(today)) {
-		return "midnight";
-	}
-	return date.format(date.isSame(today, "year") ? "MMM D" : "MMM D, YYYY");
-}
-
 /** @param {Schema.OwnIncentive} incentive */
-export function describeIncentive({ usableCents, endsAt }, { timeZone, now, formatPrice }) {
-	const lastDate = formatLastDate(endsAt, timeZone, now);
+export function describeIncentive({ usableCents, endsAt }, today, formatPrice) {
+	const lastDate = formatLastDate(endsAt, today);
 	return usableCents > 0
-		? `Worth ${formatPrice(usableCents)} · until ${lastDate}`
+		? `Worth ${formatPrice(usableCents)} here\nUntil ${lastDate}`
 		: `Until ${lastDate}`;
 }
 

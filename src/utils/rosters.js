@@ -1,4 +1,5 @@
 import { formatPersonCount } from "./formatCount";
+import { formatList } from "./formatList";
 
 /** @import * as Schema from "../services/api/schema" */
 
@@ -32,14 +33,17 @@ export function describeExclusions(people) {
 	const inactiveCount = people.filter(
 		({ membership, inactiveStatus }) => !membership && inactiveStatus,
 	).length;
-	const sentences = [
-		inactiveCount > 0 &&
-			`We left ${formatPersonCount(inactiveCount)} unticked, because the file says they're no longer active.`,
-		existingCount > 0 && `${formatPersonCount(existingCount)} had already joined or been invited.`,
-		people.some(({ membership }) => membership === "invited") &&
-			"Tick an invited person to change their invitation's plan.",
-	];
-	return sentences.filter(Boolean).join(" ") || null;
+	const reasons = [
+		inactiveCount > 0 && `${formatPersonCount(inactiveCount)} no longer active`,
+		existingCount > 0 && `${formatPersonCount(existingCount)} already invited or joined`,
+	].filter(Boolean);
+	if (reasons.length === 0) {
+		return null;
+	}
+	const summary = `We unticked ${formatList(reasons)}.`;
+	return people.some(({ membership }) => membership === "invited")
+		? `${summary} Tick an invited person to change their plan.`
+		: summary;
 }
 
 /** @param {Schema.RosterRowError} rowError */

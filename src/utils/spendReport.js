@@ -11,7 +11,7 @@ import { formatCount } from "./formatCount";
 export function formatGroupSummary({ orderCount, bonusCents }, formatPrice) {
 	// An order that a plan and a one-off credit both paid for counts only for the plan.
 	const orderText = orderCount === 0 ? "Topped up plan orders" : formatCount(orderCount, "order");
-	return bonusCents > 0 ? `${orderText} · ${formatPrice(bonusCents)} bonus` : orderText;
+	return bonusCents > 0 ? `${orderText} · ${formatPrice(bonusCents)}\u00A0bonus` : orderText;
 }
 
 /**

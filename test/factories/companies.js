@@ -10,6 +10,7 @@ export function buildCompany(overrides) {
 		timeZone: "America/Los_Angeles",
 		memberCount: 4,
 		invitationCount: 0,
+		isTimeZoneLocked: false,
 		...overrides,
 	};
 }

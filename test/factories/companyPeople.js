@@ -45,6 +45,7 @@ export function buildCreditGrant(overrides) {
 		expiresOn: "2026-02-04",
 		createdAt: "2026-01-05T17:00:00Z",
 		recipientCount: 1,
+		recipientNames: ["Maya Okafor"],
 		...overrides,
 	};
 }

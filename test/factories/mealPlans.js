@@ -11,6 +11,7 @@ export function buildMealPlan(overrides) {
 		restaurants: [],
 		isPaused: false,
 		memberCount: 30,
+		invitedCount: 0,
 		maxMonthlyCents: 1_035_000,
 		...overrides,
 	};

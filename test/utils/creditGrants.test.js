@@ -1,10 +1,34 @@
-import { getCreditToast, getDefaultExpiryDate } from "../../src/utils/creditGrants";
+import {
+	describeGrantRecipients,
+	describeRecipients,
+	getCreditToast,
+	getDefaultExpiryDate,
+} from "../../src/utils/creditGrants";
 import { formatPrice } from "../../src/utils/formatPrice";
 import { buildCreditGrant } from "../factories/companyPeople";
 
 test("getDefaultExpiryDate returns the date 30 days after today", () => {
 	expect(getDefaultExpiryDate("2026-12-15")).toBe("2027-01-14");
 });
+
+test.each([
+	[null, "each for everyone (400 people)"],
+	[[{ displayName: "Jon" }], "for Jon"],
+	[[{ displayName: "Jon" }, { displayName: "Maya" }], "each for Jon and Maya"],
+])("describeRecipients describes %j as %j", (members, expected) => {
+	expect(describeRecipients(members, { memberCount: 400 })).toBe(expected);
+});
+
+test.each([
+	[["Jon"], 1, "Jon"],
+	[["Jon", "Kim", "Maya"], 9, "Jon, Kim, Maya and 6 more"],
+	[[], 1, "1 person"],
+])(
+	"describeGrantRecipients describes %j out of %i as %j",
+	(recipientNames, recipientCount, expected) => {
+		expect(describeGrantRecipients({ recipientNames, recipientCount })).toBe(expected);
+	},
+);
 
 test("getCreditToast describes the stored grant if the request differs from it", () => {
 	const grant = buildCreditGrant({ amountCents: 2000 });

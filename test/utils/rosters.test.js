@@ -23,7 +23,7 @@ test("getExclusionLabel prefers the membership to the file's status", () => {
 
 test("describeExclusions counts each person once", () => {
 	expect(describeExclusions(PEOPLE)).toBe(
-		"We left 1 person unticked, because the file says they're no longer active. 2 people had already joined or been invited. Tick an invited person to change their invitation's plan.",
+		"We unticked 1 person no longer active and 2 people already invited or joined. Tick an invited person to change their plan.",
 	);
 });
 

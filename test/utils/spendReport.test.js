@@ -8,7 +8,7 @@ import { buildSpendGroup, buildSpendReport } from "../factories/companySpend";
 
 test.each([
 	[1, 0, "1 order"],
-	[1204, 21200, "1,204 orders · $212.00 bonus"],
+	[1204, 21200, "1,204 orders · $212.00\u00A0bonus"],
 	[0, 0, "Topped up plan orders"],
 ])(
 	"formatGroupSummary formats %i orders and %i bonus cents",

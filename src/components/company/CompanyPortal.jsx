@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -8,6 +9,7 @@ import PeopleTab from "../companyPeople/PeopleTab";
 import IncentivesTab from "../companyPerks/IncentivesTab";
 import PlansTab from "../companyPerks/PlansTab";
 import Banner from "../ui/Banner";
+import IconButton from "../ui/IconButton";
 import Screen from "../ui/Screen";
 import SegmentedControl from "../ui/SegmentedControl";
 import ExportSpendAction from "./ExportSpendAction";
@@ -24,13 +26,11 @@ const STATUS_BANNERS = {
 	pending: {
 		tone: "info",
 		icon: "hourglass-outline",
-		message:
-			"Your company is being reviewed. Prepare plans now, and invite people once it's approved.",
+		message: "Your company is being reviewed. You can prepare plans in the meantime.",
 	},
 	suspended: {
 		tone: "danger",
-		message:
-			"Your company is suspended, so its credit doesn't pay and you can't invite people. Contact Swingby to restore it.",
+		message: "Your company is suspended, so its credit doesn't pay. Contact Swingby to restore it.",
 	},
 };
 
@@ -42,20 +42,26 @@ const STATUS_BANNERS = {
  */
 export default function CompanyPortal({ company, tab, onTabChange }) {
 	const styles = useThemedStyles(createStyleSheet);
+	const navigation = useNavigation();
 	const today = useToday(company.timeZone);
 	const [selectedRange, setSelectedRange] = useState(null);
 	const range = selectedRange ?? getCalendarRange(today, "month");
 	const activeTab = TABS.some(({ value }) => value === tab) ? tab : "spend";
 	const statusBanner = STATUS_BANNERS[company.status];
 
+	const headerActions = (
+		<View style={styles.headerActions}>
+			{activeTab === "spend" && <ExportSpendAction companyId={company.id} range={range} />}
+			<IconButton
+				icon="settings-outline"
+				label="Company settings"
+				onPress={() => navigation.navigate("CompanySettings")}
+			/>
+		</View>
+	);
+
 	return (
-		<Screen
-			title={company.name}
-			isScrollable={false}
-			headerAction={
-				activeTab === "spend" && <ExportSpendAction companyId={company.id} range={range} />
-			}
-		>
+		<Screen title={company.name} isScrollable={false} headerAction={headerActions}>
 			<View style={styles.toolbar}>
 				{statusBanner && <Banner {...statusBanner} />}
 				<SegmentedControl
@@ -77,6 +83,8 @@ export default function CompanyPortal({ company, tab, onTabChange }) {
 
 function createStyleSheet({ spacing }) {
 	return StyleSheet.create({
+		// Aligns the last glyph, not its touch target, with the page margin.
+		headerActions: { flexDirection: "row", alignItems: "center", marginRight: -spacing.md },
 		toolbar: {
 			gap: spacing.sm,
 			paddingHorizontal: spacing.page,

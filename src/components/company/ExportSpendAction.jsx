@@ -72,9 +72,12 @@ export default function ExportSpendAction({ companyId, range }) {
 				onHidden={exportMutation.reset}
 				footer={footer}
 			>
-				<AppText color="textSecondary">
-					A statement for {formatRange(range)}. It opens in any spreadsheet.
-				</AppText>
+				<View>
+					<AppText variant="bodyStrong">{formatRange(range)}</AppText>
+					<AppText variant="caption" color="textSecondary">
+						A statement that opens in any spreadsheet.
+					</AppText>
+				</View>
 				<View role="radiogroup" aria-label="Rows of the file">
 					{GROUPINGS.map(({ value, label, description }) => (
 						<OptionRow

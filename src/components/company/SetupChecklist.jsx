@@ -8,6 +8,7 @@ import ListRow from "../ui/ListRow";
 import SectionHeader from "../ui/SectionHeader";
 
 const DONE_ROW_PROPS = {
+	subtitle: undefined,
 	onPress: undefined,
 	trailing: <Badge tone="success" icon="checkmark" label="Done" />,
 };
@@ -22,7 +23,6 @@ export default function SetupChecklist({ company }) {
 	const hasPlan = mealPlans?.length > 0;
 	const hasPeople = company.memberCount > 1 || company.invitationCount > 0;
 	const canInvite = company.status === "approved";
-	const mealPlanId = mealPlans?.length === 1 ? mealPlans[0].id : undefined;
 
 	if (!mealPlans || (hasPlan && hasPeople)) {
 		return null;
@@ -46,12 +46,10 @@ export default function SetupChecklist({ company }) {
 					title="Invite your people"
 					subtitle={
 						canInvite
-							? "Paste addresses or import a staff list."
-							: "Available once your company is approved."
+							? "Paste addresses or import a file."
+							: "Available once your company is active."
 					}
-					onPress={
-						canInvite ? () => navigation.navigate("InvitePeople", { mealPlanId }) : undefined
-					}
+					onPress={canInvite ? () => navigation.navigate("InvitePeople") : undefined}
 					{...(hasPeople && DONE_ROW_PROPS)}
 				/>
 			</ListCard>

@@ -6,7 +6,7 @@ import SpendGroupRow from "./SpendGroupRow";
 
 /** @import { SpendGroup } from "../../services/api/schema" */
 
-const TOP_GROUP_COUNT = 4;
+const TOP_GROUP_COUNT = 5;
 
 /**
  * @param {object} props

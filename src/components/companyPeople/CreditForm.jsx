@@ -11,23 +11,21 @@ import { showToast } from "../../stores/useToastStore";
 import {
 	countSelectedMembers,
 	describeSelectedMembers,
-	formatNameList,
 	getSelectedUserIds,
 } from "../../utils/companyMembers";
-import { formatExpiryDate, getCreditToast, getDefaultExpiryDate } from "../../utils/creditGrants";
-import { formatPersonCount } from "../../utils/formatCount";
+import { describeRecipients, getCreditToast, getDefaultExpiryDate } from "../../utils/creditGrants";
 import { playSuccessHaptic } from "../../utils/haptics";
+import { formatShortDate } from "../../utils/shortDates";
 import ConfirmDialog from "../modals/ConfirmDialog";
+import DiscardDialog from "../modals/DiscardDialog";
+import PerkCard from "../perks/PerkCard";
 import AppText from "../ui/AppText";
 import Banner from "../ui/Banner";
 import Button from "../ui/Button";
 import DateField from "../ui/DateField";
-import FormPriceField from "../ui/FormPriceField";
 import FormTextField from "../ui/FormTextField";
-import ListCard from "../ui/ListCard";
-import ListRow from "../ui/ListRow";
 import Screen from "../ui/Screen";
-import Thumbnail from "../ui/Thumbnail";
+import CreditAmountField from "./CreditAmountField";
 
 const MAX_MESSAGE_LENGTH = 140;
 
@@ -45,13 +43,14 @@ export default function CreditForm({ company, members }) {
 	const { control, handleSubmit, setValue, formState } = useForm({
 		defaultValues: { amountCents: null, message: "", expiresOn: getDefaultExpiryDate(today) },
 	});
-	const { amountCents, message, expiresOn } = useWatch({ control });
+	const { message, expiresOn } = useWatch({ control });
+	// The field is null or NaN until it holds an amount.
+	const amountCents = useWatch({ control, name: "amountCents" }) || 0;
 	const isGranted = grantMutation.isSuccess;
 	const { dialogProps } = useDiscardConfirmation(formState.isDirty && !isGranted);
 	const recipientCount = countSelectedMembers(members, company);
-	// amountCents is null or NaN until the field holds an amount.
-	const amountLabel = formatPrice(amountCents || 0);
-	const totalLabel = formatPrice((amountCents || 0) * recipientCount);
+	const amountLabel = formatPrice(amountCents);
+	const totalLabel = formatPrice(amountCents * recipientCount);
 
 	// In onSuccess, the discard confirmation would still be active and would intercept the navigation.
 	useEffect(() => {
@@ -82,29 +81,32 @@ export default function CreditForm({ company, members }) {
 		});
 	}
 
+	const continueButton = (
+		<Button
+			label="Continue"
+			trailingLabel={amountCents > 0 ? `${totalLabel} in all` : undefined}
+			requiresConnection
+			onPress={handleSubmit(openDialog)}
+		/>
+	);
+
 	return (
-		<Screen
-			title="Give credit"
-			footer={<Button label="Continue" requiresConnection onPress={handleSubmit(openDialog)} />}
-		>
+		<Screen title="Give credit" footer={continueButton}>
 			{company.status !== "approved" && (
-				<Banner
-					tone="accent"
-					message={`Credit can't be spent until ${company.name} is approved.`}
-				/>
+				<Banner tone="accent" message={`Credit can't be spent until ${company.name} is active.`} />
 			)}
-			<ListCard>
-				<ListRow
-					leading={<Thumbnail name={company.name} illustration="wrapped-gift" />}
-					title={`For ${formatPersonCount(recipientCount)}`}
-					subtitle={
-						members
-							? formatNameList(members.map(({ displayName }) => displayName))
-							: `Everyone who has joined ${company.name}`
-					}
-				/>
-			</ListCard>
-			<FormPriceField control={control} name="amountCents" label="Amount per person" />
+			<PerkCard
+				title={`A gift from ${company.name}`}
+				amountCents={amountCents}
+				caption={describeRecipients(members, company)}
+				illustration="wrapped-gift"
+			/>
+			<CreditAmountField
+				control={control}
+				onSelectPreset={(presetCents) =>
+					setValue("amountCents", presetCents, { shouldDirty: true, shouldValidate: true })
+				}
+			/>
 			<FormTextField
 				control={control}
 				name="message"
@@ -122,33 +124,22 @@ export default function CreditForm({ company, members }) {
 				minDate={today}
 				onChange={(date) => setValue("expiresOn", date, { shouldDirty: true })}
 			/>
-			<ListCard>
-				<ListRow
-					title="The most it can cost"
-					subtitle="Before any incentive bonus. You only pay for what's spent."
-					trailing={
-						<AppText variant="heading" color="perk">
-							{totalLabel}
-						</AppText>
-					}
-				/>
-			</ListCard>
+			<AppText variant="caption" color="textSecondary">
+				It works on any day and at any restaurant. You pay only for what is spent.
+			</AppText>
 			<ConfirmDialog
 				isVisible={isDialogVisible}
 				title={`Give ${describeSelectedMembers(members, company)} ${amountLabel}${recipientCount > 1 ? " each" : ""}?`}
-				message={`They can spend it until the end of ${formatExpiryDate(expiresOn)}. It can cost ${company.name} up to ${totalLabel}, plus any incentive bonus, and can't be taken back.`}
+				message={`They can spend it until the end of ${formatShortDate(expiresOn, today)}. It can cost ${company.name} up to ${totalLabel}, plus any incentive bonus, and can't be taken back.`}
 				confirmLabel={`Give ${totalLabel}`}
 				isLoading={grantMutation.isPending}
 				error={grantMutation.error}
 				onConfirm={submitGrant}
 				onCancel={() => setIsDialogVisible(false)}
 			/>
-			<ConfirmDialog
-				isDestructive
+			<DiscardDialog
 				title="Discard this credit?"
 				message="What you've entered won't be kept."
-				confirmLabel="Discard"
-				cancelLabel="Keep editing"
 				{...dialogProps}
 			/>
 		</Screen>

@@ -1,17 +1,16 @@
+import { useNavigation } from "@react-navigation/native";
+
 import { useCreditGrantsQuery } from "../../hooks/useCreditGrants";
+import ActionBar from "../company/ActionBar";
 import Button from "../ui/Button";
 import CardListSkeleton from "../ui/CardListSkeleton";
 import EmptyStateView from "../ui/EmptyStateView";
 import PagedList from "../ui/PagedList";
-import ActionBar from "./ActionBar";
 import CreditGrantCard from "./CreditGrantCard";
 
-/**
- * @param {object} props
- * @param {import("../../services/api/schema").CompanyResponse} props.company
- * @param {() => void} props.onGiveCredit
- */
-export default function CreditGrantList({ company, onGiveCredit }) {
+/** @param {{company: import("../../services/api/schema").CompanyResponse}} props */
+export default function CreditGrantList({ company }) {
+	const navigation = useNavigation();
 	const grantsQuery = useCreditGrantsQuery(company.id);
 
 	return (
@@ -31,7 +30,10 @@ export default function CreditGrantList({ company, onGiveCredit }) {
 				}
 			/>
 			<ActionBar>
-				<Button icon="gift" label="Give credit" onPress={onGiveCredit} />
+				<Button
+					label="Give credit"
+					onPress={() => navigation.navigate("ChooseMembers", { purpose: "credit" })}
+				/>
 			</ActionBar>
 		</>
 	);

@@ -15,11 +15,12 @@ import {
 	getInviteToast,
 	validateEmailList,
 } from "../../utils/sentInvitations";
-import ConfirmDialog from "../modals/ConfirmDialog";
+import DiscardDialog from "../modals/DiscardDialog";
 import Button from "../ui/Button";
 import FormTextField from "../ui/FormTextField";
 import Screen from "../ui/Screen";
 import SegmentedControl from "../ui/SegmentedControl";
+import InvitationSteps from "./InvitationSteps";
 import MealPlanSheet from "./MealPlanSheet";
 import RosterPicker from "./RosterPicker";
 import RosterPreview from "./RosterPreview";
@@ -83,25 +84,14 @@ export default function InviteForm({ companyId, initialMealPlanId }) {
 				onChange={setSource}
 				style={styles.sourceControl}
 			/>
-			{isTextSource && (
-				<ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.textContent}>
-					<FormTextField
-						control={control}
-						name="emailList"
-						rules={{ validate: validateEmailList }}
-						label="E-mail addresses"
-						placeholder={"kim@example.com\nAlex Chen <alex@example.com>"}
-						hint="One on each line, or with commas between them. You can paste straight from an e-mail or a spreadsheet."
-						multiline
-						inputMode="email"
-						autoCapitalize="none"
-						autoComplete="off"
-						autoCorrect={false}
-					/>
+			{!isTextSource && roster.preview ? (
+				<RosterPreview roster={roster} />
+			) : (
+				<ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+					{isTextSource ? <EmailListField control={control} /> : <RosterPicker roster={roster} />}
+					<InvitationSteps />
 				</ScrollView>
 			)}
-			{!isTextSource &&
-				(roster.preview ? <RosterPreview roster={roster} /> : <RosterPicker roster={roster} />)}
 			<MealPlanSheet
 				isVisible={isSheetVisible}
 				companyId={companyId}
@@ -120,21 +110,37 @@ export default function InviteForm({ companyId, initialMealPlanId }) {
 				onClose={closeSheet}
 				onHidden={handleSheetHidden}
 			/>
-			<ConfirmDialog
-				isDestructive
+			<DiscardDialog
 				title="Discard this list?"
 				message="Nobody on it has been invited yet."
-				confirmLabel="Discard"
-				cancelLabel="Keep editing"
 				{...dialogProps}
 			/>
 		</Screen>
 	);
 }
 
+function EmailListField({ control }) {
+	return (
+		<FormTextField
+			control={control}
+			name="emailList"
+			rules={{ validate: validateEmailList }}
+			label="E-mail addresses"
+			placeholder={"kim@example.com\nAlex Chen <alex@example.com>"}
+			hint="One on each line, or with commas between them."
+			multiline
+			minLineCount={5}
+			inputMode="email"
+			autoCapitalize="none"
+			autoComplete="off"
+			autoCorrect={false}
+		/>
+	);
+}
+
 function createStyleSheet({ spacing }) {
 	return StyleSheet.create({
 		sourceControl: { marginHorizontal: spacing.page, marginVertical: spacing.sm },
-		textContent: { paddingHorizontal: spacing.page, paddingVertical: spacing.sm },
+		content: { gap: spacing.md, padding: spacing.page, paddingTop: spacing.sm },
 	});
 }

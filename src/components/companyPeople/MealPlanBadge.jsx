@@ -1,20 +1,13 @@
-import { StyleSheet } from "react-native";
-
+import { getMealPlanName } from "../../utils/mealPlanMessages";
 import Badge from "../ui/Badge";
 
 /**
  * @param {object} props
  * @param {string | null} props.mealPlanId
- * @param {import("../../services/api/schema").MealPlanResponse[]} [props.mealPlans] Undefined until loaded.
+ * @param {import("../../services/api/schema").MealPlanResponse[]} [props.mealPlans]
  */
 export default function MealPlanBadge({ mealPlanId, mealPlans }) {
-	if (mealPlanId === null) {
-		return <Badge label="No plan" />;
-	}
-	const mealPlan = mealPlans?.find(({ id }) => id === mealPlanId);
-	return <Badge tone="perk" label={mealPlan?.name ?? "On a plan"} style={styles.badge} />;
+	return (
+		<Badge tone={mealPlanId ? "perk" : "neutral"} label={getMealPlanName(mealPlanId, mealPlans)} />
+	);
 }
-
-const styles = StyleSheet.create({
-	badge: { maxWidth: "38%" },
-});

@@ -3,6 +3,7 @@ import { View } from "react-native";
 
 import { useFormatPrice } from "../../hooks/useFormatPrice";
 import { useMealPlansQuery } from "../../hooks/useMealPlans";
+import { describePlanSchedule } from "../../utils/mealPlanMessages";
 import BottomSheet from "../modals/BottomSheet";
 import AppText from "../ui/AppText";
 import Banner from "../ui/Banner";
@@ -20,7 +21,7 @@ import QueryBoundary from "../ui/QueryBoundary";
  * @param {string} props.title
  * @param {string} props.message
  * @param {string} props.confirmLabel
- * @param {string | null} [props.initialMealPlanId] Null selects "No plan"; undefined, nothing.
+ * @param {string | null} [props.initialMealPlanId] Null selects "No plan".
  * @param {boolean} props.isLoading Shows a spinner and prevents dismissal.
  * @param {string | null} props.errorMessage
  * @param {(mealPlanId: string | null) => void} props.onConfirm
@@ -43,7 +44,8 @@ export default function MealPlanSheet({
 	const formatPrice = useFormatPrice();
 	const mealPlansQuery = useMealPlansQuery(companyId);
 	const [chosenId, setChosenId] = useState(undefined);
-	const defaultId = mealPlansQuery.data?.length === 0 ? null : initialMealPlanId;
+	const defaultId =
+		initialMealPlanId === undefined ? getOnlyChoice(mealPlansQuery.data) : initialMealPlanId;
 	const selectedId = chosenId === undefined ? defaultId : chosenId;
 
 	function handleClose() {
@@ -82,11 +84,11 @@ export default function MealPlanSheet({
 			<QueryBoundary query={mealPlansQuery} skeleton={<CardListSkeleton cardHeight={48} />}>
 				{(mealPlans) => (
 					<View role="radiogroup" aria-label="Meal plan">
-						{mealPlans.map(({ id, name, amountCents, period, isPaused }) => (
+						{mealPlans.map(({ id, name, amountCents, isPaused, ...schedule }) => (
 							<OptionRow
 								key={id}
 								label={name}
-								description={`${formatPrice(amountCents)} a ${period}`}
+								description={`${formatPrice(amountCents)} ${describePlanSchedule(schedule)}`}
 								trailingLabel={isPaused ? "Paused" : undefined}
 								isSelected={selectedId === id}
 								onPress={() => setChosenId(id)}
@@ -103,4 +105,9 @@ export default function MealPlanSheet({
 			</QueryBoundary>
 		</BottomSheet>
 	);
+}
+
+/** Returns the id of the only plan, null if there is none, or undefined if the user has to choose. */
+function getOnlyChoice(mealPlans) {
+	return mealPlans?.length <= 1 ? (mealPlans[0]?.id ?? null) : undefined;
 }

@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { Keyboard } from "react-native";
 
@@ -5,22 +6,18 @@ import { useCompanyMembersQuery } from "../../hooks/useCompanyMembers";
 import { useMealPlansQuery } from "../../hooks/useMealPlans";
 import { useModalSequence } from "../../hooks/useModalSequence";
 import { useSearchText } from "../../hooks/useSearchText";
+import ActionBar from "../company/ActionBar";
 import Avatar from "../ui/Avatar";
 import Button from "../ui/Button";
 import EmptyStateView from "../ui/EmptyStateView";
-import ListRow from "../ui/ListRow";
-import ActionBar from "./ActionBar";
 import MealPlanBadge from "./MealPlanBadge";
 import MemberModals from "./MemberModals";
+import PersonRow from "./PersonRow";
 import SearchablePeopleList from "./SearchablePeopleList";
 
-/**
- * @param {object} props
- * @param {import("../../services/api/schema").CompanyResponse} props.company
- * @param {() => void} props.onInvite
- * @param {() => void} props.onStartSelection
- */
-export default function MemberList({ company, onInvite, onStartSelection }) {
+/** @param {{company: import("../../services/api/schema").CompanyResponse}} props */
+export default function MemberList({ company }) {
+	const navigation = useNavigation();
 	const [inputText, setInputText] = useState("");
 	const membersQuery = useCompanyMembersQuery(company.id, useSearchText(inputText));
 	const { data: mealPlans } = useMealPlansQuery(company.id);
@@ -39,29 +36,31 @@ export default function MemberList({ company, onInvite, onStartSelection }) {
 		<>
 			<SearchablePeopleList
 				searchLabel="Search by name or e-mail"
+				totalCount={company.memberCount}
 				inputText={inputText}
 				onChangeText={setInputText}
 				query={membersQuery}
 				keyExtractor={(member) => member.userId}
 				renderItem={({ item: member }) => (
-					<ListRow
-						leading={<Avatar name={member.displayName} />}
+					<PersonRow
+						leading={<Avatar name={member.displayName} size={40} />}
 						title={member.displayName}
-						subtitle={member.isAdmin ? `Admin\n${member.email}` : member.email}
-						trailing={<MealPlanBadge mealPlanId={member.mealPlanId} mealPlans={mealPlans} />}
+						subtitle={member.isAdmin ? `Admin · ${member.email}` : member.email}
+						badge={<MealPlanBadge mealPlanId={member.mealPlanId} mealPlans={mealPlans} />}
 						onPress={() => openActions(member)}
 					/>
 				)}
 				{...(hasIntroduction && { ListFooterComponent: Introduction })}
 			/>
 			<ActionBar>
-				<Button
-					variant="secondary"
-					icon="checkbox-outline"
-					label="Select"
-					onPress={onStartSelection}
-				/>
-				<Button icon="person-add" label="Invite people" onPress={onInvite} />
+				{company.memberCount > 1 && (
+					<Button
+						variant="secondary"
+						label="Assign plan"
+						onPress={() => navigation.navigate("ChooseMembers", { purpose: "mealPlan" })}
+					/>
+				)}
+				<Button label="Invite people" onPress={() => navigation.navigate("InvitePeople")} />
 			</ActionBar>
 			{activeMember && <MemberModals company={company} member={activeMember} modals={modals} />}
 		</>

@@ -5,7 +5,9 @@ import {
 	useRemoveCompanyMemberMutation,
 	useSetAdminStatusMutation,
 } from "../../hooks/useCompanyMembers";
+import { useMealPlansQuery } from "../../hooks/useMealPlans";
 import { getAdminStatusDialog } from "../../utils/companyMembers";
+import { getMealPlanName } from "../../utils/mealPlanMessages";
 import BottomSheet from "../modals/BottomSheet";
 import MutationDialog from "../modals/MutationDialog";
 import AppText from "../ui/AppText";
@@ -23,6 +25,7 @@ import AssignPlanSheet from "./AssignPlanSheet";
  */
 export default function MemberModals({ company, member, modals }) {
 	const navigation = useNavigation();
+	const { data: mealPlans } = useMealPlansQuery(company.id);
 	const adminStatusMutation = useSetAdminStatusMutation(company.id);
 	const removeMutation = useRemoveCompanyMemberMutation(company.id);
 	const { userId, displayName, isAdmin } = member;
@@ -47,6 +50,7 @@ export default function MemberModals({ company, member, modals }) {
 					<ListRow
 						icon="restaurant-outline"
 						title="Change plan"
+						subtitle={getMealPlanName(member.mealPlanId, mealPlans)}
 						onPress={() => replaceModal("mealPlan")}
 					/>
 					<ListRow icon="gift-outline" title="Give credit" onPress={openGiveCredit} />

@@ -1,37 +1,35 @@
-import { useNavigation, usePreventRemove } from "@react-navigation/native";
+import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { Keyboard } from "react-native";
 
 import { useCompanyMembersQuery } from "../../hooks/useCompanyMembers";
 import { useMealPlansQuery } from "../../hooks/useMealPlans";
 import { useMemberSelection } from "../../hooks/useMemberSelection";
 import { useSearchText } from "../../hooks/useSearchText";
-import { useThemedStyles } from "../../hooks/useThemedStyles";
 import { countSelectedMembers } from "../../utils/companyMembers";
 import { formatPersonCount } from "../../utils/formatCount";
 import { getErrorMessage } from "../../utils/getErrorMessage";
 import Banner from "../ui/Banner";
 import Button from "../ui/Button";
 import Divider from "../ui/Divider";
-import OptionRow from "../ui/OptionRow";
-import SectionHeader from "../ui/SectionHeader";
-import ActionBar from "./ActionBar";
+import Icon from "../ui/Icon";
+import Screen from "../ui/Screen";
 import AssignPlanSheet from "./AssignPlanSheet";
 import MealPlanBadge from "./MealPlanBadge";
+import PersonRow from "./PersonRow";
 import SearchablePeopleList from "./SearchablePeopleList";
 
-// The iOS back gesture dispatches POP.
-const BACK_ACTION_TYPES = ["GO_BACK", "POP"];
+const TITLES_BY_PURPOSE = { mealPlan: "Who gets the plan?", credit: "Who gets the credit?" };
 
 /**
- * Selects members, across searches, for a plan or a credit.
+ * Selects members, across searches, and continues to their plan or their credit.
  *
  * @param {object} props
  * @param {import("../../services/api/schema").CompanyResponse} props.company
- * @param {() => void} props.onClose
+ * @param {"mealPlan" | "credit"} props.purpose
+ * @param {string} [props.mealPlanId] Preselects the plan.
  */
-export default function MemberSelection({ company, onClose }) {
-	const styles = useThemedStyles(createStyleSheet);
+export default function MemberSelection({ company, purpose, mealPlanId }) {
 	const navigation = useNavigation();
 	const [inputText, setInputText] = useState("");
 	const searchText = useSearchText(inputText);
@@ -41,47 +39,46 @@ export default function MemberSelection({ company, onClose }) {
 	const selection = useMemberSelection(company.id);
 	const members = selection.selectedMembers;
 	const selectedCount = countSelectedMembers(members, company);
-	const actionProps = {
-		requiresConnection: true,
-		disabled: selectedCount === 0,
-		isLoading: selection.isPending,
-	};
 
-	// Going back ends the selection. Any other action, such as opening a push, leaves the portal.
-	usePreventRemove(true, ({ data: { action } }) => {
-		if (BACK_ACTION_TYPES.includes(action.type)) {
-			onClose();
+	function openNextStep() {
+		Keyboard.dismiss();
+		if (purpose === "credit") {
+			navigation.navigate("GiveCredit", { members });
 		} else {
-			navigation.dispatch(action);
+			setIsPlanSheetVisible(true);
 		}
-	});
+	}
 
 	const everyoneRow = (
 		<>
-			<OptionRow
-				role="checkbox"
-				label="Everyone"
-				trailingLabel={formatPersonCount(company.memberCount)}
-				isSelected={selection.isEveryoneSelected}
+			<CheckboxRow
+				title="Everyone"
+				subtitle={`${formatPersonCount(company.memberCount)} at ${company.name}`}
+				isChecked={selection.isEveryoneSelected}
 				onPress={selection.toggleEveryone}
 			/>
 			<Divider />
 		</>
 	);
+	const footer = (
+		<>
+			{selection.error && <Banner tone="danger" message={getErrorMessage(selection.error)} />}
+			<Button
+				label="Continue"
+				trailingLabel={selectedCount > 0 ? formatPersonCount(selectedCount) : undefined}
+				requiresConnection
+				disabled={selectedCount === 0}
+				isLoading={selection.isPending}
+				onPress={openNextStep}
+			/>
+		</>
+	);
 
 	return (
-		<View style={styles.fill}>
-			<View style={styles.header}>
-				<SectionHeader
-					title={
-						selectedCount === 0 ? "Choose people" : `${formatPersonCount(selectedCount)} chosen`
-					}
-					action={<Button variant="text" size="small" label="Cancel" onPress={onClose} />}
-				/>
-				{selection.error && <Banner tone="danger" message={getErrorMessage(selection.error)} />}
-			</View>
+		<Screen title={TITLES_BY_PURPOSE[purpose]} isScrollable={false} footer={footer}>
 			<SearchablePeopleList
 				searchLabel="Search by name or e-mail"
+				totalCount={company.memberCount}
 				inputText={inputText}
 				onChangeText={setInputText}
 				query={membersQuery}
@@ -89,51 +86,41 @@ export default function MemberSelection({ company, onClose }) {
 				// Above search results, "Everyone" could be read as every match.
 				ListHeaderComponent={searchText === "" ? everyoneRow : null}
 				renderItem={({ item: member }) => (
-					<View style={styles.row}>
-						<View style={styles.fill}>
-							<OptionRow
-								role="checkbox"
-								label={member.displayName}
-								description={member.email}
-								isSelected={selection.isSelected(member)}
-								disabled={selection.isPending}
-								onPress={() => selection.toggleMember(member)}
-							/>
-						</View>
-						<MealPlanBadge mealPlanId={member.mealPlanId} mealPlans={mealPlans} />
-					</View>
+					<CheckboxRow
+						title={member.displayName}
+						subtitle={member.email}
+						badge={<MealPlanBadge mealPlanId={member.mealPlanId} mealPlans={mealPlans} />}
+						isChecked={selection.isSelected(member)}
+						disabled={selection.isPending}
+						onPress={() => selection.toggleMember(member)}
+					/>
 				)}
 			/>
-			<ActionBar>
-				<Button
-					variant="secondary"
-					icon="gift-outline"
-					label="Give credit"
-					onPress={() => navigation.navigate("GiveCredit", { members })}
-					{...actionProps}
-				/>
-				<Button
-					icon="restaurant"
-					label="Set plan"
-					onPress={() => setIsPlanSheetVisible(true)}
-					{...actionProps}
-				/>
-			</ActionBar>
 			<AssignPlanSheet
 				isVisible={isPlanSheetVisible}
 				company={company}
 				members={members}
+				initialMealPlanId={mealPlanId}
 				onClose={() => setIsPlanSheetVisible(false)}
-				onAssigned={onClose}
+				onAssigned={() => navigation.goBack()}
 			/>
-		</View>
+		</Screen>
 	);
 }
 
-function createStyleSheet({ spacing }) {
-	return StyleSheet.create({
-		fill: { flex: 1 },
-		header: { paddingHorizontal: spacing.page },
-		row: { flexDirection: "row", alignItems: "center", gap: spacing.md },
-	});
+function CheckboxRow({ isChecked, ...rowProps }) {
+	return (
+		<PersonRow
+			role="checkbox"
+			aria-checked={isChecked}
+			leading={
+				<Icon
+					name={isChecked ? "checkbox" : "square-outline"}
+					size={26}
+					color={isChecked ? "accent" : "controlOutline"}
+				/>
+			}
+			{...rowProps}
+		/>
+	);
 }

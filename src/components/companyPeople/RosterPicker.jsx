@@ -1,31 +1,45 @@
-import { ScrollView, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { useThemedStyles } from "../../hooks/useThemedStyles";
 import { getSpreadsheetErrorMessage } from "../../utils/getErrorMessage";
+import AppText from "../ui/AppText";
 import Banner from "../ui/Banner";
-import EmptyStateView from "../ui/EmptyStateView";
+import Button from "../ui/Button";
+import Card from "../ui/Card";
+import Illustration from "../ui/Illustration";
 
 /** @param {{roster: ReturnType<import("../../hooks/useRoster").useRoster>}} props */
 export default function RosterPicker({ roster }) {
 	const styles = useThemedStyles(createStyleSheet);
 
 	return (
-		<ScrollView contentContainerStyle={styles.content}>
-			{roster.error && <Banner tone="danger" message={getSpreadsheetErrorMessage(roster.error)} />}
-			<EmptyStateView
-				illustration="clipboard"
-				title="Bring your staff list"
-				message="Any CSV or Excel file with e-mail addresses works, such as an export from Microsoft 365, Google Workspace or BambooHR. You check the list before anything is sent."
-				actionLabel="Choose a file"
-				isActionLoading={roster.isReading}
-				onAction={roster.pickFile}
+		<Card style={styles.card}>
+			<Illustration name="clipboard" size={56} style={styles.illustration} />
+			<AppText role="heading" variant="heading" align="center">
+				Bring your staff list
+			</AppText>
+			{roster.error ? (
+				<Banner tone="danger" message={getSpreadsheetErrorMessage(roster.error)} />
+			) : (
+				<AppText color="textSecondary" align="center">
+					A CSV or Excel file of your own, or an export from Microsoft 365, Google Workspace or
+					BambooHR.
+				</AppText>
+			)}
+			<Button
+				icon="document-attach-outline"
+				label="Choose a file"
+				requiresConnection
+				isLoading={roster.isReading}
+				onPress={roster.pickFile}
 			/>
-		</ScrollView>
+		</Card>
 	);
 }
 
 function createStyleSheet({ spacing }) {
 	return StyleSheet.create({
-		content: { flexGrow: 1, paddingHorizontal: spacing.page, paddingVertical: spacing.sm },
+		card: { gap: spacing.md },
+		illustration: { alignSelf: "center" },
 	});
 }

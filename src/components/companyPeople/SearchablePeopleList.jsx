@@ -15,12 +15,14 @@ const SKELETON_ROW_COUNT = 6;
  *
  * @param {object} props
  * @param {string} props.searchLabel
+ * @param {number} props.totalCount The length of the unfiltered list. One row needs no search.
  * @param {string} props.inputText
  * @param {(text: string) => void} props.onChangeText
  * @param {import("react").ReactNode} [props.emptyState] Shown only while inputText is blank.
  */
 export default function SearchablePeopleList({
 	searchLabel,
+	totalCount,
 	inputText,
 	onChangeText,
 	emptyState,
@@ -39,7 +41,7 @@ export default function SearchablePeopleList({
 	);
 	const skeleton = Array.from({ length: SKELETON_ROW_COUNT }, (_, index) => (
 		<View key={index} style={styles.skeletonRow}>
-			<Skeleton width={36} height={36} radius="pill" />
+			<Skeleton width={40} height={40} radius="pill" />
 			<View style={styles.skeletonTexts}>
 				<Skeleton width="45%" />
 				<Skeleton width="70%" height={12} />
@@ -49,20 +51,22 @@ export default function SearchablePeopleList({
 
 	return (
 		<View style={styles.container}>
-			<TextField
-				label={searchLabel}
-				icon="search"
-				isLabelHidden
-				isClearable
-				maxLength={MAX_SEARCH_TEXT_LENGTH}
-				autoCapitalize="none"
-				autoComplete="off"
-				autoCorrect={false}
-				enterKeyHint="search"
-				value={inputText}
-				onChangeText={onChangeText}
-				style={styles.searchField}
-			/>
+			{(totalCount > 1 || inputText !== "") && (
+				<TextField
+					label={searchLabel}
+					icon="search"
+					isLabelHidden
+					isClearable
+					maxLength={MAX_SEARCH_TEXT_LENGTH}
+					autoCapitalize="none"
+					autoComplete="off"
+					autoCorrect={false}
+					enterKeyHint="search"
+					value={inputText}
+					onChangeText={onChangeText}
+					style={styles.searchField}
+				/>
+			)}
 			<PagedList
 				ItemSeparatorComponent={Divider}
 				keyboardDismissMode="on-drag"
@@ -78,8 +82,8 @@ export default function SearchablePeopleList({
 function createStyleSheet({ spacing }) {
 	return StyleSheet.create({
 		container: { flex: 1 },
-		searchField: { marginHorizontal: spacing.page, marginTop: spacing.xs },
-		listContent: { gap: 0 },
+		searchField: { marginHorizontal: spacing.page, marginTop: spacing.sm },
+		listContent: { gap: 0, paddingTop: spacing.xs },
 		skeletonRow: { flexDirection: "row", gap: spacing.md, paddingVertical: spacing.sm },
 		skeletonTexts: { flex: 1, gap: spacing.sm },
 	});

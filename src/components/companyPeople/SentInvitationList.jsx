@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { Keyboard } from "react-native";
 
@@ -9,22 +10,23 @@ import {
 import { useMealPlansQuery } from "../../hooks/useMealPlans";
 import { useModalSequence } from "../../hooks/useModalSequence";
 import { useSearchText } from "../../hooks/useSearchText";
+import { useToday } from "../../hooks/useToday";
+import { getCalendarDate } from "../../utils/calendarDates";
+import { getMealPlanName } from "../../utils/mealPlanMessages";
 import { describeResendError } from "../../utils/sentInvitations";
-import { toZonedMoment } from "../../utils/time";
+import { formatShortDate } from "../../utils/shortDates";
+import ActionBar from "../company/ActionBar";
 import SentInvitationModals from "../invitations/SentInvitationModals";
 import Button from "../ui/Button";
 import EmptyStateView from "../ui/EmptyStateView";
-import ListRow from "../ui/ListRow";
-import ActionBar from "./ActionBar";
-import MealPlanBadge from "./MealPlanBadge";
+import Thumbnail from "../ui/Thumbnail";
+import PersonRow from "./PersonRow";
 import SearchablePeopleList from "./SearchablePeopleList";
 
-/**
- * @param {object} props
- * @param {import("../../services/api/schema").CompanyResponse} props.company
- * @param {() => void} props.onInvite
- */
-export default function SentInvitationList({ company, onInvite }) {
+/** @param {{company: import("../../services/api/schema").CompanyResponse}} props */
+export default function SentInvitationList({ company }) {
+	const navigation = useNavigation();
+	const today = useToday(company.timeZone);
 	const [inputText, setInputText] = useState("");
 	const invitationsQuery = useSentInvitationsQuery(company.id, useSearchText(inputText));
 	const { data: mealPlans } = useMealPlansQuery(company.id);
@@ -40,18 +42,24 @@ export default function SentInvitationList({ company, onInvite }) {
 		modals.openModal("actions");
 	}
 
+	function formatSubtitle({ sentAt, mealPlanId }) {
+		const sentDate = formatShortDate(getCalendarDate(sentAt, company.timeZone), today);
+		return `Sent ${sentDate} · ${getMealPlanName(mealPlanId, mealPlans)}`;
+	}
+
 	return (
 		<>
 			<SearchablePeopleList
 				searchLabel="Search by e-mail"
+				totalCount={company.invitationCount}
 				inputText={inputText}
 				onChangeText={setInputText}
 				query={invitationsQuery}
 				renderItem={({ item: invitation }) => (
-					<ListRow
+					<PersonRow
+						leading={<Thumbnail name={invitation.email} illustration="envelope" size={40} />}
 						title={invitation.email}
-						subtitle={`Sent ${toZonedMoment(invitation.sentAt, company.timeZone).format("MMM D")}`}
-						trailing={<MealPlanBadge mealPlanId={invitation.mealPlanId} mealPlans={mealPlans} />}
+						subtitle={formatSubtitle(invitation)}
 						onPress={() => openActions(invitation)}
 					/>
 				)}
@@ -64,7 +72,7 @@ export default function SentInvitationList({ company, onInvite }) {
 				}
 			/>
 			<ActionBar>
-				<Button icon="person-add" label="Invite people" onPress={onInvite} />
+				<Button label="Invite people" onPress={() => navigation.navigate("InvitePeople")} />
 			</ActionBar>
 			{activeInvitation && (
 				<SentInvitationModals

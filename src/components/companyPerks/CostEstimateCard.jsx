@@ -79,7 +79,7 @@ export default function CostEstimateCard({ estimator, onApplyAmount }) {
 						onAction={retry}
 					/>
 				)}
-				{budgetFit && <Banner tone={budgetFit.tone} message={budgetFit.message} />}
+				{budgetFit && <Banner tone={budgetFit.tone} icon="wallet" message={budgetFit.message} />}
 				{budgetFit?.suggestedAmountCents ? (
 					<Button
 						label={`Use ${formatPrice(budgetFit.suggestedAmountCents)} a ${estimate.period}`}

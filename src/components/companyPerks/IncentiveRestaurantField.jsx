@@ -1,39 +1,45 @@
 import { useState } from "react";
-import { useController } from "react-hook-form";
+import { useController, useWatch } from "react-hook-form";
+import { StyleSheet } from "react-native";
 
+import { useThemedStyles } from "../../hooks/useThemedStyles";
+import { splitAddress } from "../../utils/geocodeResults";
 import RestaurantPicker from "../discovery/RestaurantPicker";
-import RestaurantThumbnail from "../order/RestaurantThumbnail";
+import Card from "../ui/Card";
 import FieldError from "../ui/FieldError";
-import ListCard from "../ui/ListCard";
+import Icon from "../ui/Icon";
 import ListRow from "../ui/ListRow";
 import Thumbnail from "../ui/Thumbnail";
+import IncentiveCover from "./IncentiveCover";
 
 const RULES = { required: "An incentive needs a restaurant" };
 
 /** Edits the `restaurant` field of IncentiveForm. */
 export default function IncentiveRestaurantField({ control }) {
+	const styles = useThemedStyles(createStyleSheet);
 	const {
 		field: { value: restaurant, onChange },
 		fieldState,
 	} = useController({ control, name: "restaurant", rules: RULES });
+	const bonusPercent = useWatch({ control, name: "bonusPercent" });
 	const [isPickerVisible, setIsPickerVisible] = useState(false);
 
 	return (
 		<>
-			<ListCard isHighlighted={!restaurant}>
+			<Card isPadded={false} isHighlighted={!restaurant} onPress={() => setIsPickerVisible(true)}>
+				{restaurant && <IncentiveCover restaurant={restaurant} bonusPercent={bonusPercent} />}
 				<ListRow
-					leading={
-						restaurant ? (
-							<RestaurantThumbnail restaurant={restaurant} />
-						) : (
-							<Thumbnail name="restaurant" illustration="convenience-store" />
-						)
-					}
+					leading={!restaurant && <Thumbnail name="restaurant" illustration="convenience-store" />}
 					title={restaurant?.name ?? "Choose a restaurant"}
-					subtitle={restaurant?.address ?? "Where should credit go further?"}
-					onPress={() => setIsPickerVisible(true)}
+					subtitle={
+						restaurant
+							? splitAddress(restaurant.address).firstLine
+							: "Where should credit go further?"
+					}
+					trailing={<Icon name="chevron-forward" size={18} color="textSecondary" />}
+					style={styles.row}
 				/>
-			</ListCard>
+			</Card>
 			<FieldError message={fieldState.error?.message} />
 			<RestaurantPicker
 				isVisible={isPickerVisible}
@@ -43,4 +49,10 @@ export default function IncentiveRestaurantField({ control }) {
 			/>
 		</>
 	);
+}
+
+function createStyleSheet({ spacing }) {
+	return StyleSheet.create({
+		row: { paddingHorizontal: spacing.lg },
+	});
 }

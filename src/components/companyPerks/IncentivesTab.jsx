@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 
 import { useDeleteIncentiveMutation, useIncentivesQuery } from "../../hooks/useIncentives";
+import { useToday } from "../../hooks/useToday";
 import MutationDialog from "../modals/MutationDialog";
 import Button from "../ui/Button";
 import CardListSkeleton from "../ui/CardListSkeleton";
@@ -12,6 +13,7 @@ import PerkList from "./PerkList";
 /** @param {{company: import("../../services/api/schema").CompanyResponse}} props */
 export default function IncentivesTab({ company }) {
 	const navigation = useNavigation();
+	const today = useToday(company.timeZone);
 	const incentivesQuery = useIncentivesQuery(company.id);
 	const deleteMutation = useDeleteIncentiveMutation(company.id);
 	// The selection outlasts the dialog, which shows it while it fades out.
@@ -28,23 +30,11 @@ export default function IncentivesTab({ company }) {
 		<>
 			<PerkList
 				query={incentivesQuery}
-				header={
-					<Button
-						icon="add"
-						label="New incentive"
-						variant="secondary"
-						size="small"
-						onPress={openForm}
-					/>
-				}
+				action={<Button label="New incentive" onPress={openForm} />}
 				renderItem={({ item }) => (
-					<IncentiveCard
-						incentive={item}
-						timeZone={company.timeZone}
-						onEnd={() => openDialog(item)}
-					/>
+					<IncentiveCard incentive={item} today={today} onEnd={() => openDialog(item)} />
 				)}
-				skeleton={<CardListSkeleton cardHeight={124} />}
+				skeleton={<CardListSkeleton cardHeight={204} />}
 				emptyState={
 					<EmptyStateView
 						illustration="sparkles"

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { Controller, useForm, useWatch } from "react-hook-form";
+import { useForm, useWatch } from "react-hook-form";
 
 import { useCostEstimator } from "../../hooks/useCostEstimator";
 import { useDiscardConfirmation } from "../../hooks/useDiscardConfirmation";
@@ -15,18 +15,18 @@ import {
 	getMealPlanChanges,
 	MAX_PLAN_NAME_LENGTH,
 } from "../../utils/mealPlanForm";
-import ConfirmDialog from "../modals/ConfirmDialog";
+import DiscardDialog from "../modals/DiscardDialog";
 import AppText from "../ui/AppText";
 import Banner from "../ui/Banner";
 import Button from "../ui/Button";
 import FormPriceField from "../ui/FormPriceField";
 import FormTextField from "../ui/FormTextField";
-import ListCard from "../ui/ListCard";
 import Screen from "../ui/Screen";
 import SectionHeader from "../ui/SectionHeader";
-import SwitchRow from "../ui/SwitchRow";
 import AllowedDaysField from "./AllowedDaysField";
 import CostEstimateCard from "./CostEstimateCard";
+import MealPlanPreview from "./MealPlanPreview";
+import PlanManagementCard from "./PlanManagementCard";
 import PlanPeriodField from "./PlanPeriodField";
 import PlanRestaurantsField from "./PlanRestaurantsField";
 
@@ -51,7 +51,8 @@ export default function MealPlanForm({ company, mealPlan, onCreated }) {
 	const { dialogProps, goBackWithoutConfirmation } = useDiscardConfirmation(
 		Object.keys(changes).length > 0,
 	);
-	const initialMemberCount = mealPlan?.memberCount || company.memberCount + company.invitationCount;
+	const planPersonCount = mealPlan ? mealPlan.memberCount + mealPlan.invitedCount : 0;
+	const initialMemberCount = planPersonCount || company.memberCount + company.invitationCount;
 	const estimator = useCostEstimator(company.id, control, initialMemberCount);
 
 	function handleSaved(savedPlan) {
@@ -86,6 +87,8 @@ export default function MealPlanForm({ company, mealPlan, onCreated }) {
 
 	return (
 		<Screen title={mealPlan ? "Edit plan" : "New plan"} footer={footer}>
+			<MealPlanPreview mealPlan={request} />
+			{mealPlan && <PlanManagementCard control={control} mealPlan={mealPlan} />}
 			<FormTextField
 				control={control}
 				name="name"
@@ -99,36 +102,18 @@ export default function MealPlanForm({ company, mealPlan, onCreated }) {
 			<FormPriceField control={control} name="amountCents" label="Amount per person" />
 			<PlanPeriodField control={control} />
 			<AllowedDaysField control={control} />
+			<SectionHeader title="Where it works" />
+			<PlanRestaurantsField control={control} />
+			<SectionHeader title="What it costs" />
 			<CostEstimateCard
 				estimator={estimator}
 				onApplyAmount={(amountCents) =>
 					setValue("amountCents", amountCents, { shouldValidate: true })
 				}
 			/>
-			<SectionHeader title="Where it works" />
-			<PlanRestaurantsField control={control} />
-			{mealPlan && (
-				<ListCard>
-					<Controller
-						control={control}
-						name="isPaused"
-						render={({ field }) => (
-							<SwitchRow
-								title="Pause this plan"
-								subtitle="People stay on it, but it pays for nothing."
-								value={field.value}
-								onChange={field.onChange}
-							/>
-						)}
-					/>
-				</ListCard>
-			)}
-			<ConfirmDialog
-				isDestructive
+			<DiscardDialog
 				title={mealPlan ? "Discard your changes?" : "Discard this plan?"}
 				message={mealPlan ? "The plan will stay as it was." : "It hasn't been created yet."}
-				confirmLabel="Discard"
-				cancelLabel="Keep editing"
 				{...dialogProps}
 			/>
 		</Screen>
@@ -151,7 +136,14 @@ function FooterStatus({ fieldErrors, saveError, estimate }) {
 		return <Banner tone="danger" message={getErrorMessage(saveError)} />;
 	}
 	return estimate?.amountCents > 0 ? (
-		<AppText aria-live="polite" variant="caption" color="textSecondary" align="center">
+		<AppText
+			aria-live="polite"
+			variant="caption"
+			color="textSecondary"
+			align="center"
+			numberOfLines={1}
+			adjustsFontSizeToFit
+		>
 			{`At most ${formatPrice(estimate.maxMonthlyCents)} a month for ${formatPersonCount(estimate.memberCount)}`}
 		</AppText>
 	) : null;

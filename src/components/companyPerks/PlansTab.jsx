@@ -16,15 +16,7 @@ export default function PlansTab({ company }) {
 	return (
 		<PerkList
 			query={mealPlansQuery}
-			header={
-				<Button
-					icon="add"
-					label="New plan"
-					variant="secondary"
-					size="small"
-					onPress={() => openEditor()}
-				/>
-			}
+			action={<Button label="New plan" onPress={() => openEditor()} />}
 			renderItem={({ item }) => (
 				<MealPlanCard mealPlan={item} onPress={() => openEditor(item.id)} />
 			)}

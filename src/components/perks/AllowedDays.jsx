@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 
 import { WEEKDAYS } from "../../constants/weekdays";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
-import { formatAllowedDays } from "../../utils/perkMessages";
+import { formatAllowedDays } from "../../utils/mealPlanMessages";
 import AppText from "../ui/AppText";
 
 /**

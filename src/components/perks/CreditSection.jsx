@@ -1,5 +1,6 @@
 import { useFormatPrice } from "../../hooks/useFormatPrice";
-import { describeCreditBalance, formatLastDate } from "../../utils/perkMessages";
+import { describeCreditBalance } from "../../utils/perkMessages";
+import { formatLastDate } from "../../utils/shortDates";
 import ListCard from "../ui/ListCard";
 import ListRow from "../ui/ListRow";
 import SectionHeader from "../ui/SectionHeader";
@@ -8,18 +9,18 @@ import Thumbnail from "../ui/Thumbnail";
 /**
  * @param {object} props
  * @param {import("../../services/api/schema").OwnCredit[]} props.credits
- * @param {string} props.timeZone The company's.
- * @param {number} props.now
+ * @param {import("../../utils/calendarDates").CalendarDate} props.today In the company's time zone.
+ * @param {boolean} props.isUsable
  */
-export default function CreditSection({ credits, timeZone, now }) {
+export default function CreditSection({ credits, today, isUsable }) {
 	const formatPrice = useFormatPrice();
 
 	return (
 		<>
-			<SectionHeader title="One-off credit" caption="Any day, anywhere" />
+			<SectionHeader title="One-off credit" caption={isUsable ? "Any day, anywhere" : "On hold"} />
 			<ListCard>
 				{credits.map((credit) => {
-					const expiry = `Use by ${formatLastDate(credit.expiresOn, timeZone, now)}`;
+					const expiry = `Use by ${formatLastDate(credit.expiresOn, today)}`;
 					return (
 						<ListRow
 							key={credit.id}

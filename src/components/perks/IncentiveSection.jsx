@@ -8,10 +8,9 @@ import PerkRestaurantRow from "./PerkRestaurantRow";
 /**
  * @param {object} props
  * @param {import("../../services/api/schema").OwnIncentive[]} props.incentives
- * @param {string} props.timeZone The company's.
- * @param {number} props.now
+ * @param {import("../../utils/calendarDates").CalendarDate} props.today In the company's time zone.
  */
-export default function IncentiveSection({ incentives, timeZone, now }) {
+export default function IncentiveSection({ incentives, today }) {
 	const formatPrice = useFormatPrice();
 
 	return (
@@ -22,7 +21,7 @@ export default function IncentiveSection({ incentives, timeZone, now }) {
 					<PerkRestaurantRow
 						key={incentive.id}
 						restaurant={incentive.restaurant}
-						subtitle={describeIncentive(incentive, { timeZone, now, formatPrice })}
+						subtitle={describeIncentive(incentive, today, formatPrice)}
 						trailing={<BonusBadge bonusPercent={incentive.bonusPercent} />}
 					/>
 				))}

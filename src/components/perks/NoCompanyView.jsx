@@ -11,7 +11,7 @@ export default function NoCompanyView() {
 		<EmptyStateView
 			illustration="bento-box"
 			title="Lunch, on your company"
-			message={`If your employer uses Swingby, ask them to invite ${account.email}. Your meal plan and credit will show up here.`}
+			message={`If your employer uses Swingby, ask them to invite ${account.email}.`}
 			actionLabel="Set up your company"
 			onAction={
 				account.role === "customer" ? () => navigation.navigate("CreateCompany") : undefined

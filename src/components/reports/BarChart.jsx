@@ -54,6 +54,7 @@ export default function BarChart({ label, valueText, values, selectedIndex, onSe
 					<View
 						style={[
 							styles.bar,
+							value === 0 && styles.emptyBar,
 							index === selectedIndex && styles.selectedBar,
 							{ height: Math.max(MIN_BAR_HEIGHT, (value / maxValue) * PLOT_HEIGHT) },
 						]}
@@ -74,8 +75,9 @@ function createStyleSheet({ colors, spacing }) {
 			maxWidth: spacing.xxxl,
 			borderTopLeftRadius: spacing.xs,
 			borderTopRightRadius: spacing.xs,
-			backgroundColor: colors.accentBorder,
+			backgroundColor: colors.primary,
 		},
-		selectedBar: { backgroundColor: colors.accent },
+		emptyBar: { backgroundColor: colors.border },
+		selectedBar: { backgroundColor: colors.text },
 	});
 }

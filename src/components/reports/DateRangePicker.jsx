@@ -43,7 +43,12 @@ export default function DateRangePicker({ range, today, onChange }) {
 				onPress={() => setIsSheetVisible(true)}
 				style={styles.rangeButton}
 			>
-				<AppText variant="bodyStrong" align="center" style={styles.rangeText}>
+				<AppText
+					variant="bodyStrong"
+					numberOfLines={1}
+					adjustsFontSizeToFit
+					style={styles.rangeText}
+				>
 					{rangeText}
 				</AppText>
 				<Icon name="chevron-down" size={16} color="textSecondary" />

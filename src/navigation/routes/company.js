@@ -10,6 +10,10 @@ export const COMPANY_ROUTES = [
 		getComponent: () => require("../../components/screens/company/CompanyPortalScreen").default,
 	},
 	{
+		name: "CompanySettings",
+		getComponent: () => require("../../components/screens/company/CompanySettingsScreen").default,
+	},
+	{
 		name: "SpendBreakdown",
 		linking: "company/spend/:breakdown/:from/:to",
 		getComponent: () => require("../../components/screens/company/SpendBreakdownScreen").default,

@@ -18,3 +18,16 @@ export function createCompany(apiClient, company) {
 export function getCompany(apiClient, companyId) {
 	return apiClient.GET("/companies/{company_id}", { params: { path: { company_id: companyId } } });
 }
+
+/**
+ * @param {ApiClient} apiClient
+ * @param {string} companyId
+ * @param {Schema.CompanyUpdate} changes
+ * @returns {Promise<Schema.CompanyResponse>}
+ */
+export function updateCompany(apiClient, companyId, changes) {
+	return apiClient.PATCH("/companies/{company_id}", {
+		params: { path: { company_id: companyId } },
+		body: changes,
+	});
+}

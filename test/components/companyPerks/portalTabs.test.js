@@ -1,22 +1,18 @@
 import { screen } from "@testing-library/react-native";
 
-import { buildAdminState, buildCompany } from "../../factories/companies";
 import { buildIncentive } from "../../factories/incentives";
 import { buildMealPlan } from "../../factories/mealPlans";
 import { buildRestaurant } from "../../factories/restaurants";
 import { pickDate } from "../../support/datePicker";
-import { expectRoute, renderApp } from "../../support/renderApp";
+import { expectRoute } from "../../support/renderApp";
 import { findButton } from "../../support/renderCheckout";
+import { renderPortal } from "../../support/renderPortal";
 
-const COMPANY = buildCompany();
 const RESTAURANT = buildRestaurant();
 const INCENTIVE = buildIncentive({ restaurant: RESTAURANT });
 
 function renderTab(tab, state) {
-	return renderApp({
-		state: { ...buildAdminState(COMPANY), restaurants: [RESTAURANT], ...state },
-		route: { name: "CompanyPortal", params: { tab } },
-	});
+	return renderPortal({ tab, state: { restaurants: [RESTAURANT], ...state } });
 }
 
 async function chooseRestaurant(user) {
@@ -43,11 +39,11 @@ describe("PlansTab", () => {
 	});
 
 	test("marks a plan as paused on a company event", async () => {
-		const { api } = await renderTab("plans", { mealPlans: [buildMealPlan()] });
+		const { api, publishCompanyEvent } = await renderTab("plans", { mealPlans: [buildMealPlan()] });
 		await screen.findByText("Weekday lunch");
 		api.state.mealPlans[0].isPaused = true;
 
-		api.events.publish({ type: "company", id: COMPANY.id });
+		await publishCompanyEvent();
 
 		expect(await screen.findByText("Paused")).toBeOnTheScreen();
 	});
@@ -85,7 +81,7 @@ describe("IncentiveForm", () => {
 
 		await user.press(await findButton("Start incentive"));
 
-		expect(await screen.findByText("Last day: Mar 1, 2099")).toBeOnTheScreen();
+		expect(await screen.findByText("Until Mar 1, 2099")).toBeOnTheScreen();
 		expect(api.state.incentives).toMatchObject([{ restaurantId: RESTAURANT.id, bonusPercent: 21 }]);
 	});
 
@@ -104,7 +100,7 @@ describe("IncentiveForm", () => {
 
 		await user.press(await screen.findByRole("radio", { name: "50%" }));
 
-		expect(screen.getByText("$10.00 of credit buys $15.00")).toBeOnTheScreen();
+		expect(screen.getByText("On a $15.00 order")).toBeOnTheScreen();
 	});
 
 	test("reports an existing incentive at the chosen restaurant", async () => {

@@ -2,6 +2,7 @@ import { act, screen } from "@testing-library/react-native";
 
 import { ERROR_MESSAGES } from "../../../src/constants/errorMessages";
 import { buildAccount } from "../../factories/account";
+import { buildAdminState, buildCompany, buildCompanySummary } from "../../factories/companies";
 import { buildOwnCredit, buildOwnMealPlan, buildPerks } from "../../factories/perks";
 import { buildRestaurant } from "../../factories/restaurants";
 import { createInMemoryApi } from "../../support/api/createInMemoryApi";
@@ -55,8 +56,34 @@ test("a plan for chosen restaurants lists only those", async () => {
 	expect(screen.queryByText(NEARBY_RESTAURANT.name)).not.toBeOnTheScreen();
 });
 
-test("a member without a plan sees a one-off credit's message and expiry", async () => {
-	await renderMemberPerks({ mealPlan: null, credits: [buildOwnCredit()] });
+test("a member without a plan sees what remains of a one-off credit, and its expiry", async () => {
+	await renderMemberPerks({ mealPlan: null, credits: [buildOwnCredit({ remainingCents: 400 })] });
+
+	expect(screen.getByText("$4.00")).toBeOnTheScreen();
+	expect(screen.getByText("to spend by Mar 1, 2040")).toBeOnTheScreen();
+});
+
+test("a suspended company's one-off credit is marked as on hold", async () => {
+	const company = buildCompanySummary(buildCompany({ status: "suspended" }));
+
+	await renderMemberPerks({ company, mealPlan: null, credits: [buildOwnCredit()] });
+
+	expect(screen.getByText("On hold")).toBeOnTheScreen();
+});
+
+test("an admin without a plan can open the portal's plans", async () => {
+	const { user } = await renderApp({
+		state: { ...buildAdminState(), perks: buildPerks({ mealPlan: null }) },
+		route: { name: "Perks" },
+	});
+
+	await user.press(await findButton("Open the company portal"));
+
+	await expectRoute("CompanyPortal", { tab: "plans" });
+});
+
+test("a member with a plan sees a one-off credit's message and expiry", async () => {
+	await renderMemberPerks({ credits: [buildOwnCredit()] });
 
 	expect(screen.getByText("“Thanks for the launch” Use by Mar 1, 2040")).toBeOnTheScreen();
 });

@@ -1,22 +1,17 @@
-import { useEffect, useState } from "react";
+import { useEffect } from "react";
 import { useForm } from "react-hook-form";
 
 import { useAccountQuery } from "../../../hooks/useAccount";
 import { useCreateCompanyMutation } from "../../../hooks/useCompany";
 import { useDiscardConfirmation } from "../../../hooks/useDiscardConfirmation";
 import { getErrorMessage } from "../../../utils/getErrorMessage";
-import { formatTimeZone, getDeviceTimeZone } from "../../../utils/timeZones";
-import ConfirmDialog from "../../modals/ConfirmDialog";
+import { getDeviceTimeZone } from "../../../utils/timeZones";
+import CompanyFields from "../../company/CompanyFields";
+import DiscardDialog from "../../modals/DiscardDialog";
 import Banner from "../../ui/Banner";
 import Button from "../../ui/Button";
 import FeatureIntroduction from "../../ui/FeatureIntroduction";
-import FormTextField from "../../ui/FormTextField";
-import ListCard from "../../ui/ListCard";
-import ListRow from "../../ui/ListRow";
 import Screen from "../../ui/Screen";
-
-const MAX_NAME_LENGTH = 80;
-const NAME_RULES = { validate: (name) => name.trim() !== "" || "Enter your company's name" };
 
 const STEPS = [
 	{
@@ -39,8 +34,9 @@ const STEPS = [
 export default function CreateCompanyScreen({ navigation }) {
 	const isAdmin = useAccountQuery().data.role === "admin";
 	const createMutation = useCreateCompanyMutation();
-	const [timeZone] = useState(getDeviceTimeZone);
-	const { control, formState, handleSubmit } = useForm({ defaultValues: { name: "" } });
+	const { control, formState, handleSubmit } = useForm({
+		defaultValues: { name: "", timeZone: getDeviceTimeZone() },
+	});
 	const { dialogProps } = useDiscardConfirmation(formState.isDirty && !isAdmin);
 
 	// Follows the account instead of the response, which can be lost after the company is created.
@@ -50,12 +46,9 @@ export default function CreateCompanyScreen({ navigation }) {
 		}
 	}, [isAdmin, navigation]);
 
-	const submitForm = handleSubmit(({ name }) => {
-		// The return key stays enabled during the request.
-		if (!createMutation.isPending) {
-			createMutation.mutate({ name: name.trim(), timeZone });
-		}
-	});
+	const submitForm = handleSubmit(({ name, timeZone }) =>
+		createMutation.mutate({ name: name.trim(), timeZone }),
+	);
 
 	const footer = (
 		<>
@@ -74,38 +67,16 @@ export default function CreateCompanyScreen({ navigation }) {
 	return (
 		<Screen title="Set up your company" footer={footer}>
 			<FeatureIntroduction
-				title="Lunch is on you"
+				title="Treat your team"
 				message="Give your people credit at the places they love."
 				illustration="office-building"
 				steps={STEPS}
 			>
-				<FormTextField
-					control={control}
-					name="name"
-					rules={NAME_RULES}
-					label="Company name"
-					hint="People see it on their invitation and at checkout."
-					autoCapitalize="words"
-					autoComplete="organization"
-					autoCorrect={false}
-					returnKeyType="done"
-					maxLength={MAX_NAME_LENGTH}
-					onSubmitEditing={submitForm}
-				/>
-				<ListCard>
-					<ListRow
-						icon="time-outline"
-						title={formatTimeZone(timeZone)}
-						subtitle="Taken from your phone. Credit resets at midnight in this time zone."
-					/>
-				</ListCard>
+				<CompanyFields control={control} />
 			</FeatureIntroduction>
-			<ConfirmDialog
-				isDestructive
-				title="Leave without creating it?"
-				message="Your company hasn't been set up yet."
-				confirmLabel="Leave"
-				cancelLabel="Keep editing"
+			<DiscardDialog
+				title="Discard this company?"
+				message="It hasn't been created yet."
 				{...dialogProps}
 			/>
 		</Screen>

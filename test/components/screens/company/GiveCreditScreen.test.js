@@ -21,13 +21,21 @@ async function renderGiveCredit({ members = [MEMBER], amountText = "12.50" } = {
 test("GiveCredit shows the total for everyone", async () => {
 	await renderGiveCredit({ members: null });
 
-	expect(await screen.findByText("$5,000.00")).toBeOnTheScreen();
+	expect(await findButton("Continue, $5,000.00 in all")).toBeOnTheScreen();
+});
+
+test("a common amount replaces the typed one", async () => {
+	const { user } = await renderGiveCredit();
+
+	await user.press(screen.getByRole("radio", { name: "$25.00" }));
+
+	expect(screen.getByLabelText("Amount per person")).toHaveDisplayValue("25.00");
 });
 
 test("GiveCredit requires an amount", async () => {
 	const { user } = await renderGiveCredit({ amountText: "" });
 
-	await user.press(await findButton("Continue"));
+	await user.press(await findButton(/^Continue/));
 
 	expect(await screen.findByRole("alert")).toHaveTextContent(/Enter an amount/);
 });
@@ -37,7 +45,7 @@ test("GiveCredit sends the form's fields after confirmation", async () => {
 	fireEvent.changeText(screen.getByLabelText("Message (optional)"), "Happy\nbirthday ");
 	await pickDate("Last day to use it", "2099-03-31");
 
-	await user.press(await findButton("Continue"));
+	await user.press(await findButton(/^Continue/));
 	await user.press(await findButton("Give $12.50"));
 
 	await expectRoute("CompanyPortal", { peopleSection: "credits" });
@@ -53,7 +61,7 @@ test("GiveCredit sends the form's fields after confirmation", async () => {
 test("GiveCredit repeats a failed request with the same id", async () => {
 	const { api, user } = await renderGiveCredit();
 	const restoreRoute = api.disconnectRoute(GRANT_ROUTE);
-	await user.press(await findButton("Continue"));
+	await user.press(await findButton(/^Continue/));
 	await user.press(await findButton("Give $12.50"));
 	await screen.findByText(/We can't reach Swingby/);
 	restoreRoute();

@@ -33,7 +33,7 @@ async function pickRoster({ services, user }) {
 test("InvitePeople sends the typed addresses with the route's plan in one request", async () => {
 	const mealPlan = buildMealPlan();
 	const { api, user } = await renderInvitePeople({
-		mealPlans: [mealPlan],
+		mealPlans: [buildMealPlan({ name: "Late dinner" }), mealPlan],
 		params: { mealPlanId: mealPlan.id },
 	});
 
@@ -44,6 +44,14 @@ test("InvitePeople sends the typed addresses with the route's plan in one reques
 	expect(api.getRequests(INVITE_ROUTE).map(({ body }) => body)).toEqual([
 		{ emails: ["kim@example.com", "alex@example.com"], mealPlanId: mealPlan.id },
 	]);
+});
+
+test("InvitePeople preselects the company's only plan", async () => {
+	const { user } = await renderInvitePeople({ mealPlans: [buildMealPlan()] });
+
+	await submitAddresses(user, "kim@example.com");
+
+	expect(await screen.findByRole("radio", { name: /Weekday lunch/ })).toBeChecked();
 });
 
 test("InvitePeople names an invalid address before sending", async () => {

@@ -7,7 +7,7 @@ import { expectRoute, renderApp } from "../../../support/renderApp";
 import { findButton } from "../../../support/renderCheckout";
 
 const COMPANY = buildCompany({ memberCount: 40, invitationCount: 360 });
-const MEAL_PLAN = buildMealPlan();
+const MEAL_PLAN = buildMealPlan({ memberCount: 20, invitedCount: 10 });
 const AMOUNT_LABEL = "Amount per person";
 const CREATE_ROUTE = "POST /companies/{company_id}/meal-plans";
 const UPDATE_ROUTE = "PATCH /companies/{company_id}/meal-plans/{meal_plan_id}";
@@ -35,7 +35,7 @@ test("Create plan sends the form with the amount in cents", async () => {
 
 	await user.press(await findButton("Create plan"));
 
-	await screen.findByText("Lunch is ready");
+	await screen.findByText("Your plan is ready");
 	expect(api.getRequests(CREATE_ROUTE)[0].body).toEqual({
 		name: "Lunch",
 		amountCents: 1250,
@@ -46,14 +46,30 @@ test("Create plan sends the form with the amount in cents", async () => {
 	});
 });
 
-test("Assign to members opens the People tab after a plan is created", async () => {
-	const { user } = await renderEditor({ params: {} });
+test("Assign to members opens ChooseMembers with the created plan", async () => {
+	const { api, user } = await renderEditor({ params: {} });
 	await fillNewPlan(user);
 	await user.press(await findButton("Create plan"));
 
 	await user.press(await findButton("Assign to members"));
 
-	await expectRoute("CompanyPortal", { tab: "people" });
+	await expectRoute("ChooseMembers", { mealPlanId: api.state.mealPlans.at(-1).id });
+});
+
+test("Add people opens ChooseMembers with the edited plan", async () => {
+	const { user } = await renderEditor();
+
+	await user.press(await findButton(/Add people/));
+
+	await expectRoute("ChooseMembers", { mealPlanId: MEAL_PLAN.id });
+});
+
+test("the preview follows the form", async () => {
+	const { user } = await renderEditor();
+
+	await user.press(screen.getByRole("checkbox", { name: "Saturday" }));
+
+	expect(screen.getByText("a day, Monday to Saturday")).toBeOnTheScreen();
 });
 
 test("a malformed amount stays in its field with an error and is not sent", async () => {
@@ -70,7 +86,7 @@ test("a malformed amount stays in its field with an error and is not sent", asyn
 test.each([
 	["a new plan", {}, "400"],
 	["an existing plan", { mealPlanId: MEAL_PLAN.id }, "30"],
-])("the head count of %s starts from its people", async (_, params, expectedCount) => {
+])("the head count of %s includes invited people", async (_, params, expectedCount) => {
 	await renderEditor({ params });
 
 	expect(screen.getByLabelText("Head count")).toHaveDisplayValue(expectedCount);

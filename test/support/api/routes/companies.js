@@ -14,4 +14,6 @@ export const routes = {
 	},
 	"GET /companies/{company_id}": ({ state, params }) =>
 		getRecordById(state.companies, params.company_id),
+	"PATCH /companies/{company_id}": ({ state, params, body }) =>
+		Object.assign(getRecordById(state.companies, params.company_id), body),
 };

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { useIsKeyboardVisible } from "../../hooks/useIsKeyboardVisible";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
 
-/** A row of buttons under a list. The keyboard hides it, which leaves room for search results. */
+/** The main actions of a portal tab. The keyboard hides them, to leave room for search results. */
 export default function ActionBar({ children }) {
 	const styles = useThemedStyles(createStyleSheet);
 	const isKeyboardVisible = useIsKeyboardVisible();
@@ -14,9 +14,7 @@ export default function ActionBar({ children }) {
 	}
 	return (
 		<View style={styles.bar}>
-			{Children.map(children, (button) => (
-				<View style={styles.cell}>{button}</View>
-			))}
+			{Children.map(children, (button) => button && <View style={styles.cell}>{button}</View>)}
 		</View>
 	);
 }
