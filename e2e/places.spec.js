@@ -41,7 +41,10 @@ test("acceptance check 1: a new user with location refused types a work address,
 	await expect(cards).toContainText(expectedNames);
 });
 
-test("places setup saves the current location", async ({ api, openApp }) => {
+test("places setup saves the current location under its nearest address", async ({
+	api,
+	openApp,
+}) => {
 	const user = await signUp(api);
 	const page = await openApp(user, { position: { lat, lng } });
 
@@ -49,7 +52,9 @@ test("places setup saves the current location", async ({ api, openApp }) => {
 	await page.getByRole("button", { name: "Show places nearby" }).click();
 
 	await expect(page).toHaveURL("/home");
-	expect((await user.api.get("/account/places")).items).toMatchObject([{ kind: "work", lat, lng }]);
+	expect((await user.api.get("/account/places")).items).toMatchObject([
+		{ kind: "work", lat, lng, address: expect.stringContaining("Mission St") },
+	]);
 });
 
 test("Account shows a home address after it is added", async ({ api, openApp }) => {

@@ -1,5 +1,6 @@
 import { useMutation, useQuery } from "@tanstack/react-query";
 
+import { findNearestAddress } from "../services/api/places";
 import { openLocationSettings } from "../services/appSettings";
 import { usePreferencesStore } from "../stores/usePreferencesStore";
 import { showToast } from "../stores/useToastStore";
@@ -21,10 +22,20 @@ const FAILURE_TOASTS = {
 	},
 };
 
-/** Resolves to `{lat, lng}`. `error.code` is `location_refused` or `location_unavailable`. */
-export function useCurrentPositionMutation() {
-	const { locationService } = useServices();
-	return useMutation({ mutationFn: () => locationService.getCurrentPosition() });
+/**
+ * Resolves to the device's position as a geocode result, whose `address` is "" if none is found.
+ * `error.code` is `location_refused` or `location_unavailable`.
+ */
+export function useCurrentAddressMutation() {
+	const { apiClient, locationService } = useServices();
+	return useMutation({
+		async mutationFn() {
+			const position = await locationService.getCurrentPosition();
+			// The position is usable without an address.
+			const nearestResult = await findNearestAddress(apiClient, position).catch(() => undefined);
+			return { ...position, address: nearestResult?.address ?? "", precision: "address" };
+		},
+	});
 }
 
 /**

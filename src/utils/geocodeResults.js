@@ -13,11 +13,3 @@ export function isApproximate({ precision }) {
 export function usesGeoNames({ precision }) {
 	return precision === "town" || precision === "postcode";
 }
-
-/**
- * Returns the device's position as a geocode result. The server has no reverse geocoding, and the
- * address is stored, so it must stay true after the user has moved.
- */
-export function createPositionResult({ lat, lng }) {
-	return { address: "Pinned location", lat, lng, precision: "address" };
-}

@@ -1,12 +1,10 @@
 import { useState } from "react";
 import { Keyboard } from "react-native";
 
-import { useDebouncedValue } from "../../hooks/useDebouncedValue";
 import { isAddressSearchable, useAddressSearchQuery } from "../../hooks/usePlaces";
+import { MAX_SEARCH_TEXT_LENGTH, useSearchText } from "../../hooks/useSearchText";
 import TextField from "../ui/TextField";
 import AddressSuggestions from "./AddressSuggestions";
-
-const MAX_SEARCH_TEXT_LENGTH = 100;
 
 /**
  * An address field with suggestions below it, as siblings for a container with a gap. Other props
@@ -19,8 +17,8 @@ const MAX_SEARCH_TEXT_LENGTH = 100;
  * @param {import("react").ReactNode} [props.children] Shown until there is text to search for.
  */
 export default function AddressSearch({ onSelect, origin, children, ...textFieldProps }) {
-	const [searchText, setSearchText] = useState("");
-	const searchQuery = useAddressSearchQuery(useDebouncedValue(searchText), origin);
+	const [inputText, setInputText] = useState("");
+	const searchQuery = useAddressSearchQuery(useSearchText(inputText), origin);
 
 	function handleSelect(result) {
 		Keyboard.dismiss();
@@ -30,8 +28,8 @@ export default function AddressSearch({ onSelect, origin, children, ...textField
 	return (
 		<>
 			<TextField
-				value={searchText}
-				onChangeText={setSearchText}
+				value={inputText}
+				onChangeText={setInputText}
 				icon="search"
 				isLabelHidden
 				isClearable
@@ -42,7 +40,7 @@ export default function AddressSearch({ onSelect, origin, children, ...textField
 				enterKeyHint="search"
 				{...textFieldProps}
 			/>
-			{isAddressSearchable(searchText) ? (
+			{isAddressSearchable(inputText) ? (
 				<AddressSuggestions query={searchQuery} onSelect={handleSelect} />
 			) : (
 				children

@@ -2,7 +2,7 @@ import { ActivityIndicator } from "react-native";
 
 import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useAppTheme } from "../../hooks/useAppTheme";
-import { useCurrentPositionMutation } from "../../hooks/useCurrentPosition";
+import { useCurrentAddressMutation } from "../../hooks/useCurrentPosition";
 import { openLocationSettings } from "../../services/appSettings";
 import { getErrorMessage } from "../../utils/getErrorMessage";
 import Banner from "../ui/Banner";
@@ -13,13 +13,14 @@ import ListRow from "../ui/ListRow";
  * Explains why the app needs the position, and requests it when pressed.
  *
  * @param {object} props
- * @param {(position: {lat: number, lng: number}) => void} props.onSuccess
+ * @param {(result: import("../../services/api/schema").GeocodeResult) => void} props.onSuccess
+ *   `result.address` is "" if no address is known at the position.
  * @param {() => void} [props.onError]
  */
 export default function CurrentLocationOption({ onSuccess, onError }) {
 	const { colors } = useAppTheme();
-	const positionMutation = useCurrentPositionMutation();
-	const { error, isPending } = positionMutation;
+	const addressMutation = useCurrentAddressMutation();
+	const { error, isPending } = addressMutation;
 	const errorMessage = error && getErrorMessage(error);
 	useAnnouncement(errorMessage);
 
@@ -40,7 +41,7 @@ export default function CurrentLocationOption({ onSuccess, onError }) {
 					trailing={isPending ? <ActivityIndicator aria-hidden color={colors.accent} /> : undefined}
 					aria-busy={isPending}
 					disabled={isPending}
-					onPress={() => positionMutation.mutate(undefined, { onSuccess, onError })}
+					onPress={() => addressMutation.mutate(undefined, { onSuccess, onError })}
 				/>
 			</ListCard>
 		</>

@@ -1,4 +1,4 @@
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 
 import { getPlaceKind } from "../../constants/placeKinds";
 import { useServices } from "../../hooks/useServices";
@@ -6,6 +6,8 @@ import { useThemedStyles } from "../../hooks/useThemedStyles";
 import { splitAddress } from "../../utils/geocodeResults";
 import Card from "../ui/Card";
 import ListRow from "../ui/ListRow";
+
+const MAP_HEIGHT_FRACTION = 0.25;
 
 /**
  * A place's address under a map of it.
@@ -17,6 +19,7 @@ import ListRow from "../ui/ListRow";
 export default function PlaceCard({ place: { kind, address, lat, lng }, action }) {
 	const { MapView } = useServices();
 	const styles = useThemedStyles(createStyleSheet);
+	const { height: windowHeight } = useWindowDimensions();
 	const { label, illustration } = getPlaceKind(kind);
 	const { firstLine, secondLine } = splitAddress(address);
 
@@ -25,7 +28,7 @@ export default function PlaceCard({ place: { kind, address, lat, lng }, action }
 			<MapView
 				markers={[{ id: kind, lat, lng, label, illustration, isSelected: true }]}
 				isInteractive={false}
-				style={styles.map}
+				style={{ height: windowHeight * MAP_HEIGHT_FRACTION }}
 			/>
 			<ListRow title={firstLine} subtitle={secondLine} trailing={action} style={styles.row} />
 		</Card>
@@ -34,7 +37,6 @@ export default function PlaceCard({ place: { kind, address, lat, lng }, action }
 
 function createStyleSheet({ spacing }) {
 	return StyleSheet.create({
-		map: { height: 140 },
 		row: { paddingLeft: spacing.lg, paddingRight: spacing.sm },
 	});
 }

@@ -1,8 +1,10 @@
 import { useRef } from "react";
 
-import { createPositionResult } from "../../utils/geocodeResults";
 import AddressSearch from "./AddressSearch";
 import CurrentLocationOption from "./CurrentLocationOption";
+
+// The address is stored, so it must stay true after the user has moved.
+const FALLBACK_ADDRESS = "Pinned location";
 
 /**
  * AddressSearch with the option of the device's position. If that fails, the field gets the focus.
@@ -14,7 +16,7 @@ export default function PlacePicker({ onSelect, children, ...searchProps }) {
 	return (
 		<AddressSearch ref={inputRef} onSelect={onSelect} {...searchProps}>
 			<CurrentLocationOption
-				onSuccess={(position) => onSelect(createPositionResult(position))}
+				onSuccess={(result) => onSelect({ ...result, address: result.address || FALLBACK_ADDRESS })}
 				onError={() => inputRef.current.focus()}
 			/>
 			{children}

@@ -1,10 +1,10 @@
 import { useForm } from "react-hook-form";
 
 import { useUpdateAccountMutation } from "../../hooks/useAccount";
-import { useSignOutMutation } from "../../hooks/useAuth";
 import { getErrorMessage } from "../../utils/getErrorMessage";
 import DisplayNameField from "../account/DisplayNameField";
 import OnboardingHeader from "../auth/OnboardingHeader";
+import SwitchAccountButton from "../auth/SwitchAccountButton";
 import Banner from "../ui/Banner";
 import Button from "../ui/Button";
 import Screen from "../ui/Screen";
@@ -12,7 +12,6 @@ import Screen from "../ui/Screen";
 export default function DisplayNameScreen() {
 	const { control, handleSubmit } = useForm({ defaultValues: { displayName: "" } });
 	const accountMutation = useUpdateAccountMutation();
-	const signOutMutation = useSignOutMutation();
 	const submitForm = handleSubmit(({ displayName }) =>
 		accountMutation.mutate({ displayName: displayName.trim() }),
 	);
@@ -34,13 +33,7 @@ export default function DisplayNameScreen() {
 				isLoading={accountMutation.isPending}
 				onPress={submitForm}
 			/>
-			<Button
-				label="Use another e-mail"
-				variant="text"
-				size="small"
-				isLoading={signOutMutation.isPending}
-				onPress={() => signOutMutation.mutate()}
-			/>
+			<SwitchAccountButton />
 		</Screen>
 	);
 }

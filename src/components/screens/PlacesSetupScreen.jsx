@@ -1,13 +1,16 @@
 import { useState } from "react";
+import { StyleSheet } from "react-native";
 
 import { getPlaceKind, PLACE_KIND_OPTIONS } from "../../constants/placeKinds";
 import { useIsKeyboardVisible } from "../../hooks/useIsKeyboardVisible";
 import OnboardingHeader from "../auth/OnboardingHeader";
+import SwitchAccountButton from "../auth/SwitchAccountButton";
 import RestaurantInvitationList from "../invitations/RestaurantInvitationList";
 import DraftPlaceCard from "../places/DraftPlaceCard";
 import PlacePicker from "../places/PlacePicker";
 import PlaceRow from "../places/PlaceRow";
 import SavePlacesButton from "../places/SavePlacesButton";
+import Illustration from "../ui/Illustration";
 import ListCard from "../ui/ListCard";
 import ListRow from "../ui/ListRow";
 import Screen from "../ui/Screen";
@@ -35,7 +38,7 @@ export default function PlacesSetupScreen({ navigation }) {
 				<>
 					<RestaurantInvitationList />
 					<OnboardingHeader
-						illustration="round-pushpin"
+						illustration="world-map"
 						title="Find good food around you"
 						message="Add work, home or both, and we'll show you the places nearby."
 					/>
@@ -64,16 +67,21 @@ export default function PlacesSetupScreen({ navigation }) {
 					origin={drafts[0]}
 					onSelect={(result) => setDraft({ ...result, kind })}
 				>
-					<ListCard>
+					<ListCard style={styles.restaurantOption}>
 						<ListRow
-							icon="storefront-outline"
+							leading={<Illustration name="convenience-store" />}
 							title="Add your restaurant"
-							subtitle="Here to sell food? Start with this instead."
+							subtitle="Here to sell food? Start here."
 							onPress={() => navigation.navigate("RestaurantSetup")}
 						/>
 					</ListCard>
+					<SwitchAccountButton />
 				</PlacePicker>
 			)}
 		</Screen>
 	);
 }
+
+const styles = StyleSheet.create({
+	restaurantOption: { marginTop: "auto" },
+});

@@ -37,3 +37,13 @@ export async function searchAddresses(apiClient, query) {
 	const { items } = await apiClient.GET("/geocode", { params: { query } });
 	return items;
 }
+
+/**
+ * @param {ApiClient} apiClient
+ * @param {{lat: number, lng: number}} position
+ * @returns {Promise<Schema.GeocodeResult | undefined>}
+ */
+export async function findNearestAddress(apiClient, { lat, lng }) {
+	const { items } = await apiClient.GET("/geocode/reverse", { params: { query: { lat, lng } } });
+	return items[0];
+}

@@ -77,6 +77,34 @@ test("saves a typed work address together with the current location as home", as
 	]);
 });
 
+test("the current location is saved with the nearest address and the device's coordinates", async () => {
+	const { api, user } = await renderPlacesSetupScreen({ position: POSITION });
+	api.state.reverseGeocodeResults = [buildGeocodeResult()];
+	await pressButton(user, /Use my current location/);
+
+	await pressButton(user, "Show places nearby");
+
+	await expectRoute("Home");
+	expect(api.state.savedPlaces).toMatchObject([{ address, ...POSITION }]);
+});
+
+test("the current location gets a fallback name if reverse geocoding fails", async () => {
+	const { api, user } = await renderPlacesSetupScreen({ position: POSITION });
+	api.failRoute("GET /geocode/reverse");
+
+	await pressButton(user, /Use my current location/);
+
+	expect(await screen.findByText("Pinned location")).toBeOnTheScreen();
+});
+
+test("Use another e-mail returns to SignIn", async () => {
+	const { user } = await renderPlacesSetupScreen();
+
+	await pressButton(user, "Use another e-mail");
+
+	await expectRoute("SignIn");
+});
+
 test("Change discards the chosen address", async () => {
 	const { user } = await renderPlacesSetupScreen();
 	await selectAddress(user, "Work address");

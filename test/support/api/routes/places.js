@@ -4,10 +4,12 @@ import { createList } from "../responses";
 export const createState = () => ({
 	savedPlaces: [buildSavedPlace()],
 	geocodeResults: [buildGeocodeResult()],
+	reverseGeocodeResults: [],
 });
 
 export const routes = {
 	"GET /geocode": ({ state }) => createList(state.geocodeResults),
+	"GET /geocode/reverse": ({ state }) => createList(state.reverseGeocodeResults),
 	"GET /account/places": ({ state }) => createList(state.savedPlaces),
 	"PUT /account/places/{kind}": ({ state, params: { kind }, body }) => {
 		const savedPlace = buildSavedPlace({ ...body, kind, label: body.label ?? kind });
