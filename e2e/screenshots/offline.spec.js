@@ -38,6 +38,10 @@ test("offline", async ({ api, openApp }) => {
 	await pressBack(page);
 	await captureOfflineScreen(page, "offline-restaurant");
 
+	await page.getByRole("button", { name: "Tonkotsu ramen" }).first().click();
+	await captureOfflineScreen(page, "offline-item");
+
+	await page.getByRole("button", { name: "Close" }).click();
 	await pressBack(page);
 	await captureOfflineScreen(page, "offline-home");
 
@@ -49,4 +53,13 @@ test("offline", async ({ api, openApp }) => {
 	await page.getByTestId("restaurant-card").last().click();
 	await expect(page.getByRole("heading", { name: "This needs a connection" })).toBeVisible();
 	await captureScreen(page, "offline-nothing-cached");
+});
+
+test("offline, signed out", async ({ openApp }) => {
+	const page = await openApp();
+	await expect(page.getByLabel("Your e-mail")).toBeVisible();
+
+	await enableAirplaneMode(page);
+
+	await captureOfflineScreen(page, "offline-sign-in");
 });

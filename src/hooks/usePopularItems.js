@@ -7,7 +7,7 @@ import { useServices } from "./useServices";
 export function usePopularItemIdsQuery(restaurantId) {
 	const { apiClient } = useServices();
 	return useQuery({
-		queryKey: [...restaurantKeys.detail(restaurantId), "popularItems"],
+		queryKey: restaurantKeys.popularItems(restaurantId),
 		queryFn: () => listPopularItemIds(apiClient, restaurantId),
 	});
 }

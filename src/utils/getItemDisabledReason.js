@@ -1,5 +1,5 @@
 import { ERROR_MESSAGES } from "../constants/errorMessages";
-import { getSelectionHint, isSoldOut } from "./modifiers";
+import { getSelectionHint } from "./modifiers";
 
 // The server refuses an order with more lines.
 const MAX_CART_LINE_COUNT = 50;
@@ -26,9 +26,6 @@ export function getItemDisabledReason({
 	const isCartFull =
 		cart.restaurant?.id === restaurant.id && cart.lines.length >= MAX_CART_LINE_COUNT;
 
-	if (isSoldOut(menuItem)) {
-		return "Sorry, this is sold out right now";
-	}
 	// A cached unavailableReason may be hours old, and checkout validates it again.
 	if (!isEditing && !isOffline && restaurant.unavailableReason) {
 		return ERROR_MESSAGES.restaurant_unavailable;

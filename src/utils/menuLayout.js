@@ -56,7 +56,7 @@ export function getPriceLineHeight({ typography }, fontScale) {
  * @param {import("../constants/theme").Theme} theme
  * @param {number} fontScale
  * @returns `rows`, their total `height`, and `sectionOffsets`: the scroll offset that puts each
- *   heading directly below the sticky tabs. All offsets are relative to the first row.
+ *   section directly below the sticky tabs. All offsets are relative to the first row.
  */
 export function calculateMenuLayout(sections, theme, fontScale) {
 	const { spacing, typography } = theme;
@@ -74,9 +74,12 @@ export function calculateMenuLayout(sections, theme, fontScale) {
 	if (sections.length > 0) {
 		appendRow({ type: "tabs", key: "tabs", height: tabsHeight });
 	}
-	for (const { key, title, menuItems } of sections) {
+	for (const [sectionIndex, { key, title, menuItems }] of sections.entries()) {
 		sectionOffsets.push(height - tabsHeight);
-		appendRow({ type: "heading", key, title, height: headingHeight });
+		// The first section starts directly below its own tab, which a heading would repeat.
+		if (sectionIndex > 0) {
+			appendRow({ type: "heading", key, title, height: headingHeight });
+		}
 		for (const menuItem of menuItems) {
 			const rowHeight = calculateItemRowHeight(menuItem, theme, fontScale);
 			appendRow({ type: "menuItem", key: `${key}/${menuItem.id}`, menuItem, height: rowHeight });

@@ -12,16 +12,24 @@ test("groupByCategory merges a category's items in order of first appearance", (
 });
 
 test.each([
-	[1, [45, 46, 111]],
-	[1.3, [52, 54, 136]],
+	[1, [45, 111, 46]],
+	[1.3, [52, 136, 54]],
 ])(
-	"calculateMenuLayout at font scale %d sizes tabs, heading and item as %j",
+	"calculateMenuLayout at font scale %d sizes tabs, item and heading as %j",
 	(fontScale, expected) => {
-		const { rows } = calculateMenuLayout(groupByCategory([menuItems[0]]), DARK_THEME, fontScale);
+		const sections = groupByCategory(menuItems.slice(0, 2));
 
-		expect(rows.map((row) => row.height)).toEqual(expected);
+		const { rows } = calculateMenuLayout(sections, DARK_THEME, fontScale);
+
+		expect(rows.slice(0, 3).map((row) => row.height)).toEqual(expected);
 	},
 );
+
+test("calculateMenuLayout gives a heading to each section but the first", () => {
+	const { rows } = calculateMenuLayout(groupByCategory(menuItems), DARK_THEME, 1);
+
+	expect(rows.filter(({ type }) => type === "heading")).toMatchObject([{ title: "Sides" }]);
+});
 
 test("calculateMenuLayout gives unique keys to an item that is in two sections", () => {
 	const sections = ["first", "second"].map((key) => ({ key, title: key, menuItems }));

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { useFormatPrice } from "../../hooks/useFormatPrice";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
@@ -7,23 +7,29 @@ import AppText from "../ui/AppText";
 import Button from "../ui/Button";
 import Stepper from "../ui/Stepper";
 
+// The window width, at the default text size, that fits the full label beside the stepper.
+const MIN_FULL_LABEL_WIDTH = 350;
+
 /**
  * @param {object} props
  * @param {{quantity: number, unitPriceCents: number}} props.line
- * @param {string} props.submitLabel
+ * @param {boolean} props.isEditing
  * @param {string | null} props.disabledReason If set, it is shown and the button is disabled.
  * @param {(quantity: number) => void} props.onQuantityChange
  * @param {() => void} props.onSubmit
  */
 export default function ItemFooter({
 	line,
-	submitLabel,
+	isEditing,
 	disabledReason,
 	onQuantityChange,
 	onSubmit,
 }) {
 	const styles = useThemedStyles(createStyleSheet);
 	const formatPrice = useFormatPrice();
+	const { width, fontScale } = useWindowDimensions();
+	const [fullLabel, shortLabel] = isEditing ? ["Update cart", "Update"] : ["Add to cart", "Add"];
+	const price = formatPrice(line.unitPriceCents * line.quantity);
 
 	return (
 		<>
@@ -41,8 +47,9 @@ export default function ItemFooter({
 					onChange={onQuantityChange}
 				/>
 				<Button
-					label={submitLabel}
-					trailingLabel={formatPrice(line.unitPriceCents * line.quantity)}
+					label={width / fontScale < MIN_FULL_LABEL_WIDTH ? shortLabel : fullLabel}
+					trailingLabel={price}
+					aria-label={`${fullLabel}, ${price}`}
 					accessibilityHint={disabledReason}
 					disabled={Boolean(disabledReason)}
 					onPress={onSubmit}
@@ -55,7 +62,7 @@ export default function ItemFooter({
 
 function createStyleSheet({ spacing }) {
 	return StyleSheet.create({
-		// With large text on a narrow screen, the button moves below the stepper.
+		// If even the short label doesn't fit, the button moves below the stepper.
 		controls: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center", gap: spacing.sm },
 		button: { flexGrow: 1, flexShrink: 1 },
 	});

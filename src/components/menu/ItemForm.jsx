@@ -1,14 +1,16 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
 
+import { useConfirmDialog } from "../../hooks/useConfirmDialog";
 import { useDiscardConfirmation } from "../../hooks/useDiscardConfirmation";
 import { useIsOffline } from "../../hooks/useIsOffline";
 import { useCartStore } from "../../stores/useCartStore";
 import { getItemDisabledReason } from "../../utils/getItemDisabledReason";
+import { getReplaceCartDialog } from "../../utils/getReplaceCartDialog";
 import { playImpactHaptic } from "../../utils/haptics";
-import { createCartLine, isSoldOut } from "../../utils/modifiers";
+import { createCartLine } from "../../utils/modifiers";
 import ConfirmDialog from "../modals/ConfirmDialog";
+import DiscardDialog from "../modals/DiscardDialog";
 import Banner from "../ui/Banner";
 import FormTextField from "../ui/FormTextField";
 import ItemFooter from "./ItemFooter";
@@ -37,12 +39,11 @@ export default function ItemForm({ restaurant, menuItem, lineKey }) {
 	};
 	const { control, setValue } = useForm({ defaultValues });
 	const { optionIds, quantity, note } = useWatch({ control });
-	const [isNewCartDialogVisible, setIsNewCartDialogVisible] = useState(false);
+	const { openDialog, dialogProps } = useConfirmDialog();
 	const discardConfirmation = useDiscardConfirmation(note.trim() !== defaultValues.note);
 
 	const line = createCartLine(menuItem, { optionIds, quantity, note });
 	const isEditing = Boolean(editedLine);
-	const isReadOnly = isSoldOut(menuItem);
 	const hasOtherCart = cart.restaurant !== null && cart.restaurant.id !== restaurant.id;
 
 	function saveLine() {
@@ -56,14 +57,20 @@ export default function ItemForm({ restaurant, menuItem, lineKey }) {
 			cart.addLine(restaurant, line);
 		}
 		playImpactHaptic();
-		setIsNewCartDialogVisible(false);
 		discardConfirmation.goBackWithoutConfirmation();
+	}
+
+	function confirmCartReplacement() {
+		openDialog({
+			...getReplaceCartDialog(cart, `Ordering from ${restaurant.name}`),
+			onConfirm: saveLine,
+		});
 	}
 
 	const footer = (
 		<ItemFooter
 			line={line}
-			submitLabel={isEditing ? "Update cart" : "Add to cart"}
+			isEditing={isEditing}
 			disabledReason={getItemDisabledReason({
 				restaurant,
 				menuItem,
@@ -73,7 +80,7 @@ export default function ItemForm({ restaurant, menuItem, lineKey }) {
 				isOffline,
 			})}
 			onQuantityChange={(value) => setValue("quantity", value)}
-			onSubmit={hasOtherCart ? () => setIsNewCartDialogVisible(true) : saveLine}
+			onSubmit={hasOtherCart ? confirmCartReplacement : saveLine}
 		/>
 	);
 
@@ -88,41 +95,27 @@ export default function ItemForm({ restaurant, menuItem, lineKey }) {
 						key={group.options[0].id}
 						group={group}
 						optionIds={line.chosenOptions}
-						disabled={isReadOnly}
 						onChange={(value) => setValue("optionIds", value)}
 					/>
 				))}
-				{!isReadOnly && (
-					<FormTextField
-						control={control}
-						name="note"
-						label="Note for the kitchen"
-						placeholder="Anything they should know?"
-						maxLength={MAX_NOTE_LENGTH}
-						hasCounter
-						multiline
-						autoComplete="off"
-						returnKeyType="done"
-						submitBehavior="blurAndSubmit"
-					/>
-				)}
+				<FormTextField
+					control={control}
+					name="note"
+					label="Note for the kitchen"
+					placeholder="Anything they should know?"
+					maxLength={MAX_NOTE_LENGTH}
+					hasCounter
+					multiline
+					minLineCount={2}
+					autoComplete="off"
+					returnKeyType="done"
+					submitBehavior="blurAndSubmit"
+				/>
 			</ItemLayout>
-			<ConfirmDialog
-				isVisible={isNewCartDialogVisible}
-				title="Start a new cart?"
-				message={`Your cart from ${cart.restaurant?.name} will be emptied, so you can order from ${restaurant.name}.`}
-				confirmLabel="Start new cart"
-				cancelLabel="Keep my cart"
-				isDestructive
-				onConfirm={saveLine}
-				onCancel={() => setIsNewCartDialogVisible(false)}
-			/>
-			<ConfirmDialog
+			{dialogProps && <ConfirmDialog {...dialogProps} />}
+			<DiscardDialog
 				title="Discard your note?"
 				message="Your note for the kitchen isn't in your cart yet."
-				confirmLabel="Discard"
-				cancelLabel="Keep editing"
-				isDestructive
 				{...discardConfirmation.dialogProps}
 			/>
 		</>

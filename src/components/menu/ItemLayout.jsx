@@ -7,19 +7,17 @@ import { useThemedStyles } from "../../hooks/useThemedStyles";
 import { hasImage } from "../../utils/menuLayout";
 import CoverLayout from "../restaurant/CoverLayout";
 import CoverOverlap from "../restaurant/CoverOverlap";
-import Thumbnail from "../ui/Thumbnail";
 import ItemSummary from "./ItemSummary";
 
 const CLOSE_BUTTON = { icon: "close", label: "Close" };
-const COVER_THUMBNAIL_SIZE = 200;
 
 /**
- * Shows the image and summary of menuItem above the form fields in children.
+ * Shows the image and summary of menuItem above children.
  *
  * @param {object} props
  * @param {import("../../services/api/schema").MenuItemResponse} props.menuItem
  * @param {import("../../services/api/schema").RestaurantResponse} props.restaurant
- * @param {import("react").ReactNode} props.footer
+ * @param {import("react").ReactNode} [props.footer]
  */
 export default function ItemLayout({ menuItem, restaurant, footer, children }) {
 	const { name, photo, illustration } = menuItem;
@@ -39,26 +37,14 @@ export default function ItemLayout({ menuItem, restaurant, footer, children }) {
 		return () => subscription.remove();
 	}, []);
 
-	// CoverImage would add the cuisine's illustrations, which could be mistaken for ingredients.
-	function renderCover(coverStyle) {
-		return (
-			<Thumbnail
-				name={name}
-				uri={photoUrl}
-				illustration={illustration}
-				size={COVER_THUMBNAIL_SIZE}
-				style={[styles.cover, coverStyle]}
-			/>
-		);
-	}
-
+	const coverProps = { seed: name, uri: photoUrl, cuisineId: restaurant.cuisines[0], illustration };
 	const SummaryContainer = hasImage(menuItem) ? CoverOverlap : View;
 
 	return (
 		<CoverLayout
 			restaurantId={restaurant.id}
 			title={name}
-			renderCover={hasImage(menuItem) ? renderCover : undefined}
+			coverProps={hasImage(menuItem) ? coverProps : undefined}
 			scrollY={scrollY}
 			backButton={CLOSE_BUTTON}
 			footer={footer}
@@ -68,19 +54,25 @@ export default function ItemLayout({ menuItem, restaurant, footer, children }) {
 				keyboardShouldPersistTaps="handled"
 				showsVerticalScrollIndicator={false}
 				onScroll={handleScroll}
+				contentContainerStyle={styles.scrollContent}
 			>
 				<SummaryContainer>
 					<ItemSummary menuItem={menuItem} timeZone={restaurant.timeZone} />
 				</SummaryContainer>
-				<View style={styles.fields}>{children}</View>
+				<View style={styles.content}>{children}</View>
 			</Animated.ScrollView>
 		</CoverLayout>
 	);
 }
 
-function createStyleSheet({ colors, radii, spacing }) {
+function createStyleSheet({ colors, spacing }) {
 	return StyleSheet.create({
-		cover: { width: "100%", borderRadius: radii.none },
-		fields: { gap: spacing.md, padding: spacing.page, backgroundColor: colors.background },
+		scrollContent: { flexGrow: 1 },
+		content: {
+			flexGrow: 1,
+			gap: spacing.md,
+			padding: spacing.page,
+			backgroundColor: colors.background,
+		},
 	});
 }

@@ -23,7 +23,7 @@ export default function ItemSummary({ menuItem, timeZone }) {
 	return (
 		<View style={styles.summary}>
 			<View style={styles.titleRow}>
-				<AppText role="heading" variant="title" style={styles.name}>
+				<AppText role="heading" variant="title" maxFontSizeMultiplier={1.15} style={styles.name}>
 					{name}
 				</AppText>
 				<AppText variant="subheading">{formatPrice(priceCents)}</AppText>

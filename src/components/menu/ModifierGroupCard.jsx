@@ -20,9 +20,8 @@ import OptionRow from "../ui/OptionRow";
  * @param {import("../../services/api/schema").ModifierGroup} props.group
  * @param {string[]} props.optionIds The selection across all groups.
  * @param {(optionIds: string[]) => void} props.onChange
- * @param {boolean} props.disabled
  */
-export default function ModifierGroupCard({ group, optionIds, onChange, disabled }) {
+export default function ModifierGroupCard({ group, optionIds, onChange }) {
 	const styles = useThemedStyles(createStyleSheet);
 	const formatPrice = useFormatPrice();
 	const chosenOptions = listChosenOptions(group, optionIds);
@@ -60,7 +59,7 @@ export default function ModifierGroupCard({ group, optionIds, onChange, disabled
 						label={option.name}
 						trailingLabel={getTrailingLabel(option)}
 						isSelected={isSelected}
-						disabled={disabled || !option.available || (isAtMax && !isSelected)}
+						disabled={!option.available || (isAtMax && !isSelected)}
 						onPress={() => onChange(toggleOption(group, optionIds, option.id))}
 					/>
 				);

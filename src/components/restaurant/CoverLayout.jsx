@@ -6,15 +6,14 @@ import Animated, { interpolate, useAnimatedStyle } from "react-native-reanimated
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useAppTheme } from "../../hooks/useAppTheme";
+import { useExposedCoverHeight } from "../../hooks/useExposedCoverHeight";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
 import RunCartBanner from "../run/RunCartBanner";
 import AppText from "../ui/AppText";
+import CoverImage from "../ui/CoverImage";
 import IconButton from "../ui/IconButton";
 import OfflineBanner from "../ui/OfflineBanner";
 import Screen from "../ui/Screen";
-
-/** The height of the cover between the title bar and the content, before any scrolling. */
-export const EXPOSED_COVER_HEIGHT = 136;
 
 const TITLE_BAR_HEIGHT = 60;
 const FADE_DISTANCE = 44;
@@ -28,7 +27,7 @@ const BACK_BUTTON = { icon: "chevron-back", label: "Back" };
  * @param {object} props
  * @param {string} props.restaurantId
  * @param {string} props.title Appears once the content's own heading has scrolled away.
- * @param {(style: {height: number, paddingTop: number}) => import("react").ReactNode} [props.renderCover]
+ * @param {object} [props.coverProps] The props of CoverImage. Without them there is no cover.
  * @param {import("react-native-reanimated").SharedValue<number>} props.scrollY
  * @param {{icon: string, label: string}} [props.backButton]
  * @param {import("react").ReactNode} [props.actions] Shown at the right of the title bar.
@@ -37,7 +36,7 @@ const BACK_BUTTON = { icon: "chevron-back", label: "Back" };
 export default function CoverLayout({
 	restaurantId,
 	title,
-	renderCover,
+	coverProps,
 	scrollY,
 	backButton = BACK_BUTTON,
 	actions,
@@ -48,7 +47,8 @@ export default function CoverLayout({
 	const styles = useThemedStyles(createStyleSheet);
 	const insets = useSafeAreaInsets();
 	const [bannerHeight, setBannerHeight] = useState(0);
-	const collapseOffset = renderCover ? EXPOSED_COVER_HEIGHT : 0;
+	const exposedHeight = useExposedCoverHeight();
+	const collapseOffset = coverProps ? exposedHeight : 0;
 	const fadeInStyle = useAnimatedStyle(() => ({
 		opacity: interpolate(scrollY.get() - collapseOffset, [0, FADE_DISTANCE], [0, 1], "clamp"),
 	}));
@@ -59,18 +59,14 @@ export default function CoverLayout({
 			isScrollable={false}
 			hasTopInset={false}
 			background={
-				renderCover && (
-					<ParallaxCover renderCover={renderCover} scrollY={scrollY} bannerHeight={bannerHeight} />
+				coverProps && (
+					<ParallaxCover coverProps={coverProps} scrollY={scrollY} bannerHeight={bannerHeight} />
 				)
 			}
 			footer={footer}
 		>
 			<View style={[styles.titleBar, { marginTop: insets.top }]}>
-				<IconButton
-					{...backButton}
-					variant={renderCover ? "overlay" : "filled"}
-					onPress={() => navigation.goBack()}
-				/>
+				<IconButton {...backButton} variant="filled" onPress={() => navigation.goBack()} />
 				<Animated.View aria-hidden style={[styles.title, fadeInStyle]}>
 					<AppText variant="subheading" numberOfLines={1}>
 						{title}
@@ -91,17 +87,18 @@ export default function CoverLayout({
 	);
 }
 
-function ParallaxCover({ renderCover, scrollY, bannerHeight }) {
+function ParallaxCover({ coverProps, scrollY, bannerHeight }) {
 	const { colors, radii } = useAppTheme();
 	const styles = useThemedStyles(createStyleSheet);
 	const insets = useSafeAreaInsets();
-	const height = insets.top + TITLE_BAR_HEIGHT + bannerHeight + EXPOSED_COVER_HEIGHT + radii.hero;
+	const exposedHeight = useExposedCoverHeight();
+	const height = insets.top + TITLE_BAR_HEIGHT + bannerHeight + exposedHeight + radii.hero;
 	// An illustration fits between the title bar's buttons, but the banner would cover it.
 	const paddingTop = insets.top + (bannerHeight > 0 ? TITLE_BAR_HEIGHT + bannerHeight / 2 : 0);
 	const parallaxStyle = useAnimatedStyle(() => {
 		const offset = scrollY.get();
 		return {
-			opacity: interpolate(EXPOSED_COVER_HEIGHT - offset, [0, FADE_DISTANCE], [0, 1], "clamp"),
+			opacity: interpolate(exposedHeight - offset, [0, FADE_DISTANCE], [0, 1], "clamp"),
 			// The offset is negative during an overscroll on iOS, which stretches the cover.
 			transform: [
 				{ translateY: -Math.max(offset, 0) / 2 },
@@ -113,7 +110,11 @@ function ParallaxCover({ renderCover, scrollY, bannerHeight }) {
 	return (
 		<>
 			<Animated.View style={[styles.cover, parallaxStyle]}>
-				{renderCover({ height, paddingTop })}
+				<CoverImage
+					{...coverProps}
+					height={height}
+					style={{ paddingTop, paddingBottom: radii.hero }}
+				/>
 			</Animated.View>
 			{/* Keeps the status bar, whose color follows the theme, legible over any photo. */}
 			<LinearGradient

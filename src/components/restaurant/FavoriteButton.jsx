@@ -6,7 +6,7 @@ import IconButton from "../ui/IconButton";
  * @param {object} props
  * @param {{id: string, name: string, isFavorite: boolean}} props.restaurant From a restaurant list
  *   or detail query.
- * @param {"plain" | "filled" | "overlay"} [props.variant]
+ * @param {"filled" | "overlay"} props.variant
  */
 export default function FavoriteButton({ restaurant, variant }) {
 	const { id, name, isFavorite } = restaurant;

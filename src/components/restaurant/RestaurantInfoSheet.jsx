@@ -1,13 +1,14 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
-import { getCuisine } from "../../constants/cuisines";
-import { useServices } from "../../hooks/useServices";
+import { useSavedPlacesQuery } from "../../hooks/usePlaces";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
+import { findWalkingOrigin } from "../../utils/findWalkingOrigin";
 import { getOpeningStatus } from "../../utils/openingStatus";
 import { toZonedMoment } from "../../utils/time";
 import BottomSheet from "../modals/BottomSheet";
-import Divider from "../ui/Divider";
-import ListRow from "../ui/ListRow";
+import PickupLocationCard from "../order/PickupLocationCard";
+import AppText from "../ui/AppText";
+import Card from "../ui/Card";
 import WeeklyHours from "./WeeklyHours";
 
 /**
@@ -20,26 +21,26 @@ import WeeklyHours from "./WeeklyHours";
  * @param {() => void} props.onClose
  */
 export default function RestaurantInfoSheet({ restaurant, now, isVisible, onClose }) {
-	const { MapView } = useServices();
 	const styles = useThemedStyles(createStyleSheet);
-	const { id, name, lat, lng, cuisines, address, pickupInstructions, hours, timeZone } = restaurant;
-	const marker = { id, lat, lng, label: name, illustration: getCuisine(cuisines[0]).illustration };
+	const origin = findWalkingOrigin(useSavedPlacesQuery().data, restaurant);
+	const status = getOpeningStatus(restaurant, now);
+	const currentDay = toZonedMoment(now, restaurant.timeZone).isoWeekday();
 
 	return (
-		<BottomSheet title={name} isVisible={isVisible} onClose={onClose}>
-			<MapView markers={[marker]} isInteractive={false} style={styles.map} />
-			<View>
-				<ListRow icon="location-outline" title={address} subtitle={pickupInstructions} />
-				<Divider />
-				<ListRow icon="time-outline" title={getOpeningStatus(restaurant, now).label} />
-				<WeeklyHours hours={hours} currentDay={toZonedMoment(now, timeZone).isoWeekday()} />
-			</View>
+		<BottomSheet title="Hours and map" isVisible={isVisible} onClose={onClose}>
+			<Card>
+				<AppText variant="subheading" color={status.color} style={styles.status}>
+					{status.label}
+				</AppText>
+				<WeeklyHours hours={restaurant.hours} currentDay={currentDay} />
+			</Card>
+			<PickupLocationCard restaurant={restaurant} origin={origin} />
 		</BottomSheet>
 	);
 }
 
-function createStyleSheet({ radii }) {
+function createStyleSheet({ spacing }) {
 	return StyleSheet.create({
-		map: { height: 150, borderRadius: radii.card, overflow: "hidden" },
+		status: { marginBottom: spacing.sm },
 	});
 }

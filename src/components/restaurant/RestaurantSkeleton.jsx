@@ -1,18 +1,19 @@
 import { StyleSheet, View } from "react-native";
 
+import { useExposedCoverHeight } from "../../hooks/useExposedCoverHeight";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
 import { MENU_THUMBNAIL_SIZE } from "../../utils/menuLayout";
 import Skeleton from "../ui/Skeleton";
-import { EXPOSED_COVER_HEIGHT } from "./CoverLayout";
 
 const ROW_COUNT = 4;
 
 export default function RestaurantSkeleton() {
 	const styles = useThemedStyles(createStyleSheet);
+	const coverHeight = useExposedCoverHeight();
 
 	return (
 		<>
-			<Skeleton height={EXPOSED_COVER_HEIGHT} radius="hero" />
+			<Skeleton height={coverHeight} radius="hero" />
 			<Skeleton width="60%" height={28} />
 			<Skeleton width="75%" />
 			<Skeleton height={36} style={styles.tabs} />

@@ -1,6 +1,8 @@
 import { useRestaurantWithMenuQuery } from "../../hooks/useRestaurants";
+import { isSoldOut } from "../../utils/modifiers";
 import ItemForm from "../menu/ItemForm";
 import ItemSkeleton from "../menu/ItemSkeleton";
+import SoldOutItem from "../menu/SoldOutItem";
 import EmptyStateView from "../ui/EmptyStateView";
 import QueryBoundary from "../ui/QueryBoundary";
 import Screen from "../ui/Screen";
@@ -11,6 +13,15 @@ export default function ItemScreen({ navigation, route }) {
 	const query = useRestaurantWithMenuQuery(restaurantId);
 	const menuItem = query.data?.menuItems.find(({ id }) => id === menuItemId);
 
+	function openMenu() {
+		navigation.popTo("Restaurant", { restaurantId });
+	}
+
+	if (menuItem && isSoldOut(menuItem)) {
+		return (
+			<SoldOutItem restaurant={query.data.restaurant} menuItem={menuItem} onOpenMenu={openMenu} />
+		);
+	}
 	if (menuItem) {
 		return (
 			<ItemForm
@@ -28,9 +39,9 @@ export default function ItemScreen({ navigation, route }) {
 					<EmptyStateView
 						illustration="fork-and-knife-with-plate"
 						title="No longer on the menu"
-						message={`${restaurant.name} has stopped serving this.`}
+						message={`${restaurant.name} has stopped serving this dish.`}
 						actionLabel="See the menu"
-						onAction={() => navigation.popTo("Restaurant", { restaurantId })}
+						onAction={openMenu}
 					/>
 				)}
 			</QueryBoundary>

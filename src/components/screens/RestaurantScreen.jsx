@@ -53,15 +53,7 @@ function RestaurantContent({ query, popularItemIdsQuery, navigation }) {
 		<CoverLayout
 			restaurantId={restaurant.id}
 			title={restaurant.name}
-			renderCover={({ height, paddingTop }) => (
-				<CoverImage
-					seed={restaurant.id}
-					uri={photoUrl}
-					cuisineId={restaurant.cuisines[0]}
-					height={height}
-					style={{ paddingTop }}
-				/>
-			)}
+			coverProps={{ seed: restaurant.id, uri: photoUrl, cuisineId: restaurant.cuisines[0] }}
 			scrollY={scrollY}
 			actions={
 				<>
@@ -69,11 +61,11 @@ function RestaurantContent({ query, popularItemIdsQuery, navigation }) {
 						<IconButton
 							icon="search"
 							label="Search the menu"
-							variant="overlay"
+							variant="filled"
 							onPress={() => navigation.navigate("MenuSearch", { restaurantId: restaurant.id })}
 						/>
 					)}
-					<FavoriteButton restaurant={restaurant} variant="overlay" />
+					<FavoriteButton restaurant={restaurant} variant="filled" />
 				</>
 			}
 		>

@@ -1,13 +1,13 @@
 import { act, fireEvent, screen, within } from "@testing-library/react-native";
-import { Dimensions, FlatList, StyleSheet } from "react-native";
+import { FlatList, StyleSheet } from "react-native";
 
 import * as menuItemLabels from "../../../src/utils/menuItemLabels";
 import { buildMenuItem } from "../../factories/menus";
 import { addToCart, renderRestaurantScreen } from "../../support/menuScreens";
+import { resetWindowDimensions, setWindowDimensions } from "../../support/windowDimensions";
 
 const HEADER_HEIGHT = 260;
 const VIEWPORT_SIZE = { width: 390, height: 700 };
-const INITIAL_WINDOW = Dimensions.get("window");
 
 function buildMenu({ itemCount, categorySize }) {
 	return Array.from({ length: itemCount }, (_, index) =>
@@ -16,10 +16,6 @@ function buildMenu({ itemCount, categorySize }) {
 			category: `Category ${Math.floor(index / categorySize)}`,
 		}),
 	);
-}
-
-function setFontScale(fontScale) {
-	act(() => Dimensions.set({ window: { ...INITIAL_WINDOW, fontScale } }));
 }
 
 function sumHeights(elements) {
@@ -44,7 +40,7 @@ function scrollToRow(rowIndex) {
 
 afterEach(() => {
 	jest.restoreAllMocks();
-	setFontScale(INITIAL_WINDOW.fontScale);
+	resetWindowDimensions();
 });
 
 test("a 500-item menu initially mounts only its first rows", async () => {
@@ -76,9 +72,9 @@ test("a cart change re-renders only the row of its item", async () => {
 test.each([1, 1.3])(
 	"at font scale %d, a tab scrolls by the height of the preceding rows",
 	async (fontScale) => {
-		setFontScale(fontScale);
+		setWindowDimensions({ fontScale });
 		const { user } = await renderRestaurantScreen({
-			menuItems: buildMenu({ itemCount: 6, categorySize: 3 }),
+			menuItems: buildMenu({ itemCount: 6, categorySize: 2 }),
 		});
 		fireEvent(screen.getByTestId("menu-header"), "layout", {
 			nativeEvent: { layout: { height: HEADER_HEIGHT } },
@@ -86,11 +82,11 @@ test.each([1, 1.3])(
 		const list = within(screen.getByTestId("menu-list"));
 		const precedingRows = [
 			list.getAllByTestId("menu-heading")[0],
-			...list.getAllByLabelText(/^Item [0-2],/),
+			...list.getAllByLabelText(/^Item [0-3],/),
 		];
 		const scrollSpy = jest.spyOn(FlatList.prototype, "scrollToOffset");
 
-		await user.press(list.getByRole("tab", { name: "Category 1" }));
+		await user.press(list.getByRole("tab", { name: "Category 2" }));
 
 		expect(scrollSpy.mock.lastCall[0].offset).toBe(HEADER_HEIGHT + sumHeights(precedingRows));
 	},

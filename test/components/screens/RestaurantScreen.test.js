@@ -51,10 +51,12 @@ describe("loading", () => {
 });
 
 describe("header", () => {
-	test("shows the prep time and the opening status", async () => {
+	test("shows the prep time, the street and the opening status", async () => {
 		await renderRestaurantScreen({ menuItems });
 
-		expect(screen.getByText("Ready in 12 min · Open 24 hours")).toBeOnTheScreen();
+		expect(screen.getByRole("button", { name: /Hours and map/ })).toHaveTextContent(
+			/Ready in 12 min · 88 1st St.*Open 24 hours/,
+		);
 	});
 
 	test("a closed restaurant shows a notice above its menu", async () => {
@@ -74,6 +76,14 @@ describe("header", () => {
 
 		expect(await screen.findByText("6 pm – 2 am")).toBeOnTheScreen();
 		expect(screen.getAllByText("Closed")).toHaveLength(6);
+	});
+
+	test("Hours and map offers directions", async () => {
+		const { user } = await renderRestaurantScreen({ menuItems });
+
+		await user.press(screen.getByRole("button", { name: /Hours and map/ }));
+
+		expect(await screen.findByRole("button", { name: /Directions/ })).toBeOnTheScreen();
 	});
 });
 
