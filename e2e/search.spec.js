@@ -19,6 +19,6 @@ for (const { title, text, expected } of SEARCH_CASES) {
 
 		await page.getByRole("textbox", { name: "Search" }).fill(text);
 
-		await expect(page.getByTestId("compact-restaurant-card")).toHaveText([expected]);
+		await expect(page.getByTestId("search-result")).toHaveText([expected]);
 	});
 }

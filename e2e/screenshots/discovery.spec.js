@@ -34,6 +34,18 @@ test("home, among the seeded restaurants", async ({ api, openApp }) => {
 	await holdRoute(page, "GET /restaurants");
 	await page.getByRole("checkbox", { name: "Salads" }).click();
 	await captureScreen(page, "home-loading");
+
+	await page.getByRole("button", { name: "Show map" }).click();
+	await captureScreen(page, "home-map-loading");
+});
+
+test("home, without a restaurant within 10 km", async ({ api, openApp }) => {
+	const place = { address: "1 E 1st St, Reno, NV", lat: 39.526, lng: -119.813 };
+	const page = await openApp(await createCustomer(api, { place }));
+	await page.getByRole("button", { name: "Search within 10 km" }).click();
+	await expect(page.getByRole("button", { name: "Change address" })).toBeVisible();
+
+	await captureScreen(page, "home-no-coverage");
 });
 
 test("home, with only distant and unavailable restaurants", async ({ api, openApp }) => {

@@ -7,7 +7,7 @@ import { failRoute, holdRoute } from "../support/network";
 test("search", async ({ api, openApp }) => {
 	const page = await openApp(await createCustomer(api, { place: SEED_PLACE }), { path: "/search" });
 	const searchField = page.getByRole("textbox", { name: "Search" });
-	const firstResult = page.getByTestId("compact-restaurant-card").first();
+	const firstResult = page.getByTestId("search-result").first();
 	await expect(firstResult).toBeVisible();
 	await captureScreen(page, "search");
 

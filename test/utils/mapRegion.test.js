@@ -14,6 +14,12 @@ test("calculateMapRegion centers on the bounding box and pads it", () => {
 	});
 });
 
+test("calculateMapRegion pads more than two points less", () => {
+	const points = [37, 37.5, 38].map((lat) => ({ lat, lng: -122 }));
+
+	expect(calculateMapRegion(points).latitudeDelta).toBe(1.25);
+});
+
 test("calculateMapRegion gives a single point a minimum span", () => {
 	expect(calculateMapRegion([{ lat: 37, lng: -122 }]).latitudeDelta).toBe(0.003);
 });

@@ -8,7 +8,7 @@ import AppText from "../ui/AppText";
 import Illustration from "../ui/Illustration";
 
 // The half-visible chip shows that the row scrolls.
-const VISIBLE_CHIP_COUNT = 5.5;
+const VISIBLE_CHIP_COUNT = 5.65;
 const MAX_CHIP_WIDTH = 88;
 
 /**
@@ -29,7 +29,12 @@ export default function CuisineFilter({ cuisineId, onChange }) {
 	}
 
 	return (
-		<ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.scrollView}>
+		<ScrollView
+			horizontal
+			showsHorizontalScrollIndicator={false}
+			style={styles.scrollView}
+			contentContainerStyle={styles.chips}
+		>
 			{CUISINES.map(({ id, label, illustration }) => {
 				const isSelected = id === cuisineId;
 				return (
@@ -57,9 +62,10 @@ export default function CuisineFilter({ cuisineId, onChange }) {
 function createStyleSheet({ colors, radii, spacing, tones }) {
 	return StyleSheet.create({
 		scrollView: { marginHorizontal: -spacing.page },
-		chip: { alignItems: "center", gap: 2, paddingHorizontal: spacing.xs },
+		chips: { paddingHorizontal: spacing.sm },
+		chip: { alignItems: "center", gap: 2, paddingHorizontal: 5 },
 		circle: {
-			padding: spacing.sm,
+			padding: 6,
 			borderWidth: 1,
 			borderColor: "transparent",
 			borderRadius: radii.pill,

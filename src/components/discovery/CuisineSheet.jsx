@@ -1,4 +1,3 @@
-import { CUISINES } from "../../constants/cuisines";
 import BottomSheet from "../modals/BottomSheet";
 import Button from "../ui/Button";
 import CuisineGrid from "./CuisineGrid";
@@ -25,7 +24,7 @@ export default function CuisineSheet({ isVisible, cuisineId, onChange, onClose }
 				<Button label="Any cuisine" variant="secondary" onPress={() => selectCuisine(undefined)} />
 			}
 		>
-			<CuisineGrid cuisines={CUISINES} selectedId={cuisineId} onSelect={selectCuisine} />
+			<CuisineGrid selectedId={cuisineId} onSelect={selectCuisine} />
 		</BottomSheet>
 	);
 }

@@ -49,7 +49,6 @@ export default function FilterBar({ filters, onChange, hasCuisineChip = true, st
 				<Chip label="Open now" isSelected={openNow} onPress={() => toggleFilter("openNow")} />
 				<Chip
 					label="Favourites"
-					icon={favoritesOnly ? "heart" : "heart-outline"}
 					isSelected={favoritesOnly}
 					onPress={() => toggleFilter("favoritesOnly")}
 				/>

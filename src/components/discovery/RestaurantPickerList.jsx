@@ -61,7 +61,11 @@ export default function RestaurantPickerList({
 				style={[styles.row, isDisabled && styles.disabled]}
 			>
 				<RestaurantThumbnail restaurant={restaurant} />
-				<RestaurantSummary restaurant={restaurant} style={styles.summary} />
+				<RestaurantSummary
+					restaurant={restaurant}
+					hasOpeningStatus={requiresAvailability}
+					style={styles.summary}
+				/>
 				{selectedIds && (
 					<Icon
 						name={isSelected ? "checkbox" : "square-outline"}

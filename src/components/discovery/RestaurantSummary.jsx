@@ -17,8 +17,9 @@ const STATUS_INTERVAL_MS = 60_000;
  *
  * @param {object} props
  * @param {import("../../services/api/schema").RestaurantListItem} props.restaurant
+ * @param {boolean} [props.hasOpeningStatus]
  */
-export default function RestaurantSummary({ restaurant, style }) {
+export default function RestaurantSummary({ restaurant, hasOpeningStatus = true, style }) {
 	const styles = useThemedStyles(createStyleSheet);
 	const { name, cuisines, distanceMeters, isNew, bonusPercent } = restaurant;
 	const openingStatus = getOpeningStatus(restaurant, useNow(STATUS_INTERVAL_MS));
@@ -40,12 +41,17 @@ export default function RestaurantSummary({ restaurant, style }) {
 					)}
 				</View>
 			</View>
-			<AppText variant="caption" color="textSecondary">
-				{`${getCuisine(cuisines[0]).label} · ${formatDistance(distanceMeters)} · `}
-				<AppText variant="caption" color={openingStatus.color}>
-					{openingStatus.label}
+			<View style={styles.details}>
+				<AppText variant="caption" color="textSecondary">
+					{getCuisine(cuisines[0]).label} · {formatDistance(distanceMeters)}
+					{hasOpeningStatus && " · "}
 				</AppText>
-			</AppText>
+				{hasOpeningStatus && (
+					<AppText variant="caption" color={openingStatus.color}>
+						{openingStatus.label}
+					</AppText>
+				)}
+			</View>
 		</View>
 	);
 }
@@ -57,9 +63,11 @@ function createStyleSheet({ spacing }) {
 			flexDirection: "row",
 			flexWrap: "wrap",
 			alignItems: "center",
-			columnGap: spacing.xs,
+			gap: spacing.xs,
 		},
 		badges: { flexDirection: "row", flexShrink: 1, flexWrap: "wrap", gap: spacing.xs },
+		// Separate texts, so that the opening status wraps as a whole.
+		details: { flexDirection: "row", flexWrap: "wrap" },
 		name: { flexGrow: 1, flexShrink: 1 },
 	});
 }

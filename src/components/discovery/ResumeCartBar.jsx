@@ -23,7 +23,7 @@ export default function ResumeCartBar() {
 		return null;
 	}
 	return (
-		<AppPressable onPress={() => navigation.navigate("Checkout")} style={styles.button}>
+		<AppPressable onPress={() => navigation.navigate("Checkout")} style={styles.bar}>
 			<Gradient colors={gradients.primary} style={styles.content}>
 				<Icon name="bag-handle" size={22} color="onPrimary" />
 				<View style={styles.texts}>
@@ -42,9 +42,14 @@ export default function ResumeCartBar() {
 	);
 }
 
-function createStyleSheet({ radii, spacing }) {
+function createStyleSheet({ colors, radii, spacing }) {
 	return StyleSheet.create({
-		button: { marginHorizontal: spacing.page, marginVertical: spacing.sm },
+		bar: {
+			paddingHorizontal: spacing.page,
+			paddingVertical: spacing.sm,
+			borderTopWidth: 1,
+			borderTopColor: colors.border,
+		},
 		content: {
 			flexDirection: "row",
 			alignItems: "center",

@@ -45,6 +45,7 @@ export default function HomeFeed({
 		({ runId }) => !runs.some(({ id }) => id === runId),
 	);
 	const { cuisine } = filters;
+	const titlePrefix = cuisine ? `${getCuisine(cuisine).label} near` : "Near";
 	useScrollToTop(listRef);
 
 	function refetchFeed() {
@@ -73,9 +74,7 @@ export default function HomeFeed({
 					<InvitationList invitations={invitationsQuery.data} />
 					{!cuisine && <ReorderStrip />}
 					<View>
-						<SectionHeader
-							title={cuisine ? getCuisine(cuisine).label : `Near ${getOriginName(place)}`}
-						/>
+						<SectionHeader title={`${titlePrefix} ${getOriginName(place)}`} />
 						<FilterBar
 							filters={filters}
 							onChange={onFiltersChange}

@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { useThemedStyles } from "../../hooks/useThemedStyles";
 import FilterBar from "../discovery/FilterBar";
@@ -10,6 +10,7 @@ import Skeleton from "../ui/Skeleton";
 /** @param {import("./HomeContent").HomeViewProps} props */
 export default function HomeMap({ place, restaurantsQuery, filters, onFiltersChange, emptyState }) {
 	const styles = useThemedStyles(createStyleSheet);
+	const { height: windowHeight } = useWindowDimensions();
 
 	const nextPageButton = restaurantsQuery.hasNextPage && (
 		<Button
@@ -21,12 +22,6 @@ export default function HomeMap({ place, restaurantsQuery, filters, onFiltersCha
 			isLoading={restaurantsQuery.isFetchingNextPage}
 			onPress={() => restaurantsQuery.fetchNextPage()}
 		/>
-	);
-	const skeleton = (
-		<>
-			<Skeleton height={280} radius="card" />
-			<Skeleton height={112} radius="card" />
-		</>
 	);
 
 	function renderPages({ pages }) {
@@ -41,7 +36,10 @@ export default function HomeMap({ place, restaurantsQuery, filters, onFiltersCha
 		<>
 			<FilterBar filters={filters} onChange={onFiltersChange} />
 			<View style={styles.content}>
-				<QueryBoundary query={restaurantsQuery} skeleton={skeleton}>
+				<QueryBoundary
+					query={restaurantsQuery}
+					skeleton={<Skeleton height={windowHeight} radius="none" />}
+				>
 					{renderPages}
 				</QueryBoundary>
 			</View>
@@ -51,13 +49,7 @@ export default function HomeMap({ place, restaurantsQuery, filters, onFiltersCha
 
 function createStyleSheet({ spacing }) {
 	return StyleSheet.create({
-		content: {
-			flex: 1,
-			paddingHorizontal: spacing.page,
-			paddingTop: spacing.xs,
-			paddingBottom: spacing.sm,
-			overflow: "hidden",
-		},
+		content: { flex: 1, marginTop: spacing.xs, overflow: "hidden" },
 		emptyState: { flexGrow: 1 },
 	});
 }

@@ -27,7 +27,12 @@ export default function HomeToolbar({ isMapVisible, onToggleMap }) {
 				style={[styles.control, styles.searchButton]}
 			>
 				<Icon name="search" color="textSecondary" />
-				<AppText color="textSecondary" numberOfLines={1} style={styles.placeholder}>
+				<AppText
+					color="textSecondary"
+					numberOfLines={1}
+					maxFontSizeMultiplier={1.15}
+					style={styles.placeholder}
+				>
 					{SEARCH_PLACEHOLDER}
 				</AppText>
 			</AppPressable>

@@ -10,7 +10,8 @@ import AppText from "../ui/AppText";
 import Icon from "../ui/Icon";
 import SegmentedControl from "../ui/SegmentedControl";
 
-const TOGGLE_WIDTH = 128;
+const TOGGLE_PADDING_WIDTH = 52;
+const TOGGLE_TEXT_WIDTH = 72;
 
 /**
  * The address around which restaurants are listed, and the toggle between saved places.
@@ -37,7 +38,12 @@ export default function PlaceHeader({ onAddressPress }) {
 					{isLocating ? "Finding you…" : "Pickup near"}
 				</AppText>
 				<View style={styles.addressRow}>
-					<AppText variant="subheading" numberOfLines={1} style={styles.address}>
+					<AppText
+						variant="subheading"
+						numberOfLines={1}
+						maxFontSizeMultiplier={1.15}
+						style={styles.address}
+					>
 						{addressLabel}
 					</AppText>
 					<Icon name="chevron-down" size={16} color="accent" />
@@ -48,7 +54,7 @@ export default function PlaceHeader({ onAddressPress }) {
 				options={PLACE_KIND_OPTIONS}
 				value={place?.kind}
 				onChange={selectPlace}
-				style={{ width: TOGGLE_WIDTH * Math.max(1, fontScale) }}
+				style={{ width: TOGGLE_PADDING_WIDTH + TOGGLE_TEXT_WIDTH * fontScale }}
 			/>
 		</View>
 	);

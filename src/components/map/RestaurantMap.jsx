@@ -6,11 +6,10 @@ import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useServices } from "../../hooks/useServices";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
 import { playSelectionHaptic } from "../../utils/haptics";
-import Card from "../ui/Card";
-import SelectedRestaurantCard from "./SelectedRestaurantCard";
+import SelectedRestaurantPanel from "./SelectedRestaurantPanel";
 
 /**
- * A pin for each restaurant, and a card for the selected one. The card is below the map, because
+ * A pin for each restaurant, and a panel for the selected one. The panel is below the map, because
  * the map provider's attribution must stay visible.
  *
  * @param {object} props
@@ -45,8 +44,8 @@ export default function RestaurantMap({ origin, restaurants, action }) {
 	}
 
 	return (
-		<View style={styles.container}>
-			<Card isPadded={false} style={styles.map}>
+		<>
+			<View style={styles.map}>
 				<MapView
 					markers={markers}
 					origin={origin}
@@ -54,18 +53,17 @@ export default function RestaurantMap({ origin, restaurants, action }) {
 					style={styles.map}
 				/>
 				{action ? <View style={styles.action}>{action}</View> : null}
-			</Card>
-			<SelectedRestaurantCard
+			</View>
+			<SelectedRestaurantPanel
 				restaurant={selectedRestaurant}
 				onMoveSelection={restaurants.length > 1 ? moveSelection : undefined}
 			/>
-		</View>
+		</>
 	);
 }
 
 function createStyleSheet({ spacing }) {
 	return StyleSheet.create({
-		container: { flex: 1, gap: spacing.sm },
 		map: { flex: 1 },
 		action: { position: "absolute", top: spacing.sm, alignSelf: "center" },
 	});

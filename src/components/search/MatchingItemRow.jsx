@@ -21,8 +21,7 @@ export default function MatchingItemRow({ restaurantId, menuItem }) {
 
 	return (
 		<AppPressable onPress={() => openItem(menuItem.id)} style={styles.row}>
-			<Icon name="restaurant" size={16} color="accent" />
-			<AppText variant="bodyStrong" color="accent" numberOfLines={2} style={styles.name}>
+			<AppText numberOfLines={2} style={styles.name}>
 				{menuItem.name}
 			</AppText>
 			<AppText variant="bodyStrong">
@@ -33,9 +32,18 @@ export default function MatchingItemRow({ restaurantId, menuItem }) {
 	);
 }
 
-function createStyleSheet({ spacing }) {
+function createStyleSheet({ colors, radii, spacing }) {
 	return StyleSheet.create({
-		row: { flexDirection: "row", alignItems: "center", gap: spacing.sm, padding: spacing.md },
+		row: {
+			flexDirection: "row",
+			alignItems: "center",
+			gap: spacing.sm,
+			margin: spacing.md,
+			marginTop: 0,
+			padding: spacing.md,
+			borderRadius: radii.small,
+			backgroundColor: colors.surfaceElevated,
+		},
 		name: { flex: 1 },
 	});
 }

@@ -44,9 +44,8 @@ function createStyleSheet({ spacing }) {
 		header: {
 			flexDirection: "row",
 			alignItems: "center",
-			paddingTop: spacing.sm,
 			paddingRight: spacing.page,
-			paddingBottom: spacing.xs,
+			paddingVertical: spacing.sm,
 			paddingLeft: spacing.xs,
 		},
 		field: { flex: 1 },

@@ -1,20 +1,18 @@
 import { StyleSheet, View } from "react-native";
 
-import { CUISINES } from "../../constants/cuisines";
 import { useRestaurantFilters } from "../../hooks/useRestaurantFilters";
 import { useNearbyRestaurantsQuery } from "../../hooks/useRestaurants";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
 import { getOriginName, hasAttributeFilter } from "../../utils/restaurantFilters";
-import CompactRestaurantCard from "../discovery/CompactRestaurantCard";
 import CuisineGrid from "../discovery/CuisineGrid";
 import FilterBar from "../discovery/FilterBar";
 import NoRestaurantsView from "../discovery/NoRestaurantsView";
+import RestaurantRow from "../discovery/RestaurantRow";
+import Card from "../ui/Card";
 import PagedList from "../ui/PagedList";
 import SectionHeader from "../ui/SectionHeader";
 import MatchingItemRow from "./MatchingItemRow";
 import SearchResultsSkeleton from "./SearchResultsSkeleton";
-
-const SUGGESTED_CUISINES = CUISINES.slice(0, 8);
 
 /**
  * The filters and their results. Without text or a filter, it suggests cuisines and lists the
@@ -40,10 +38,7 @@ export default function SearchResults({ place, searchText, onClearText, onChange
 	const suggestions = (
 		<View style={styles.suggestions}>
 			<SectionHeader title="Browse by cuisine" />
-			<CuisineGrid
-				cuisines={SUGGESTED_CUISINES}
-				onSelect={(cuisine) => updateFilters({ cuisine })}
-			/>
+			<CuisineGrid maxRowCount={2} onSelect={(cuisine) => updateFilters({ cuisine })} />
 			<SectionHeader title={`Closest to ${getOriginName(place)}`} />
 		</View>
 	);
@@ -77,10 +72,10 @@ function renderResult({ item: restaurant }) {
 	const { id, matchingItem } = restaurant;
 
 	return (
-		<CompactRestaurantCard
-			restaurant={restaurant}
-			footer={matchingItem && <MatchingItemRow restaurantId={id} menuItem={matchingItem} />}
-		/>
+		<Card testID="search-result" isPadded={false}>
+			<RestaurantRow restaurant={restaurant} />
+			{matchingItem && <MatchingItemRow restaurantId={id} menuItem={matchingItem} />}
+		</Card>
 	);
 }
 

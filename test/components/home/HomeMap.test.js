@@ -15,11 +15,11 @@ async function renderMap(restaurants = RESTAURANTS) {
 	return user;
 }
 
-test("the map starts with the nearest restaurant's name and address", async () => {
+test("the map starts with the nearest restaurant's name, walking time and address", async () => {
 	await renderMap();
 
-	expect(await screen.findByTestId("compact-restaurant-card")).toHaveTextContent(
-		/Kumo Noodle Bar.*88 1st St/,
+	expect(await screen.findByTestId("selected-restaurant")).toHaveTextContent(
+		/Kumo Noodle Bar.*3 min.*88 1st St/,
 	);
 });
 

@@ -102,6 +102,14 @@ describe("filters", () => {
 		await expectLatestSearch(api, { cuisine: "sushi" });
 	});
 
+	test("the heading names the selected cuisine and the place", async () => {
+		const { user } = await renderApp();
+
+		await user.press(screen.getByRole("checkbox", { name: "Sushi" }));
+
+		expect(screen.getByRole("heading", { name: "Sushi near work" })).toBeOnTheScreen();
+	});
+
 	test("pressing the selected cuisine clears the filter", async () => {
 		const { user } = await renderApp({ state: { restaurants: [buildRestaurant()] } });
 		await user.press(screen.getByRole("checkbox", { name: "Sushi" }));

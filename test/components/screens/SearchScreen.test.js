@@ -27,9 +27,7 @@ function enterText(text) {
 }
 
 function expectOnlyResult(pattern) {
-	return waitFor(() =>
-		expect(screen.getByTestId("compact-restaurant-card")).toHaveTextContent(pattern),
-	);
+	return waitFor(() => expect(screen.getByTestId("search-result")).toHaveTextContent(pattern));
 }
 
 test("consecutive keystrokes send one request, with normalized whitespace", async () => {
