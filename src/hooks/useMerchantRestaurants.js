@@ -39,6 +39,12 @@ export function useCurrentRestaurantQuery() {
 	});
 }
 
+/** The restaurants that the user owns, except `restaurantId`. */
+export function useOtherOwnedRestaurants(restaurantId) {
+	const { data: restaurants = [] } = useMerchantRestaurantsQuery();
+	return restaurants.filter(({ id, isOwner }) => isOwner && id !== restaurantId);
+}
+
 /** Doesn't select the draft, which would silence the alarm of the user's current restaurant. */
 export function useCreateDraftRestaurantMutation() {
 	const queryClient = useQueryClient();

@@ -109,6 +109,13 @@ export function listGroupTemplates(menuItems) {
 	return [...templatesByKey.values()];
 }
 
+/** Formats a group's options as "Regular, Large +$3.00". */
+export function formatGroupOptions({ options }, formatPrice) {
+	return options
+		.map(({ name, priceCents }) => (priceCents ? `${name} +${formatPrice(priceCents)}` : name))
+		.join(", ");
+}
+
 function buildOptionFormValues({ id, name, priceCents }) {
 	return { optionId: id, name, priceCents: priceCents === 0 ? null : priceCents };
 }

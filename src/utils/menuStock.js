@@ -1,6 +1,7 @@
 import moment from "moment";
 
 import { formatCount } from "./formatCount";
+import { isSoldOut } from "./modifiers";
 
 /** @import { MenuItemResponse, ModifierOption, StockStatus } from "../services/api/schema" */
 /** @typedef {{menuItemId: string, optionId?: string, status: StockStatus}} StockChange */
@@ -42,10 +43,20 @@ export function applyStockChange(menuItems, { menuItemId, optionId, status }) {
 	);
 }
 
-/** Formats as "4 options" or "4 options · 1 sold out". */
-export function formatOptionStock({ modifierGroups }) {
-	const options = modifierGroups.flatMap((group) => group.options);
-	const soldOutCount = options.filter((option) => !option.available).length;
-	const total = formatCount(options.length, "option");
-	return soldOutCount > 0 ? `${total} · ${soldOutCount} sold out` : total;
+/** Returns true if `menuItem` or any of its options is out of stock. */
+export function hasSoldOutStock(menuItem) {
+	return !menuItem.available || listSoldOutOptions(menuItem).length > 0;
+}
+
+/** Describes the sold-out options of `menuItem`, or returns null if it has none. */
+export function describeOptionStock(menuItem) {
+	if (menuItem.available && isSoldOut(menuItem)) {
+		return "Can't be ordered: required options are out";
+	}
+	const soldOutCount = listSoldOutOptions(menuItem).length;
+	return soldOutCount > 0 ? `${formatCount(soldOutCount, "option")} out` : null;
+}
+
+function listSoldOutOptions({ modifierGroups }) {
+	return modifierGroups.flatMap((group) => group.options).filter((option) => !option.available);
 }

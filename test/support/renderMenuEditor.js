@@ -15,13 +15,17 @@ const MENU = [
 ];
 
 /** Opens the Menu tab, and resolves once it has loaded. `menu` holds buildMenuItem overrides. */
-export async function renderMenuEditor({ menu = MENU, isOwner = true } = {}) {
+export async function renderMenuEditor({
+	menu = MENU,
+	isOwner = true,
+	otherRestaurants = [],
+} = {}) {
 	const restaurant = buildRestaurant({ isOwner });
 	const menuItems = menu.map((overrides) =>
 		buildMenuItem({ ...overrides, restaurantId: restaurant.id }),
 	);
 	const app = await renderApp({
-		api: createStaffApi({ merchantRestaurants: [restaurant], menuItems }),
+		api: createStaffApi({ merchantRestaurants: [restaurant, ...otherRestaurants], menuItems }),
 		route: { name: "MerchantTabs", params: { screen: "MerchantMenu" } },
 	});
 	await screen.findByText(menuItems[0]?.name ?? "No dishes yet");

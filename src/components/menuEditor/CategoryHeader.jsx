@@ -28,7 +28,7 @@ export default function CategoryHeader({ restaurantId, section, isEditable, onRe
 							<IconButton
 								icon="swap-vertical"
 								color="textSecondary"
-								label={`Reorder ${category}`}
+								label={`Sort ${category}`}
 								onPress={() => navigation.navigate("MenuSort", { restaurantId, category })}
 							/>
 						)}
@@ -51,9 +51,9 @@ export default function CategoryHeader({ restaurantId, section, isEditable, onRe
 	);
 }
 
-function createStyleSheet({ spacing }) {
+function createStyleSheet({ sizes, spacing }) {
 	return StyleSheet.create({
-		header: { marginBottom: spacing.sm },
-		actions: { flexDirection: "row" },
+		header: { flexWrap: "nowrap", minHeight: sizes.touchTarget, marginTop: spacing.sm },
+		actions: { flexDirection: "row", marginRight: -spacing.sm },
 	});
 }

@@ -2,7 +2,8 @@ import { useState } from "react";
 
 import { useFormatPrice } from "../../hooks/useFormatPrice";
 import { foldText } from "../../utils/foldText";
-import { listGroupTemplates } from "../../utils/menuItemForm";
+import { formatDishCount } from "../../utils/formatCount";
+import { formatGroupOptions, listGroupTemplates } from "../../utils/menuItemForm";
 import BottomSheet from "../modals/BottomSheet";
 import AppText from "../ui/AppText";
 import Icon from "../ui/Icon";
@@ -37,10 +38,6 @@ export default function CopyGroupSheet({ menuItems, onSelect, onHidden }) {
 		}
 	}
 
-	function formatOption({ name, priceCents }) {
-		return priceCents ? `${name} +${formatPrice(priceCents)}` : name;
-	}
-
 	return (
 		<BottomSheet
 			isVisible={isVisible}
@@ -69,8 +66,8 @@ export default function CopyGroupSheet({ menuItems, onSelect, onHidden }) {
 					{matches.slice(0, MAX_ROW_COUNT).map(({ key, group, itemNames }) => (
 						<ListRow
 							key={key}
-							title={`${group.name} · ${itemNames.length === 1 ? itemNames[0] : `${itemNames.length} dishes`}`}
-							subtitle={group.options.map(formatOption).join(", ")}
+							title={`${group.name} · ${itemNames.length === 1 ? itemNames[0] : formatDishCount(itemNames.length)}`}
+							subtitle={formatGroupOptions(group, formatPrice)}
 							trailing={<Icon name="add-circle-outline" color="accent" />}
 							onPress={() => selectGroup(group)}
 						/>

@@ -1,108 +1,106 @@
-import { useNavigation } from "@react-navigation/native";
 import { useDeferredValue, useMemo, useState } from "react";
-import { FlatList, StyleSheet, View } from "react-native";
+import { FlatList, StyleSheet } from "react-native";
 
-import { useOptimisticStock, useStockMutation } from "../../hooks/useMenuEditor";
+import { useOptimisticStock } from "../../hooks/useMenuEditor";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
-import { groupByCategory } from "../../utils/menuLayout";
+import { listMenuEditorRows, listMenuFilters } from "../../utils/menuEditorRows";
 import { listCategories } from "../../utils/menuOrder";
 import { searchMenu } from "../../utils/menuSearch";
-import Button from "../ui/Button";
+import CategoryTabs from "../menu/CategoryTabs";
 import EmptyStateView from "../ui/EmptyStateView";
-import TextField from "../ui/TextField";
 import CategoryHeader from "./CategoryHeader";
-import MenuActions from "./MenuActions";
-import MenuItemCard from "./MenuItemCard";
-import OptionStockSheet from "./OptionStockSheet";
+import MenuEditorRow from "./MenuEditorRow";
+import MenuToolbar from "./MenuToolbar";
 import RenameCategorySheet from "./RenameCategorySheet";
+import StockSheet from "./StockSheet";
+
+const TABS_HEIGHT = 46;
+const NO_MATCHES_STATE = {
+	illustration: "magnifying-glass-tilted-left",
+	title: "No dishes match",
+	message: "Check the spelling, or try a shorter word.",
+};
+const NOTHING_SOLD_OUT_STATE = {
+	illustration: "check-mark-button",
+	title: "Everything is in stock",
+	message: "Dishes that run out are listed here, ready to restock.",
+};
 
 /**
  * @param {object} props
- * @param {{id: string, isOwner: boolean}} props.restaurant
+ * @param {import("../../services/api/schema").MerchantRestaurantResponse} props.restaurant
  * @param {import("../../services/api/schema").MenuItemResponse[]} props.savedItems
  * @param {import("react").ReactElement} props.refreshControl
  */
 export default function MenuEditorList({ restaurant, savedItems, refreshControl }) {
 	const { id: restaurantId, isOwner } = restaurant;
-	const navigation = useNavigation();
 	const styles = useThemedStyles(createStyleSheet);
-	const [searchText, setSearchText] = useState("");
-	const [optionsItemId, setOptionsItemId] = useState(null);
+	const [inputText, setInputText] = useState("");
+	const [filterKey, setFilterKey] = useState(null);
+	const [stockItemId, setStockItemId] = useState(null);
 	const [renamedCategory, setRenamedCategory] = useState(null);
-	const { mutate: changeStock } = useStockMutation(restaurantId);
+	const searchText = useDeferredValue(inputText.trim());
 	const menuItems = useOptimisticStock(restaurantId, savedItems);
-	const filterText = useDeferredValue(searchText.trim());
-	const rows = useMemo(() => listRows(menuItems, filterText), [menuItems, filterText]);
+	const filters = useMemo(() => listMenuFilters(menuItems), [menuItems]);
+	const filter = filters.find(({ key }) => key === filterKey) ?? filters[0];
+	const rows = useMemo(
+		() =>
+			listMenuEditorRows(
+				searchText
+					? searchMenu(menuItems, { text: searchText, dietaryTags: [] })
+					: filter.menuItems,
+			),
+		[menuItems, filter, searchText],
+	);
 	const categories = listCategories(menuItems);
-	const optionsItem = menuItems.find(({ id }) => id === optionsItemId);
-	const hasMenuActions = isOwner && filterText === "";
+	const stockItem = menuItems.find(({ id }) => id === stockItemId);
 
 	function renderRow({ item: { section, menuItem } }) {
 		return section ? (
 			<CategoryHeader
 				restaurantId={restaurantId}
 				section={section}
-				isEditable={hasMenuActions}
+				isEditable={isOwner && !searchText && filter.key !== "soldOut"}
 				onRename={setRenamedCategory}
 			/>
 		) : (
-			<MenuItemCard
-				menuItem={menuItem}
-				isEditable={isOwner}
-				onStockChange={changeStock}
-				onOptionsPress={setOptionsItemId}
-			/>
+			<MenuEditorRow menuItem={menuItem} isEditable={isOwner} onStockPress={setStockItemId} />
 		);
 	}
 
 	return (
 		<>
-			<View style={styles.toolbar}>
-				<TextField
-					label="Search the menu"
-					isLabelHidden
-					isClearable
-					icon="search"
-					autoComplete="off"
-					autoCorrect={false}
-					returnKeyType="search"
-					value={searchText}
-					onChangeText={setSearchText}
-					style={styles.searchField}
+			<MenuToolbar
+				restaurant={restaurant}
+				categoryCount={categories.length}
+				defaultCategory={filter.category}
+				searchText={inputText}
+				onSearchTextChange={setInputText}
+			/>
+			{!searchText && (
+				<CategoryTabs
+					sections={filters}
+					activeIndex={filters.indexOf(filter)}
+					height={TABS_HEIGHT}
+					onSelect={(index) => setFilterKey(filters[index].key)}
 				/>
-				{isOwner && (
-					<Button
-						label="Add"
-						aria-label="Add a dish"
-						icon="add"
-						onPress={() => navigation.navigate("MenuItemEditor", { restaurantId })}
-					/>
-				)}
-			</View>
+			)}
 			<FlatList
+				// A new key resets the scroll offset.
+				key={searchText ? "search" : filter.key}
 				data={rows}
 				renderItem={renderRow}
+				initialNumToRender={14}
 				windowSize={7}
 				keyboardShouldPersistTaps="handled"
 				keyboardDismissMode="on-drag"
 				refreshControl={refreshControl}
-				ListHeaderComponent={
-					hasMenuActions ? (
-						<MenuActions restaurant={restaurant} categoryCount={categories.length} />
-					) : null
-				}
 				ListEmptyComponent={
-					<EmptyStateView
-						illustration="fork-and-knife-with-plate"
-						title="No dishes match"
-						message="Check the spelling, or try a shorter word."
-					/>
+					<EmptyStateView {...(searchText ? NO_MATCHES_STATE : NOTHING_SOLD_OUT_STATE)} />
 				}
 				contentContainerStyle={styles.listContent}
 			/>
-			{optionsItem && (
-				<OptionStockSheet menuItem={optionsItem} onHidden={() => setOptionsItemId(null)} />
-			)}
+			{stockItem && <StockSheet menuItem={stockItem} onHidden={() => setStockItemId(null)} />}
 			{renamedCategory !== null && (
 				<RenameCategorySheet
 					restaurantId={restaurantId}
@@ -115,23 +113,8 @@ export default function MenuEditorList({ restaurant, savedItems, refreshControl 
 	);
 }
 
-function listRows(menuItems, text) {
-	const matches = text ? searchMenu(menuItems, { text, dietaryTags: [] }) : menuItems;
-	return groupByCategory(matches).flatMap((section) => [
-		{ key: section.key, section },
-		...section.menuItems.map((menuItem) => ({ key: menuItem.id, menuItem })),
-	]);
-}
-
 function createStyleSheet({ spacing }) {
 	return StyleSheet.create({
-		toolbar: {
-			flexDirection: "row",
-			gap: spacing.sm,
-			paddingHorizontal: spacing.page,
-			paddingVertical: spacing.sm,
-		},
-		searchField: { flex: 1 },
 		listContent: { flexGrow: 1, paddingHorizontal: spacing.page, paddingBottom: spacing.page },
 	});
 }

@@ -1,30 +1,21 @@
 import { useNavigation } from "@react-navigation/native";
 import { useForm } from "react-hook-form";
 
-import { ALLERGENS } from "../../constants/allergens";
-import { DIETARY_BADGES } from "../../constants/dietary";
 import { useDiscardConfirmation } from "../../hooks/useDiscardConfirmation";
 import { useMenuItemSaving } from "../../hooks/useMenuItemSaving";
 import { showToast } from "../../stores/useToastStore";
 import { playErrorHaptic } from "../../utils/haptics";
-import {
-	buildItemFormValues,
-	buildItemRequest,
-	buildRequiredTextRules,
-	MAX_DESCRIPTION_LENGTH,
-	MAX_ITEM_NAME_LENGTH,
-} from "../../utils/menuItemForm";
+import { buildItemFormValues, buildItemRequest } from "../../utils/menuItemForm";
 import { listCategories } from "../../utils/menuOrder";
-import ConfirmDialog from "../modals/ConfirmDialog";
-import FormPriceField from "../ui/FormPriceField";
-import FormTextField from "../ui/FormTextField";
+import DiscardDialog from "../modals/DiscardDialog";
 import Screen from "../ui/Screen";
-import CategoryField from "./CategoryField";
+import SectionHeader from "../ui/SectionHeader";
 import DeleteItemButton from "./DeleteItemButton";
+import DietaryFields from "./DietaryFields";
+import ItemBasicFields from "./ItemBasicFields";
 import ItemFormFooter from "./ItemFormFooter";
-import ItemImageFields from "./ItemImageFields";
+import ItemImageField from "./ItemImageField";
 import ModifierGroupsField from "./ModifierGroupsField";
-import TagsField from "./TagsField";
 import TimeWindowFields from "./TimeWindowFields";
 
 /**
@@ -49,12 +40,11 @@ export default function MenuItemForm({
 	const menuItem = menuItems.find(({ id }) => id === menuItemId);
 	const categories = listCategories(menuItems);
 	const saving = useMenuItemSaving(restaurantId, menuItem);
-	const {
-		control,
-		handleSubmit,
-		setFocus,
-		formState: { isDirty, isSubmitting },
-	} = useForm({ defaultValues: buildItemFormValues(menuItem ?? { category: defaultCategory }) });
+	const form = useForm({
+		defaultValues: buildItemFormValues(menuItem ?? { category: defaultCategory }),
+	});
+	const { control, handleSubmit } = form;
+	const { isDirty, isSubmitting } = form.formState;
 	const { dialogProps, goBackWithoutConfirmation } = useDiscardConfirmation(
 		isDirty || saving.hasDeferredPhoto,
 	);
@@ -85,52 +75,27 @@ export default function MenuItemForm({
 				/>
 			}
 		>
-			<FormTextField
+			<ItemImageField
 				control={control}
-				name="name"
-				label="Dish name"
-				rules={buildRequiredTextRules("Give the dish a name")}
-				maxLength={MAX_ITEM_NAME_LENGTH}
-				autoFocus={isNew}
-				autoComplete="off"
-				returnKeyType="next"
-				submitBehavior="submit"
-				onSubmitEditing={() => setFocus("priceCents")}
-			/>
-			<FormPriceField control={control} name="priceCents" label="Price" minCents={0} />
-			<CategoryField control={control} categories={categories} />
-			<FormTextField
-				control={control}
-				name="description"
-				label="Description (optional)"
-				placeholder="What's in it, and what makes it good"
-				maxLength={MAX_DESCRIPTION_LENGTH}
-				multiline
-			/>
-			<ItemImageFields
-				control={control}
+				restaurantId={restaurantId}
 				photo={saving.savedItem?.photo}
 				onUpload={saving.setPhoto}
 				onRemove={saving.removePhoto}
 			/>
+			<ItemBasicFields form={form} categories={categories} autoFocus={isNew} />
+			<SectionHeader title="Options" />
 			<ModifierGroupsField
 				control={control}
 				otherItems={menuItems.filter(({ id }) => id !== menuItemId)}
 			/>
-			<TagsField control={control} name="dietaryTags" title="Dietary tags" tags={DIETARY_BADGES} />
-			<TagsField control={control} name="allergens" title="Allergens" tags={ALLERGENS} />
+			<SectionHeader title="Diet and allergens" />
+			<DietaryFields control={control} />
+			<SectionHeader title="Serving times" />
 			<TimeWindowFields control={control} />
 			{!isNew && saving.savedItem && (
 				<DeleteItemButton menuItem={saving.savedItem} onDeleted={goBackWithoutConfirmation} />
 			)}
-			<ConfirmDialog
-				title="Discard your changes?"
-				message="Anything you haven't saved will be lost."
-				confirmLabel="Discard"
-				cancelLabel="Keep editing"
-				isDestructive
-				{...dialogProps}
-			/>
+			<DiscardDialog message="Anything you haven't saved will be lost." {...dialogProps} />
 		</Screen>
 	);
 }

@@ -8,9 +8,9 @@ import {
 	MAX_NAME_LENGTH,
 	MAX_OPTION_COUNT,
 } from "../../utils/menuItemForm";
-import AppText from "../ui/AppText";
 import Button from "../ui/Button";
 import Card from "../ui/Card";
+import FieldLabel from "../ui/FieldLabel";
 import FormPriceField from "../ui/FormPriceField";
 import FormTextField from "../ui/FormTextField";
 import IconButton from "../ui/IconButton";
@@ -29,14 +29,12 @@ export default function ModifierGroupFields({ control, index, onRemove }) {
 				control={control}
 				name={`${groupPath}.name`}
 				label="Group name"
-				placeholder="Size"
+				placeholder="Such as Size"
 				rules={buildRequiredTextRules("Give the group a name")}
 				maxLength={MAX_NAME_LENGTH}
 				autoComplete="off"
 			/>
-			<AppText variant="captionStrong" color="textSecondary">
-				Options, and what each adds to the price
-			</AppText>
+			<FieldLabel>Options and their extra charge</FieldLabel>
 			{fields.map(({ id }, optionIndex) => (
 				<View key={id} style={styles.option}>
 					<FormTextField
@@ -56,7 +54,6 @@ export default function ModifierGroupFields({ control, index, onRemove }) {
 						isLabelHidden
 						isOptional
 						minCents={0}
-						placeholder="Free"
 						style={styles.optionPrice}
 					/>
 					<IconButton
@@ -87,8 +84,8 @@ function createStyleSheet({ spacing }) {
 	return StyleSheet.create({
 		card: { gap: spacing.md, paddingBottom: spacing.sm },
 		option: { flexDirection: "row", alignItems: "flex-start", gap: spacing.sm },
-		optionName: { flex: 5 },
-		optionPrice: { flex: 3 },
+		optionName: { flex: 3 },
+		optionPrice: { flex: 2 },
 		removeButton: { marginTop: spacing.xs, marginHorizontal: -spacing.sm },
 	});
 }

@@ -5,9 +5,8 @@ import { EMPTY_GROUP, MAX_GROUP_COUNT } from "../../utils/menuItemForm";
 import Banner from "../ui/Banner";
 import ListCard from "../ui/ListCard";
 import ListRow from "../ui/ListRow";
-import SectionHeader from "../ui/SectionHeader";
 import CopyGroupSheet from "./CopyGroupSheet";
-import ModifierGroupFields from "./ModifierGroupFields";
+import ExpandableModifierGroup from "./ExpandableModifierGroup";
 
 /**
  * @param {object} props
@@ -22,10 +21,10 @@ export default function ModifierGroupsField({ control, otherItems }) {
 
 	return (
 		<>
-			<SectionHeader title="Options" />
-			{fields.map(({ id }, index) => (
-				<ModifierGroupFields
-					key={id}
+			{fields.map((group, index) => (
+				<ExpandableModifierGroup
+					key={group.id}
+					group={group}
 					control={control}
 					index={index}
 					onRemove={() => remove(index)}

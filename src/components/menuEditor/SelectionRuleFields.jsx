@@ -22,11 +22,6 @@ export default function SelectionRuleFields({ control, groupPath, optionCount })
 		minField.onChange(isRequired ? 1 : 0);
 	}
 
-	function setMin(min) {
-		minField.onChange(min);
-		maxField.onChange(Math.max(min, rule.max));
-	}
-
 	return (
 		<View>
 			<SwitchRow
@@ -35,25 +30,32 @@ export default function SelectionRuleFields({ control, groupPath, optionCount })
 				value={rule.required}
 				onChange={setRequired}
 			/>
-			{rule.min > 0 && (
+			{optionCount > 1 && (
 				<ListRow
-					title="Choose at least"
+					title="Choose at most"
 					trailing={
-						<Stepper label="fewest choices" value={rule.min} max={optionCount} onChange={setMin} />
+						<Stepper
+							label="most choices"
+							value={rule.max}
+							max={optionCount}
+							onChange={maxField.onChange}
+						/>
 					}
 				/>
 			)}
-			<ListRow
-				title="Choose at most"
-				trailing={
-					<Stepper
-						label="most choices"
-						value={rule.max}
-						max={optionCount}
-						onChange={maxField.onChange}
-					/>
-				}
-			/>
+			{rule.min > 0 && rule.max > 1 && (
+				<ListRow
+					title="Choose at least"
+					trailing={
+						<Stepper
+							label="fewest choices"
+							value={rule.min}
+							max={rule.max}
+							onChange={minField.onChange}
+						/>
+					}
+				/>
+			)}
 			<Divider />
 		</View>
 	);

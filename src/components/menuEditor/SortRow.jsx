@@ -1,4 +1,4 @@
-import { AccessibilityInfo, StyleSheet } from "react-native";
+import { AccessibilityInfo, StyleSheet, View } from "react-native";
 
 import { useThemedStyles } from "../../hooks/useThemedStyles";
 import { playSelectionHaptic } from "../../utils/haptics";
@@ -9,11 +9,13 @@ import IconButton from "../ui/IconButton";
 /**
  * @param {object} props
  * @param {string} props.title
+ * @param {string} props.subtitle
  * @param {number} props.index
  * @param {number} props.rowCount
+ * @param {boolean} props.isHighlighted
  * @param {(toIndex: number) => void} props.onMove
  */
-export default function SortRow({ title, index, rowCount, onMove }) {
+export default function SortRow({ title, subtitle, index, rowCount, isHighlighted, onMove }) {
 	const styles = useThemedStyles(createStyleSheet);
 
 	function moveRow(toIndex) {
@@ -23,10 +25,16 @@ export default function SortRow({ title, index, rowCount, onMove }) {
 	}
 
 	return (
-		<Card isPadded={false} style={styles.row}>
-			<AppText variant="bodyStrong" style={styles.title}>
-				{title}
+		<Card isPadded={false} isHighlighted={isHighlighted} style={styles.row}>
+			<AppText variant="heading" color="accent" align="center" style={styles.position}>
+				{index + 1}
 			</AppText>
+			<View style={styles.texts}>
+				<AppText variant="bodyStrong">{title}</AppText>
+				<AppText variant="caption" color="textSecondary">
+					{subtitle}
+				</AppText>
+			</View>
 			<IconButton
 				icon="push-outline"
 				color="textSecondary"
@@ -55,9 +63,10 @@ function createStyleSheet({ spacing }) {
 		row: {
 			flexDirection: "row",
 			alignItems: "center",
-			marginBottom: spacing.sm,
 			padding: spacing.sm,
+			paddingRight: spacing.xs,
 		},
-		title: { flex: 1, marginLeft: spacing.sm },
+		position: { minWidth: spacing.xxxl },
+		texts: { flex: 1, marginLeft: spacing.xs },
 	});
 }

@@ -1,7 +1,7 @@
 import { useState } from "react";
-import { View } from "react-native";
 
 import { useCopyMenuMutation } from "../../hooks/useMenuImport";
+import { useOtherOwnedRestaurants } from "../../hooks/useMerchantRestaurants";
 import { showToast } from "../../stores/useToastStore";
 import { getErrorMessage } from "../../utils/getErrorMessage";
 import { describeMergeCounts } from "../../utils/menuImport";
@@ -9,26 +9,45 @@ import BottomSheet from "../modals/BottomSheet";
 import AppText from "../ui/AppText";
 import Banner from "../ui/Banner";
 import Button from "../ui/Button";
+import ListCard from "../ui/ListCard";
 import OptionRow from "../ui/OptionRow";
 
-export default function CopyMenuSheet({ isVisible, restaurant, sourceRestaurants, onClose }) {
+/** Copies the menu of another of the user's restaurants into `restaurant`. */
+export default function CopyMenuSheet({ isVisible, restaurant, onClose }) {
+	const sourceRestaurants = useOtherOwnedRestaurants(restaurant.id);
 	const copyMutation = useCopyMenuMutation(restaurant.id);
-	const [sourceId, setSourceId] = useState(null);
+	const [selectedId, setSelectedId] = useState(null);
+	const sourceId = sourceRestaurants.length === 1 ? sourceRestaurants[0].id : selectedId;
 
 	function handleCopied(counts) {
 		const message = describeMergeCounts(counts);
 		onClose();
 		showToast(
 			message
-				? { title: "Menu copied", message }
+				? { tone: "success", title: "Menu copied", message }
 				: { title: "Nothing to copy", message: "That menu has no dishes yet." },
 		);
 	}
 
 	function resetSheet() {
-		setSourceId(null);
+		setSelectedId(null);
 		copyMutation.reset();
 	}
+
+	const footer = (
+		<>
+			{copyMutation.isError && (
+				<Banner tone="danger" message={getErrorMessage(copyMutation.error)} />
+			)}
+			<Button
+				label="Copy menu"
+				requiresConnection
+				disabled={sourceId === null}
+				isLoading={copyMutation.isPending}
+				onPress={() => copyMutation.mutate(sourceId, { onSuccess: handleCopied })}
+			/>
+		</>
+	);
 
 	return (
 		<BottomSheet
@@ -36,34 +55,23 @@ export default function CopyMenuSheet({ isVisible, restaurant, sourceRestaurants
 			title="Copy the menu from"
 			onClose={onClose}
 			onHidden={resetSheet}
-			footer={
-				<Button
-					label="Copy menu"
-					requiresConnection
-					disabled={sourceId === null}
-					isLoading={copyMutation.isPending}
-					onPress={() => copyMutation.mutate(sourceId, { onSuccess: handleCopied })}
-				/>
-			}
+			footer={footer}
 		>
-			<AppText color="textSecondary">
-				Its dishes are added to {restaurant.name}. Dishes that are on both menus take its prices,
-				descriptions, options, allergens and photos. No dish is removed.
-			</AppText>
-			{copyMutation.isError && (
-				<Banner tone="danger" message={getErrorMessage(copyMutation.error)} />
-			)}
-			<View role="radiogroup">
+			<ListCard role="radiogroup">
 				{sourceRestaurants.map(({ id, name, address }) => (
 					<OptionRow
 						key={id}
 						label={name}
-						description={address || undefined}
+						description={address}
 						isSelected={id === sourceId}
-						onPress={() => setSourceId(id)}
+						onPress={() => setSelectedId(id)}
 					/>
 				))}
-			</View>
+			</ListCard>
+			<AppText variant="caption" color="textSecondary">
+				Its dishes are added to {restaurant.name}. Dishes that are on both menus take its prices,
+				descriptions, options, allergens and photos. No dish is removed.
+			</AppText>
 		</BottomSheet>
 	);
 }

@@ -5,6 +5,7 @@ import { useThemedStyles } from "../../hooks/useThemedStyles";
 import { formatDishCount } from "../../utils/formatCount";
 import { describeMenuRowError, getImportErrorMessage } from "../../utils/menuImport";
 import RowErrorList from "../imports/RowErrorList";
+import AppText from "../ui/AppText";
 import Banner from "../ui/Banner";
 import Button from "../ui/Button";
 import Screen from "../ui/Screen";
@@ -27,8 +28,12 @@ const SECTIONS = [
 export default function ImportPreview({ menuFile, importMutation }) {
 	const styles = useThemedStyles(createStyleSheet);
 	const [section, setSection] = useState("columns");
+	const [excludedCategories, setExcludedCategories] = useState([]);
 	const { preview } = menuFile;
 	const itemCount = preview.items.length;
+	const selectedItems = preview.items.filter(
+		({ category }) => !excludedCategories.includes(category),
+	);
 	const sections = SECTIONS.filter(({ value }) => preview[value].length > 0);
 	const error = section === "columns" ? menuFile.error : importMutation.error;
 
@@ -42,13 +47,20 @@ export default function ImportPreview({ menuFile, importMutation }) {
 			/>
 		) : (
 			<Button
-				label={`Import ${formatDishCount(itemCount)}`}
+				label={`Import ${formatDishCount(selectedItems.length)}`}
 				requiresConnection
-				disabled={itemCount === 0}
+				disabled={selectedItems.length === 0}
 				isLoading={importMutation.isPending}
-				onPress={() => importMutation.mutate(preview.items)}
+				onPress={() => importMutation.mutate(selectedItems)}
 			/>
 		);
+
+	function toggleCategory(category) {
+		const otherCategories = excludedCategories.filter((excluded) => excluded !== category);
+		setExcludedCategories(
+			excludedCategories.includes(category) ? otherCategories : [...otherCategories, category],
+		);
+	}
 
 	// The other sections are out of date while the file is being read again.
 	function handleSectionChange(newSection) {
@@ -72,10 +84,24 @@ export default function ImportPreview({ menuFile, importMutation }) {
 			</View>
 			{section === "columns" && <ColumnMappingForm menuFile={menuFile} />}
 			{section === "items" && (
-				<PreviewItemList preview={preview} onShowErrors={() => setSection("rowErrors")} />
+				<PreviewItemList
+					preview={preview}
+					excludedCategories={excludedCategories}
+					onToggleCategory={toggleCategory}
+					onShowErrors={() => setSection("rowErrors")}
+				/>
 			)}
 			{section === "rowErrors" && (
-				<RowErrorList rowErrors={preview.rowErrors} describeRowError={describeMenuRowError} />
+				<RowErrorList
+					rowErrors={preview.rowErrors}
+					describeRowError={describeMenuRowError}
+					ListHeaderComponent={
+						<AppText color="textSecondary" style={styles.explanation}>
+							These rows are left out. Fix them in the file and import it again, or add them by
+							hand.
+						</AppText>
+					}
+				/>
 			)}
 		</Screen>
 	);
@@ -84,5 +110,6 @@ export default function ImportPreview({ menuFile, importMutation }) {
 function createStyleSheet({ spacing }) {
 	return StyleSheet.create({
 		header: { gap: spacing.sm, paddingHorizontal: spacing.page, paddingVertical: spacing.xs },
+		explanation: { paddingVertical: spacing.sm },
 	});
 }

@@ -10,33 +10,28 @@ import Badge from "../ui/Badge";
 export default function PreviewItemRow({ item }) {
 	const formatPrice = useFormatPrice();
 	const styles = useThemedStyles(createStyleSheet);
-	const isExisting = isExistingItem(item);
-	const details = [item.category, item.description].filter(Boolean).join(" · ");
+	const hasNewPrice = item.currentPriceCents !== item.priceCents;
 	const variations = describeVariations(item, formatPrice);
 
 	return (
 		<View accessible style={styles.row}>
 			<View style={styles.texts}>
 				<AppText variant="bodyStrong">{item.name}</AppText>
-				{details ? (
+				{item.description ? (
 					<AppText variant="caption" color="textSecondary" numberOfLines={2}>
-						{details}
+						{item.description}
 					</AppText>
 				) : null}
 				{variations ? <AppText variant="caption">{variations}</AppText> : null}
 			</View>
 			<View style={styles.pricing}>
 				<AppText variant="bodyStrong">{formatPrice(item.priceCents)}</AppText>
-				{isExisting && item.currentPriceCents !== item.priceCents && (
-					<AppText variant="caption" color="textSecondary">
-						was {formatPrice(item.currentPriceCents)}
-					</AppText>
+				{isExistingItem(item) && (
+					<Badge
+						tone={hasNewPrice ? "info" : "neutral"}
+						label={hasNewPrice ? `was ${formatPrice(item.currentPriceCents)}` : "Same price"}
+					/>
 				)}
-				<Badge
-					tone={isExisting ? "info" : "success"}
-					label={isExisting ? "Update" : "New"}
-					style={styles.badge}
-				/>
 			</View>
 		</View>
 	);
@@ -44,9 +39,13 @@ export default function PreviewItemRow({ item }) {
 
 function createStyleSheet({ spacing }) {
 	return StyleSheet.create({
-		row: { flexDirection: "row", gap: spacing.md, paddingVertical: spacing.md },
+		row: {
+			flexDirection: "row",
+			gap: spacing.md,
+			paddingHorizontal: spacing.md,
+			paddingVertical: spacing.sm,
+		},
 		texts: { flex: 1, gap: spacing.xs },
 		pricing: { alignItems: "flex-end", gap: spacing.xs },
-		badge: { alignSelf: "flex-end" },
 	});
 }

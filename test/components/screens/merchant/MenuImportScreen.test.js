@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import { buildPickedFile } from "../../../factories/files";
-import { buildMenuImportPreview } from "../../../factories/menuImport";
+import { buildMenuImportPreview, buildPreviewItem } from "../../../factories/menuImport";
 import { renderApp } from "../../../support/renderApp";
 import { createStaffApi } from "../../../support/renderQueue";
 
@@ -15,7 +15,7 @@ async function renderPreview(state) {
 	services.fileService.pickSpreadsheet.mockResolvedValueOnce(buildPickedFile({ name: "menu.csv" }));
 	await pressButton("Choose a file");
 	await screen.findByText("menu.csv");
-	return { api, pressButton };
+	return { api, pressButton, user };
 }
 
 test("MenuImportScreen writes nothing before the confirmation", async () => {
@@ -25,6 +25,24 @@ test("MenuImportScreen writes nothing before the confirmation", async () => {
 
 	expect(screen.getByText("Flat white")).toBeOnTheScreen();
 	expect(api.getRequests(IMPORT_ROUTE)).toEqual([]);
+});
+
+test.each([
+	["Dine in", ["Coffee", null]],
+	["No category", ["Coffee", "Dine in"]],
+])("MenuImportScreen omits the unchecked category %p", async (label, expected) => {
+	const items = ["Coffee", "Dine in", null].map((category) => buildPreviewItem({ category }));
+	const { api, pressButton, user } = await renderPreview({
+		menuImportPreview: buildMenuImportPreview({ items }),
+	});
+	await pressButton("Review 3 dishes");
+	await user.press(screen.getByRole("checkbox", { name: `${label}, 1 dish` }));
+
+	await pressButton("Import 2 dishes");
+
+	await screen.findByText("Your menu is in");
+	const [{ body }] = api.getRequests(IMPORT_ROUTE);
+	expect(body.items.map(({ category }) => category)).toEqual(expected);
 });
 
 test("MenuImportScreen disables the review while the price column is unknown", async () => {

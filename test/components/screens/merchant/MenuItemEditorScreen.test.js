@@ -1,6 +1,7 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
 import { buildPickedPhoto } from "../../../factories/files";
+import { buildModifierGroup } from "../../../factories/menus";
 import { expectRoute } from "../../../support/renderApp";
 import { ITEM_PATH, ITEMS_PATH, renderMenuEditor } from "../../../support/renderMenuEditor";
 
@@ -12,7 +13,16 @@ async function fillNewItem() {
 	return app;
 }
 
-test("saving an empty form names the missing fields and sends nothing", async () => {
+async function expandSizeGroup() {
+	const app = await renderMenuEditor({
+		menu: [{ modifierGroups: [buildModifierGroup(), buildModifierGroup({ name: "Broth" })] }],
+	});
+	await app.pressControl(/^Edit Tonkotsu/);
+	await app.user.press(await screen.findByText("Size · choose 1"));
+	return app;
+}
+
+test("MenuItemEditor rejects an empty form without a request", async () => {
 	const { api, pressControl } = await renderMenuEditor();
 	await pressControl("Add a dish");
 
@@ -22,7 +32,7 @@ test("saving an empty form names the missing fields and sends nothing", async ()
 	expect(api.getRequests(`POST ${ITEMS_PATH}`)).toEqual([]);
 });
 
-test("Save, add another creates the item and keeps only its category", async () => {
+test("MenuItemEditor keeps only the category after Save, add another", async () => {
 	const { api, pressControl } = await fillNewItem();
 
 	await pressControl("Save, add another");
@@ -32,7 +42,7 @@ test("Save, add another creates the item and keeps only its category", async () 
 	expect(api.state.menuItems.at(-1)).toMatchObject({ name: "Edamame", priceCents: 450 });
 });
 
-test("a save repeated after a failed photo upload creates one item, with its photo", async () => {
+test("MenuItemEditor creates one item if a save is repeated after a failed upload", async () => {
 	const { api, pressControl, services } = await fillNewItem();
 	services.photoService.pickPhoto.mockResolvedValue(buildPickedPhoto());
 	const restoreRoute = api.failRoute(`PUT ${ITEM_PATH}/photo`);
@@ -48,7 +58,7 @@ test("a save repeated after a failed photo upload creates one item, with its pho
 	expect(api.state.menuItems.at(-1).photo).not.toBeNull();
 });
 
-test("a copied group is saved with the new item", async () => {
+test("MenuItemEditor saves a copied modifier group with a new item", async () => {
 	const { api, pressControl, user } = await fillNewItem();
 	await user.press(screen.getByText("Copy from another dish"));
 	await user.press(await screen.findByText("Size · Tonkotsu ramen"));
@@ -61,7 +71,31 @@ test("a copied group is saved with the new item", async () => {
 	]);
 });
 
-test("leaving with changes asks first", async () => {
+test("MenuItemEditor saves an edited group together with a collapsed one", async () => {
+	const { api, pressControl, user } = await expandSizeGroup();
+	await user.paste(screen.getByLabelText("Extra charge for option 2"), "4");
+
+	await pressControl("Save");
+
+	await expectRoute("MerchantMenu");
+	expect(api.state.menuItems[0].modifierGroups).toMatchObject([
+		{ name: "Size", options: [{ priceCents: 0 }, { priceCents: 400 }] },
+		{ name: "Broth", options: [{ priceCents: 0 }, { priceCents: 300 }] },
+	]);
+});
+
+test("MenuItemEditor keeps a collapsed group when the group before it is removed", async () => {
+	const { api, pressControl } = await expandSizeGroup();
+	const [, expectedGroup] = api.state.menuItems[0].modifierGroups;
+	await pressControl("Remove this group");
+
+	await pressControl("Save");
+
+	await expectRoute("MerchantMenu");
+	expect(api.state.menuItems[0].modifierGroups).toEqual([expectedGroup]);
+});
+
+test("MenuItemEditor asks before discarding changes", async () => {
 	const { pressControl } = await fillNewItem();
 
 	await pressControl("Back");
@@ -69,16 +103,15 @@ test("leaving with changes asks first", async () => {
 	expect(await screen.findByText("Discard your changes?")).toBeOnTheScreen();
 });
 
-test("leaving an unchanged item doesn't ask", async () => {
-	const { pressControl } = await renderMenuEditor();
-	await pressControl(/^Edit Tonkotsu/);
+test("MenuItemEditor leaves without asking if a group was only expanded", async () => {
+	const { pressControl } = await expandSizeGroup();
 
 	await pressControl("Back");
 
 	await expectRoute("MerchantMenu");
 });
 
-test("a confirmed deletion removes the item from the menu", async () => {
+test("MenuItemEditor removes the item from the menu after a confirmed deletion", async () => {
 	const { pressControl } = await renderMenuEditor();
 	await pressControl(/^Edit Gyoza/);
 	await pressControl("Delete this dish");
