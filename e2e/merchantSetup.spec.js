@@ -15,8 +15,8 @@ test.use({ isSeeded: false });
 async function enterAlwaysOpenHours(page) {
 	await page.getByRole("button", { name: "Monday" }).click();
 	await page.getByRole("tab", { name: "All day" }).click();
-	for (const dayChip of await page.getByRole("checkbox").all()) {
-		await dayChip.click();
+	for (const dayCheckbox of await page.getByRole("checkbox").all()) {
+		await dayCheckbox.check();
 	}
 	await page.getByRole("button", { name: "Done" }).click();
 }
@@ -39,7 +39,7 @@ test("a new user goes through the wizard and a menu import to a collected order"
 	await continueToStep(page, 3);
 	await enterAlwaysOpenHours(page);
 	await continueToStep(page, 4);
-	await page.getByLabel("Sales tax (%)").fill("8,625");
+	await page.getByLabel("Sales tax rate").fill("8,625");
 	await continueToStep(page, 5);
 	await continueToStep(page, 6);
 	await continueToStep(page, 7);

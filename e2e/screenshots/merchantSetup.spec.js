@@ -21,6 +21,8 @@ test("restaurant wizard, up to the draft", async ({ api, openApp }) => {
 	await captureScreen(page, "setup-name");
 
 	await continueToStep(page, 2);
+	await captureScreen(page, "setup-address-search");
+
 	await enterAddress(page);
 	await captureScreen(page, "setup-address");
 
@@ -31,11 +33,11 @@ test("restaurant wizard, up to the draft", async ({ api, openApp }) => {
 	await captureScreen(page, "setup-hours-day");
 
 	await page.getByRole("button", { name: "Done" }).click();
-	await expect(page.getByText("Copy to other days")).toBeHidden();
+	await expect(page.getByText("Apply to these days")).toBeHidden();
 	await captureScreen(page, "setup-hours");
 
 	await continueToStep(page, 4);
-	await page.getByLabel("Sales tax (%)").fill("8,625");
+	await page.getByLabel("Sales tax rate").fill("8,625");
 	await captureScreen(page, "setup-ordering");
 
 	await continueToStep(page, 5);
@@ -63,26 +65,4 @@ test("restaurant wizard, from the draft", async ({ api, openApp }) => {
 	await page.getByRole("button", { name: "Submit my restaurant" }).click();
 	await expect(page.getByText("Kumo Noodle Bar is live")).toBeVisible();
 	await captureScreen(page, "setup-live");
-});
-
-test("merchant settings", async ({ api, openApp }) => {
-	const nextYear = new Date().getFullYear() + 1;
-	const closedDates = ["07-04", "12-24", "12-25"].map((monthDay) => `${nextYear}-${monthDay}`);
-	const { owner } = await createRestaurant(api, { closedDates, slotCapacity: 6 });
-	const page = await openApp(owner, { path: "/merchant/settings" });
-	await expect(page.getByText("Availability")).toBeVisible();
-	await captureScreen(page, "settings");
-
-	await page.getByRole("button", { name: "Add another restaurant" }).scrollIntoViewIfNeeded();
-	await captureScreen(page, "settings-end");
-
-	await page.getByRole("button", { name: "Orders per slot" }).click();
-	await captureScreen(page, "settings-capacity");
-
-	await page.getByRole("button", { name: "Back" }).click();
-	await page.getByRole("button", { name: "Closed dates" }).click();
-	await captureScreen(page, "settings-closed-dates");
-
-	await page.getByRole("button", { name: "Add closed dates" }).click();
-	await captureScreen(page, "settings-add-closure");
 });

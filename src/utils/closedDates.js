@@ -50,7 +50,20 @@ export function removeExpiredDates(dates, today) {
 	return listUpcomingDates(dates, addDays(today, -1));
 }
 
-export function formatClosure({ from, to }) {
-	const lastDay = moment.utc(to).format("ddd, MMM D, YYYY");
-	return from === to ? lastDay : `${moment.utc(from).format("ddd, MMM D")} – ${lastDay}`;
+/** Formats as "Jul 4" or "Dec 24 – Jan 2, 2028". The year is omitted if it is that of `today`. */
+export function formatClosureDates({ from, to }, today) {
+	const lastDay = moment.utc(to);
+	const lastDayText = lastDay.format(
+		lastDay.isSame(moment.utc(today), "year") ? "MMM D" : "MMM D, YYYY",
+	);
+	return from === to ? lastDayText : `${moment.utc(from).format("MMM D")} – ${lastDayText}`;
+}
+
+/** Formats as "Tuesday" or "Fri – Sun · 3 days". */
+export function formatClosureDays({ from, to }) {
+	if (from === to) {
+		return moment.utc(from).format("dddd");
+	}
+	const weekdays = [from, to].map((date) => moment.utc(date).format("ddd")).join(" – ");
+	return `${weekdays} · ${countDays({ from, to })} days`;
 }

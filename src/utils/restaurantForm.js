@@ -48,8 +48,9 @@ export function buildRestaurantRequest(values, fieldNames) {
 	const fields = {
 		...values,
 		taxRatePercent: parseTaxRate(values.taxRatePercent),
-		// While loyalty is off, the input is hidden and therefore not validated.
-		rewardValueCents: values.loyaltyEnabled ? values.rewardValueCents : undefined,
+		// While stamps and points are both off, the input is hidden and therefore not validated.
+		rewardValueCents:
+			values.loyaltyEnabled || values.acceptsPoints ? values.rewardValueCents : undefined,
 	};
 	return Object.fromEntries(fieldNames.map((name) => [name, fields[name]]));
 }

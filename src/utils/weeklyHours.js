@@ -1,9 +1,6 @@
-import moment from "moment";
-
+import { WEEKDAYS } from "../constants/weekdays";
 import { listDayShifts } from "./shifts";
 import { formatTimeOfDay } from "./time";
-
-const ISO_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
 /**
  * Returns the seven days from Monday, each with its formatted intervals in order of opening.
@@ -11,9 +8,9 @@ const ISO_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
  * @returns {{day: number, name: string, intervals: string[]}[]}
  */
 export function formatWeeklyHours(hours) {
-	return ISO_WEEKDAYS.map((day) => ({
+	return WEEKDAYS.map(({ day, name }) => ({
 		day,
-		name: moment.weekdays(day % 7),
+		name,
 		intervals: listDayShifts(hours, day).map(formatInterval),
 	}));
 }

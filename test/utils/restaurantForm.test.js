@@ -20,7 +20,7 @@ test.each([
 	expect(parseTaxRate(text)).toBe(expected);
 });
 
-test("buildRestaurantRequest omits the reward value while loyalty is off", () => {
+test("buildRestaurantRequest omits the reward value while stamps and points are off", () => {
 	const values = { ...buildRestaurantFormValues(), rewardValueCents: null };
 
 	expect(buildRestaurantRequest(values, ["loyaltyEnabled", "rewardValueCents"])).toEqual({

@@ -5,13 +5,13 @@ import { StyleSheet } from "react-native";
 import { getCuisine } from "../../constants/cuisines";
 import { useServices } from "../../hooks/useServices";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
-import { createPositionResult, isApproximate } from "../../utils/geocodeResults";
+import { isApproximate } from "../../utils/geocodeResults";
 import AddressSearch from "../places/AddressSearch";
 import CurrentLocationOption from "../places/CurrentLocationOption";
+import AppText from "../ui/AppText";
 import Banner from "../ui/Banner";
 import Button from "../ui/Button";
 import Card from "../ui/Card";
-import ListRow from "../ui/ListRow";
 import TextField from "../ui/TextField";
 
 const MAX_ADDRESS_LENGTH = 200;
@@ -48,9 +48,7 @@ export default function AddressFields({ control }) {
 				errorMessage={fieldState.error?.message}
 				onSelect={handleSelect}
 			>
-				<CurrentLocationOption
-					onSuccess={(position) => handleSelect({ ...createPositionResult(position), address: "" })}
-				/>
+				<CurrentLocationOption onSuccess={handleSelect} />
 			</AddressSearch>
 		);
 	}
@@ -79,22 +77,19 @@ export default function AddressFields({ control }) {
 			{isPinApproximate && (
 				<Banner message="We only found the area. Check the address and move the pin to your door." />
 			)}
-			<Card isPadded={false}>
-				<ListRow
-					title="Is the pin on your door?"
-					subtitle="Tap the map to move it."
-					style={styles.row}
-					trailing={
-						<Button
-							label="Search again"
-							variant="text"
-							size="small"
-							onPress={() => setPosition({ lat: null, lng: null })}
-						/>
-					}
-				/>
+			<Card isPadded={false} style={styles.mapCard}>
+				<AppText variant="captionStrong" style={styles.instruction}>
+					Tap the map to put the pin on your door
+				</AppText>
 				<MapView markers={[marker]} onMapPress={setPosition} style={styles.map} />
 			</Card>
+			<Button
+				label="Search again"
+				icon="search"
+				variant="text"
+				size="small"
+				onPress={() => setPosition({ lat: null, lng: null })}
+			/>
 		</>
 	);
 }
@@ -108,7 +103,8 @@ function validateAddress(address, { lat }) {
 
 function createStyleSheet({ spacing }) {
 	return StyleSheet.create({
-		map: { height: 240 },
-		row: { paddingLeft: spacing.lg, paddingRight: spacing.sm },
+		mapCard: { flexGrow: 1 },
+		instruction: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+		map: { flexGrow: 1, minHeight: 200 },
 	});
 }

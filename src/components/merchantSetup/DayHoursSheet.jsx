@@ -10,9 +10,9 @@ import {
 } from "../../utils/shifts";
 import BottomSheet from "../modals/BottomSheet";
 import Button from "../ui/Button";
-import ChipMultiSelect from "../ui/ChipMultiSelect";
 import FieldError from "../ui/FieldError";
 import SegmentedControl from "../ui/SegmentedControl";
+import WeekdayPicker from "../ui/WeekdayPicker";
 import ShiftList from "./ShiftList";
 
 const MODE_OPTIONS = [
@@ -22,7 +22,8 @@ const MODE_OPTIONS = [
 ];
 
 /**
- * Edits one weekday and copies it to others. It reads its initial state from `hours` on mount.
+ * Edits the hours of `day` and applies them to the selected days.
+ * It reads its initial state from `hours` on mount.
  *
  * @param {object} props
  * @param {boolean} props.isVisible
@@ -37,23 +38,23 @@ export default function DayHoursSheet({ isVisible, day, hours, onChange, onClose
 	const [editedShifts, setEditedShifts] = useState(
 		mode === "shifts" ? initialShifts : [DEFAULT_SHIFT],
 	);
-	const [copyDays, setCopyDays] = useState([]);
+	const [selectedDays, setSelectedDays] = useState([day]);
 	const shifts = { shifts: editedShifts, allDay: [ALL_DAY_SHIFT], closed: [] }[mode];
 	const hasOverlap = hasOverlappingShifts(shifts);
-	const copyOptions = WEEKDAYS.filter((weekday) => weekday.day !== day).map((weekday) => ({
-		id: weekday.day,
-		label: weekday.name,
-	}));
 
 	function applyShifts() {
-		onChange(replaceDayShifts(hours, [day, ...copyDays], shifts));
+		onChange(replaceDayShifts(hours, selectedDays, shifts));
 		onClose();
 	}
 
 	const footer = (
 		<>
 			{hasOverlap && <FieldError message="Two shifts overlap. Change or remove one." />}
-			<Button label="Done" disabled={hasOverlap} onPress={applyShifts} />
+			<Button
+				label="Done"
+				disabled={hasOverlap || selectedDays.length === 0}
+				onPress={applyShifts}
+			/>
 		</>
 	);
 
@@ -66,11 +67,11 @@ export default function DayHoursSheet({ isVisible, day, hours, onChange, onClose
 		>
 			<SegmentedControl label="Hours" options={MODE_OPTIONS} value={mode} onChange={setMode} />
 			{mode === "shifts" && <ShiftList shifts={editedShifts} onChange={setEditedShifts} />}
-			<ChipMultiSelect
-				label="Copy to other days"
-				options={copyOptions}
-				selectedIds={copyDays}
-				onChange={setCopyDays}
+			<WeekdayPicker
+				label="Apply to these days"
+				selectedDays={selectedDays}
+				errorMessage={selectedDays.length === 0 ? "Choose at least one day" : undefined}
+				onChange={setSelectedDays}
 			/>
 		</BottomSheet>
 	);

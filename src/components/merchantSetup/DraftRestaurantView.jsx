@@ -1,11 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 
-import EmptyStateView from "../ui/EmptyStateView";
+import RestaurantSwitcher from "../merchantSettings/RestaurantSwitcher";
+import SwitchToOrderingRow from "../merchantSettings/SwitchToOrderingRow";
+import Button from "../ui/Button";
 import ListCard from "../ui/ListCard";
 import Screen from "../ui/Screen";
 import DeleteDraftRow from "./DeleteDraftRow";
-import RestaurantSwitcher from "./RestaurantSwitcher";
-import SwitchToOrderingRow from "./SwitchToOrderingRow";
+import SetupStatusCard from "./SetupStatusCard";
 
 /** Replaces the merchant tabs while the owner has not submitted `restaurant`. */
 export default function DraftRestaurantView({ restaurant }) {
@@ -13,17 +14,17 @@ export default function DraftRestaurantView({ restaurant }) {
 
 	return (
 		<Screen headerVariant="none">
-			<EmptyStateView
-				illustration="convenience-store"
+			<SetupStatusCard
+				restaurant={restaurant}
 				title={`Finish setting up ${restaurant.name}`}
 				message="Everything so far is saved. You're a few steps from your first order."
-				actionLabel="Continue setup"
-				onAction={() => navigation.navigate("RestaurantSetup")}
-			/>
+			>
+				<Button label="Continue setup" onPress={() => navigation.navigate("RestaurantSetup")} />
+			</SetupStatusCard>
 			<RestaurantSwitcher currentRestaurantId={restaurant.id} />
 			<ListCard>
 				<SwitchToOrderingRow />
-				{restaurant.isOwner && <DeleteDraftRow restaurant={restaurant} />}
+				<DeleteDraftRow restaurant={restaurant} />
 			</ListCard>
 		</Screen>
 	);

@@ -7,6 +7,7 @@ import AppText from "../ui/AppText";
 import Banner from "../ui/Banner";
 import Button from "../ui/Button";
 import FieldError from "../ui/FieldError";
+import Icon from "../ui/Icon";
 import ListCard from "../ui/ListCard";
 import ListRow from "../ui/ListRow";
 import DayHoursSheet from "./DayHoursSheet";
@@ -30,9 +31,12 @@ export default function HoursFields({ control }) {
 						key={day}
 						title={name}
 						trailing={
-							<AppText align="right" color={intervals.length > 0 ? "accent" : "textSecondary"}>
-								{intervals.join("\n") || "Closed"}
-							</AppText>
+							<>
+								<AppText align="right" color={intervals.length > 0 ? "text" : "textSecondary"}>
+									{intervals.join("\n") || "Closed"}
+								</AppText>
+								<Icon name="chevron-forward" size={18} color="accent" />
+							</>
 						}
 						onPress={() => setSheet({ key: sheet.key + 1, day, isVisible: true })}
 					/>

@@ -7,10 +7,12 @@ import ListCard from "../ui/ListCard";
 import ListRow from "../ui/ListRow";
 import SectionHeader from "../ui/SectionHeader";
 import Thumbnail from "../ui/Thumbnail";
+import { FORM_SECTIONS } from "./formSections";
 import RestaurantPreviewCard from "./RestaurantPreviewCard";
 import WizardLayout from "./WizardLayout";
 
 const PREVIEW_ITEM_COUNT = 3;
+const SUMMARY_SECTIONS = [FORM_SECTIONS.hours, FORM_SECTIONS.ordering, FORM_SECTIONS.rewards];
 
 export default function PreviewStep({ progress, restaurant }) {
 	const { data: menuItems } = useMenuQuery(restaurant.id);
@@ -29,6 +31,11 @@ export default function PreviewStep({ progress, restaurant }) {
 			}}
 		>
 			<RestaurantPreviewCard restaurant={restaurant} />
+			<ListCard>
+				{SUMMARY_SECTIONS.map(({ icon, label, getSummary }) => (
+					<ListRow key={label} icon={icon} title={label} subtitle={getSummary(restaurant)} />
+				))}
+			</ListCard>
 			{menuItems && (
 				<>
 					<SectionHeader title="Menu" caption={formatDishCount(menuItems.length)} />

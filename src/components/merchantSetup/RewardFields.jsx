@@ -5,6 +5,7 @@ import ListCard from "../ui/ListCard";
 import ListRow from "../ui/ListRow";
 import Stepper from "../ui/Stepper";
 import SwitchRow from "../ui/SwitchRow";
+import StampCardPreview from "./StampCardPreview";
 
 const MAX_STAMP_COUNT = 20;
 
@@ -17,9 +18,8 @@ export default function RewardFields({ control }) {
 		<>
 			<ListCard>
 				<SwitchRow
-					icon="ribbon-outline"
 					title="Offer a stamp card"
-					subtitle="Customers get a stamp when they collect."
+					subtitle="A stamp for each collected order"
 					value={loyaltyField.value}
 					onChange={loyaltyField.onChange}
 				/>
@@ -36,24 +36,22 @@ export default function RewardFields({ control }) {
 						}
 					/>
 				)}
-			</ListCard>
-			{loyaltyField.value && (
-				<FormPriceField
-					control={control}
-					name="rewardValueCents"
-					label="Reward value"
-					hint="The most that a full card takes off an order."
-				/>
-			)}
-			<ListCard>
 				<SwitchRow
-					icon="sparkles-outline"
 					title="Accept Swingby points"
-					subtitle="Customers can spend their points with you."
+					subtitle="Customers trade them for a reward"
 					value={pointsField.value}
 					onChange={pointsField.onChange}
 				/>
 			</ListCard>
+			{(loyaltyField.value || pointsField.value) && (
+				<FormPriceField
+					control={control}
+					name="rewardValueCents"
+					label="Reward value"
+					hint="Taken off one order, at your cost."
+				/>
+			)}
+			{loyaltyField.value && <StampCardPreview control={control} />}
 		</>
 	);
 }

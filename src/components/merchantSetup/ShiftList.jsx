@@ -2,7 +2,6 @@ import { StyleSheet, View } from "react-native";
 
 import { useThemedStyles } from "../../hooks/useThemedStyles";
 import { closesNextDay, createNextShift } from "../../utils/shifts";
-import AppText from "../ui/AppText";
 import Button from "../ui/Button";
 import IconButton from "../ui/IconButton";
 import TimeField from "../ui/TimeField";
@@ -26,32 +25,27 @@ export default function ShiftList({ shifts, onChange }) {
 	return (
 		<>
 			{shifts.map((shift, index) => (
-				<View key={index}>
+				<View key={index} style={styles.shift}>
+					<TimeField
+						label={index === 0 ? "Opens" : "Reopens"}
+						value={shift.open}
+						onChange={(open) => updateShift(index, { open })}
+						style={styles.time}
+					/>
+					<TimeField
+						label={closesNextDay(shift) ? "Closes next day" : "Closes"}
+						value={shift.close}
+						onChange={(close) => updateShift(index, { close })}
+						style={styles.time}
+					/>
 					{shifts.length > 1 && (
-						<View style={styles.header}>
-							<AppText variant="subheading">{`Shift ${index + 1}`}</AppText>
-							<IconButton
-								icon="trash-outline"
-								color="danger"
-								label={`Remove shift ${index + 1}`}
-								onPress={() => onChange(shifts.filter((otherShift) => otherShift !== shift))}
-							/>
-						</View>
+						<IconButton
+							icon="trash-outline"
+							color="textSecondary"
+							label={`Remove shift ${index + 1}`}
+							onPress={() => onChange(shifts.filter((otherShift) => otherShift !== shift))}
+						/>
 					)}
-					<View style={styles.times}>
-						<TimeField
-							label="Opens"
-							value={shift.open}
-							onChange={(open) => updateShift(index, { open })}
-							style={styles.time}
-						/>
-						<TimeField
-							label={closesNextDay(shift) ? "Closes the next day" : "Closes"}
-							value={shift.close}
-							onChange={(close) => updateShift(index, { close })}
-							style={styles.time}
-						/>
-					</View>
 				</View>
 			))}
 			{shifts.length < MAX_SHIFT_COUNT && (
@@ -69,8 +63,7 @@ export default function ShiftList({ shifts, onChange }) {
 
 function createStyleSheet({ spacing }) {
 	return StyleSheet.create({
-		times: { flexDirection: "row", alignItems: "flex-end", gap: spacing.md },
+		shift: { flexDirection: "row", alignItems: "flex-end", gap: spacing.sm },
 		time: { flex: 1 },
-		header: { flexDirection: "row", alignItems: "center", justifyContent: "space-between" },
 	});
 }

@@ -62,6 +62,6 @@ export const FORM_SECTIONS = {
 		Fields: CapacityFields,
 		fieldNames: ["slotCapacity"],
 		getSummary: ({ slotCapacity }) =>
-			slotCapacity ? `Up to ${formatCount(slotCapacity, "order")}` : "No limit",
+			slotCapacity ? `Up to ${slotCapacity} every 15 minutes` : "No limit",
 	},
 };

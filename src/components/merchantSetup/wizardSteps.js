@@ -13,21 +13,21 @@ export const WIZARD_STEPS = [
 		section: identity,
 		illustration: "convenience-store",
 		title: "Tell us about your place",
-		message: "It takes about ten minutes. Leave at any time and pick up where you stopped.",
+		message: "About ten minutes, saved as you go.",
 	},
 	{
 		Component: FormStep,
 		section: address,
 		illustration: "round-pushpin",
 		title: "Where do people collect?",
-		message: "We show you to customers nearby and lead them to your door.",
+		message: "We lead nearby customers to your door.",
 	},
 	{
 		Component: FormStep,
 		section: hours,
 		illustration: "alarm-clock",
 		title: "When are you open?",
-		message: "Tap a day to set its hours and copy them to others.",
+		message: "Tap a day to change its hours.",
 	},
 	{
 		Component: FormStep,
@@ -35,14 +35,14 @@ export const WIZARD_STEPS = [
 		draftFieldNames: [identity, address, hours, ordering].flatMap(({ fieldNames }) => fieldNames),
 		illustration: "shopping-bags",
 		title: "How do orders work?",
-		message: "So that totals are right and nobody waits around.",
+		message: "Set your tax and how long food takes.",
 	},
 	{
 		Component: FormStep,
 		section: rewards,
 		illustration: "wrapped-gift",
 		title: "Reward your regulars",
-		message: "Both are optional, and you can change them later.",
+		message: "Optional, and easy to change later.",
 	},
 	{
 		Component: PhotoStep,
@@ -55,7 +55,7 @@ export const WIZARD_STEPS = [
 		Component: PreviewStep,
 		illustration: "bellhop-bell",
 		title: "Ready for customers?",
-		message: "Here's how they'll see you. You can change all of it later in Settings.",
+		message: "You can change all of it later in Settings.",
 	},
 ];
 

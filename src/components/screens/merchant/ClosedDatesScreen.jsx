@@ -3,13 +3,13 @@ import { useState } from "react";
 import { useUpdateRestaurantMutation } from "../../../hooks/useMerchantRestaurants";
 import { useToday } from "../../../hooks/useToday";
 import {
-	formatClosure,
 	groupDatesIntoRanges,
 	listUpcomingDates,
 	removeDateRange,
 } from "../../../utils/closedDates";
 import { getErrorMessage } from "../../../utils/getErrorMessage";
-import AddClosureSheet from "../../merchantSetup/AddClosureSheet";
+import AddClosureSheet from "../../merchantSettings/AddClosureSheet";
+import ClosureRow from "../../merchantSettings/ClosureRow";
 import StaffGuard from "../../staff/StaffGuard";
 import AppText from "../../ui/AppText";
 import Banner from "../../ui/Banner";
@@ -17,7 +17,6 @@ import Button from "../../ui/Button";
 import EmptyStateView from "../../ui/EmptyStateView";
 import FormSkeleton from "../../ui/FormSkeleton";
 import ListCard from "../../ui/ListCard";
-import ListRow from "../../ui/ListRow";
 import Screen from "../../ui/Screen";
 
 export default function ClosedDatesScreen() {
@@ -35,24 +34,14 @@ function ClosedDatesContent({ restaurant }) {
 	const ranges = groupDatesIntoRanges(listUpcomingDates(restaurant.closedDates, today));
 
 	function renderRange(range) {
-		const rangeText = formatClosure(range);
 		return (
-			<ListRow
+			<ClosureRow
 				key={range.from}
-				icon="calendar-outline"
-				title={rangeText}
-				trailing={
-					<Button
-						label="Reopen"
-						aria-label={`Reopen ${rangeText}`}
-						variant="text"
-						size="small"
-						requiresConnection
-						disabled={updateMutation.isPending}
-						onPress={() =>
-							updateMutation.mutate({ closedDates: removeDateRange(restaurant.closedDates, range) })
-						}
-					/>
+				range={range}
+				today={today}
+				disabled={updateMutation.isPending}
+				onRemove={() =>
+					updateMutation.mutate({ closedDates: removeDateRange(restaurant.closedDates, range) })
 				}
 			/>
 		);
@@ -70,10 +59,10 @@ function ClosedDatesContent({ restaurant }) {
 			)}
 			{ranges.length > 0 ? (
 				<>
-					<AppText color="textSecondary">
+					<ListCard>{ranges.map(renderRange)}</ListCard>
+					<AppText variant="caption" color="textSecondary">
 						{"Customers can't order on these days. Orders you already have stay in your queue."}
 					</AppText>
-					<ListCard>{ranges.map(renderRange)}</ListCard>
 				</>
 			) : (
 				<EmptyStateView

@@ -7,7 +7,7 @@ import { getErrorMessage } from "../../../utils/getErrorMessage";
 import { playSuccessHaptic } from "../../../utils/haptics";
 import { buildRestaurantFormValues, buildRestaurantRequest } from "../../../utils/restaurantForm";
 import { FORM_SECTIONS } from "../../merchantSetup/formSections";
-import ConfirmDialog from "../../modals/ConfirmDialog";
+import DiscardDialog from "../../modals/DiscardDialog";
 import StaffGuard from "../../staff/StaffGuard";
 import Banner from "../../ui/Banner";
 import Button from "../../ui/Button";
@@ -61,14 +61,7 @@ function SectionForm({ restaurant, section: { label, fieldNames, Fields } }) {
 	return (
 		<Screen title={label} footer={footer}>
 			<Fields control={control} />
-			<ConfirmDialog
-				isDestructive
-				title="Discard your changes?"
-				message="Your restaurant will stay as it was."
-				confirmLabel="Discard"
-				cancelLabel="Keep editing"
-				{...dialogProps}
-			/>
+			<DiscardDialog message="Your restaurant will stay as it was." {...dialogProps} />
 		</Screen>
 	);
 }

@@ -1,11 +1,12 @@
 import { useCurrentRestaurantQuery } from "../../../hooks/useMerchantRestaurants";
 import { getMerchantStatus } from "../../../utils/merchantStatus";
 import RestaurantInvitationList from "../../invitations/RestaurantInvitationList";
-import LeaveRestaurantRow from "../../merchantSetup/LeaveRestaurantRow";
-import OwnerSettings from "../../merchantSetup/OwnerSettings";
+import LeaveRestaurantRow from "../../merchantSettings/LeaveRestaurantRow";
+import OwnerSettings from "../../merchantSettings/OwnerSettings";
+import RestaurantSwitcher from "../../merchantSettings/RestaurantSwitcher";
+import SwitchToOrderingRow from "../../merchantSettings/SwitchToOrderingRow";
 import RestaurantPreviewCard from "../../merchantSetup/RestaurantPreviewCard";
-import RestaurantSwitcher from "../../merchantSetup/RestaurantSwitcher";
-import SwitchToOrderingRow from "../../merchantSetup/SwitchToOrderingRow";
+import MerchantStatusBadge from "../../queue/MerchantStatusBadge";
 import Banner from "../../ui/Banner";
 import CardListSkeleton from "../../ui/CardListSkeleton";
 import ListCard from "../../ui/ListCard";
@@ -18,13 +19,19 @@ export default function MerchantSettingsScreen({ navigation }) {
 	const restaurant = restaurantQuery.data;
 
 	return (
-		<Screen key={restaurant?.id} title="Settings" overline={restaurant?.name} headerVariant="large">
+		<Screen
+			key={restaurant?.id}
+			title="Settings"
+			overline={restaurant?.name}
+			headerVariant="large"
+			headerAction={restaurant && <MerchantStatusBadge restaurant={restaurant} />}
+		>
 			<RestaurantInvitationList />
 			<QueryBoundary query={restaurantQuery} skeleton={<CardListSkeleton cardHeight={200} />}>
 				{() =>
 					restaurant && (
 						<>
-							<StatusBanner restaurant={restaurant} />
+							{restaurant.status !== "approved" && <StatusBanner restaurant={restaurant} />}
 							<RestaurantPreviewCard restaurant={restaurant} />
 							<RestaurantSwitcher currentRestaurantId={restaurant.id} />
 							{restaurant.isOwner && <OwnerSettings restaurant={restaurant} />}

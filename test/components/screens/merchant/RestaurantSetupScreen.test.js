@@ -66,13 +66,19 @@ test("RestaurantSetup keeps the input when creating the draft fails", async () =
 	await user.press(await screen.findByRole("button", { name: "Continue" }));
 
 	expect(await screen.findByRole("alert")).toBeOnTheScreen();
-	expect(screen.getByLabelText("Sales tax (%)")).toHaveDisplayValue("8.625");
+	expect(screen.getByLabelText("Sales tax rate")).toHaveDisplayValue("8.625");
 });
 
 test("RestaurantSetup requires a menu item", async () => {
 	await renderStep(createDraftApi([]), STEP_INDEXES.menu);
 
 	expect(await screen.findByRole("button", { name: "Add a dish to continue" })).toBeDisabled();
+});
+
+test("RestaurantSetup shows the tax rate before the submission", async () => {
+	await renderStep(createDraftApi([buildMenuItem()]), STEP_INDEXES.preview);
+
+	expect(await screen.findByText(/^8\.625% tax/)).toBeOnTheScreen();
 });
 
 test("RestaurantSetup reports the review of a pending restaurant", async () => {

@@ -9,7 +9,7 @@ export default function SwitchToOrderingRow() {
 		<ListRow
 			icon="swap-horizontal"
 			title="Switch to ordering"
-			subtitle="Order food and manage your account"
+			subtitle="Order food, or sign out"
 			onPress={() => navigation.navigate("CustomerTabs")}
 		/>
 	);

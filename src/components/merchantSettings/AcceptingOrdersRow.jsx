@@ -13,7 +13,7 @@ export default function AcceptingOrdersRow({ restaurant }) {
 		<SwitchRow
 			icon="power"
 			title="Take orders"
-			subtitle={acceptingOrders ? "During your opening hours" : "Off until you turn it back on"}
+			subtitle={acceptingOrders ? "While you're open" : "Off until you turn it on"}
 			value={acceptingOrders}
 			disabled={isOffline || updateMutation.isPending}
 			onChange={(value) =>

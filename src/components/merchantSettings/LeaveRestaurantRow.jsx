@@ -2,7 +2,7 @@ import { useState } from "react";
 
 import { useAccountQuery } from "../../hooks/useAccount";
 import { useLeaveRestaurantMutation } from "../../hooks/useMerchantRestaurants";
-import ConfirmDialog from "../modals/ConfirmDialog";
+import MutationDialog from "../modals/MutationDialog";
 import ListRow from "../ui/ListRow";
 
 /** @param {{restaurant: import("../../services/api/schema").MerchantRestaurantResponse}} props */
@@ -10,11 +10,6 @@ export default function LeaveRestaurantRow({ restaurant }) {
 	const { data: account } = useAccountQuery();
 	const leaveMutation = useLeaveRestaurantMutation(restaurant.id);
 	const [isDialogVisible, setIsDialogVisible] = useState(false);
-
-	function closeDialog() {
-		setIsDialogVisible(false);
-		leaveMutation.reset();
-	}
 
 	return (
 		<>
@@ -24,17 +19,17 @@ export default function LeaveRestaurantRow({ restaurant }) {
 				isDestructive
 				onPress={() => setIsDialogVisible(true)}
 			/>
-			<ConfirmDialog
+			<MutationDialog
 				isVisible={isDialogVisible}
 				title={`Leave ${restaurant.name}?`}
 				message="You'll no longer see its orders. To come back, you'd need a new invitation."
 				confirmLabel="Leave restaurant"
 				cancelLabel="Stay"
 				isDestructive
-				isLoading={leaveMutation.isPending}
-				error={leaveMutation.error}
-				onConfirm={() => leaveMutation.mutate(account.id, { onSuccess: closeDialog })}
-				onCancel={closeDialog}
+				mutation={leaveMutation}
+				variables={account?.id}
+				successTitle={`You left ${restaurant.name}`}
+				onClose={() => setIsDialogVisible(false)}
 			/>
 		</>
 	);

@@ -1,12 +1,16 @@
 import { useNavigation } from "@react-navigation/native";
 
 import { useToday } from "../../hooks/useToday";
-import { formatClosure, groupDatesIntoRanges, listUpcomingDates } from "../../utils/closedDates";
+import {
+	formatClosureDates,
+	groupDatesIntoRanges,
+	listUpcomingDates,
+} from "../../utils/closedDates";
+import { FORM_SECTIONS } from "../merchantSetup/formSections";
 import ListCard from "../ui/ListCard";
 import ListRow from "../ui/ListRow";
 import SectionHeader from "../ui/SectionHeader";
 import AcceptingOrdersRow from "./AcceptingOrdersRow";
-import { FORM_SECTIONS } from "./formSections";
 
 /** @param {{restaurant: import("../../services/api/schema").MerchantRestaurantResponse}} props */
 export default function OwnerSettings({ restaurant }) {
@@ -35,28 +39,33 @@ export default function OwnerSettings({ restaurant }) {
 				<ListRow
 					icon="calendar-outline"
 					title="Closed dates"
-					subtitle={nextClosure ? `Next: ${formatClosure(nextClosure)}` : "None planned"}
+					subtitle={
+						nextClosure ? `Next: ${formatClosureDates(nextClosure, today)}` : "None planned"
+					}
 					onPress={() => navigation.navigate("ClosedDates")}
 				/>
-				{renderSectionRow("capacity")}
 			</ListCard>
-			<SectionHeader title="Your restaurant" />
+			<SectionHeader title="Orders and staff" />
 			<ListCard>
-				{renderSectionRow("identity")}
-				{renderSectionRow("address")}
-				<ListRow
-					icon="image-outline"
-					title="Cover photo"
-					subtitle={restaurant.photo ? "Your own photo" : "Our illustration"}
-					onPress={() => navigation.navigate("CoverPhoto")}
-				/>
 				{renderSectionRow("ordering")}
+				{renderSectionRow("capacity")}
 				{renderSectionRow("rewards")}
 				<ListRow
 					icon="people-outline"
 					title="Staff"
 					subtitle="Invite and remove people"
 					onPress={() => navigation.navigate("MerchantStaff")}
+				/>
+			</ListCard>
+			<SectionHeader title="Your listing" />
+			<ListCard>
+				{renderSectionRow("identity")}
+				{renderSectionRow("address")}
+				<ListRow
+					icon="image-outline"
+					title="Cover photo"
+					subtitle={restaurant.photo ? "Your own photo" : "Add a photo of your food"}
+					onPress={() => navigation.navigate("CoverPhoto")}
 				/>
 			</ListCard>
 		</>

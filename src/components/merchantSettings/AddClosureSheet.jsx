@@ -24,6 +24,13 @@ export default function AddClosureSheet({ restaurant, isVisible, onClose }) {
 	const closedDates = removeExpiredDates(restaurant.closedDates, today);
 	const errorMessage = firstDate ? findClosureError(closedDates, range) : undefined;
 
+	function changeFirstDate(date) {
+		setFirstDate(date);
+		if (lastDate !== null && lastDate < date) {
+			setLastDate(null);
+		}
+	}
+
 	function resetSheet() {
 		setFirstDate(null);
 		setLastDate(null);
@@ -53,12 +60,12 @@ export default function AddClosureSheet({ restaurant, isVisible, onClose }) {
 	return (
 		<BottomSheet
 			isVisible={isVisible}
-			title="When are you closed?"
+			title="Which days?"
 			onClose={onClose}
 			onHidden={resetSheet}
 			footer={footer}
 		>
-			<DateField label="First day" value={firstDate} minDate={today} onChange={setFirstDate} />
+			<DateField label="First day" value={firstDate} minDate={today} onChange={changeFirstDate} />
 			<DateField
 				label="Last day"
 				value={range.to}
