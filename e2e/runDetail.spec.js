@@ -35,6 +35,6 @@ test("acceptance check 7: a collected run with two colleague orders earns the ru
 	await expect(runnerPage.getByRole("button", { name: "You earned 14 points. See" })).toBeVisible();
 	expect(await runner.api.get("/rewards")).toMatchObject({ pointsBalance: 14 });
 	for (const page of memberPages) {
-		await expect(page.getByRole("heading", { name: "Your food is on its way" })).toBeVisible();
+		await expect(page.getByRole("heading", { name: "On its way to you" })).toBeVisible();
 	}
 });

@@ -6,6 +6,7 @@ import { acceptRun } from "./setup/runs";
 import { createTeam } from "./setup/teams";
 import { addCard, listPayments } from "./setup/wallet";
 import { expect, test } from "./support/fixtures";
+import { getButton } from "./support/getButton";
 
 // Each amount is the menu price plus 10% tax.
 const RAMEN_PAYMENT = { providerRef: "fake_4242_priya", amountCents: 1925 };
@@ -28,8 +29,7 @@ async function startRunFromRestaurant(page) {
 }
 
 async function orderFromHome(page, { itemName, optionName }) {
-	await page.getByText("Maya is going to").click();
-	await page.getByRole("button", { name: "Choose my food" }).click();
+	await getButton(page, "Join").click();
 	await page.getByRole("button", { name: itemName }).click();
 	if (optionName) {
 		await page.getByRole("radio", { name: optionName }).click();

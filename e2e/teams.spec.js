@@ -8,10 +8,11 @@ test("an invite link joins its team after a confirmation", async ({ api, openApp
 	const page = await openApp(await createCustomer(api), {
 		path: `/join/${team.inviteCode.toLowerCase()}`,
 	});
+	await page.getByRole("heading", { name: "Join Design team?" }).waitFor();
 
 	await page.getByRole("button", { name: "Join team" }).click();
 
-	await expect(page.getByRole("heading", { name: "Design team" })).toBeVisible();
+	await expect(page.getByRole("heading", { name: "Design team", exact: true })).toBeVisible();
 	await expect(page.getByText("2 members")).toBeVisible();
 });
 
@@ -21,7 +22,6 @@ test("a rotated invite code no longer joins the team", async ({ api, openApp }) 
 	const { id, inviteCode } = await createTeam(owner);
 	const page = await openApp(owner, { path: `/teams/${id}` });
 
-	await page.getByRole("button", { name: "Invite colleagues" }).click();
 	await page.getByRole("button", { name: "Get a new code" }).click();
 	await page.getByRole("button", { name: "Replace code" }).click();
 

@@ -6,6 +6,7 @@ import { createRestaurant } from "../setup/restaurants";
 import {
 	acceptRun,
 	cancelRun,
+	completeRun,
 	joinRun,
 	markRunCollected,
 	markRunReady,
@@ -81,7 +82,8 @@ test("run detail, for a member", async ({ api, openApp }) => {
 	const page = await openApp(member);
 	await captureWithText(page, "Maya is going to", "run-home-card");
 
-	await clickButton(page, /^Join$/);
+	await joinRun(member, run);
+	await clickButton(page, "Maya is going to");
 	await captureWithText(page, "Choosing", "run-member-open");
 
 	await placeRunOrder(member, merchant, run);
@@ -97,12 +99,7 @@ test("run detail, for a member", async ({ api, openApp }) => {
 	await markRunCollected(merchant.owner, run);
 	await captureWithText(page, "no points to give", "run-member-no-points");
 
-	const ownRun = await startRun(member, team, merchant);
-	await placeRunOrder(colleague, merchant, ownRun);
-	await sendRun(member, ownRun);
-	await acceptRun(merchant.owner, ownRun);
-	await markRunReady(merchant.owner, ownRun);
-	await markRunCollected(merchant.owner, ownRun);
+	await completeRun(member, team, merchant, colleague);
 	await page.getByText("Give 3 points").waitFor();
 	await page.getByText("Your run is ready").waitFor({ state: "hidden" });
 	await captureWithText(page, "Give 3 points", "run-member-give-points");
@@ -143,7 +140,7 @@ test("run detail, ended early for a member", async ({ api, openApp }) => {
 		await clickButton(page, "Back");
 		const newRun = await startRun(runner, team, merchant);
 		await placeRunOrder(colleague, merchant, newRun);
-		await clickButton(page, "1 has joined");
+		await clickButton(page, "1 joined");
 		return newRun;
 	}
 
@@ -186,4 +183,10 @@ test("run detail, with 30 people, from loading to its cutoff", async ({ api, ope
 	await disableAirplaneMode();
 	await page.getByRole("checkbox", { name: "Dev Kim" }).click();
 	await captureScreen(page, "run-large-checklist");
+});
+
+test("run detail, for a user outside the team", async ({ api, openApp }) => {
+	const { path } = await createScenario(api, []);
+	const page = await openApp(await createCustomer(api), { path });
+	await captureWithText(page, "Only its team", "run-not-member");
 });

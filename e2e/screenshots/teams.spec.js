@@ -1,25 +1,22 @@
 import { COLLEAGUE_LOGINS, SAMPLE_ADDRESS, SAMPLE_TEAM } from "../../dev/testLogins";
 import { createCustomer, signUp } from "../setup/accounts";
 import { createRestaurant } from "../setup/restaurants";
-import { cancelRun, startRun } from "../setup/runs";
+import { cancelRun, completeRun, startRun } from "../setup/runs";
 import { createTeam } from "../setup/teams";
 import { captureScreen } from "../support/captureScreen";
 import { expect, test } from "../support/fixtures";
-import { failRoute, holdRoute } from "../support/network";
-
-function getButton(page, name) {
-	return page.getByRole("button", { name, exact: true });
-}
+import { getButton } from "../support/getButton";
+import { enableAirplaneMode, failRoute, holdRoute } from "../support/network";
 
 test("a first team", async ({ api, openApp }) => {
 	const page = await openApp(await createCustomer(api), {
 		path: `/join/${SAMPLE_TEAM.inviteCode}`,
 	});
-	await expect(page.getByText("Join this team?")).toBeVisible();
+	await expect(page.getByText("Join Design team?")).toBeVisible();
 	await captureScreen(page, "join-team-link");
 
 	const releaseRoute = await holdRoute(page, "GET /teams");
-	await getButton(page, "Not now").click();
+	await getButton(page, "Back").click();
 	await page.getByLabel("Teams").click();
 	await captureScreen(page, "teams-loading");
 
@@ -28,8 +25,9 @@ test("a first team", async ({ api, openApp }) => {
 	await captureScreen(page, "teams-empty");
 
 	await getButton(page, "Join with a code").click();
+	await captureScreen(page, "join-team");
+
 	await page.getByLabel("Invite code").fill("000000");
-	await getButton(page, "Join team").click();
 	await expect(page.getByText("No team has that code")).toBeVisible();
 	await captureScreen(page, "join-team-invalid");
 
@@ -39,7 +37,7 @@ test("a first team", async ({ api, openApp }) => {
 	await captureScreen(page, "team-create");
 
 	await getButton(page, "Create").click();
-	await expect(page.getByText("Bring your colleagues in")).toBeVisible();
+	await expect(page.getByText("It's just you so far")).toBeVisible();
 	await captureScreen(page, "team-new");
 });
 
@@ -52,6 +50,8 @@ test("a team with runs and members", async ({ api, openApp }) => {
 	const otherTeam = await createTeam(members[0], [owner], { name: "Friday lunch" });
 	const merchant = await createRestaurant(api);
 	await cancelRun(members[1], await startRun(members[1], team, merchant));
+	const taqueria = await createRestaurant(api, { name: "La Esquina", cuisines: ["mexican"] });
+	await completeRun(members[2], team, taqueria, owner);
 	await startRun(members[0], team, merchant);
 	const page = await openApp(owner, { path: "/teams" });
 	await expect(page.getByText("Happening now")).toBeVisible();
@@ -61,7 +61,7 @@ test("a team with runs and members", async ({ api, openApp }) => {
 	await expect(page.getByText("Cancelled")).toBeVisible();
 	await captureScreen(page, "team");
 
-	await getButton(page, "Invite").click();
+	await getButton(page, "Invite to Design team").click();
 	await captureScreen(page, "team-invite");
 
 	await getButton(page, "Get a new code").click();
@@ -87,6 +87,35 @@ test("a team with runs and members", async ({ api, openApp }) => {
 	await expect(page.getByText("You're no longer in")).toBeVisible();
 	await page.getByText("You left Design team").waitFor({ state: "hidden" });
 	await captureScreen(page, "team-removed");
+});
+
+test("teams, failed, loading and offline", async ({ api, openApp }) => {
+	const member = await createCustomer(api);
+	await createTeam(await signUp(api, { displayName: "Maya Okafor" }), [member], {
+		name: "Customer operations, fourth floor east",
+	});
+	const page = await openApp(member, { pushPermission: "undetermined" });
+	const restoreRoute = await failRoute(page, "GET /teams");
+	await page.getByLabel("Teams").click();
+	await expect(getButton(page, "Try again")).toBeVisible();
+	await captureScreen(page, "teams-failed");
+
+	await restoreRoute();
+	await getButton(page, "Try again").click();
+	const releaseRoute = await holdRoute(page, "GET /teams/{id}");
+	await getButton(page, /^Customer operations/).click();
+	await captureScreen(page, "team-loading");
+
+	releaseRoute();
+	await page.reload();
+	await expect(page.getByText("Never miss a run")).toBeVisible();
+	await captureScreen(page, "team-no-runs");
+
+	await getButton(page, "Back").click();
+	await page.getByLabel("Teams").click();
+	await expect(page.getByText("Your teams")).toBeVisible();
+	await enableAirplaneMode(page);
+	await captureScreen(page, "teams-offline");
 });
 
 test("start run", async ({ api, openApp }) => {

@@ -1,11 +1,4 @@
-import {
-	acceptRun,
-	markRunCollected,
-	markRunReady,
-	placeRunOrder,
-	sendRun,
-	startRun,
-} from "./runs";
+import { completeRun } from "./runs";
 import { createTeam } from "./teams";
 
 /** Completes `runCount` runs of 12 points with one order of `colleague`, and returns the last run. */
@@ -13,12 +6,7 @@ export async function earnPoints(runner, colleague, merchant, runCount) {
 	const team = await createTeam(runner, [colleague]);
 	let run;
 	for (let index = 0; index < runCount; index += 1) {
-		run = await startRun(runner, team, merchant);
-		await placeRunOrder(colleague, merchant, run);
-		await sendRun(runner, run);
-		await acceptRun(merchant.owner, run);
-		await markRunReady(merchant.owner, run);
-		await markRunCollected(merchant.owner, run);
+		run = await completeRun(runner, team, merchant, colleague);
 	}
 	return run;
 }

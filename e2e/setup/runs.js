@@ -41,3 +41,14 @@ export function markRunReady(staff, run) {
 export function markRunCollected(staff, run) {
 	return staff.api.post(`/merchant/runs/${run.id}/collect`);
 }
+
+/** Starts a run with one order of `colleague`, takes it to "collected", and returns it. */
+export async function completeRun(runner, team, merchant, colleague) {
+	const run = await startRun(runner, team, merchant);
+	await placeRunOrder(colleague, merchant, run);
+	await sendRun(runner, run);
+	await acceptRun(merchant.owner, run);
+	await markRunReady(merchant.owner, run);
+	await markRunCollected(merchant.owner, run);
+	return run;
+}

@@ -3,6 +3,7 @@ import { getErrorMessage } from "../utils/getErrorMessage";
 import { playSuccessHaptic } from "../utils/haptics";
 import { getSendWarning } from "../utils/runParticipants";
 import { useConfirmDialog } from "./useConfirmDialog";
+import { useRunCartLines } from "./useRunCartLines";
 import { useCancelRunMutation, useSendRunMutation } from "./useRuns";
 
 /**
@@ -11,6 +12,7 @@ import { useCancelRunMutation, useSendRunMutation } from "./useRuns";
  */
 export function useRunClosing(run) {
 	const { openDialog, dialogProps } = useConfirmDialog();
+	const hasUnpaidCart = useRunCartLines(run.id).length > 0;
 	const sendMutation = useSendRunMutation();
 	const cancelMutation = useCancelRunMutation();
 
@@ -28,7 +30,7 @@ export function useRunClosing(run) {
 	}
 
 	function requestSend() {
-		const warning = getSendWarning(run);
+		const warning = getSendWarning(run, { hasUnpaidCart });
 		if (warning) {
 			openDialog({ ...warning, cancelLabel: "Keep waiting", onConfirm: sendRun });
 		} else {

@@ -14,7 +14,7 @@ import { useJoinRunMutation } from "./useRuns";
  * Both actions join `run` and tie the cart to it. `openMenu` then opens Restaurant; `addLastOrder`
  * adds the lines of `run.lastOrderId` and opens Checkout. The caller renders a ConfirmDialog with
  * `dialogProps`, which is null until there is something to ask.
- * @param {import("../services/api/schema").RunResponse} run
+ * @param {import("../services/api/schema").RunSummary} run `addLastOrder` requires a RunResponse.
  */
 export function useRunOrdering(run) {
 	const navigation = useNavigation();

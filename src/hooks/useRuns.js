@@ -19,6 +19,7 @@ import { usePollInterval } from "./usePollInterval";
 import { useServices } from "./useServices";
 
 const LIST_EVENTS = [{ type: "run" }, { type: "team" }];
+
 /** The query is idle without `runId`. */
 export function useRunQuery(runId) {
 	const { apiClient } = useServices();

@@ -1,4 +1,6 @@
 import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
+import { randomUUID } from "expo-crypto";
+import { useRef } from "react";
 
 import {
 	createTeam,
@@ -6,6 +8,7 @@ import {
 	joinTeam,
 	listTeamMembers,
 	listTeams,
+	previewTeam,
 	removeTeamMember,
 	rotateInviteCode,
 } from "../services/api/teams";
@@ -18,6 +21,7 @@ const teamKeys = {
 	list: ["teams", "list"],
 	detail: (teamId) => ["teams", "detail", teamId],
 	members: (teamId) => [...teamKeys.detail(teamId), "members"],
+	preview: (inviteCode) => ["teams", "preview", inviteCode],
 };
 
 export function useTeamsQuery() {
@@ -49,12 +53,34 @@ export function useTeamMembersQuery(teamId) {
 	});
 }
 
-/** Variables: the team's name. */
+/** The query is idle without `inviteCode`. */
+export function useTeamPreviewQuery(inviteCode) {
+	const { apiClient } = useServices();
+	return useQuery({
+		queryKey: teamKeys.preview(inviteCode),
+		queryFn: () => previewTeam(apiClient, inviteCode),
+		enabled: Boolean(inviteCode),
+		// Each request counts against the hourly limit for joining, so none is repeated automatically.
+		staleTime: "static",
+		retry: false,
+	});
+}
+
+/**
+ * Variables: the team's name. A failed request may have taken effect, so each name keeps its team id
+ * until a request succeeds.
+ */
 export function useCreateTeamMutation() {
 	const { apiClient } = useServices();
-	return useTeamMutation((name) =>
-		createTeam(apiClient, { name, inviteCode: generateInviteCode() }),
-	);
+	const teamIdsByNameRef = useRef(new Map());
+	return useTeamMutation(async (name) => {
+		const teamIdsByName = teamIdsByNameRef.current;
+		const id = teamIdsByName.get(name) ?? randomUUID();
+		teamIdsByName.set(name, id);
+		const team = await createTeam(apiClient, { id, name, inviteCode: generateInviteCode() });
+		teamIdsByName.delete(name);
+		return team;
+	});
 }
 
 /** Variables: the invite code. */

@@ -3,11 +3,6 @@ import { formatCountdown, formatTime } from "./time";
 
 /** @import { CartRun } from "../stores/useCartStore" */
 
-/** @param {CartRun} run */
-export function formatRunName({ isRunner, runnerName }) {
-	return isRunner ? "Your run" : `${getRunnerName({ runnerName })}'s run`;
-}
-
 /**
  * Returns the user's text for the time that is left to order in a run.
  * @param {{state: import("../services/api/schema").RunState, cutoffAt: string}} run
@@ -29,7 +24,7 @@ export function describeRunPickup({ isRunner, runnerName, cutoffAt }, { name, ti
 	const subject = isRunner ? "You collect" : `${getRunnerName({ runnerName })} collects`;
 	return {
 		title: `${subject} from ${name}`,
-		subtitle: `Orders go to the kitchen by ${formatTime(cutoffAt, timeZone)}`,
+		subtitle: `Orders close at ${formatTime(cutoffAt, timeZone)}`,
 	};
 }
 

@@ -27,6 +27,11 @@ export function listColleagues({ participants, runnerId }) {
 	return participants.filter(({ userId }) => userId !== runnerId);
 }
 
+/** @param {RunResponse} run */
+export function hasColleagueOrder(run) {
+	return filterByStatus(listColleagues(run), "paid").length > 0;
+}
+
 /**
  * Returns the runner, the user, those still choosing and then the rest, so that a collapsed list
  * shows the rows that matter. A closed run omits colleagues who never ordered.
@@ -73,13 +78,12 @@ export function formatPaidOrderCount({ participants }) {
 /**
  * Returns the ConfirmDialog content for sending `run` now, or null if nobody would be left out.
  * @param {RunResponse} run
+ * @param {{hasUnpaidCart: boolean}} options Whether the runner's cart holds lines for `run`.
  */
-export function getSendWarning(run) {
-	const colleagues = listColleagues(run);
-	const choosingColleagues = filterByStatus(colleagues, "choosing");
-	const choosingText = formatChoosingColleagues(choosingColleagues);
+export function getSendWarning(run, { hasUnpaidCart }) {
+	const choosingText = formatChoosingColleagues(filterByStatus(listColleagues(run), "choosing"));
 
-	if (filterByStatus(colleagues, "paid").length === 0) {
+	if (!hasColleagueOrder(run)) {
 		const consequence = run.hasOrdered
 			? "Sending now ends the run. Your own order goes to the kitchen alone, and you earn no points."
 			: "Sending now ends the run with nothing to collect.";
@@ -87,6 +91,14 @@ export function getSendWarning(run) {
 			title: "Nobody else has ordered",
 			message: choosingText ? `${choosingText}. ${consequence}` : consequence,
 			confirmLabel: run.hasOrdered ? "Send only my order" : "End the run",
+		};
+	}
+	if (hasUnpaidCart) {
+		const consequence = "If you send now, the order goes without it.";
+		return {
+			title: "Your own food is still in your cart",
+			message: choosingText ? `${consequence} ${choosingText}, too.` : consequence,
+			confirmLabel: "Send anyway",
 		};
 	}
 	return (

@@ -22,7 +22,7 @@ export function describeOpenRun(run, hasCutoffPassed) {
 	if (run.isRunner) {
 		return `You're collecting. Sends automatically at ${time}.`;
 	}
-	const deadline = run.hasOrdered ? `Sends by ${time}.` : `Add your order by ${time}.`;
+	const deadline = run.hasOrdered ? `Orders close at ${time}.` : `Add your order by ${time}.`;
 	return `${getRunnerName(run)} is collecting. ${deadline}`;
 }
 
@@ -118,8 +118,8 @@ function getMemberStatus(run, now) {
 	const isInTransit = now - Date.parse(run.collectedAt) < TRANSIT_DURATION_MS;
 	return {
 		tone: "success",
-		headline: isInTransit ? "Your food is on its way" : "Run complete",
-		message: `${getRunnerName(run)} collected your order from ${name}.`,
+		headline: isInTransit ? "On its way to you" : "Run complete",
+		message: `${getRunnerName(run)} picked it up at ${name}.`,
 	};
 }
 

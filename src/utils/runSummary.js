@@ -1,13 +1,6 @@
-/** @import { RunSummary } from "../services/api/schema" */
+import { formatDay } from "./time";
 
-/** Badge props for each state of a run whose cutoff has passed or that was closed early. */
-export const CLOSED_RUN_BADGES = {
-	open: { tone: "accent", label: "Closing" },
-	sent: { tone: "info", label: "Sent" },
-	ready: { tone: "success", label: "Ready" },
-	collected: { tone: "success", label: "Collected" },
-	cancelled: { tone: "neutral", label: "Cancelled" },
-};
+/** @import { RunSummary } from "../services/api/schema" */
 
 /** @param {RunSummary} run */
 export function isRunFinished({ state }) {
@@ -36,28 +29,30 @@ export function getRunnerName({ runnerName }) {
 	return runnerName ? getFirstName(runnerName) : "A colleague";
 }
 
+/** Formats `run` as "Maya's run". */
+export function formatRunName(run) {
+	return run.isRunner ? "Your run" : `${getRunnerName(run)}'s run`;
+}
+
 /**
- * Formats `run` as "Maya is going to Kumo Noodle Bar".
+ * Formats an unfinished `run` as "Maya is going to Kumo Noodle Bar".
  * @param {RunSummary} run
  */
 export function formatRunTitle(run) {
-	const { name } = run.restaurant;
-	if (run.state === "cancelled") {
-		return `${run.isRunner ? "Your" : `${getRunnerName(run)}'s`} run to ${name}`;
-	}
-	if (run.state === "collected") {
-		return `${run.isRunner ? "You" : getRunnerName(run)} went to ${name}`;
-	}
-	return `${run.isRunner ? "You're" : `${getRunnerName(run)} is`} going to ${name}`;
+	const subject = run.isRunner ? "You're" : `${getRunnerName(run)} is`;
+	return `${subject} going to ${run.restaurant.name}`;
+}
+
+/**
+ * Formats `run` as "Maya's run · Yesterday".
+ * @param {RunSummary} run
+ * @param {number} now Epoch milliseconds.
+ */
+export function formatRunCaption(run, now) {
+	return `${formatRunName(run)} · ${formatDay(run.createdAt, run.restaurant.timeZone, now)}`;
 }
 
 /** @param {RunSummary} run */
-export function formatJoinedCount({ state, joinedCount }) {
-	if (state !== "open") {
-		return `${joinedCount || "nobody"} joined`;
-	}
-	if (joinedCount === 0) {
-		return "nobody yet";
-	}
-	return joinedCount === 1 ? "1 has joined" : `${joinedCount} have joined`;
+export function formatJoinedCount({ joinedCount }) {
+	return `${joinedCount} joined`;
 }

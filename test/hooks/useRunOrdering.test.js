@@ -66,3 +66,12 @@ test("addLastOrder adds to the same restaurant's cart and opens Checkout", async
 		run: { id: RUN.id },
 	});
 });
+
+test("Finish my order opens Checkout for a cart that belongs to the run", async () => {
+	useCartStore.getState().attachRun(RUN);
+	const { user } = await renderRunWithCart(RESTAURANT);
+
+	await user.press(await findButton(/^Finish my order/));
+
+	await expectRoute("Checkout");
+});

@@ -23,7 +23,15 @@ test.each([
 	["only the runner has ordered", [], "Nobody else has ordered"],
 	["the only colleague cancelled", [CANCELLED], "Nobody else has ordered"],
 ])("getSendWarning returns the expected title when %s", (_, colleagues, expectedTitle) => {
-	expect(getSendWarning(buildRunWith(colleagues))?.title).toBe(expectedTitle);
+	const warning = getSendWarning(buildRunWith(colleagues), { hasUnpaidCart: false });
+
+	expect(warning?.title).toBe(expectedTitle);
+});
+
+test("getSendWarning with an unpaid cart also names a colleague who is choosing", () => {
+	const warning = getSendWarning(buildRunWith([PAID, CHOOSING]), { hasUnpaidCart: true });
+
+	expect(warning.message).toContain("Jon is still choosing, too.");
 });
 
 test("listVisibleParticipants lists the runner, the user and those choosing first", () => {

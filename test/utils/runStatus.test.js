@@ -14,7 +14,7 @@ test.each([
 	["an overdue run", { ...RUNNER, ...ACCEPTED, promisedAt: buildTimestamp(-2) }, "Running late"],
 	["the runner's ready run", { ...RUNNER, state: "ready" }, "Ready to collect"],
 	["a member's ready run", { ...MEMBER, state: "ready" }, "Your food is ready"],
-	["a run just collected", { ...MEMBER, state: "collected" }, "Your food is on its way"],
+	["a run just collected", { ...MEMBER, state: "collected" }, "On its way to you"],
 	[
 		"a run collected an hour ago",
 		{ ...MEMBER, state: "collected", collectedAt: buildTimestamp(-60) },

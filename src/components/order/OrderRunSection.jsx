@@ -1,8 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 
 import { useRunQuery } from "../../hooks/useRuns";
-import { formatRunName } from "../../utils/runOrdering";
-import { isUserCollector } from "../../utils/runSummary";
+import { formatRunName, isUserCollector } from "../../utils/runSummary";
 import DropOffRow from "../run/DropOffRow";
 import ListCard from "../ui/ListCard";
 import ListRow from "../ui/ListRow";

@@ -1,20 +1,24 @@
-import { useNavigation } from "@react-navigation/native";
-
 import { useNow } from "../../hooks/useNow";
-import { useCartStore } from "../../stores/useCartStore";
 import { STATUS_UPDATE_INTERVAL_MS } from "../../utils/orderStatus";
 import { getOwnOrderFailure, getRunStatus, toCombinedOrder } from "../../utils/runStatus";
-import { isRunFinished, isUserCollector, isUserInvolved } from "../../utils/runSummary";
+import {
+	formatRunCaption,
+	isRunFinished,
+	isUserCollector,
+	isUserInvolved,
+} from "../../utils/runSummary";
 import OrderTimeline from "../order/OrderTimeline";
+import PushPermissionCard from "../order/PushPermissionCard";
+import RestaurantCoverCard from "../order/RestaurantCoverCard";
 import StatusGlow from "../order/StatusGlow";
 import StatusHeadline from "../order/StatusHeadline";
 import Banner from "../ui/Banner";
-import Button from "../ui/Button";
 import Screen from "../ui/Screen";
 import DetachedOrderSection from "./DetachedOrderSection";
 import DropOffCard from "./DropOffCard";
 import OwnRunOrder from "./OwnRunOrder";
 import ParticipantList from "./ParticipantList";
+import RunFallbackButton from "./RunFallbackButton";
 import RunPickupSection from "./RunPickupSection";
 import RunPointsSection from "./RunPointsSection";
 
@@ -24,47 +28,45 @@ import RunPointsSection from "./RunPointsSection";
  * @param {{run: import("../../services/api/schema").RunResponse, title: string}} props
  */
 export default function ClosedRunView({ run, title }) {
-	const navigation = useNavigation();
 	const now = useNow(STATUS_UPDATE_INTERVAL_MS);
-	const { myOrder, isRunner, restaurantId } = run;
+	const { myOrder, restaurant } = run;
 	const status = getRunStatus(run, now);
 	const ownOrderFailure = getOwnOrderFailure(run, now);
 	const isInvolved = run.state !== "cancelled" && isUserInvolved(run);
+	const isCollecting = isUserCollector(run) && !isRunFinished(run);
+	const hasPointsSection = isInvolved && run.state === "collected";
 	const hasDetachedOrder = myOrder?.runId === null;
 
-	function openMenuWithoutRun() {
-		const cart = useCartStore.getState();
-		if (cart.run?.id === run.id) {
-			cart.detachRun();
-		}
-		navigation.navigate("Restaurant", { restaurantId });
-	}
-
-	const orderAloneButton = !isInvolved && !hasDetachedOrder && (
-		<Button label="Order on my own" onPress={openMenuWithoutRun} />
-	);
-
 	return (
-		<Screen title={title} background={<StatusGlow tone={status.tone} />} footer={orderAloneButton}>
+		<Screen
+			title={title}
+			background={<StatusGlow tone={status.tone} />}
+			footer={!isInvolved && !hasDetachedOrder && <RunFallbackButton run={run} />}
+		>
 			<StatusHeadline headline={status.headline} message={status.message} />
 			{isInvolved && <OrderTimeline order={toCombinedOrder(run)} tone={status.tone} />}
-			{isRunner && ownOrderFailure && (
+			{run.isRunner && ownOrderFailure && (
 				<Banner tone="danger" message={`Your own order is off. ${ownOrderFailure.message}`} />
 			)}
-			{run.state === "collected" && <RunPointsSection run={run} />}
-			{isUserCollector(run) && !isRunFinished(run) ? (
-				<RunPickupSection run={run} />
+			{isCollecting && <RunPickupSection run={run} />}
+			{!isCollecting && !hasPointsSection && (
+				<RestaurantCoverCard
+					restaurant={restaurant}
+					title={restaurant.name}
+					subtitle={formatRunCaption(run, now)}
+				/>
+			)}
+			{isInvolved && <DropOffCard run={run} />}
+			{hasPointsSection && <RunPointsSection run={run} />}
+			{isInvolved && run.state === "sent" && <PushPermissionCard />}
+			{hasDetachedOrder ? (
+				<DetachedOrderSection order={myOrder} now={now} />
 			) : (
 				<>
-					{isInvolved && <DropOffCard run={run} />}
-					{hasDetachedOrder ? (
-						<DetachedOrderSection order={myOrder} now={now} />
-					) : (
-						<ParticipantList run={run} />
-					)}
+					{!isCollecting && <ParticipantList run={run} />}
+					{myOrder && <OwnRunOrder order={myOrder} />}
 				</>
 			)}
-			{myOrder && !hasDetachedOrder && <OwnRunOrder order={myOrder} />}
 		</Screen>
 	);
 }

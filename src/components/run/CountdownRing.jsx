@@ -47,7 +47,12 @@ export default function CountdownRing({ startAt, endAt }) {
 					)}
 				</Svg>
 			</View>
-			<AppText variant="code" color={isEnding ? "danger" : "text"} maxFontSizeMultiplier={1}>
+			<AppText
+				variant="code"
+				color={isEnding ? "danger" : "text"}
+				maxFontSizeMultiplier={1}
+				style={styles.countdown}
+			>
 				{countdown}
 			</AppText>
 			<AppText variant="overline" color="textSecondary" maxFontSizeMultiplier={1.3}>
@@ -59,6 +64,7 @@ export default function CountdownRing({ startAt, endAt }) {
 
 const styles = StyleSheet.create({
 	container: { width: SIZE, height: SIZE, alignItems: "center", justifyContent: "center" },
+	countdown: { fontSize: 24, lineHeight: 28 },
 	// An SVG circle starts at its rightmost point.
 	ring: { position: "absolute", transform: [{ rotate: "-90deg" }] },
 });

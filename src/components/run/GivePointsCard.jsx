@@ -1,10 +1,10 @@
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { useRewardsQuery } from "../../hooks/useRewards";
 import { useGivePointsMutation } from "../../hooks/useRuns";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
-import { formatPoints } from "../../utils/formatPoints";
+import { formatCount } from "../../utils/formatCount";
 import { getErrorMessage } from "../../utils/getErrorMessage";
 import { playImpactHaptic } from "../../utils/haptics";
 import { RUN_POINTS_MESSAGE } from "../../utils/pointsMessages";
@@ -13,13 +13,11 @@ import AppText from "../ui/AppText";
 import Banner from "../ui/Banner";
 import Button from "../ui/Button";
 import Card from "../ui/Card";
-import Illustration from "../ui/Illustration";
 import QueryBoundary from "../ui/QueryBoundary";
-import SegmentedControl from "../ui/SegmentedControl";
 import Skeleton from "../ui/Skeleton";
 import AccentTint from "./AccentTint";
+import GiftAmountPicker from "./GiftAmountPicker";
 
-const AMOUNT_OPTIONS = [1, 2, 3, 4, 5].map((value) => ({ value, label: String(value) }));
 const DEFAULT_AMOUNT = 3;
 
 /** @param {{run: import("../../services/api/schema").RunResponse}} props */
@@ -30,18 +28,15 @@ export default function GivePointsCard({ run }) {
 	return (
 		<Card style={styles.card}>
 			<AccentTint />
-			<View style={styles.header}>
-				<Illustration name="wrapped-gift" />
-				<AppText role="heading" variant="heading" style={styles.title}>
-					Say thanks to {getRunnerName(run)}
-				</AppText>
-			</View>
+			<AppText role="heading" variant="heading" align="center">
+				Give points to {getRunnerName(run)}
+			</AppText>
 			<QueryBoundary query={rewardsQuery} skeleton={<Skeleton height={140} radius="control" />}>
 				{({ pointsBalance }) =>
 					pointsBalance > 0 ? (
 						<GiftForm runId={run.id} pointsBalance={pointsBalance} />
 					) : (
-						<AppText color="textSecondary">
+						<AppText variant="caption" color="textSecondary" align="center">
 							You have no points to give yet. {RUN_POINTS_MESSAGE}
 						</AppText>
 					)
@@ -63,22 +58,15 @@ function GiftForm({ runId, pointsBalance }) {
 
 	return (
 		<>
-			<AppText color="textSecondary">
-				Give points for the walk. You have {formatPoints(pointsBalance)}.
+			<AppText variant="caption" color="textSecondary" align="center">
+				Say thanks from your {formatCount(pointsBalance, "point")}.
 			</AppText>
-			{pointsBalance > 1 && (
-				<SegmentedControl
-					label="Points to give"
-					options={AMOUNT_OPTIONS.slice(0, pointsBalance)}
-					value={amount}
-					onChange={setSelectedAmount}
-				/>
-			)}
+			<GiftAmountPicker value={amount} max={pointsBalance} onChange={setSelectedAmount} />
 			{giftMutation.isError && (
 				<Banner tone="danger" message={getErrorMessage(giftMutation.error)} />
 			)}
 			<Button
-				label={`Give ${formatPoints(amount)}`}
+				label={`Give ${formatCount(amount, "point")}`}
 				requiresConnection
 				isLoading={giftMutation.isPending}
 				onPress={givePoints}
@@ -89,8 +77,6 @@ function GiftForm({ runId, pointsBalance }) {
 
 function createStyleSheet({ spacing }) {
 	return StyleSheet.create({
-		card: { gap: spacing.md },
-		header: { flexDirection: "row", alignItems: "center", gap: spacing.md },
-		title: { flex: 1 },
+		card: { gap: spacing.sm },
 	});
 }

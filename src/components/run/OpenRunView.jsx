@@ -2,8 +2,10 @@ import { useHasPassed } from "../../hooks/useHasPassed";
 import { useIsOffline } from "../../hooks/useIsOffline";
 import { useRunClosing } from "../../hooks/useRunClosing";
 import { useShareRun } from "../../hooks/useShareRun";
-import { listColleagues } from "../../utils/runParticipants";
+import { hasColleagueOrder, listColleagues } from "../../utils/runParticipants";
+import { isUserInvolved } from "../../utils/runSummary";
 import ConfirmDialog from "../modals/ConfirmDialog";
+import PushPermissionCard from "../order/PushPermissionCard";
 import Button from "../ui/Button";
 import IconButton from "../ui/IconButton";
 import Screen from "../ui/Screen";
@@ -27,19 +29,23 @@ export default function OpenRunView({ run, title }) {
 	const shareRun = useShareRun(run);
 	const canClose = run.isRunner && !hasCutoffPassed;
 	const canOrder = !run.hasOrdered && !hasCutoffPassed;
+	const hasOrdersToSend = run.isRunner && hasColleagueOrder(run);
 	// The server sends the run at its cutoff, and an offline runner still has to collect it.
-	const isPresumedSent = run.isRunner && isOffline && hasCutoffPassed && run.runnerPoints > 0;
+	const isPresumedSent = hasOrdersToSend && isOffline && hasCutoffPassed;
 
 	const sendButton = canClose && (
 		<Button
 			label="Send order"
+			variant={hasOrdersToSend ? "primary" : "secondary"}
 			requiresConnection
 			isLoading={closing.isSending}
 			disabled={closing.isCancelling}
 			onPress={closing.requestSend}
 		/>
 	);
-	const orderButtons = canOrder && <RunOrderButtons run={run} />;
+	const orderButtons = canOrder && (
+		<RunOrderButtons run={run} variant={hasOrdersToSend ? "secondary" : "primary"} />
+	);
 
 	return (
 		<Screen
@@ -47,7 +53,7 @@ export default function OpenRunView({ run, title }) {
 			headerAction={
 				!hasCutoffPassed && <IconButton icon="share-outline" label="Share run" onPress={shareRun} />
 			}
-			offlineMessage="You're offline. The run still closes at its cutoff."
+			offlineMessage="You're offline. The cutoff still applies."
 			footer={run.isRunner ? sendButton : orderButtons}
 		>
 			<RunCountdownCard run={run} hasCutoffPassed={hasCutoffPassed} />
@@ -57,6 +63,7 @@ export default function OpenRunView({ run, title }) {
 				<EmptyRunCard run={run} onShare={shareRun} />
 			)}
 			<DropOffCard run={run} />
+			{isUserInvolved(run) && <PushPermissionCard />}
 			{canClose && (
 				<Button
 					label="Cancel run"

@@ -2,7 +2,6 @@ import { useNavigation } from "@react-navigation/native";
 
 import CancelOrderAction from "../order/CancelOrderAction";
 import OrderDetails from "../order/OrderDetails";
-import PushPermissionCard from "../order/PushPermissionCard";
 import OrderStampCard from "../rewards/OrderStampCard";
 import Button from "../ui/Button";
 
@@ -16,7 +15,6 @@ export default function OwnRunOrder({ order }) {
 
 	return (
 		<>
-			{order.isActive && order.state !== "ready" && <PushPermissionCard />}
 			<OrderDetails order={order} />
 			<OrderStampCard order={order} />
 			{order.acceptedAt && (

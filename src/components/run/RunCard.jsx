@@ -3,11 +3,11 @@ import { StyleSheet, View } from "react-native";
 
 import { useHasPassed } from "../../hooks/useHasPassed";
 import { useNow } from "../../hooks/useNow";
-import { useJoinRunMutation } from "../../hooks/useRuns";
+import { useRunOrdering } from "../../hooks/useRunOrdering";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
-import { showErrorToast } from "../../services/showErrorToast";
-import { CLOSED_RUN_BADGES, formatJoinedCount, formatRunTitle } from "../../utils/runSummary";
-import { formatCountdown, formatDay } from "../../utils/time";
+import { formatJoinedCount, formatRunTitle, isUserInvolved } from "../../utils/runSummary";
+import { formatCountdown } from "../../utils/time";
+import ConfirmDialog from "../modals/ConfirmDialog";
 import AppPressable from "../ui/AppPressable";
 import AppText from "../ui/AppText";
 import Avatar from "../ui/Avatar";
@@ -18,57 +18,55 @@ import Icon from "../ui/Icon";
 import AccentTint from "./AccentTint";
 
 const COUNTDOWN_INTERVAL_MS = 1_000;
-const DATE_INTERVAL_MS = 60_000;
+const CLOSED_STATUSES = {
+	open: { color: "accent", label: "Closing" },
+	sent: { color: "info", label: "Order sent" },
+	ready: { color: "success", label: "Ready" },
+};
 
 /**
- * A run in any state. A press opens RunDetail; Join also shows the user there as choosing.
+ * An unfinished run. A press opens RunDetail, and its button opens the restaurant's menu.
  *
  * @param {{run: import("../../services/api/schema").RunSummary}} props
  */
 export default function RunCard({ run }) {
 	const navigation = useNavigation();
 	const styles = useThemedStyles(createStyleSheet);
-	const joinMutation = useJoinRunMutation();
+	const ordering = useRunOrdering(run);
 	const hasCutoffPassed = useHasPassed(run.cutoffAt);
 	const isJoinable = run.state === "open" && !hasCutoffPassed;
-	const hasJoinButton = isJoinable && !run.hasJoined;
-
-	function openRun() {
-		navigation.navigate("RunDetail", { runId: run.id });
-	}
-
-	function joinAndOpenRun() {
-		joinMutation.mutate(run.id, {
-			onError: (error) => showErrorToast("Couldn't join", error),
-		});
-		openRun();
-	}
+	const hasOrderButton = isJoinable && !isUserInvolved(run);
 
 	return (
 		<Card isPadded={false} isHighlighted={isJoinable} style={styles.card}>
 			{isJoinable && <AccentTint />}
-			<AppPressable onPress={openRun} style={styles.summary}>
+			<AppPressable
+				onPress={() => navigation.navigate("RunDetail", { runId: run.id })}
+				style={styles.summary}
+			>
 				<Avatar name={run.runnerName ?? run.restaurant.name} />
 				<View style={styles.texts}>
 					<AppText variant="bodyStrong" numberOfLines={3}>
 						{formatRunTitle(run)}
 					</AppText>
 					<AppText variant="caption" color="textSecondary">
-						{isJoinable ? <RemainingTime run={run} /> : <RunDate run={run} />}
-						{` · ${formatJoinedCount(run)}`}
+						{isJoinable ? <RemainingTime run={run} /> : <ClosedStatus run={run} />}
+						{run.joinedCount > 0 && ` · ${formatJoinedCount(run)}`}
 					</AppText>
 				</View>
-				{!hasJoinButton && <StateIndicator run={run} isJoinable={isJoinable} />}
+				{!hasOrderButton && <StateIndicator run={run} isJoinable={isJoinable} />}
 			</AppPressable>
-			{hasJoinButton && (
+			{hasOrderButton && (
 				<Button
-					label="Join"
+					label={run.hasJoined ? "Order" : "Join"}
 					size="small"
 					requiresConnection
-					onPress={joinAndOpenRun}
-					style={styles.joinButton}
+					isLoading={ordering.isPending}
+					onPress={ordering.openMenu}
+					style={styles.orderButton}
 				/>
 			)}
+			{ordering.dialogProps && <ConfirmDialog {...ordering.dialogProps} />}
 		</Card>
 	);
 }
@@ -84,15 +82,18 @@ function RemainingTime({ run }) {
 	);
 }
 
-function RunDate({ run }) {
-	return formatDay(run.createdAt, run.restaurant.timeZone, useNow(DATE_INTERVAL_MS));
+function ClosedStatus({ run }) {
+	const { color, label } = CLOSED_STATUSES[run.state];
+
+	return (
+		<AppText variant="captionStrong" color={color}>
+			{label}
+		</AppText>
+	);
 }
 
 function StateIndicator({ run, isJoinable }) {
-	if (!isJoinable) {
-		return <Badge {...CLOSED_RUN_BADGES[run.state]} />;
-	}
-	if (run.hasOrdered && !run.isRunner) {
+	if (isJoinable && !run.isRunner) {
 		return <Badge tone="success" icon="checkmark" label="You're in" />;
 	}
 	return <Icon name="chevron-forward" size={18} color="textSecondary" />;
@@ -110,6 +111,6 @@ function createStyleSheet({ spacing }) {
 		},
 		texts: { flex: 1, gap: 2 },
 		countdown: { fontVariant: ["tabular-nums"] },
-		joinButton: { marginRight: spacing.md },
+		orderButton: { marginRight: spacing.md },
 	});
 }

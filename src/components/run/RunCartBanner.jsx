@@ -2,7 +2,8 @@ import { useCartRunState } from "../../hooks/useCheckout";
 import { useConfirmDialog } from "../../hooks/useConfirmDialog";
 import { useNow } from "../../hooks/useNow";
 import { selectRun, useCartStore } from "../../stores/useCartStore";
-import { formatRunName, getOrderingStatus } from "../../utils/runOrdering";
+import { getOrderingStatus } from "../../utils/runOrdering";
+import { formatRunName } from "../../utils/runSummary";
 import ConfirmDialog from "../modals/ConfirmDialog";
 import Banner from "../ui/Banner";
 

@@ -9,7 +9,6 @@ import { toCombinedOrder } from "../../utils/runStatus";
 import PickupLocationCard from "../order/PickupLocationCard";
 import PickupTicket from "../order/PickupTicket";
 import Banner from "../ui/Banner";
-import DropOffCard from "./DropOffCard";
 import RunOrderChecklist from "./RunOrderChecklist";
 
 /**
@@ -33,7 +32,6 @@ export default function RunPickupSection({ run }) {
 			/>
 			<RunOrderChecklist run={run} />
 			<PickupLocationCard restaurant={run.restaurant} origin={origin} />
-			<DropOffCard run={run} />
 		</>
 	);
 }

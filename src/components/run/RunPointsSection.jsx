@@ -1,4 +1,4 @@
-import { formatPoints } from "../../utils/formatPoints";
+import { formatCount } from "../../utils/formatCount";
 import Illustration from "../ui/Illustration";
 import ListCard from "../ui/ListCard";
 import ListRow from "../ui/ListRow";
@@ -22,7 +22,7 @@ export default function RunPointsSection({ run }) {
 			<ListCard>
 				<ListRow
 					accessible
-					title={`You gave ${formatPoints(run.givenPoints)}`}
+					title={`You gave ${formatCount(run.givenPoints, "point")}`}
 					subtitle="We've passed on your thanks."
 					leading={<Illustration name="red-heart" />}
 				/>

@@ -25,7 +25,7 @@ export default function RunnerPointsCard({ points }) {
 					<AppText variant="overline" color="onPrimary">
 						You earned
 					</AppText>
-					<AppText variant="display" color="onPrimary">
+					<AppText variant="display" color="onPrimary" numberOfLines={1} adjustsFontSizeToFit>
 						{points} points
 					</AppText>
 					<AppText variant="bodyStrong" color="onPrimary">

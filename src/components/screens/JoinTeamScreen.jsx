@@ -1,110 +1,36 @@
-import { getStringAsync } from "expo-clipboard";
-import { useForm } from "react-hook-form";
+import { useState } from "react";
 
-import { useJoinTeamMutation } from "../../hooks/useTeams";
-import { showToast } from "../../stores/useToastStore";
-import { getErrorMessage } from "../../utils/getErrorMessage";
-import { playSuccessHaptic } from "../../utils/haptics";
+import { useTeamPreviewQuery } from "../../hooks/useTeams";
 import { parseInviteCode } from "../../utils/inviteCodes";
-import AppText from "../ui/AppText";
-import Banner from "../ui/Banner";
-import Button from "../ui/Button";
-import FormTextField from "../ui/FormTextField";
-import Illustration from "../ui/Illustration";
+import InviteCodeForm from "../team/InviteCodeForm";
+import TeamInvitationView from "../team/TeamInvitationView";
+import TeamSkeleton from "../team/TeamSkeleton";
 import Screen from "../ui/Screen";
+import SkeletonGroup from "../ui/SkeletonGroup";
 
-const INVITE_CODE_RULES = {
-	validate: (text) => parseInviteCode(text) !== null || "A code has 6 letters and numbers",
-};
-
-/** An invite link only fills in the code: joining shows the user's name to the team, so it takes a press. */
-export default function JoinTeamScreen({ navigation, route }) {
+export default function JoinTeamScreen({ route }) {
 	const linkedCode = route.params?.inviteCode ?? "";
-	const joinMutation = useJoinTeamMutation();
-	const { control, handleSubmit, setError, setValue } = useForm({
-		values: { inviteCode: formatInviteCode(linkedCode) },
-	});
 
-	function openTeam(team) {
-		playSuccessHaptic();
-		showToast({ tone: "success", title: `You're in ${team.name}` });
-		navigation.popTo("Team", { teamId: team.id });
-	}
-
-	async function pasteCode() {
-		const inviteCode = parseInviteCode(await getStringAsync());
-		if (inviteCode) {
-			setValue("inviteCode", inviteCode, { shouldValidate: true });
-		} else {
-			setError("inviteCode", { message: "Copy the code or the invite link first" });
-		}
-	}
-
-	const submitForm = handleSubmit(({ inviteCode }) =>
-		joinMutation.mutate(inviteCode, {
-			onSuccess: openTeam,
-			onError: (error) => setError("inviteCode", { message: getErrorMessage(error) }),
-		}),
-	);
-
-	const footer = (
-		<>
-			<Button
-				label="Join team"
-				requiresConnection
-				isLoading={joinMutation.isPending}
-				onPress={submitForm}
-			/>
-			{linkedCode ? (
-				<Button variant="text" size="small" label="Not now" onPress={() => navigation.goBack()} />
-			) : null}
-		</>
-	);
-
-	return (
-		<Screen footer={footer}>
-			<Illustration name={linkedCode ? "incoming-envelope" : "handshake"} size={64} />
-			<AppText role="heading" variant="title">
-				{linkedCode ? "Join this team?" : "Join a team"}
-			</AppText>
-			<AppText color="textSecondary">
-				{linkedCode
-					? "You've been invited to order together. Only join if you know who sent the link."
-					: "Ask a colleague for the code or link."}
-			</AppText>
-			<FormTextField
-				control={control}
-				name="inviteCode"
-				rules={INVITE_CODE_RULES}
-				formatText={formatInviteCode}
-				label="Invite code"
-				icon="key-outline"
-				placeholder="6 letters and numbers"
-				autoFocus={!linkedCode}
-				autoCapitalize="characters"
-				autoComplete="off"
-				autoCorrect={false}
-				returnKeyType="go"
-				onSubmitEditing={submitForm}
-			/>
-			{!linkedCode && (
-				<Button
-					variant="secondary"
-					size="small"
-					icon="clipboard-outline"
-					label="Paste"
-					onPress={pasteCode}
-				/>
-			)}
-			<Banner
-				tone="neutral"
-				icon="lock-closed"
-				message="Teammates see your name and what you order in a run. They never see your card or what you pay."
-			/>
-		</Screen>
-	);
+	// A second link changes the parameter of the open screen; the key resets the text.
+	return <JoinTeamSteps key={linkedCode} linkedCode={linkedCode} />;
 }
 
-function formatInviteCode(text) {
-	return parseInviteCode(text) ?? text;
+function JoinTeamSteps({ linkedCode }) {
+	const [text, setText] = useState(linkedCode);
+	const inviteCode = parseInviteCode(text);
+	const previewQuery = useTeamPreviewQuery(inviteCode);
+
+	if (previewQuery.data) {
+		return <TeamInvitationView teamPreview={previewQuery.data} inviteCode={inviteCode} />;
+	}
+	if (previewQuery.isLoading && text === linkedCode) {
+		return (
+			<Screen>
+				<SkeletonGroup>
+					<TeamSkeleton />
+				</SkeletonGroup>
+			</Screen>
+		);
+	}
+	return <InviteCodeForm text={text} onChangeText={setText} previewQuery={previewQuery} />;
 }

@@ -2,17 +2,28 @@ import { useRunQuery } from "../../hooks/useRuns";
 import ClosedRunView from "../run/ClosedRunView";
 import OpenRunView from "../run/OpenRunView";
 import RunDetailSkeleton from "../run/RunDetailSkeleton";
+import EmptyStateView from "../ui/EmptyStateView";
 import QueryBoundary from "../ui/QueryBoundary";
 import Screen from "../ui/Screen";
 
-export default function RunDetailScreen({ route }) {
+export default function RunDetailScreen({ navigation, route }) {
 	const runQuery = useRunQuery(route.params.runId);
 	const run = runQuery.data;
 
 	if (!run) {
 		return (
 			<Screen title="Team run">
-				<QueryBoundary query={runQuery} skeleton={<RunDetailSkeleton />} />
+				{runQuery.error?.code === "not_found" ? (
+					<EmptyStateView
+						illustration="locked"
+						title="Only its team can see this run"
+						message="Ask whoever sent the link for the team's code."
+						actionLabel="Join with a code"
+						onAction={() => navigation.replace("JoinTeam")}
+					/>
+				) : (
+					<QueryBoundary query={runQuery} skeleton={<RunDetailSkeleton />} />
+				)}
 			</Screen>
 		);
 	}

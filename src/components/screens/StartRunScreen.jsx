@@ -1,7 +1,7 @@
 import { useRestaurantQuery } from "../../hooks/useRestaurants";
 import { useTeamsQuery } from "../../hooks/useTeams";
-import ScreenSkeleton from "../team/ScreenSkeleton";
-import StartRunForm from "../team/StartRunForm";
+import StartRunForm from "../startRun/StartRunForm";
+import FormSkeleton from "../ui/FormSkeleton";
 import QueryBoundary from "../ui/QueryBoundary";
 import Screen from "../ui/Screen";
 
@@ -38,8 +38,8 @@ function RestaurantLoader({ restaurantId, children }) {
 /** Renders the loading or error state of `query`. */
 function PendingScreen({ query }) {
 	return (
-		<Screen title="Start a run" isScrollable={false}>
-			<QueryBoundary query={query} skeleton={<ScreenSkeleton />}>
+		<Screen title="Start a run">
+			<QueryBoundary query={query} skeleton={<FormSkeleton />}>
 				{() => null}
 			</QueryBoundary>
 		</Screen>

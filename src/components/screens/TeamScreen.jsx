@@ -1,29 +1,36 @@
 import { useState } from "react";
 
+import { useIsOffline } from "../../hooks/useIsOffline";
 import { useTeamQuery } from "../../hooks/useTeams";
+import StatusGlow from "../order/StatusGlow";
+import InvitePanel from "../team/InvitePanel";
 import LeaveTeamDialog from "../team/LeaveTeamDialog";
-import ScreenSkeleton from "../team/ScreenSkeleton";
+import TeamHeading from "../team/TeamHeading";
 import TeamOverview from "../team/TeamOverview";
+import TeamSkeleton from "../team/TeamSkeleton";
 import Button from "../ui/Button";
 import EmptyStateView from "../ui/EmptyStateView";
+import IconButton from "../ui/IconButton";
+import Illustration from "../ui/Illustration";
 import QueryBoundary from "../ui/QueryBoundary";
 import Screen from "../ui/Screen";
 
 export default function TeamScreen({ navigation, route }) {
 	const { teamId } = route.params;
 	const teamQuery = useTeamQuery(teamId);
+	const isOffline = useIsOffline();
 	const [isLeaveDialogVisible, setIsLeaveDialogVisible] = useState(false);
 	const team = teamQuery.data;
 	// The cached team outlives the membership, so this error takes precedence over it.
 	const isNotFound = teamQuery.error?.code === "not_found";
 	const isMember = Boolean(team) && !isNotFound;
+	const hasColleagues = isMember && team.memberCount > 1;
 
 	const leaveButton = (
-		<Button
-			variant="dangerText"
-			size="small"
+		<IconButton
+			icon="exit-outline"
 			label="Leave"
-			requiresConnection
+			disabled={isOffline}
 			onPress={() => setIsLeaveDialogVisible(true)}
 		/>
 	);
@@ -37,25 +44,33 @@ export default function TeamScreen({ navigation, route }) {
 	);
 
 	return (
-		<Screen
-			title="Team"
-			isScrollable={false}
-			headerAction={isMember && leaveButton}
-			footer={isMember && startRunButton}
-		>
-			{isNotFound ? (
-				<EmptyStateView
-					illustration="locked"
-					title={team ? `You're no longer in ${team.name}` : "You're not in this team"}
-					message="To join, ask someone in the team for its code."
-					actionLabel="See your teams"
-					onAction={() => navigation.popTo("CustomerTabs", { screen: "Teams" })}
-				/>
-			) : (
-				<QueryBoundary query={teamQuery} skeleton={<ScreenSkeleton />}>
-					{() => <TeamOverview key={teamId} team={team} />}
-				</QueryBoundary>
-			)}
+		<>
+			<Screen
+				isScrollable={!hasColleagues}
+				background={isMember && <StatusGlow tone="info" />}
+				headerAction={isMember && leaveButton}
+				footer={hasColleagues && startRunButton}
+			>
+				{isNotFound ? (
+					<EmptyStateView
+						illustration="locked"
+						title={team ? `You're no longer in ${team.name}` : "You're not in this team"}
+						message="To join, ask someone in the team for its code."
+						actionLabel="See your teams"
+						onAction={() => navigation.popTo("CustomerTabs", { screen: "Teams" })}
+					/>
+				) : (
+					<QueryBoundary query={teamQuery} skeleton={<TeamSkeleton />}>
+						{() =>
+							hasColleagues ? (
+								<TeamOverview key={teamId} team={team} />
+							) : (
+								<SingleMemberView team={team} />
+							)
+						}
+					</QueryBoundary>
+				)}
+			</Screen>
 			{/* Stays mounted after `not_found`, which can arrive before the request to leave resolves. */}
 			{team && (
 				<LeaveTeamDialog
@@ -64,6 +79,19 @@ export default function TeamScreen({ navigation, route }) {
 					onClose={() => setIsLeaveDialogVisible(false)}
 				/>
 			)}
-		</Screen>
+		</>
+	);
+}
+
+function SingleMemberView({ team }) {
+	return (
+		<>
+			<TeamHeading
+				image={<Illustration name="party-popper" size={72} />}
+				title={team.name}
+				subtitle="It's just you so far. Share the code to bring your colleagues in."
+			/>
+			<InvitePanel team={team} />
+		</>
 	);
 }

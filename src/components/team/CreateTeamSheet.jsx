@@ -27,7 +27,7 @@ export default function CreateTeamSheet({ isVisible, onCreated, onClose }) {
 	}
 
 	const submitForm = handleSubmit(({ name }) => {
-		// The return key stays enabled during the request, and a repeat would create a second team.
+		// The return key stays enabled during the request.
 		if (!createMutation.isPending) {
 			createMutation.mutate(name.trim(), { onSuccess: handleSuccess });
 		}

@@ -2,9 +2,8 @@ import { useNavigation } from "@react-navigation/native";
 
 import { useAccountQuery } from "../../hooks/useAccount";
 import { useRemoveTeamMemberMutation } from "../../hooks/useTeams";
-import { showToast } from "../../stores/useToastStore";
 import { getLeaveTeamMessage } from "../../utils/teamMessages";
-import ConfirmDialog from "../modals/ConfirmDialog";
+import MutationDialog from "../modals/MutationDialog";
 
 /**
  * Leaves `team` after a confirmation, and then closes the screen.
@@ -19,29 +18,19 @@ export default function LeaveTeamDialog({ team, isVisible, onClose }) {
 	const { data: account } = useAccountQuery();
 	const removeMutation = useRemoveTeamMemberMutation(team.id);
 
-	function closeDialog() {
-		onClose();
-		removeMutation.reset();
-	}
-
-	function handleSuccess() {
-		closeDialog();
-		navigation.goBack();
-		showToast({ title: `You left ${team.name}` });
-	}
-
 	return (
-		<ConfirmDialog
+		<MutationDialog
 			isVisible={isVisible}
 			isDestructive
 			title={`Leave ${team.name}?`}
 			message={getLeaveTeamMessage(team)}
 			confirmLabel="Leave team"
 			cancelLabel="Stay"
-			isLoading={removeMutation.isPending}
-			error={removeMutation.error}
-			onConfirm={() => removeMutation.mutate(account.id, { onSuccess: handleSuccess })}
-			onCancel={closeDialog}
+			mutation={removeMutation}
+			variables={account.id}
+			successTitle={`You left ${team.name}`}
+			onClose={onClose}
+			onSuccess={() => navigation.goBack()}
 		/>
 	);
 }

@@ -5,7 +5,7 @@ import ConfirmDialog from "../modals/ConfirmDialog";
 import Button from "../ui/Button";
 
 /**
- * Render it inside the sheet: iOS presents a second modal only if it is a descendant of the first.
+ * It holds its own dialog, because iOS presents a modal over a sheet only if it is a descendant of it.
  *
  * @param {{team: import("../../services/api/schema").TeamResponse}} props
  */
@@ -32,7 +32,7 @@ export default function RotateInviteCodeAction({ team }) {
 				isVisible={isDialogVisible}
 				isDestructive
 				title="Replace the invite code?"
-				message="The code and links you've shared will stop working. Everyone in the team stays in it."
+				message="The code and links you've shared will stop working. Nobody is removed."
 				confirmLabel="Replace code"
 				cancelLabel="Keep this code"
 				isLoading={rotateMutation.isPending}

@@ -1,17 +1,17 @@
 import { StyleSheet, View } from "react-native";
 
-import { useActiveRunsQuery } from "../../hooks/useRuns";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
 import RunCard from "../run/RunCard";
 import SectionHeader from "../ui/SectionHeader";
+import StartRunCard from "./StartRunCard";
 
-/** The active runs of all the user's teams, above the heading of the team list. */
-export default function TeamListHeader() {
+/** @param {{activeRuns?: import("../../services/api/schema").RunSummary[]}} props */
+export default function TeamListHeader({ activeRuns = [] }) {
 	const styles = useThemedStyles(createStyleSheet);
-	const { data: activeRuns = [] } = useActiveRunsQuery();
 
 	return (
 		<View style={styles.header}>
+			<StartRunCard />
 			{activeRuns.length > 0 && <SectionHeader title="Happening now" />}
 			{activeRuns.map((run) => (
 				<RunCard key={run.id} run={run} />

@@ -1,77 +1,110 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { useTeamRunsQuery } from "../../hooks/useRuns";
+import { useTeamMembersQuery } from "../../hooks/useTeams";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
+import { isRunFinished } from "../../utils/runSummary";
 import { formatTeamSize } from "../../utils/teamMessages";
-import AppText from "../ui/AppText";
-import Avatar from "../ui/Avatar";
-import Button from "../ui/Button";
+import PushPermissionCard from "../order/PushPermissionCard";
+import PastRunCard from "../run/PastRunCard";
+import RunCard from "../run/RunCard";
+import CardListSkeleton from "../ui/CardListSkeleton";
+import EmptyStateView from "../ui/EmptyStateView";
+import PagedList from "../ui/PagedList";
 import SegmentedControl from "../ui/SegmentedControl";
-import InviteSheet from "./InviteSheet";
-import TeamMemberList from "./TeamMemberList";
-import TeamRunList from "./TeamRunList";
+import InviteButton from "./InviteButton";
+import MemberAvatars from "./MemberAvatars";
+import RemoveMemberDialog from "./RemoveMemberDialog";
+import TeamHeading from "./TeamHeading";
+import TeamMemberCard from "./TeamMemberCard";
 
 const SECTIONS = [
 	{ value: "runs", label: "Runs" },
 	{ value: "members", label: "Members" },
 ];
 
-/** @param {{team: import("../../services/api/schema").TeamResponse}} props */
+/**
+ * The runs or the members of team. They share one list, so that its header stays mounted.
+ *
+ * @param {{team: import("../../services/api/schema").TeamResponse}} props
+ */
 export default function TeamOverview({ team }) {
 	const styles = useThemedStyles(createStyleSheet);
+	const runsQuery = useTeamRunsQuery(team.id);
+	const membersQuery = useTeamMembersQuery(team.id);
 	const [section, setSection] = useState("runs");
-	const [isInviteSheetVisible, setIsInviteSheetVisible] = useState(false);
-	const openInviteSheet = () => setIsInviteSheetVisible(true);
+	// The member is kept after the dialog closes, so that the name stays during the exit animation.
+	const [removal, setRemoval] = useState(null);
+
+	const listPropsBySection = {
+		runs: {
+			query: runsQuery,
+			renderItem: ({ item: run }) =>
+				isRunFinished(run) ? <PastRunCard run={run} /> : <RunCard run={run} />,
+			emptyState: (
+				<EmptyStateView
+					illustration="running-shoe"
+					title="No runs yet"
+					message="Start one, and the team can add their orders."
+				/>
+			),
+		},
+		members: {
+			query: membersQuery,
+			keyExtractor: (member) => member.userId,
+			renderItem: ({ item: member }) => (
+				<TeamMemberCard
+					member={member}
+					isRemovable={team.isOwner && !member.isOwner}
+					onRemove={() => setRemoval({ member, isVisible: true })}
+				/>
+			),
+		},
+	};
+
+	const header = (
+		<View style={styles.header}>
+			<TeamHeading
+				image={<MemberAvatars team={team} size={56} />}
+				title={team.name}
+				subtitle={formatTeamSize(team)}
+			/>
+			<InviteButton team={team} trailingLabel={team.inviteCode} />
+			<PushPermissionCard
+				title="Never miss a run"
+				message="We'll tell you when a teammate heads out."
+				refusedMessage="You won't hear when a teammate heads out."
+			/>
+			<SegmentedControl
+				label="Team sections"
+				options={SECTIONS}
+				value={section}
+				onChange={setSection}
+			/>
+		</View>
+	);
 
 	return (
 		<>
-			<View style={styles.header}>
-				<View style={styles.summary}>
-					<Avatar name={team.name} size={56} />
-					<View style={styles.texts}>
-						<AppText role="heading" variant="heading" numberOfLines={2}>
-							{team.name}
-						</AppText>
-						<AppText color="textSecondary">{formatTeamSize(team)}</AppText>
-					</View>
-				</View>
-				<View style={styles.controls}>
-					<SegmentedControl
-						label="Team sections"
-						options={SECTIONS}
-						value={section}
-						onChange={setSection}
-						style={styles.sections}
-					/>
-					<Button
-						variant="secondary"
-						size="small"
-						icon="person-add"
-						label="Invite"
-						onPress={openInviteSheet}
-					/>
-				</View>
-			</View>
-			{section === "runs" ? (
-				<TeamRunList team={team} onInvite={openInviteSheet} />
-			) : (
-				<TeamMemberList team={team} />
-			)}
-			<InviteSheet
-				team={team}
-				isVisible={isInviteSheetVisible}
-				onClose={() => setIsInviteSheetVisible(false)}
+			<PagedList
+				ListHeaderComponent={header}
+				skeleton={<CardListSkeleton cardHeight={72} />}
+				{...listPropsBySection[section]}
 			/>
+			{removal && (
+				<RemoveMemberDialog
+					teamId={team.id}
+					{...removal}
+					onClose={() => setRemoval({ ...removal, isVisible: false })}
+				/>
+			)}
 		</>
 	);
 }
 
 function createStyleSheet({ spacing }) {
 	return StyleSheet.create({
-		header: { gap: spacing.lg, paddingHorizontal: spacing.page, paddingVertical: spacing.xs },
-		summary: { flexDirection: "row", alignItems: "center", gap: spacing.md },
-		texts: { flex: 1 },
-		controls: { flexDirection: "row", gap: spacing.sm },
-		sections: { flex: 1 },
+		header: { gap: spacing.md },
 	});
 }

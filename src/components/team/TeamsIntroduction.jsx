@@ -4,17 +4,17 @@ const STEPS = [
 	{
 		illustration: "bell",
 		title: "Heading out? Start a run",
-		subtitle: "Your team hears where you're going and how long they have to join.",
+		subtitle: "Your team hears where you're going.",
 	},
 	{
 		illustration: "credit-card",
 		title: "Everyone pays for their own",
-		subtitle: "They order in the app, so nobody owes anybody.",
+		subtitle: "Nobody splits a bill.",
 	},
 	{
 		illustration: "shopping-bags",
 		title: "One code collects it all",
-		subtitle: "Bring back the bags and earn points towards free food.",
+		subtitle: "Bring it back and earn points.",
 	},
 ];
 
@@ -23,7 +23,7 @@ export default function TeamsIntroduction() {
 	return (
 		<FeatureIntroduction
 			title="One walks, everyone eats"
-			message="Team up with the people you work with."
+			message="Team up with your colleagues."
 			illustration="running-shoe"
 			steps={STEPS}
 		/>

@@ -31,6 +31,15 @@ export function createTeam(apiClient, team) {
 /**
  * @param {ApiClient} apiClient
  * @param {string} inviteCode
+ * @returns {Promise<Schema.TeamPreview>}
+ */
+export function previewTeam(apiClient, inviteCode) {
+	return apiClient.POST("/teams/preview", { body: { inviteCode } });
+}
+
+/**
+ * @param {ApiClient} apiClient
+ * @param {string} inviteCode
  * @returns {Promise<Schema.TeamResponse>}
  */
 export function joinTeam(apiClient, inviteCode) {

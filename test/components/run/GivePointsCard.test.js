@@ -11,7 +11,7 @@ function renderWithBalance(pointsBalance) {
 
 test("giving the chosen amount replaces the form with a confirmation", async () => {
 	const { user } = await renderWithBalance(20);
-	await user.press(await screen.findByText("5"));
+	await user.press(await screen.findByRole("radio", { name: "5 points" }));
 
 	await user.press(await findButton("Give 5 points"));
 
@@ -23,7 +23,7 @@ test("the amounts are limited to the balance", async () => {
 	await renderWithBalance(2);
 
 	expect(await findButton("Give 2 points")).toBeEnabled();
-	expect(screen.queryByText("3")).toBeNull();
+	expect(screen.getByRole("radio", { name: "3 points" })).toBeDisabled();
 });
 
 test("a balance of 0 shows how to earn points", async () => {

@@ -20,6 +20,11 @@ const buildOwnRun = (overrides) =>
 const findHeading = (name) => screen.findByRole("heading", { name });
 const readStorageKeys = async () => (await AsyncStorage.getAllKeys()).join();
 
+function fillRunCart(run) {
+	useCartStore.getState().attachRun(run);
+	useCartStore.getState().addLine(run.restaurant, RAMEN_LINE);
+}
+
 test("acceptance check 6: once the run is sent, a member sees a hold of only their own total", async () => {
 	const run = buildRun({ participants: [PRIYA, BEN], hasOrdered: true });
 	run.myOrder = buildOrder({ runId: run.id });
@@ -74,6 +79,46 @@ test("Send order asks first while a colleague is choosing", async () => {
 
 	expect(await findHeading("Jon is still choosing")).toBeOnTheScreen();
 	expect(api.getRequests(SEND_ROUTE)).toHaveLength(0);
+});
+
+test("Send order asks first while the runner's own cart is unpaid", async () => {
+	const run = buildOwnRun();
+	fillRunCart(run);
+	const { api, user } = await renderRunDetail(run);
+
+	await user.press(await findButton("Send order"));
+
+	expect(await findHeading("Your own food is still in your cart")).toBeOnTheScreen();
+	expect(api.getRequests(SEND_ROUTE)).toHaveLength(0);
+});
+
+test("a runner without an order is offered notifications", async () => {
+	const run = buildOwnRun({ state: "sent" });
+
+	await renderApp({
+		state: { runs: [run] },
+		route: buildRunRoute(run),
+		pushPermission: "undetermined",
+	});
+
+	expect(await findButton("Turn on notifications")).toBeOnTheScreen();
+});
+
+test("a link to another team's run leads to JoinTeam", async () => {
+	const { user } = await renderApp({ route: buildRunRoute(buildRun()) });
+
+	await user.press(await findButton("Join with a code"));
+
+	await expectRoute("JoinTeam");
+});
+
+test("Start another run passes the cancelled run's team to StartRun", async () => {
+	const run = buildOwnRun({ state: "cancelled" });
+	const { user } = await renderRunDetail(run);
+
+	await user.press(await findButton("Start another run"));
+
+	await expectRoute("StartRun", { teamId: run.teamId });
 });
 
 test("a failed Send order is reported", async () => {
@@ -139,8 +184,7 @@ test("the runner's order that continued alone opens OrderStatus", async () => {
 
 test("Order on my own detaches the closed run and keeps the cart's lines", async () => {
 	const run = buildRun({ state: "sent" });
-	useCartStore.getState().attachRun(run);
-	useCartStore.getState().addLine(run.restaurant, RAMEN_LINE);
+	fillRunCart(run);
 	const { user } = await renderRunDetail(run, { restaurants: [run.restaurant] });
 
 	await user.press(await findButton("Order on my own"));
@@ -190,11 +234,20 @@ test("a finished run is removed from the device", async () => {
 });
 
 test("a runner who is offline past the cutoff gets the pickup code", async () => {
-	const { api } = await renderRunDetail(
-		buildOwnRun({ cutoffAt: buildTimestamp(-1), runnerPoints: 14 }),
-	);
+	const { api } = await renderRunDetail(buildOwnRun({ cutoffAt: buildTimestamp(-1) }));
 
 	enableAirplaneMode(api);
 
 	expect(await screen.findByTestId("pickup-code")).toHaveTextContent("4827");
+});
+
+test("a runner who is offline past the cutoff sees the drop-off note once", async () => {
+	const { api } = await renderRunDetail(
+		buildOwnRun({ cutoffAt: buildTimestamp(-1), dropOffNote: "Lobby" }),
+	);
+
+	enableAirplaneMode(api);
+
+	await screen.findByTestId("pickup-code");
+	expect(screen.getAllByText("Lobby")).toHaveLength(1);
 });

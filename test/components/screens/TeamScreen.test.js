@@ -11,10 +11,11 @@ jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn(async () => true) }
 const REMOVE_ROUTE = "DELETE /teams/{team_id}/members/{user_id}";
 const TEAM = buildTeam();
 
-function renderTeam({ team = TEAM, ...state } = {}) {
+function renderTeam({ team = TEAM, pushPermission, ...state } = {}) {
 	return renderApp({
 		state: { teams: [team], teamMembers: [buildTeamMember()], ...state },
 		route: { name: "Team", params: { teamId: team.id } },
+		pushPermission,
 	});
 }
 
@@ -26,7 +27,7 @@ async function renderMembers(state) {
 
 async function renderInviteSheet(state) {
 	const app = await renderTeam(state);
-	await app.user.press(await findButton("Invite"));
+	await app.user.press(await findButton("Invite to Design team"));
 	return app;
 }
 
@@ -34,6 +35,18 @@ test("Team lists its finished runs", async () => {
 	await renderTeam({ runs: [buildRun({ teamId: TEAM.id, state: "collected" })] });
 
 	expect(await screen.findByText(/Kumo Noodle Bar/)).toBeOnTheScreen();
+});
+
+test("Team shows the invite code at once to its only member", async () => {
+	await renderTeam({ team: buildTeam({ memberCount: 1 }) });
+
+	expect(await screen.findByLabelText("Invite code D E S K 2 4")).toBeOnTheScreen();
+});
+
+test("Team offers notifications to a member who has not been asked", async () => {
+	await renderTeam({ pushPermission: "undetermined" });
+
+	expect(await findButton("Turn on notifications")).toBeOnTheScreen();
 });
 
 test("Start a run passes the team to StartRun", async () => {
@@ -69,8 +82,10 @@ test("Get a new code shows the new code after a confirmation", async () => {
 	await user.press(await findButton("Get a new code"));
 	await user.press(await findButton("Replace code"));
 
-	await waitFor(() => expect(screen.queryByText("DESK24")).not.toBeOnTheScreen());
-	expect(screen.getByText(api.state.teams[0].inviteCode)).toBeOnTheScreen();
+	await waitFor(() => expect(screen.queryAllByText("DESK24")).toEqual([]));
+	expect(screen.getByLabelText(/^Invite code/)).toHaveTextContent(
+		`Invite code${api.state.teams[0].inviteCode}`,
+	);
 });
 
 test("Get a new code is absent for a member who is not the owner", async () => {

@@ -1,4 +1,5 @@
-import { act, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { RefreshControl } from "react-native";
 
 import { buildRun } from "../../factories/runs";
 import { buildTeam } from "../../factories/teams";
@@ -45,6 +46,7 @@ test("Create team sends the name with a proposed code, and opens the team", asyn
 
 	await expectRoute("Team");
 	expect(api.getRequests("POST /teams")[0].body).toEqual({
+		id: expect.any(String),
 		name: "Sales",
 		inviteCode: expect.stringMatching(/^\w{6}$/),
 	});
@@ -66,4 +68,43 @@ test("Create team keeps the name after a failure", async () => {
 
 	expect(await screen.findByText(/Something went wrong/)).toBeOnTheScreen();
 	expect(screen.getByLabelText("Team name")).toHaveDisplayValue("Sales");
+});
+
+test.each([
+	{ secondName: "Sales", expectedIdCount: 1 },
+	{ secondName: "Support", expectedIdCount: 2 },
+])(
+	"Create team sends $expectedIdCount distinct ids if Sales fails and $secondName follows",
+	async ({ secondName, expectedIdCount }) => {
+		const { api, user } = await renderTeams();
+		const restoreRoute = api.failRoute("POST /teams");
+		await submitTeamName(user, "Sales");
+		await screen.findByText(/Something went wrong/);
+		restoreRoute();
+		await user.paste(screen.getByLabelText("Team name"), secondName);
+
+		await user.press(await findButton("Create"));
+
+		await expectRoute("Team");
+		const teamIds = api.getRequests("POST /teams").map(({ body }) => body.id);
+		expect(new Set(teamIds).size).toBe(expectedIdCount);
+	},
+);
+
+test("Invite on a team's card shows its code", async () => {
+	const { user } = await renderTeams({ teams: [buildTeam()] });
+
+	await user.press(await findButton("Invite to Design team"));
+
+	expect(await screen.findByText("DESK24")).toBeOnTheScreen();
+});
+
+test("pull to refresh shows a new run", async () => {
+	const { api } = await renderTeams({ teams: [buildTeam()] });
+	await screen.findByText("Design team");
+	api.state.runs = [buildRun()];
+
+	fireEvent(screen.UNSAFE_getAllByType(RefreshControl).at(-1), "refresh");
+
+	expect(await screen.findByText("Happening now")).toBeOnTheScreen();
 });

@@ -7,6 +7,7 @@ export const createState = () => ({ teams: [], teamMembers: [] });
 export const routes = {
 	"GET /teams": ({ state }) => createList(state.teams),
 	"POST /teams": ({ state, body }) => addTeam(state, { ...body, memberCount: 1 }),
+	"POST /teams/preview": () => ({ name: "Design team", memberCount: 4 }),
 	"POST /teams/join": ({ state, body }) => addTeam(state, { ...body, isOwner: false }),
 	"GET /teams/{team_id}": ({ state, params }) => getRecordById(state.teams, params.team_id),
 	"POST /teams/{team_id}/invite-code": ({ state, params, body }) =>

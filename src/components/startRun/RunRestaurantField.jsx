@@ -4,8 +4,7 @@ import { useController } from "react-hook-form";
 import { useNow } from "../../hooks/useNow";
 import { getOpeningStatus } from "../../utils/openingStatus";
 import RestaurantPicker from "../discovery/RestaurantPicker";
-import RestaurantThumbnail from "../order/RestaurantThumbnail";
-import AppText from "../ui/AppText";
+import RestaurantCoverCard from "../order/RestaurantCoverCard";
 import FieldError from "../ui/FieldError";
 import ListCard from "../ui/ListCard";
 import ListRow from "../ui/ListRow";
@@ -26,28 +25,23 @@ export default function RunRestaurantField({ control }) {
 
 	return (
 		<>
-			<ListCard isHighlighted={!restaurant}>
-				{restaurant ? (
-					<ListRow
-						leading={<RestaurantThumbnail restaurant={restaurant} />}
-						title={restaurant.name}
-						subtitle={getOpeningStatus(restaurant, now).label}
-						trailing={
-							<AppText variant="bodyStrong" color="accent">
-								Change
-							</AppText>
-						}
-						onPress={openPicker}
-					/>
-				) : (
+			{restaurant ? (
+				<RestaurantCoverCard
+					restaurant={restaurant}
+					title={restaurant.name}
+					subtitle={`${getOpeningStatus(restaurant, now).label} · Change place`}
+					onPress={openPicker}
+				/>
+			) : (
+				<ListCard isHighlighted>
 					<ListRow
 						leading={<Thumbnail name="restaurant" illustration="convenience-store" />}
 						title="Choose a place"
 						subtitle="See what's open nearby"
 						onPress={openPicker}
 					/>
-				)}
-			</ListCard>
+				</ListCard>
+			)}
 			<FieldError message={fieldState.error?.message} />
 			<RestaurantPicker
 				isVisible={isPickerVisible}

@@ -8,7 +8,7 @@ import { useStartRunMutation } from "../../hooks/useRuns";
 import { playSuccessHaptic } from "../../utils/haptics";
 import { RUN_POINTS_MESSAGE } from "../../utils/pointsMessages";
 import { DEFAULT_CUTOFF_MINUTES, describeStartRunError } from "../../utils/runCutoff";
-import ConfirmDialog from "../modals/ConfirmDialog";
+import DiscardDialog from "../modals/DiscardDialog";
 import AppText from "../ui/AppText";
 import Banner from "../ui/Banner";
 import Button from "../ui/Button";
@@ -70,7 +70,7 @@ export default function StartRunForm({ teams, initialTeamId, initialRestaurant }
 				/>
 			) : (
 				<AppText variant="caption" color="textSecondary" align="center">
-					{"We'll tell the team. Everyone pays for their own."}
+					{"We'll tell the team straight away."}
 				</AppText>
 			)}
 			<Button
@@ -88,7 +88,7 @@ export default function StartRunForm({ teams, initialTeamId, initialRestaurant }
 			<RunRestaurantField control={control} />
 			<SectionHeader title="Who's it for?" />
 			<RunTeamField control={control} teams={teams} />
-			<SectionHeader title="Cutoff" caption="How long they have to order" />
+			<SectionHeader title="How long to order?" />
 			<RunCutoffField control={control} timeZone={restaurant?.timeZone} />
 			<FormTextField
 				control={control}
@@ -101,12 +101,9 @@ export default function StartRunForm({ teams, initialTeamId, initialRestaurant }
 				hasCounter
 			/>
 			<Banner tone="accent" icon="sparkles" message={RUN_POINTS_MESSAGE} />
-			<ConfirmDialog
-				isDestructive
+			<DiscardDialog
 				title="Discard this run?"
 				message="It hasn't started, and your drop-off note won't be kept."
-				confirmLabel="Discard"
-				cancelLabel="Keep editing"
 				{...dialogProps}
 			/>
 		</Screen>

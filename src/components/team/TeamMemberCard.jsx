@@ -5,6 +5,7 @@ import { useIsOffline } from "../../hooks/useIsOffline";
 import Avatar from "../ui/Avatar";
 import Badge from "../ui/Badge";
 import IconButton from "../ui/IconButton";
+import ListCard from "../ui/ListCard";
 import ListRow from "../ui/ListRow";
 
 /**
@@ -13,30 +14,32 @@ import ListRow from "../ui/ListRow";
  * @param {boolean} props.isRemovable
  * @param {() => void} props.onRemove
  */
-export default function TeamMemberRow({ member, isRemovable, onRemove }) {
+export default function TeamMemberCard({ member, isRemovable, onRemove }) {
 	const { data: account } = useAccountQuery();
 	const isOffline = useIsOffline();
 	const { userId, displayName, isOwner } = member;
 
 	return (
-		<ListRow
-			leading={<Avatar name={displayName} size={44} />}
-			title={displayName}
-			subtitle={userId === account.id ? "You" : undefined}
-			trailing={
-				<View>
-					{isOwner && <Badge tone="accent" icon="star" label="Owner" />}
-					{isRemovable && (
-						<IconButton
-							icon="person-remove-outline"
-							color="textSecondary"
-							label={`Remove ${displayName}`}
-							disabled={isOffline}
-							onPress={onRemove}
-						/>
-					)}
-				</View>
-			}
-		/>
+		<ListCard>
+			<ListRow
+				leading={<Avatar name={displayName} size={44} />}
+				title={displayName}
+				subtitle={userId === account.id ? "You" : undefined}
+				trailing={
+					<View>
+						{isOwner && <Badge tone="accent" icon="star" label="Owner" />}
+						{isRemovable && (
+							<IconButton
+								icon="person-remove-outline"
+								color="textSecondary"
+								label={`Remove ${displayName}`}
+								disabled={isOffline}
+								onPress={onRemove}
+							/>
+						)}
+					</View>
+				}
+			/>
+		</ListCard>
 	);
 }

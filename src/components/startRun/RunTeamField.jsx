@@ -2,13 +2,13 @@ import { useState } from "react";
 import { useController } from "react-hook-form";
 
 import { formatTeamSize } from "../../utils/teamMessages";
+import CreateTeamSheet from "../team/CreateTeamSheet";
+import InviteSheet from "../team/InviteSheet";
 import Banner from "../ui/Banner";
 import FieldError from "../ui/FieldError";
 import ListCard from "../ui/ListCard";
 import ListRow from "../ui/ListRow";
 import OptionRow from "../ui/OptionRow";
-import CreateTeamSheet from "./CreateTeamSheet";
-import InviteSheet from "./InviteSheet";
 
 /**
  * Edits the `teamId` field of StartRunForm.
