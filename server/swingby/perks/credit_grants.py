@@ -1,6 +1,7 @@
-from sqlmodel import col, insert, literal, select
+from sqlmodel import col, func, insert, literal, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from swingby.accounts.models import User
 from swingby.adapters.interfaces import PushMessage
 from swingby.companies.models import Company, CompanyMember
 from swingby.companies.service import lock_member_ids, publish_to_admins
@@ -13,7 +14,19 @@ from swingby.core.sql import build_any_condition
 from swingby.notifications.push import PushCategory, enqueue_push
 from swingby.perks.errors import DateInPastError
 from swingby.perks.models import CreditBalance, CreditGrant
-from swingby.perks.schemas import CreditGrantCreate, CreditGrantResponse
+from swingby.perks.schemas import CreditGrantCreate, CreditGrantFields, CreditGrantResponse
+
+MAX_RECIPIENT_NAMES = 3
+
+# Chosen by id, because choosing by name would read all of a grant's recipients.
+_RECIPIENT_NAMES = func.array(
+    select(User.display_name)
+    .join(CreditBalance, col(CreditBalance.user_id) == User.id)
+    .where(CreditBalance.credit_grant_id == CreditGrant.id, User.display_name != "")
+    .order_by(col(CreditBalance.user_id))
+    .limit(MAX_RECIPIENT_NAMES)
+    .scalar_subquery()
+)
 
 
 async def grant_credit(context: Context, company: Company, request: CreditGrantCreate) -> CreditGrant:
@@ -54,16 +67,29 @@ def _build_push(context: Context, company: Company, grant: CreditGrant) -> PushM
     return PushMessage(title, body, {"type": "credit_granted"}, collapse_id=f"credit_granted:{grant.id}")
 
 
+async def describe_credit_grant(session: AsyncSession, grant: CreditGrant) -> CreditGrantResponse:
+    statement = select(CreditGrant, _RECIPIENT_NAMES).where(CreditGrant.id == grant.id)
+    return _build_response(*(await session.exec(statement)).one())
+
+
 async def list_credit_grants(
     session: AsyncSession, company: Company, query: PageQuery
 ) -> Page[CreditGrantResponse]:
-    statement = select(CreditGrant).where(CreditGrant.company_id == company.id)
-    grants = await session.exec(
+    statement = select(CreditGrant, _RECIPIENT_NAMES).where(CreditGrant.company_id == company.id)
+    rows = await session.exec(
         paginate_newest_first(statement, query, col(CreditGrant.created_at), col(CreditGrant.id))
     )
     return build_page(
-        grants.all(),
+        [_build_response(*row) for row in rows],
         query,
         get_sort_key=lambda grant: (grant.created_at, grant.id),
-        build_item=CreditGrantResponse.model_validate,
+        build_item=lambda grant: grant,
+    )
+
+
+def _build_response(grant: CreditGrant, recipient_names: list[str]) -> CreditGrantResponse:
+    return CreditGrantResponse(
+        **CreditGrantFields.read_fields(grant),
+        recipient_count=grant.recipient_count,
+        recipient_names=sorted(recipient_names, key=str.casefold),
     )

@@ -1,3 +1,4 @@
+from collections import Counter
 from collections.abc import Sequence
 from uuid import UUID
 
@@ -8,14 +9,11 @@ from swingby.companies.models import Company, CompanyMember
 from swingby.companies.service import lock_member_ids, publish_to_admins, publish_to_members
 from swingby.core.context import Context
 from swingby.core.errors import NotFoundError
-from swingby.core.field_types import MAX_AMOUNT_CENTS
 from swingby.core.sql import build_any_condition
 from swingby.invitations.models import Invitation
+from swingby.perks.cost_estimates import calculate_max_monthly_cents
 from swingby.perks.models import MealPlan
-from swingby.perks.periods import count_max_periods_per_month
 from swingby.perks.schemas import (
-    CostEstimate,
-    CostEstimateQuery,
     MealPlanCreate,
     MealPlanFields,
     MealPlanResponse,
@@ -50,13 +48,13 @@ async def list_plan_restaurants(session: AsyncSession, *plans: MealPlan) -> list
     ]
 
 
-async def _count_invitations_by_plan(session: AsyncSession, company_id: UUID) -> dict[UUID | None, int]:
+async def _count_invitations_by_plan(session: AsyncSession, company_id: UUID) -> Counter[UUID | None]:
     statement = (
         select(Invitation.meal_plan_id, func.count())
         .where(Invitation.company_id == company_id)
         .group_by(col(Invitation.meal_plan_id))
     )
-    return dict((await session.exec(statement)).all())
+    return Counter(dict((await session.exec(statement)).all()))
 
 
 async def list_meal_plans(session: AsyncSession, company_id: UUID) -> list[MealPlanResponse]:
@@ -68,8 +66,8 @@ async def list_meal_plans(session: AsyncSession, company_id: UUID) -> list[MealP
             **MealPlanFields.read_fields(plan),
             restaurants=[restaurant for restaurant in restaurants if restaurant.id in plan.restaurant_ids],
             member_count=member_count,
-            invited_count=invited_counts.get(plan.id, 0),
-            max_monthly_cents=_calculate_max_monthly_cents(plan, member_count),
+            invited_count=invited_counts[plan.id],
+            max_monthly_cents=calculate_max_monthly_cents(plan, member_count + invited_counts[plan.id]),
         )
         for plan, member_count in rows
     ]
@@ -108,21 +106,3 @@ async def assign_meal_plan(session: AsyncSession, company: Company, request: Pla
     )
     await publish_to_admins(session, company.id, *member_ids)
     await session.commit()
-
-
-def _calculate_max_monthly_cents(plan: MealPlan | CostEstimateQuery, member_count: int) -> int:
-    return plan.amount_cents * count_max_periods_per_month(plan.period, plan.allowed_days) * member_count
-
-
-def estimate_cost(query: CostEstimateQuery) -> CostEstimate:
-    periods_per_month = count_max_periods_per_month(query.period, query.allowed_days)
-    suggested_amount_cents = None
-    if query.budget_cents is not None:
-        suggested_amount_cents = min(
-            query.budget_cents // (periods_per_month * query.member_count), MAX_AMOUNT_CENTS
-        )
-    return CostEstimate(
-        periods_per_month=periods_per_month,
-        max_monthly_cents=_calculate_max_monthly_cents(query, query.member_count),
-        suggested_amount_cents=suggested_amount_cents,
-    )

@@ -39,7 +39,10 @@ class CreditGrant(Table, table=True):
 
 class CreditBalance(Table, table=True):
     __tablename__ = "credit_balances"
-    __table_args__ = (CheckConstraint("remaining_cents >= 0", name="remaining_not_negative"),)
+    __table_args__ = (
+        CheckConstraint("remaining_cents >= 0", name="remaining_not_negative"),
+        Index(None, "credit_grant_id", "user_id"),
+    )
 
     # References the membership, so that leaving the company ends the credit.
     user_id: UUID = Field(foreign_key="company_members.user_id", ondelete="CASCADE", primary_key=True)

@@ -7,7 +7,7 @@ from swingby.accounts.authentication import CurrentUser
 from swingby.companies.access import AdministeredCompany
 from swingby.core.context import RequestContext
 from swingby.core.pagination import Page, PageParameters
-from swingby.perks import credit_grants, incentives, meal_plans, overview, schemas
+from swingby.perks import cost_estimates, credit_grants, incentives, meal_plans, overview, schemas
 
 router = APIRouter(tags=["perks"])
 
@@ -42,7 +42,7 @@ async def update_meal_plan(
 async def estimate_meal_plan_cost(
     company: AdministeredCompany, query: Annotated[schemas.CostEstimateQuery, Query()]
 ) -> schemas.CostEstimate:
-    return meal_plans.estimate_cost(query)
+    return cost_estimates.estimate_cost(query)
 
 
 @router.post("/companies/{company_id}/meal-plan-assignments", status_code=204)
@@ -63,9 +63,8 @@ async def list_credit_grants(
 async def grant_credit(
     context: RequestContext, company: AdministeredCompany, body: schemas.CreditGrantCreate
 ) -> schemas.CreditGrantResponse:
-    return schemas.CreditGrantResponse.model_validate(
-        await credit_grants.grant_credit(context, company, body)
-    )
+    grant = await credit_grants.grant_credit(context, company, body)
+    return await credit_grants.describe_credit_grant(context.session, grant)
 
 
 @router.get("/companies/{company_id}/incentives")

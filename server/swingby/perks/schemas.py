@@ -57,7 +57,7 @@ class MealPlanResponse(MealPlanFields):
     restaurants: list[RestaurantSummary]
     member_count: int
     invited_count: int = Field(description="Open invitations that carry this plan.")
-    max_monthly_cents: int
+    max_monthly_cents: int = Field(description="For the members and the invited people together.")
 
 
 class PlanAssignment(ApiModel):
@@ -99,6 +99,7 @@ class CreditGrantFields(ApiModel):
 
 class CreditGrantResponse(CreditGrantFields):
     recipient_count: int
+    recipient_names: list[str] = Field(description="Up to three recipients who are still members, sorted.")
 
 
 class IncentiveCreate(ApiModel):
