@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlmodel import col, update
+from sqlmodel import col, delete, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from swingby.menus.models import MenuItem
@@ -24,4 +24,13 @@ async def rename_category(session: AsyncSession, restaurant_id: UUID, request: C
             update(MenuItem)
             .where(col(MenuItem.restaurant_id) == restaurant_id, col(MenuItem.category) == request.name)
             .values(category=request.new_name)
+        )
+
+
+async def delete_category(session: AsyncSession, restaurant_id: UUID, name: str) -> None:
+    async with change_menu(session, restaurant_id):
+        await session.exec(
+            delete(MenuItem).where(
+                col(MenuItem.restaurant_id) == restaurant_id, col(MenuItem.category) == name
+            )
         )

@@ -5,6 +5,7 @@ from fastapi import APIRouter, UploadFile
 from swingby.core.context import RequestContext
 from swingby.menus import arrangement, service, stock
 from swingby.menus.schemas import (
+    CategoryDeletion,
     CategoryRename,
     MenuItemCreate,
     MenuItemResponse,
@@ -70,3 +71,11 @@ async def sort_menu(context: RequestContext, restaurant: OwnedRestaurant, body: 
 @router.post("/menu/category-renames", status_code=204)
 async def rename_category(context: RequestContext, restaurant: OwnedRestaurant, body: CategoryRename) -> None:
     await arrangement.rename_category(context.session, restaurant.id, body)
+
+
+@router.post("/menu/category-deletions", status_code=204)
+async def delete_category(
+    context: RequestContext, restaurant: OwnedRestaurant, body: CategoryDeletion
+) -> None:
+    """Delete every item of the category. An unknown name succeeds too, so that a retry does."""
+    await arrangement.delete_category(context.session, restaurant.id, body.name)

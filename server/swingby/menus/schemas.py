@@ -152,3 +152,7 @@ class MenuOrder(ApiModel):
 class CategoryRename(ApiModel):
     name: Name
     new_name: Name
+
+
+class CategoryDeletion(ApiModel):
+    name: Name

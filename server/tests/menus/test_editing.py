@@ -3,7 +3,17 @@ from io import BytesIO
 from PIL import Image
 
 from tests.support.responses import read_error, read_json
-from tests.support.restaurants import create_menu_item, get_menu, get_menu_item_path, get_merchant_path
+from tests.support.restaurants import (
+    create_menu_item,
+    create_restaurant,
+    get_menu,
+    get_menu_item_path,
+    get_merchant_path,
+)
+
+
+async def delete_category(owner, restaurant, name):
+    return await owner.post(get_merchant_path(restaurant, "/menu/category-deletions"), json={"name": name})
 
 
 async def test_sort_menu_puts_unlisted_items_last(owner, restaurant, menu_item):
@@ -24,6 +34,24 @@ async def test_rename_category_changes_only_its_items(owner, restaurant, menu_it
     )
 
     assert [item["category"] for item in await get_menu(owner, restaurant)] == ["Soups", "Drinks"]
+
+
+async def test_delete_category_removes_only_its_items(owner, restaurant, menu_item, sized_item):
+    drink = await create_menu_item(owner, restaurant, category="Drinks")
+
+    await delete_category(owner, restaurant, "Ramen")
+
+    assert await get_menu(owner, restaurant) == [drink]
+
+
+async def test_delete_category_leaves_the_same_category_of_another_restaurant(owner, restaurant, menu_item):
+    read_json(await delete_category(owner, await create_restaurant(owner), "Ramen"))
+
+    assert await get_menu(owner, restaurant) == [menu_item]
+
+
+async def test_delete_category_with_an_unknown_name_returns_204(owner, restaurant):
+    assert (await delete_category(owner, restaurant, "Desserts")).status_code == 204
 
 
 async def test_uploaded_photo_is_served(owner, menu_item):
