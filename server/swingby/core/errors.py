@@ -74,5 +74,5 @@ class ServerOverloadedError(ServiceUnavailableError):
     code = "server_overloaded"
 
     def __init__(self, max_request_count: int) -> None:
-        super().__init__(f"this process is already handling {max_request_count} requests")
+        super().__init__(f"this process is already handling {max_request_count} requests of this kind")
         self.headers["Retry-After"] = "1"
