@@ -2,11 +2,27 @@ import logging
 from collections.abc import Awaitable, Callable
 from uuid import UUID
 
+from cachetools import TTLCache
 from sqlmodel.sql.expression import SelectOfScalar
 
 from swingby.core.context import Context
 
+FAILURE_LOG_INTERVAL_SECONDS = 600
+MAX_TRACKED_FAILURES = 10_000
+
+_logged_failures: TTLCache[tuple[str, type], None] = TTLCache(
+    MAX_TRACKED_FAILURES, FAILURE_LOG_INTERVAL_SECONDS
+)
+
 logger = logging.getLogger(__name__)
+
+
+def log_job_failure(message: str, error: Exception) -> None:
+    """Log a failure once per FAILURE_LOG_INTERVAL_SECONDS, because a job repeats it on every tick."""
+    key = (message, type(error))
+    if key not in _logged_failures:
+        _logged_failures[key] = None
+        logger.error(message, exc_info=error)
 
 
 async def process_rows(
@@ -21,6 +37,6 @@ async def process_rows(
         try:
             await handler(context, row_id)
             await context.session.commit()
-        except Exception:
-            logger.exception("%s failed: row_id=%s", handler.__name__, row_id)
+        except Exception as error:
+            log_job_failure(f"{handler.__name__} failed: row_id={row_id}", error)
             await context.session.rollback()

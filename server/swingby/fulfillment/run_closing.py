@@ -1,6 +1,5 @@
 """The three ways in which an open run ends: its cutoff, Send order and Cancel run."""
 
-import logging
 from collections.abc import Sequence
 from uuid import UUID
 
@@ -11,7 +10,7 @@ from swingby.accounts.models import User
 from swingby.accounts.service import lock_users
 from swingby.core.context import Context
 from swingby.core.locking import lock_rows
-from swingby.core.row_processing import process_rows
+from swingby.core.row_processing import log_job_failure, process_rows
 from swingby.fulfillment.transitions import apply_cancellation
 from swingby.notifications.push import PushCategory, enqueue_push
 from swingby.orders.models import Order
@@ -28,8 +27,6 @@ from swingby.runs.schemas import RunCancellationCause, RunState
 
 DUE_RUN_BATCH_SIZE = 50
 
-logger = logging.getLogger(__name__)
-
 
 async def send_due_runs(context: Context) -> None:
     due_conditions = (IS_OPEN, col(Run.cutoff_at) <= context.now)
@@ -38,8 +35,8 @@ async def send_due_runs(context: Context) -> None:
         while runs := await lock_rows(context.session, statement, skip_locked=True):
             await _send_runs(context, runs)
             await context.session.commit()
-    except Exception:
-        logger.exception("batch of due runs failed; retrying with one transaction per run")
+    except Exception as error:
+        log_job_failure("batch of due runs failed; retrying with one transaction per run", error)
         await context.session.rollback()
         await process_rows(context, select(Run.id).where(*due_conditions), _send_run_if_open)
 

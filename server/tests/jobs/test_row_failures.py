@@ -87,6 +87,13 @@ async def test_failing_row_is_logged_with_its_id(unanswered_orders, caplog, run_
     assert f"row_id={unanswered_orders[0]['id']}" in caplog.text
 
 
+async def test_row_that_fails_on_every_tick_is_logged_once(unanswered_orders, caplog, run_with_failing_row):
+    for _ in range(3):
+        await run_with_failing_row("orders", "id", unanswered_orders[0]["id"])
+
+    assert len([record for record in caplog.records if record.exc_info]) == 1
+
+
 async def test_authorization_timeout_continues_after_a_failing_attempt(
     customer, menu_item, card_vault, clock, run_with_failing_row
 ):
