@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { useAppTheme } from "../../hooks/useAppTheme";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
 import AppText from "./AppText";
+import { getCountdownStyle } from "./getCountdownStyle";
 import Icon from "./Icon";
 
 /**
@@ -27,7 +28,7 @@ export default function Badge({ label, tone = "neutral", icon, style }) {
 				<AppText
 					variant="captionStrong"
 					numberOfLines={1}
-					style={[styles.label, /\d/.test(label) && styles.numericLabel, { color }]}
+					style={[styles.label, getCountdownStyle(label), { color }]}
 				>
 					{label}
 				</AppText>
@@ -50,7 +51,5 @@ function createStyleSheet({ radii, spacing }) {
 			borderRadius: radii.pill,
 		},
 		label: { flexShrink: 1, fontSize: 12 },
-		// Keeps a countdown's width constant. It also widens hyphens, so words don't get it.
-		numericLabel: { fontVariant: ["tabular-nums"] },
 	});
 }

@@ -5,6 +5,7 @@ import { useAppTheme } from "../../hooks/useAppTheme";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
 import AppPressable from "./AppPressable";
 import AppText from "./AppText";
+import { getCountdownStyle } from "./getCountdownStyle";
 import Icon from "./Icon";
 import { TONE_ICONS } from "./toneIcons";
 
@@ -38,7 +39,7 @@ export default function Banner({
 			<AppText
 				role={isAlert ? "alert" : undefined}
 				variant="captionStrong"
-				style={[styles.message, { color }]}
+				style={[styles.message, getCountdownStyle(message), { color }]}
 			>
 				{message}
 			</AppText>

@@ -54,7 +54,7 @@ function createStyleSheet({ spacing }) {
 			flexWrap: "wrap",
 			alignItems: "center",
 			justifyContent: "space-between",
-			columnGap: spacing.xs,
+			gap: spacing.xs,
 		},
 	});
 }

@@ -35,11 +35,13 @@ export default function WeekdayPicker({ label, selectedDays, onChange, errorMess
 				aria-label={name}
 				aria-checked={isSelected}
 				onPress={() => toggleDay(day)}
-				style={[styles.day, isSelected && styles.selectedDay]}
+				style={styles.touchTarget}
 			>
-				<AppText variant="bodyStrong" color={isSelected ? "onPrimary" : "textSecondary"}>
-					{name[0]}
-				</AppText>
+				<View style={[styles.day, isSelected && styles.selectedDay]}>
+					<AppText variant="bodyStrong" color={isSelected ? "onPrimary" : "textSecondary"}>
+						{name[0]}
+					</AppText>
+				</View>
 			</AppPressable>
 		);
 	}
@@ -59,11 +61,11 @@ function createStyleSheet({ colors, radii, sizes, spacing }) {
 	return StyleSheet.create({
 		field: { gap: spacing.sm },
 		row: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between" },
+		touchTarget: { width: sizes.touchTarget, height: sizes.touchTarget, padding: 2 },
 		day: {
+			flex: 1,
 			alignItems: "center",
 			justifyContent: "center",
-			width: sizes.touchTarget,
-			height: sizes.touchTarget,
 			borderWidth: 1,
 			borderColor: colors.border,
 			borderRadius: radii.pill,
