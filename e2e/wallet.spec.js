@@ -14,7 +14,7 @@ test("acceptance check 11: a deleted card leaves Wallet, and checkout asks for a
 	const page = await openApp(customer, { path: "/account" });
 	await page.getByRole("button", { name: "Wallet" }).click();
 
-	await page.getByRole("button", { name: "Delete Visa ···· 4242" }).click();
+	await page.getByRole("button", { name: "Delete, Visa ···· 4242" }).click();
 	await page.getByRole("button", { name: "Delete card" }).click();
 
 	await expect(page.getByText("No cards yet")).toBeVisible();
@@ -28,7 +28,7 @@ test("deleting the default card by swipe promotes no other card", async ({ api, 
 	await addCard(customer, { last4: "1881" });
 	const page = await openApp(customer, { path: "/wallet" });
 
-	await dragCardLeft(page, "Visa ···· 4242");
+	await dragCardLeft(page, "4242");
 	await page.mouse.up();
 	await page.getByRole("button", { name: "Delete card" }).click();
 
@@ -55,7 +55,7 @@ test("an added card's number reaches no request, log or storage", async ({
 	await typeCard(page, "5555555555554444");
 	await page.getByRole("button", { name: "Save card" }).click();
 
-	await expect(page.getByText("Mastercard ···· 4444")).toBeVisible();
+	await expect(page.getByText("•••• 4444", { exact: true })).toBeVisible();
 	const recordedText = JSON.stringify([
 		outputs,
 		server.getLog(),

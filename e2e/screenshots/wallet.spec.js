@@ -2,7 +2,7 @@ import { createCustomer } from "../setup/accounts";
 import { addCard, dragCardLeft } from "../setup/wallet";
 import { captureScreen } from "../support/captureScreen";
 import { expect, test } from "../support/fixtures";
-import { failRoute, holdRoute } from "../support/network";
+import { enableAirplaneMode, failRoute, holdRoute } from "../support/network";
 
 test("wallet", async ({ api, openApp }) => {
 	const customer = await createCustomer(api);
@@ -17,12 +17,20 @@ test("wallet", async ({ api, openApp }) => {
 	await expect(page.getByRole("alert")).toBeVisible();
 	await captureScreen(page, "wallet-save-failed");
 
-	await dragCardLeft(page, "Visa ···· 4242");
+	await dragCardLeft(page, "4242");
 	await captureScreen(page, "wallet-swipe");
 
 	await page.mouse.up();
 	await expect(page.getByRole("button", { name: "Delete card" })).toBeVisible();
 	await captureScreen(page, "wallet-delete");
+
+	await page.getByRole("button", { name: "Delete card" }).click();
+	await expect(page.getByText("You have no default card")).toBeVisible();
+	await captureScreen(page, "wallet-no-default");
+
+	await enableAirplaneMode(page);
+	await expect(page.getByRole("button", { name: "Add card" })).toBeDisabled();
+	await captureScreen(page, "wallet-offline");
 });
 
 test("wallet loading, failed and empty", async ({ api, openApp }) => {

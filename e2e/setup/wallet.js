@@ -25,9 +25,9 @@ export async function typeCard(page, number) {
 	await page.keyboard.type(`${number}${expiry}123`, { delay: 50 });
 }
 
-/** Drags the Wallet card `cardName` to the left. The swipe ends with `page.mouse.up()`. */
-export async function dragCardLeft(page, cardName) {
-	const cardText = page.getByText(cardName, { exact: true });
+/** Drags the Wallet card that ends in `last4` to the left. The swipe ends with `page.mouse.up()`. */
+export async function dragCardLeft(page, last4) {
+	const cardText = page.getByText(`•••• ${last4}`, { exact: true });
 	await cardText.hover();
 	const { x, y } = await cardText.boundingBox();
 	await page.mouse.down();

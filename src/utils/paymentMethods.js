@@ -1,8 +1,9 @@
 export const CARD_LABELS = { personal: "Personal", company: "Company" };
+export const CARD_LABEL_ICONS = { personal: "person-outline", company: "briefcase-outline" };
 
-/** Formats a saved card as "Visa ···· 4242". */
+/** Formats a saved card as "Visa ···· 4242". A no-break space keeps the dots with the digits. */
 export function formatCardName({ brand, last4 }) {
-	return `${brand} ···· ${last4}`;
+	return `${brand} ····\u00A0${last4}`;
 }
 
 /** Formats a saved card's label and expiry as "Personal · Expires 04/30". */
@@ -28,6 +29,18 @@ export function findCheckoutPaymentMethod(paymentMethods, selectedId) {
 	return paymentMethods
 		.filter((method) => !isCardExpired(method))
 		.find(({ id, isDefault }) => (selectedId ? id === selectedId : isDefault));
+}
+
+/** Summarizes a wallet in a few words. `paymentMethods` is undefined until it has loaded. */
+export function describeWallet(paymentMethods) {
+	if (!paymentMethods) {
+		return "Your cards";
+	}
+	const defaultMethod = findCheckoutPaymentMethod(paymentMethods);
+	if (defaultMethod) {
+		return formatCardName(defaultMethod);
+	}
+	return paymentMethods.length === 0 ? "Add a card" : "No default card";
 }
 
 /** Returns `paymentMethods` with `updatedMethod` in it, and with at most one default card. */

@@ -32,7 +32,7 @@ test.each([
 	[
 		"another card",
 		{ paymentMethod: buildPaymentMethod({ last4: "1881" }) },
-		"It had already gone through on Visa ···· 4242.",
+		"It had already gone through on Visa ····\u00A04242.",
 	],
 ])("getOrderDifferenceToast compares the order with %s", (_, overrides, expected) => {
 	const order = buildOrder({ pickupAt: SLOT_TIME, promisedAt: SLOT_TIME });

@@ -1,4 +1,5 @@
 import {
+	describeWallet,
 	findCheckoutPaymentMethod,
 	formatCardDetails,
 	getCardDeletionMessage,
@@ -59,4 +60,13 @@ test("findCheckoutPaymentMethod returns no card when the selected card has expir
 	const paymentMethods = [buildPaymentMethod(), expiredMethod];
 
 	expect(findCheckoutPaymentMethod(paymentMethods, expiredMethod.id)).toBeUndefined();
+});
+
+test.each([
+	["not loaded", undefined, "Your cards"],
+	["empty", [], "Add a card"],
+	["without a default", [buildPaymentMethod({ isDefault: false })], "No default card"],
+	["ready to pay", [buildPaymentMethod()], "Visa ····\u00A04242"],
+])("describeWallet summarizes a wallet that is %s", (_, paymentMethods, expected) => {
+	expect(describeWallet(paymentMethods)).toBe(expected);
 });

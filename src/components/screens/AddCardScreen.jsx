@@ -1,14 +1,13 @@
 import { useForm } from "react-hook-form";
-import { useWindowDimensions } from "react-native";
 
 import { useDiscardConfirmation } from "../../hooks/useDiscardConfirmation";
-import { useIsKeyboardVisible } from "../../hooks/useIsKeyboardVisible";
+import { useIsFormPreviewVisible } from "../../hooks/useIsFormPreviewVisible";
 import { useAddCard } from "../../hooks/useWallet";
 import { useCartStore } from "../../stores/useCartStore";
 import { parseCard } from "../../utils/cardInput";
 import { getErrorMessage } from "../../utils/getErrorMessage";
 import { playErrorHaptic, playImpactHaptic } from "../../utils/haptics";
-import ConfirmDialog from "../modals/ConfirmDialog";
+import DiscardDialog from "../modals/DiscardDialog";
 import Banner from "../ui/Banner";
 import Button from "../ui/Button";
 import Screen from "../ui/Screen";
@@ -16,8 +15,6 @@ import CardFields from "../wallet/CardFields";
 import CardPreview from "../wallet/CardPreview";
 
 const DEFAULT_VALUES = { number: "", expiry: "", cvc: "", label: "personal" };
-// A shorter window can't hold the preview, the fields and the keyboard together.
-const MIN_TALL_WINDOW_HEIGHT = 780;
 
 /** With the route param isForCheckout, the saved card also becomes the cart's card. */
 export default function AddCardScreen({ navigation, route }) {
@@ -29,8 +26,7 @@ export default function AddCardScreen({ navigation, route }) {
 	});
 	const { errors, isDirty, isSubmitting } = formState;
 	const { dialogProps, goBackWithoutConfirmation } = useDiscardConfirmation(isDirty);
-	const isKeyboardVisible = useIsKeyboardVisible();
-	const isTallWindow = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
+	const isPreviewVisible = useIsFormPreviewVisible();
 
 	async function saveCard(values) {
 		try {
@@ -64,19 +60,16 @@ export default function AddCardScreen({ navigation, route }) {
 
 	return (
 		<Screen title="Add a card" footer={footer}>
-			{(isTallWindow || !isKeyboardVisible) && <CardPreview control={control} />}
+			{isPreviewVisible && <CardPreview control={control} />}
 			<CardFields control={control} setFocus={setFocus} />
 			<Banner
 				tone="neutral"
 				icon="lock-closed"
-				message="Your card number is stored encrypted. Neither Swingby nor the restaurant can see it."
+				message="Your number is encrypted. Swingby and restaurants never see it."
 			/>
-			<ConfirmDialog
-				isDestructive
+			<DiscardDialog
 				title="Discard this card?"
 				message="The details you've typed won't be saved."
-				confirmLabel="Discard"
-				cancelLabel="Keep editing"
 				{...dialogProps}
 			/>
 		</Screen>

@@ -5,7 +5,7 @@ import Screen from "../ui/Screen";
 import Skeleton from "../ui/Skeleton";
 import SavedCardList from "../wallet/SavedCardList";
 
-const CARD_SKELETON_HEIGHT = 192;
+const CARD_SKELETON_HEIGHT = 210;
 
 export default function WalletScreen({ navigation }) {
 	const paymentMethodsQuery = usePaymentMethodsQuery();

@@ -47,6 +47,7 @@ export default function CardFields({ control, setFocus }) {
 				name="number"
 				label="Card number"
 				icon="card-outline"
+				placeholder="1234 1234 1234 1234"
 				inputMode="numeric"
 				autoComplete="cc-number"
 				formatText={formatCardNumber}

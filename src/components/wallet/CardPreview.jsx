@@ -1,13 +1,9 @@
 import { useWatch } from "react-hook-form";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
-import { useAppTheme } from "../../hooks/useAppTheme";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
 import { getCardType, padCardNumber } from "../../utils/cardInput";
-import { CARD_LABELS } from "../../utils/paymentMethods";
-import AppText from "../ui/AppText";
-import Icon from "../ui/Icon";
-import CardSurface from "./CardSurface";
+import CardFace from "./CardFace";
 
 /**
  * Draws the card form's values as a card. Hidden from screen readers, which read the fields.
@@ -16,44 +12,31 @@ import CardSurface from "./CardSurface";
  * @param {import("react-hook-form").Control} props.control
  */
 export default function CardPreview({ control }) {
-	const { gradients } = useAppTheme();
 	const styles = useThemedStyles(createStyleSheet);
 	const { number, expiry, label } = useWatch({ control });
 
 	return (
-		<CardSurface aria-hidden colors={gradients.hero} style={styles.card}>
-			<View style={styles.row}>
-				<Icon name="wifi" size={26} color="onPrimary" style={styles.contactlessIcon} />
-				<CardText variant="heading">{getCardType(number).niceType}</CardText>
-			</View>
-			<CardText variant="subheading" adjustsFontSizeToFit style={styles.number}>
-				{padCardNumber(number)}
-			</CardText>
-			<View style={styles.row}>
-				<CardText variant="overline">{CARD_LABELS[label]} card</CardText>
-				<CardText variant="bodyStrong">{expiry || "MM/YY"}</CardText>
-			</View>
-		</CardSurface>
+		<CardFace
+			aria-hidden
+			brand={getCardType(number).niceType || "New card"}
+			numberText={padCardNumber(number)}
+			expiryText={expiry || "MM/YY"}
+			label={label}
+			style={styles.card}
+		/>
 	);
-}
-
-function CardText(textProps) {
-	return <AppText color="onPrimary" allowFontScaling={false} numberOfLines={1} {...textProps} />;
 }
 
 function createStyleSheet({ radii, shadows, spacing }) {
 	return StyleSheet.create({
 		card: {
 			alignSelf: "center",
-			width: 312,
-			maxWidth: "100%",
-			height: 184,
+			width: "100%",
+			maxWidth: 400,
+			aspectRatio: 1.9,
 			marginBottom: spacing.sm,
 			borderRadius: radii.card,
 			boxShadow: shadows.floating,
 		},
-		row: { flexDirection: "row", alignItems: "center", justifyContent: "space-between" },
-		contactlessIcon: { transform: [{ rotate: "90deg" }] },
-		number: { fontSize: 20, lineHeight: 26, letterSpacing: 1.5, fontVariant: ["tabular-nums"] },
 	});
 }

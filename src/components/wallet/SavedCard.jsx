@@ -4,12 +4,17 @@ import { useIsOffline } from "../../hooks/useIsOffline";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
 import { useUpdatePaymentMethodMutation } from "../../hooks/useWallet";
 import { getErrorMessage } from "../../utils/getErrorMessage";
-import { formatCardName, isCardExpired } from "../../utils/paymentMethods";
+import {
+	CARD_LABEL_ICONS,
+	formatCardExpiry,
+	formatCardName,
+	isCardExpired,
+} from "../../utils/paymentMethods";
+import Badge from "../ui/Badge";
 import Banner from "../ui/Banner";
-import Button from "../ui/Button";
 import Card from "../ui/Card";
-import IconButton from "../ui/IconButton";
-import SavedCardFace from "./SavedCardFace";
+import CardAction from "./CardAction";
+import CardFace from "./CardFace";
 import SwipeToDelete from "./SwipeToDelete";
 
 /**
@@ -18,42 +23,49 @@ import SwipeToDelete from "./SwipeToDelete";
  * @param {() => void} props.onDelete
  */
 export default function SavedCard({ paymentMethod, onDelete }) {
+	const { id, brand, last4, label, isDefault } = paymentMethod;
 	const styles = useThemedStyles(createStyleSheet);
 	const isOffline = useIsOffline();
-	const labelMutation = useUpdatePaymentMethodMutation(paymentMethod.id);
-	const defaultMutation = useUpdatePaymentMethodMutation(paymentMethod.id);
-	const error = labelMutation.error ?? defaultMutation.error;
-	const cardName = formatCardName(paymentMethod);
-	const otherLabel = paymentMethod.label === "personal" ? "company" : "personal";
+	const { mutate, variables, isPending, error } = useUpdatePaymentMethodMutation(id);
+	const isExpired = isCardExpired(paymentMethod);
+	const otherLabel = label === "personal" ? "company" : "personal";
+	const actionProps = { cardName: formatCardName(paymentMethod), disabled: isOffline || isPending };
 
 	return (
 		<SwipeToDelete disabled={isOffline} onDelete={onDelete}>
 			<Card isPadded={false}>
-				<SavedCardFace paymentMethod={paymentMethod} />
-				<View style={styles.footer}>
-					<View style={styles.actions}>
+				<CardFace
+					accessible
+					brand={brand}
+					numberText={`•••• ${last4}`}
+					expiryText={formatCardExpiry(paymentMethod)}
+					label={label}
+					isMuted={isExpired || (label === "personal" && !isDefault)}
+					badge={renderBadge({ isExpired, isDefault })}
+				/>
+				<View style={styles.actions}>
+					{!isDefault && !isExpired && (
 						<CardAction
-							label={`Mark as ${otherLabel}`}
-							cardName={cardName}
-							isLoading={labelMutation.isPending}
-							onPress={() => labelMutation.mutate({ label: otherLabel })}
+							label="Set default"
+							icon="star-outline"
+							isLoading={isPending && "isDefault" in variables}
+							onPress={() => mutate({ isDefault: true })}
+							{...actionProps}
 						/>
-						{!paymentMethod.isDefault && !isCardExpired(paymentMethod) && (
-							<CardAction
-								label="Set default"
-								cardName={cardName}
-								isLoading={defaultMutation.isPending}
-								onPress={() => defaultMutation.mutate({ isDefault: true })}
-							/>
-						)}
-					</View>
-					<IconButton
+					)}
+					<CardAction
+						label={`Mark as ${otherLabel}`}
+						icon={CARD_LABEL_ICONS[otherLabel]}
+						isLoading={isPending && "label" in variables}
+						onPress={() => mutate({ label: otherLabel })}
+						{...actionProps}
+					/>
+					<CardAction
+						label="Delete"
 						icon="trash-outline"
-						iconSize={20}
-						color="danger"
-						label={`Delete ${cardName}`}
-						disabled={isOffline}
+						iconColor="danger"
 						onPress={onDelete}
+						{...actionProps}
 					/>
 				</View>
 				{error && <Banner tone="danger" message={getErrorMessage(error)} style={styles.error} />}
@@ -62,23 +74,16 @@ export default function SavedCard({ paymentMethod, onDelete }) {
 	);
 }
 
-function CardAction({ label, cardName, ...buttonProps }) {
-	return (
-		<Button
-			label={label}
-			aria-label={`${label}, ${cardName}`}
-			variant="text"
-			size="small"
-			requiresConnection
-			{...buttonProps}
-		/>
-	);
+function renderBadge({ isExpired, isDefault }) {
+	if (isExpired) {
+		return <Badge label="Expired" tone="danger" icon="alert-circle" />;
+	}
+	return isDefault && <Badge label="Default" tone="overlay" icon="star" />;
 }
 
 function createStyleSheet({ spacing }) {
 	return StyleSheet.create({
-		footer: { flexDirection: "row", paddingLeft: spacing.md, padding: spacing.xs },
-		actions: { flex: 1, flexDirection: "row", flexWrap: "wrap", columnGap: spacing.sm },
+		actions: { flexDirection: "row", flexWrap: "wrap", padding: spacing.xs },
 		error: { margin: spacing.md, marginTop: 0 },
 	});
 }

@@ -20,7 +20,7 @@ function renderWallet(paymentMethods = [VISA, MASTERCARD]) {
 }
 
 async function deleteVisa(user) {
-	await user.press(await findButton("Delete Visa ···· 4242"));
+	await user.press(await findButton("Delete, Visa ···· 4242"));
 	await user.press(await findButton("Delete card"));
 }
 
@@ -38,7 +38,7 @@ test("acceptance check 11: a deleted card leaves Wallet, and Checkout asks for a
 test("Delete names the consequence before any request", async () => {
 	const { api, user } = await renderWallet();
 
-	await user.press(await findButton("Delete Visa ···· 4242"));
+	await user.press(await findButton("Delete, Visa ···· 4242"));
 
 	expect(await screen.findByText(/It's your default card/)).toBeOnTheScreen();
 	expect(api.getRequests(DELETE_ROUTE)).toEqual([]);
@@ -51,7 +51,7 @@ test("a failed deletion shows the error and keeps the card", async () => {
 	await deleteVisa(user);
 
 	expect(await screen.findByText(/Something went wrong/)).toBeOnTheScreen();
-	expect(screen.getByText("Visa ···· 4242", { includeHiddenElements: true })).toBeOnTheScreen();
+	expect(screen.getByText("•••• 4242", { includeHiddenElements: true })).toBeOnTheScreen();
 });
 
 test("deleting a card that the server no longer has removes it", async () => {
@@ -90,6 +90,19 @@ test("a failed label change shows the error and keeps the label", async () => {
 	expect(screen.getByText("Personal card")).toBeOnTheScreen();
 });
 
+test("a successful change clears the error of an earlier change to that card", async () => {
+	const { api, user } = await renderWallet([MASTERCARD]);
+	const restoreRoute = api.failRoute(UPDATE_ROUTE);
+	await user.press(await findButton(/Mark as company/));
+	await screen.findByText(/Something went wrong/);
+	restoreRoute();
+
+	await user.press(await findButton(/Set default/));
+
+	await screen.findByText("Default");
+	expect(screen.queryByText(/Something went wrong/)).toBeNull();
+});
+
 test("an expired card says so instead of offering Set default", async () => {
 	await renderWallet([{ ...MASTERCARD, expMonth: 4, expYear: 2024 }]);
 
@@ -97,13 +110,14 @@ test("an expired card says so instead of offering Set default", async () => {
 	expect(screen.queryByText("Set default")).toBeNull();
 });
 
-test("every write is disabled offline", async () => {
-	await renderWallet([MASTERCARD]);
-	await findButton(/Set default/);
+test.each(["Add card", "Set default", "Mark as company", "Delete"])(
+	"%s is disabled offline",
+	async (label) => {
+		await renderWallet([MASTERCARD]);
+		await findButton(/Set default/);
 
-	await act(async () => useNetworkStore.getState().setIsOffline(true));
+		await act(async () => useNetworkStore.getState().setIsOffline(true));
 
-	for (const name of [/Add card/, /Set default/, /Mark as company/, /Delete Mastercard/]) {
-		expect(screen.getByRole("button", { name })).toBeDisabled();
-	}
-});
+		expect(screen.getByRole("button", { name: new RegExp(`^${label}`) })).toBeDisabled();
+	},
+);
