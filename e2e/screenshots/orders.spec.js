@@ -5,13 +5,14 @@ import {
 	acceptOrder,
 	markOrderCollected,
 	markOrderReady,
+	refundOrder,
 	rejectOrder,
 } from "../setup/merchantQueue";
 import { buildCartLine, placeCollectedOrder, placeOrder } from "../setup/orders";
 import { createRestaurant } from "../setup/restaurants";
 import { captureScreen } from "../support/captureScreen";
 import { expect, test } from "../support/fixtures";
-import { disconnectRoute, holdRoute } from "../support/network";
+import { disconnectRoute, enableAirplaneMode, failRoute, holdRoute } from "../support/network";
 
 const MINUTE_MS = 60_000;
 const TAQUERIA = {
@@ -117,6 +118,34 @@ test("order status, overdue", async ({ api, openApp }) => {
 		heading: "Not collected",
 		name: "order-status-uncollected",
 	});
+});
+
+test("order status and receipt, refunded", async ({ api, openApp }) => {
+	const merchant = await createRestaurant(api, TAQUERIA);
+	const customer = await createCustomer(api);
+	const order = await placeCollectedOrder(customer, merchant);
+	await refundOrder(merchant.owner, order);
+	const page = await openApp(customer, { path: `/orders/${order.id}`, pushPermission: "refused" });
+	await captureWithHeading(page, "Order refunded", "order-status-refunded");
+
+	await page.getByRole("button", { name: "Receipt" }).click();
+	await captureWithHeading(page, "Receipt", "receipt-refunded");
+});
+
+test("order status, offline", async ({ api, openApp }) => {
+	const customer = await createCustomer(api);
+	const order = await placeRamenOrder(customer, await createRestaurant(api));
+	const page = await openApp(customer, { path: `/orders/${order.id}` });
+	await page.getByTestId("pickup-code").waitFor();
+	await enableAirplaneMode(page);
+	await captureWithHeading(page, "Order placed", "order-status-offline");
+});
+
+test("orders, failed", async ({ api, openApp }) => {
+	const page = await openApp(await createCustomer(api), { path: null });
+	await failRoute(page, "GET /orders");
+	await page.goto("/orders");
+	await captureWithHeading(page, "That didn't load", "orders-failed");
 });
 
 test("receipt, before the order is accepted", async ({ api, openApp }) => {

@@ -33,10 +33,12 @@ export function usePastOrdersQuery() {
 
 export function useOrderQuery(orderId) {
 	const { apiClient } = useServices();
+	const queryClient = useQueryClient();
 	const pollInterval = usePollInterval();
 	return useQuery({
 		queryKey: orderKeys.detail(orderId),
 		queryFn: () => getOrder(apiClient, orderId),
+		initialData: () => findCachedPastOrder(queryClient, orderId),
 		// An entry that a mutation wrote receives no events until this hook has observed it.
 		staleTime: 0,
 		refetchInterval: ({ state }) => state.data?.isActive && pollInterval,
@@ -56,4 +58,9 @@ export function useCancelOrderMutation() {
 			queryClient.invalidateQueries({ queryKey: orderKeys.all });
 		},
 	});
+}
+
+function findCachedPastOrder(queryClient, orderId) {
+	const pages = queryClient.getQueryData(orderKeys.list("past"))?.pages ?? [];
+	return pages.flatMap((page) => page.items).find((order) => order.id === orderId);
 }

@@ -14,6 +14,14 @@ import { formatDay, formatTime } from "./time";
 /** How often a displayed status is recomputed, since an order becomes late without an event. */
 export const STATUS_UPDATE_INTERVAL_MS = 15_000;
 
+/** `field` holds the time at which an order completed the step. */
+export const ORDER_STEPS = [
+	{ label: "Placed", field: "placedAt" },
+	{ label: "Accepted", field: "acceptedAt" },
+	{ label: "Ready", field: "readyAt" },
+	{ label: "Collected", field: "collectedAt" },
+];
+
 // Times are shown without seconds, so an order must not be late during its promised minute.
 const LATE_THRESHOLD_MS = 60_000;
 
@@ -102,14 +110,14 @@ function getRunOrderText({ state, isActive, restaurant }) {
 	if (isActive && state === "ready") {
 		return {
 			headline: "Ready for the runner",
-			message: "It's collected with the rest of the run.",
+			message: "It will be picked up with the rest of the run.",
 		};
 	}
 	return {};
 }
 
 function getPreparingStatus(order, now) {
-	if (now - Date.parse(order.promisedAt) >= LATE_THRESHOLD_MS) {
+	if (isOrderLate(order, now)) {
 		const promisedTime = formatTime(order.promisedAt, order.restaurant.timeZone);
 		return {
 			tone: "accent",
@@ -185,6 +193,10 @@ function describeRejection({ rejectionCause, rejectionReason, restaurant }) {
 				explanation: `${restaurant.name} said: “${rejectionReason}”.`,
 			};
 	}
+}
+
+export function isOrderLate({ state, promisedAt }, now) {
+	return state === "accepted" && now - Date.parse(promisedAt) >= LATE_THRESHOLD_MS;
 }
 
 /** Returns whether the order ended before acceptance, and so without a charge. */

@@ -4,13 +4,12 @@ import { StyleSheet, View } from "react-native";
 import { useAppTheme } from "../../hooks/useAppTheme";
 import { useNow } from "../../hooks/useNow";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
-import { formatLineTitle } from "../../utils/orderLines";
 import { getOrderStatus, STATUS_UPDATE_INTERVAL_MS } from "../../utils/orderStatus";
 import AppPressable from "../ui/AppPressable";
 import AppText from "../ui/AppText";
 import Card from "../ui/Card";
+import OrderProgressBar from "./OrderProgressBar";
 import PickupCode from "./PickupCode";
-import RestaurantThumbnail from "./RestaurantThumbnail";
 import RunLinkRow from "./RunLinkRow";
 
 /**
@@ -27,53 +26,46 @@ export default function ActiveOrderCard({ order }) {
 
 	return (
 		<Card isPadded={false}>
-			<View style={[styles.stripe, { backgroundColor: color }]} />
 			<AppPressable
-				style={styles.summary}
+				style={[styles.summary, { backgroundColor: tint }]}
 				onPress={() => navigation.navigate("OrderStatus", { orderId: order.id })}
 			>
-				<RestaurantThumbnail restaurant={order.restaurant} />
-				<View style={styles.texts}>
-					<AppText variant="captionStrong" style={{ color }}>
-						{headline}
-					</AppText>
-					<AppText variant="bodyStrong" numberOfLines={3}>
-						{order.restaurant.name}
-					</AppText>
-					<AppText variant="caption" color="textSecondary" numberOfLines={1}>
-						{order.lines.map(formatLineTitle).join(", ")}
-					</AppText>
-				</View>
-				{!order.runId && (
-					<View style={[styles.code, { backgroundColor: tint }]}>
-						<AppText aria-hidden variant="overline" style={{ color }}>
-							Code
+				<View style={styles.row}>
+					<View style={styles.texts}>
+						<AppText variant="heading" numberOfLines={1} adjustsFontSizeToFit>
+							{headline}
 						</AppText>
-						<PickupCode code={order.pickupCode} maxFontSizeMultiplier={1} />
+						<AppText variant="captionStrong" numberOfLines={2} style={{ color }}>
+							{order.restaurant.name}
+						</AppText>
 					</View>
-				)}
+					{!order.runId && (
+						<View style={styles.code}>
+							<AppText aria-hidden variant="overline" color="textSecondary">
+								Code
+							</AppText>
+							<PickupCode code={order.pickupCode} maxFontSizeMultiplier={1} />
+						</View>
+					)}
+				</View>
+				<OrderProgressBar order={order} tone={tone} />
 			</AppPressable>
 			{order.runId && <RunLinkRow runId={order.runId} />}
 		</Card>
 	);
 }
 
-function createStyleSheet({ radii, spacing }) {
+function createStyleSheet({ colors, radii, spacing }) {
 	return StyleSheet.create({
-		summary: {
-			flexDirection: "row",
-			alignItems: "center",
-			gap: spacing.md,
-			padding: spacing.lg,
-			paddingTop: spacing.xl,
-		},
-		stripe: { position: "absolute", top: 0, left: 0, right: 0, height: spacing.xs },
+		summary: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.md },
+		row: { flexDirection: "row", alignItems: "center", gap: spacing.md },
 		texts: { flex: 1, gap: 2 },
 		code: {
 			alignItems: "center",
-			padding: spacing.sm,
-			paddingBottom: spacing.xs,
+			paddingHorizontal: spacing.sm,
+			paddingTop: spacing.xs,
 			borderRadius: radii.control,
+			backgroundColor: colors.surface,
 		},
 	});
 }

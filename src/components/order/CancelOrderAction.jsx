@@ -1,8 +1,8 @@
-import { useState } from "react";
+import { useEffect, useState } from "react";
 
 import { useCancelOrderMutation } from "../../hooks/useOrders";
+import { showToast } from "../../stores/useToastStore";
 import ConfirmDialog from "../modals/ConfirmDialog";
-import Banner from "../ui/Banner";
 import Button from "../ui/Button";
 
 /**
@@ -16,6 +16,18 @@ export default function CancelOrderAction({ order }) {
 	const cancelMutation = useCancelOrderMutation();
 	const [isCancelRequested, setIsCancelRequested] = useState(false);
 	const isCancellable = order.state === "placed";
+	const isRefused = isCancelRequested && order.acceptedAt !== null;
+	const restaurantName = order.restaurant.name;
+
+	useEffect(() => {
+		if (isRefused) {
+			showToast({
+				tone: "danger",
+				title: "Too late to cancel",
+				message: `${restaurantName} has already accepted your order.`,
+			});
+		}
+	}, [isRefused, restaurantName]);
 
 	function requestCancellation() {
 		cancelMutation.reset();
@@ -28,20 +40,15 @@ export default function CancelOrderAction({ order }) {
 				<Button
 					label="Cancel order"
 					variant="dangerText"
+					size="small"
 					requiresConnection
 					onPress={requestCancellation}
-				/>
-			)}
-			{isCancelRequested && order.isActive && order.acceptedAt !== null && (
-				<Banner
-					tone="danger"
-					message={`${order.restaurant.name} has already accepted your order, so it can't be cancelled.`}
 				/>
 			)}
 			<ConfirmDialog
 				isVisible={isCancelRequested && isCancellable}
 				title="Cancel this order?"
-				message={`${order.restaurant.name} won't make it, and you won't be charged.`}
+				message={`${restaurantName} won't make it, and you won't be charged.`}
 				confirmLabel="Yes, cancel it"
 				cancelLabel="Keep order"
 				isDestructive

@@ -4,6 +4,8 @@ import { StyleSheet, View } from "react-native";
 import { useNow } from "../../hooks/useNow";
 import { usePastOrdersQuery } from "../../hooks/useOrders";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
+import { refetchQueries } from "../../utils/refetchQueries";
+import { MINUTE_MS } from "../../utils/time";
 import EmptyStateView from "../ui/EmptyStateView";
 import PagedList from "../ui/PagedList";
 import QueryRefreshControl from "../ui/QueryRefreshControl";
@@ -11,8 +13,6 @@ import SectionHeader from "../ui/SectionHeader";
 import ActiveOrderCard from "./ActiveOrderCard";
 import OrderListSkeleton from "./OrderListSkeleton";
 import PastOrderCard from "./PastOrderCard";
-
-const DATE_UPDATE_INTERVAL_MS = 60_000;
 
 /**
  * The active orders, followed by the pages of past orders.
@@ -23,25 +23,18 @@ const DATE_UPDATE_INTERVAL_MS = 60_000;
 export default function OrderList({ activeOrdersQuery }) {
 	const navigation = useNavigation();
 	const styles = useThemedStyles(createStyleSheet);
-	const now = useNow(DATE_UPDATE_INTERVAL_MS);
+	const now = useNow(MINUTE_MS);
 	const pastOrdersQuery = usePastOrdersQuery();
 	const hasActiveOrders = activeOrdersQuery.data.length > 0;
 	const hasPastOrders = pastOrdersQuery.data?.pages[0].items.length > 0;
-
-	async function refetchOrders() {
-		const [activeResult, pastResult] = await Promise.all([
-			activeOrdersQuery.refetch(),
-			pastOrdersQuery.refetch(),
-		]);
-		return activeResult.isError ? activeResult : pastResult;
-	}
+	const refetch = () => refetchQueries([activeOrdersQuery, pastOrdersQuery]);
 
 	return (
 		<PagedList
 			testID="order-list"
 			query={pastOrdersQuery}
 			renderItem={({ item }) => <PastOrderCard order={item} now={now} />}
-			refreshControl={<QueryRefreshControl query={{ refetch: refetchOrders }} />}
+			refreshControl={<QueryRefreshControl query={{ refetch }} />}
 			ListHeaderComponent={
 				<View style={styles.header}>
 					{hasActiveOrders && <SectionHeader title="In progress" />}

@@ -1,16 +1,17 @@
 import { StyleSheet, View } from "react-native";
 
-import { useAppTheme } from "../../hooks/useAppTheme";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
+import { ORDER_STEPS } from "../../utils/orderStatus";
 import { formatTime } from "../../utils/time";
 import AppText from "../ui/AppText";
+import OrderProgressBar from "./OrderProgressBar";
 
-const STEPS = [
-	{ label: "Placed", field: "placedAt" },
-	{ label: "Accepted", field: "acceptedAt" },
-	{ label: "Ready", field: "readyAt" },
-	{ label: "Collected", field: "collectedAt" },
-];
+// Four steps share a line, which holds no larger text on a 360-point screen.
+const STEP_TEXT_PROPS = {
+	numberOfLines: 1,
+	adjustsFontSizeToFit: true,
+	maxFontSizeMultiplier: 1.15,
+};
 
 /**
  * The steps of an order, with the time of each completed step in the restaurant's zone.
@@ -24,35 +25,30 @@ export default function OrderTimeline({ order, tone }) {
 
 	return (
 		<View style={styles.timeline}>
-			{STEPS.map(({ label, field }) => (
-				<TimelineStep
-					key={field}
-					label={label}
-					time={order[field] && formatTime(order[field], order.restaurant.timeZone)}
-					tone={tone}
-				/>
-			))}
+			<OrderProgressBar order={order} tone={tone} />
+			<View style={styles.steps}>
+				{ORDER_STEPS.map(({ label, field }) => (
+					<TimelineStep
+						key={field}
+						label={label}
+						time={order[field] && formatTime(order[field], order.restaurant.timeZone)}
+					/>
+				))}
+			</View>
 		</View>
 	);
 }
 
-function TimelineStep({ label, time, tone }) {
-	const { colors, tones } = useAppTheme();
+function TimelineStep({ label, time }) {
 	const styles = useThemedStyles(createStyleSheet);
 
 	return (
 		<View accessible aria-label={`${label}, ${time ?? "not yet"}`} style={styles.step}>
-			<View style={[styles.bar, { backgroundColor: time ? tones[tone].text : colors.border }]} />
-			<AppText
-				variant="captionStrong"
-				color={time ? "text" : "textSecondary"}
-				numberOfLines={1}
-				adjustsFontSizeToFit
-			>
+			<AppText variant="captionStrong" color={time ? "text" : "textSecondary"} {...STEP_TEXT_PROPS}>
 				{label}
 			</AppText>
 			{time ? (
-				<AppText variant="caption" color="textSecondary">
+				<AppText variant="caption" color="textSecondary" {...STEP_TEXT_PROPS}>
 					{time}
 				</AppText>
 			) : null}
@@ -60,10 +56,10 @@ function TimelineStep({ label, time, tone }) {
 	);
 }
 
-function createStyleSheet({ radii, spacing }) {
+function createStyleSheet({ spacing }) {
 	return StyleSheet.create({
-		timeline: { flexDirection: "row", gap: spacing.xs, marginBottom: spacing.xs },
+		timeline: { gap: spacing.sm, marginBottom: spacing.xs },
+		steps: { flexDirection: "row", gap: spacing.xs },
 		step: { flex: 1 },
-		bar: { height: 6, marginBottom: spacing.sm, borderRadius: radii.pill },
 	});
 }

@@ -1,14 +1,15 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 
+import { useAppTheme } from "../../hooks/useAppTheme";
 import { useFormatPrice } from "../../hooks/useFormatPrice";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
 import { formatLineTitle } from "../../utils/orderLines";
 import { formatOrderDate, formatPaymentStatus, getOrderStatus } from "../../utils/orderStatus";
 import AppPressable from "../ui/AppPressable";
 import AppText from "../ui/AppText";
-import Badge from "../ui/Badge";
 import Card from "../ui/Card";
+import Icon from "../ui/Icon";
 import ReorderButton from "./ReorderButton";
 import RestaurantThumbnail from "./RestaurantThumbnail";
 import RunLinkRow from "./RunLinkRow";
@@ -22,6 +23,7 @@ import RunLinkRow from "./RunLinkRow";
  */
 export default function PastOrderCard({ order, now }) {
 	const navigation = useNavigation();
+	const { tones } = useAppTheme();
 	const styles = useThemedStyles(createStyleSheet);
 	const formatPrice = useFormatPrice();
 	const { tone, label } = getOrderStatus(order, now);
@@ -32,18 +34,19 @@ export default function PastOrderCard({ order, now }) {
 				style={styles.summary}
 				onPress={() => navigation.navigate("OrderStatus", { orderId: order.id })}
 			>
-				<RestaurantThumbnail restaurant={order.restaurant} />
+				<RestaurantThumbnail restaurant={order.restaurant} size={60} />
 				<View style={styles.texts}>
-					<View style={styles.titleRow}>
-						<AppText variant="bodyStrong" numberOfLines={2} style={styles.title}>
-							{order.restaurant.name}
-						</AppText>
-						<Badge tone={tone} label={label} />
-					</View>
+					<AppText variant="overline" style={{ color: tones[tone].text }}>
+						{label}
+					</AppText>
+					<AppText variant="bodyStrong" numberOfLines={1}>
+						{order.restaurant.name}
+					</AppText>
 					<AppText variant="caption" color="textSecondary" numberOfLines={2}>
 						{order.lines.map(formatLineTitle).join(", ")}
 					</AppText>
 				</View>
+				<Icon name="chevron-forward" size={18} color="textSecondary" />
 			</AppPressable>
 			<View style={styles.footer}>
 				<View accessible style={styles.texts}>
@@ -59,31 +62,18 @@ export default function PastOrderCard({ order, now }) {
 	);
 }
 
-function createStyleSheet({ spacing }) {
+function createStyleSheet({ colors, spacing }) {
 	return StyleSheet.create({
-		summary: {
-			flexDirection: "row",
-			alignItems: "center",
-			gap: spacing.md,
-			padding: spacing.lg,
-			paddingBottom: spacing.md,
-		},
+		summary: { flexDirection: "row", alignItems: "center", gap: spacing.md, padding: spacing.md },
+		texts: { flex: 1, gap: 2 },
 		footer: {
 			flexDirection: "row",
 			alignItems: "center",
 			gap: spacing.sm,
-			paddingHorizontal: spacing.lg,
-			paddingBottom: spacing.md,
+			marginHorizontal: spacing.md,
+			paddingVertical: spacing.md,
+			borderTopWidth: 1,
+			borderTopColor: colors.border,
 		},
-		texts: { flex: 1, gap: 2 },
-		// The badge wraps below a title that needs the full width.
-		titleRow: {
-			flexDirection: "row",
-			flexWrap: "wrap",
-			alignItems: "center",
-			columnGap: spacing.sm,
-			rowGap: 2,
-		},
-		title: { flexGrow: 1, flexShrink: 1 },
 	});
 }

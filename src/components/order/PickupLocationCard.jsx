@@ -43,20 +43,20 @@ export default function PickupLocationCard({ restaurant, origin }) {
 					style={styles.map}
 				/>
 			</View>
+			{origin && (
+				<Badge
+					tone="overlay"
+					icon="walk"
+					label={`${origin.walkingMinutes} min from ${origin.label}`}
+					style={styles.walkingTime}
+				/>
+			)}
 			<View style={styles.details}>
 				<View style={styles.texts}>
 					<AppText variant="bodyStrong">{name}</AppText>
 					<AppText selectable variant="caption" color="textSecondary">
 						{[firstLine, secondLine].filter(Boolean).join("\n")}
 					</AppText>
-					{origin && (
-						<Badge
-							tone="info"
-							icon="walk"
-							label={`${origin.walkingMinutes} min from ${origin.label}`}
-							style={styles.walkingTime}
-						/>
-					)}
 				</View>
 				<Button
 					label="Directions"
@@ -82,6 +82,6 @@ function createStyleSheet({ spacing }) {
 		},
 		// minWidth wraps the button to a second line at large text sizes.
 		texts: { flex: 1, gap: 2, minWidth: "50%" },
-		walkingTime: { marginTop: spacing.xs },
+		walkingTime: { position: "absolute", top: spacing.sm, left: spacing.sm, right: spacing.sm },
 	});
 }

@@ -1,29 +1,32 @@
-import { StyleSheet, View } from "react-native";
-
 import {
 	usePushPermissionQuery,
 	useRequestPushPermissionMutation,
 } from "../../hooks/usePushPermission";
-import { useThemedStyles } from "../../hooks/useThemedStyles";
 import { openAppSettings } from "../../services/appSettings";
 import { getErrorMessage } from "../../utils/getErrorMessage";
 import Button from "../ui/Button";
-import Card from "../ui/Card";
 import FieldError from "../ui/FieldError";
-import Illustration from "../ui/Illustration";
-import ListRow from "../ui/ListRow";
+import NoticeCard from "./NoticeCard";
 
-/** Explains and requests the push permission. Renders nothing once it is granted. */
-export default function PushPermissionCard() {
+/**
+ * Explains and requests the push permission. Renders nothing once it is granted.
+ *
+ * @param {object} props
+ * @param {string} [props.title] Shown with message until the user has answered the system's prompt.
+ * @param {string} [props.message]
+ * @param {string} [props.refusedMessage]
+ */
+export default function PushPermissionCard({
+	title = "Know the moment it's ready",
+	message = "Allow notifications and we'll tell you when to swing by.",
+	refusedMessage = "Keep Swingby open and we'll tell you here when it's ready, or turn them on in Settings.",
+}) {
 	const { data: permission } = usePushPermissionQuery();
 	const requestMutation = useRequestPushPermissionMutation();
 
 	if (permission === "undetermined") {
 		return (
-			<PermissionPrompt
-				title="Know the moment it's ready"
-				message="Allow notifications and we'll tell you when to swing by."
-			>
+			<NoticeCard illustration="bell" title={title} message={message}>
 				<FieldError message={requestMutation.error && getErrorMessage(requestMutation.error)} />
 				<Button
 					label="Turn on notifications"
@@ -32,41 +35,20 @@ export default function PushPermissionCard() {
 					isLoading={requestMutation.isPending}
 					onPress={() => requestMutation.mutate()}
 				/>
-			</PermissionPrompt>
+			</NoticeCard>
 		);
 	}
 	if (permission === "refused") {
 		return (
-			<PermissionPrompt
-				title="Notifications are off"
-				message="Keep Swingby open and we'll tell you here when it's ready, or turn them on in Settings."
-			>
+			<NoticeCard illustration="bell" title="Notifications are off" message={refusedMessage}>
 				<Button
 					label="Open Settings"
 					variant="secondary"
 					size="small"
 					onPress={() => openAppSettings("notifications")}
 				/>
-			</PermissionPrompt>
+			</NoticeCard>
 		);
 	}
 	return null;
-}
-
-function PermissionPrompt({ title, message, children }) {
-	const styles = useThemedStyles(createStyleSheet);
-
-	return (
-		<Card style={styles.card}>
-			<ListRow title={title} subtitle={message} leading={<Illustration name="bell" />} />
-			<View style={styles.actions}>{children}</View>
-		</Card>
-	);
-}
-
-function createStyleSheet({ spacing }) {
-	return StyleSheet.create({
-		card: { paddingTop: spacing.xs },
-		actions: { gap: spacing.sm },
-	});
 }

@@ -50,14 +50,9 @@ export default function ReorderCard({ order, style }) {
 					<RestaurantThumbnail restaurant={restaurant} />
 				)}
 				<View style={styles.texts}>
-					<AppText variant="bodyStrong" numberOfLines={options ? 1 : 2}>
+					<AppText variant="bodyStrong" numberOfLines={1}>
 						{title}
 					</AppText>
-					{options ? (
-						<AppText variant="caption" color="textSecondary" numberOfLines={1}>
-							{options}
-						</AppText>
-					) : null}
 					<AppText variant="caption" color="textSecondary" numberOfLines={1}>
 						{price} · {restaurant.name}
 					</AppText>

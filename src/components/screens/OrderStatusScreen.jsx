@@ -1,13 +1,20 @@
+import { useNavigation } from "@react-navigation/native";
+
 import { useNow } from "../../hooks/useNow";
 import { useOrderQuery } from "../../hooks/useOrders";
-import { getOrderStatus, STATUS_UPDATE_INTERVAL_MS } from "../../utils/orderStatus";
+import {
+	formatOrderDate,
+	getOrderStatus,
+	STATUS_UPDATE_INTERVAL_MS,
+} from "../../utils/orderStatus";
 import CancelOrderAction from "../order/CancelOrderAction";
 import OrderDetails from "../order/OrderDetails";
 import OrderRunSection from "../order/OrderRunSection";
 import OrderStatusSkeleton from "../order/OrderStatusSkeleton";
 import OrderTimeline from "../order/OrderTimeline";
-import PastOrderSection from "../order/PastOrderSection";
+import PastOrderActions from "../order/PastOrderActions";
 import PickupSection from "../order/PickupSection";
+import RestaurantCoverCard from "../order/RestaurantCoverCard";
 import StatusGlow from "../order/StatusGlow";
 import StatusHeadline from "../order/StatusHeadline";
 import OrderStampCard from "../rewards/OrderStampCard";
@@ -15,26 +22,19 @@ import Button from "../ui/Button";
 import QueryBoundary from "../ui/QueryBoundary";
 import Screen from "../ui/Screen";
 
-export default function OrderStatusScreen({ navigation, route }) {
+export default function OrderStatusScreen({ route }) {
 	const { orderId } = route.params;
 	const orderQuery = useOrderQuery(orderId);
 	const now = useNow(STATUS_UPDATE_INTERVAL_MS);
 	const status = orderQuery.data && getOrderStatus(orderQuery.data, now);
-	const receiptLink = orderQuery.data?.acceptedAt && (
-		<Button
-			label="Receipt"
-			variant="text"
-			size="small"
-			onPress={() => navigation.navigate("Receipt", { orderId })}
-		/>
-	);
 
 	return (
 		// A push can change orderId on the open screen; the key resets its scroll offset and dialog.
 		<Screen
 			key={orderId}
-			headerAction={receiptLink}
+			headerAction={orderQuery.data && <HeaderActions order={orderQuery.data} />}
 			background={status && <StatusGlow tone={status.tone} />}
+			footer={orderQuery.data?.isActive === false && <PastOrderActions order={orderQuery.data} />}
 		>
 			<QueryBoundary query={orderQuery} skeleton={<OrderStatusSkeleton />}>
 				{(order) => <OrderStatusContent order={order} status={status} now={now} />}
@@ -43,7 +43,26 @@ export default function OrderStatusScreen({ navigation, route }) {
 	);
 }
 
+function HeaderActions({ order }) {
+	const navigation = useNavigation();
+
+	return (
+		<>
+			<CancelOrderAction order={order} />
+			{order.acceptedAt !== null && (
+				<Button
+					label="Receipt"
+					variant="text"
+					size="small"
+					onPress={() => navigation.navigate("Receipt", { orderId: order.id })}
+				/>
+			)}
+		</>
+	);
+}
+
 function OrderStatusContent({ order, status, now }) {
+	const navigation = useNavigation();
 	const isAwaitingPickup = order.isActive && order.state !== "pending_payment";
 	const hasTimeline = isAwaitingPickup || order.acceptedAt !== null;
 
@@ -54,9 +73,15 @@ function OrderStatusContent({ order, status, now }) {
 			{order.runId && <OrderRunSection order={order} isAwaitingPickup={isAwaitingPickup} />}
 			{!order.runId && isAwaitingPickup && <PickupSection order={order} now={now} />}
 			<OrderStampCard order={order} />
-			{!order.isActive && <PastOrderSection order={order} now={now} />}
+			{!order.isActive && (
+				<RestaurantCoverCard
+					restaurant={order.restaurant}
+					title={order.restaurant.name}
+					subtitle={formatOrderDate(order, now)}
+					onPress={() => navigation.navigate("Restaurant", { restaurantId: order.restaurantId })}
+				/>
+			)}
 			<OrderDetails order={order} />
-			<CancelOrderAction order={order} />
 		</>
 	);
 }

@@ -1,10 +1,10 @@
 import { useOrderQuery } from "../../hooks/useOrders";
 import ReceiptActions from "../receipt/ReceiptActions";
+import ReceiptSkeleton from "../receipt/ReceiptSkeleton";
 import ReceiptTicket from "../receipt/ReceiptTicket";
 import EmptyStateView from "../ui/EmptyStateView";
 import QueryBoundary from "../ui/QueryBoundary";
 import Screen from "../ui/Screen";
-import Skeleton from "../ui/Skeleton";
 
 export default function ReceiptScreen({ navigation, route }) {
 	const { orderId } = route.params;
@@ -13,7 +13,7 @@ export default function ReceiptScreen({ navigation, route }) {
 
 	return (
 		<Screen title="Receipt" footer={hasReceipt && <ReceiptActions orderId={orderId} />}>
-			<QueryBoundary query={orderQuery} skeleton={<Skeleton height={500} radius="card" />}>
+			<QueryBoundary query={orderQuery} skeleton={<ReceiptSkeleton />}>
 				{(order) =>
 					hasReceipt ? (
 						<ReceiptTicket order={order} />

@@ -5,7 +5,7 @@ import { buildOrder } from "../../factories/orders";
 import { renderOrderStatus } from "../../support/renderOrderStatus";
 
 const CANCEL_ROUTE = "POST /orders/{order_id}/cancel";
-const ALREADY_ACCEPTED_MESSAGE = /already accepted your order, so it can't be cancelled/;
+const ALREADY_ACCEPTED_MESSAGE = "Kumo Noodle Bar has already accepted your order.";
 
 async function renderCancelDialog() {
 	const order = buildOrder();

@@ -12,12 +12,18 @@ function findHeading(name) {
 }
 
 describe("loading", () => {
-	// An active order would be restored from storage.
 	const order = buildOrder({ state: "collected" });
 	const route = { name: "OrderStatus", params: { orderId: order.id } };
 
-	test("shows a skeleton until the order arrives", async () => {
+	// An order in a loaded list is shown without its own response.
+	function createApiWithPendingLists() {
 		const api = createInMemoryApi({ orders: [order] });
+		api.holdRoute("GET /orders");
+		return api;
+	}
+
+	test("shows a skeleton until the order arrives", async () => {
+		const api = createApiWithPendingLists();
 		api.holdRoute("GET /orders/{order_id}");
 
 		await renderApp({ api, route });
@@ -26,7 +32,7 @@ describe("loading", () => {
 	});
 
 	test("Try again shows the order after a failure", async () => {
-		const api = createInMemoryApi({ orders: [order] });
+		const api = createApiWithPendingLists();
 		const restoreRoute = api.failRoute("GET /orders/{order_id}");
 		const { user } = await renderApp({ api, route });
 		const retryButton = await screen.findByRole("button", { name: "Try again" });

@@ -30,6 +30,16 @@ test.each(["placed", "collected"])("a press on a %s order opens its status", asy
 	await expectRoute("OrderStatus", { orderId: order.id });
 });
 
+test("a past order opens from the list's data while its own request is pending", async () => {
+	const order = buildOrder({ state: "collected" });
+	const { api, user } = await renderOrders([order]);
+	api.holdRoute("GET /orders/{order_id}");
+
+	await user.press(await screen.findByText(order.restaurant.name));
+
+	expect(await screen.findByRole("heading", { name: "Order collected" })).toBeOnTheScreen();
+});
+
 test("a WebSocket event moves a collected order to the past orders", async () => {
 	const order = buildOrder({ state: "accepted" });
 	const { api } = await renderOrders([order]);
