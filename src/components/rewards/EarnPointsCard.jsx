@@ -1,15 +1,15 @@
 import { useNavigation } from "@react-navigation/native";
 
 import { RUN_POINTS_MESSAGE } from "../../utils/pointsMessages";
+import NoticeCard from "../order/NoticeCard";
 import Button from "../ui/Button";
-import StampNotice from "./StampNotice";
 
 export default function EarnPointsCard() {
 	const navigation = useNavigation();
 
 	return (
-		<StampNotice
-			illustration="people-hugging"
+		<NoticeCard
+			illustration="shopping-bags"
 			title="Pick up for your team to earn points"
 			message={`${RUN_POINTS_MESSAGE} They can thank you with more.`}
 		>
@@ -19,6 +19,6 @@ export default function EarnPointsCard() {
 				size="small"
 				onPress={() => navigation.navigate("Teams")}
 			/>
-		</StampNotice>
+		</NoticeCard>
 	);
 }

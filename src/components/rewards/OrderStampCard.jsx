@@ -8,12 +8,12 @@ import {
 	formatRewardValue,
 	getStampCard,
 } from "../../utils/stampCards";
+import { MINUTE_MS } from "../../utils/time";
+import NoticeCard from "../order/NoticeCard";
 import RewardCelebration from "./RewardCelebration";
 import StampGrid from "./StampGrid";
-import StampNotice from "./StampNotice";
 
-const CLOCK_INTERVAL_MS = 60_000;
-const RECENT_COLLECTION_MS = 10 * 60_000;
+const RECENT_COLLECTION_MS = 10 * MINUTE_MS;
 
 /**
  * What order will earn, or has earned. Renders nothing if it earns no stamp.
@@ -37,19 +37,19 @@ function NextStamp({ restaurant }) {
 	const { data: rewards } = useRewardsQuery();
 
 	if (!rewards) {
-		return <StampNotice title="This order earns a stamp" message="It's yours when you collect" />;
+		return <NoticeCard title="This order earns a stamp" message="It's yours when you collect" />;
 	}
-	return <StampNotice {...describeNextStamp(getStampCard(rewards, restaurant), formatPrice)} />;
+	return <NoticeCard {...describeNextStamp(getStampCard(rewards, restaurant), formatPrice)} />;
 }
 
 function StampOutcome({ order: { restaurant, stampOutcome, collectedAt } }) {
-	const now = useNow(CLOCK_INTERVAL_MS);
+	const now = useNow(MINUTE_MS);
 	const hasFilledCard = stampOutcome === "reward_earned";
 
 	// The API has only the card's current state, which later orders may have changed.
 	if (now - Date.parse(collectedAt) > RECENT_COLLECTION_MS) {
 		const title = hasFilledCard ? "This order filled a stamp card" : "This order earned a stamp";
-		return <StampNotice title={title} />;
+		return <NoticeCard title={title} />;
 	}
 	return hasFilledCard ? (
 		<FilledCard restaurant={restaurant} />
@@ -64,13 +64,13 @@ function NewStamp({ restaurant }) {
 
 	// A cached card predates this stamp.
 	if (!isFetchedAfterMount || !isSuccess) {
-		return <StampNotice title="You earned a stamp" />;
+		return <NoticeCard title="You earned a stamp" />;
 	}
 	const stampCard = getStampCard(rewards, restaurant);
 	return (
-		<StampNotice title="You earned a stamp" message={formatRemainingStamps(stampCard, formatPrice)}>
+		<NoticeCard title="You earned a stamp" message={formatRemainingStamps(stampCard, formatPrice)}>
 			<StampGrid restaurant={restaurant} stamps={clampStamps(stampCard)} isLastStampNew />
-		</StampNotice>
+		</NoticeCard>
 	);
 }
 
@@ -78,7 +78,7 @@ function FilledCard({ restaurant }) {
 	const formatPrice = useFormatPrice();
 
 	return (
-		<StampNotice
+		<NoticeCard
 			illustration="party-popper"
 			title="You filled your stamp card!"
 			message={`That's ${formatRewardValue(restaurant, formatPrice)} at ${restaurant.name}`}
@@ -86,6 +86,6 @@ function FilledCard({ restaurant }) {
 		>
 			<StampGrid restaurant={restaurant} stamps={restaurant.stampsForReward} isLastStampNew />
 			<RewardCelebration />
-		</StampNotice>
+		</NoticeCard>
 	);
 }

@@ -2,49 +2,83 @@ import { StyleSheet, View } from "react-native";
 
 import { useAppTheme } from "../../hooks/useAppTheme";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
-import { describePointsProgress } from "../../utils/pointsMessages";
+import { countRedeemableRewards, describePointsProgress } from "../../utils/pointsMessages";
+import NotchedDivider from "../order/NotchedDivider";
+import AppPressable from "../ui/AppPressable";
 import AppText from "../ui/AppText";
 import Gradient from "../ui/Gradient";
+import Icon from "../ui/Icon";
 import Illustration from "../ui/Illustration";
 
-/** @param {{rewards: import("../../services/api/schema").RewardsResponse}} props */
-export default function PointsCard({ rewards }) {
+/**
+ * The points balance and its progress toward a reward.
+ *
+ * @param {object} props
+ * @param {import("../../services/api/schema").RewardsResponse} props.rewards
+ * @param {() => void} props.onOpenRedemptions
+ */
+export default function PointsCard({ rewards, onOpenRedemptions }) {
+	const { pointsBalance, pointsPerReward } = rewards;
 	const { gradients } = useAppTheme();
 	const styles = useThemedStyles(createStyleSheet);
-	const progressPercent = Math.min(100, (100 * rewards.pointsBalance) / rewards.pointsPerReward);
+	const canRedeem = countRedeemableRewards(rewards) > 0;
 
 	return (
-		<Gradient accessible colors={gradients.hero} style={styles.card}>
-			<View style={styles.row}>
-				<View style={styles.texts}>
-					<AppText variant="overline" color="onPrimary">
-						Your points
-					</AppText>
-					<AppText variant="display" color="onPrimary" style={styles.balance}>
-						{rewards.pointsBalance}
-					</AppText>
-					<AppText variant="bodyStrong" color="onPrimary">
-						{describePointsProgress(rewards)}
-					</AppText>
+		<Gradient colors={gradients.hero} style={styles.card}>
+			<View accessible style={styles.summary}>
+				<View style={styles.row}>
+					<View style={styles.fill}>
+						<AppText variant="overline" color="onPrimary">
+							Your points
+						</AppText>
+						<AppText variant="display" color="onPrimary" style={styles.balance}>
+							{pointsBalance}
+						</AppText>
+					</View>
+					<Illustration name="running-shoe" size={80} />
 				</View>
-				<Illustration name="running-shoe" size={92} />
+				<ProgressBar percent={Math.min(100, (100 * pointsBalance) / pointsPerReward)} />
+				<AppText variant="bodyStrong" color="onPrimary">
+					{describePointsProgress(rewards)}
+				</AppText>
 			</View>
-			<View style={styles.progressBar}>
-				<View style={[StyleSheet.absoluteFill, styles.progressTrack]} />
-				<View style={[styles.progressFill, { width: `${progressPercent}%` }]} />
-			</View>
+			<NotchedDivider color="onPrimary" />
+			<AppPressable onPress={onOpenRedemptions} style={[styles.row, styles.link]}>
+				<Icon name="gift" size={18} color="onPrimary" />
+				<AppText variant="bodyStrong" color="onPrimary" style={styles.fill}>
+					{canRedeem ? `Redeem ${pointsPerReward} points` : "See what points buy"}
+				</AppText>
+				<Icon name="arrow-forward-circle" size={28} color="onPrimary" />
+			</AppPressable>
 		</Gradient>
 	);
 }
 
-function createStyleSheet({ colors, radii, spacing }) {
+function ProgressBar({ percent }) {
+	const styles = useThemedStyles(createStyleSheet);
+
+	return (
+		<View style={styles.progressBar}>
+			<View style={[StyleSheet.absoluteFill, styles.progressTrack]} />
+			<View style={[styles.progressFill, { width: `${percent}%` }]} />
+		</View>
+	);
+}
+
+function createStyleSheet({ colors, radii, sizes, spacing }) {
 	return StyleSheet.create({
-		card: { gap: spacing.md, padding: spacing.xl, borderRadius: radii.hero },
-		row: { flexDirection: "row", alignItems: "center", gap: spacing.md },
-		texts: { flex: 1 },
+		card: { borderRadius: radii.hero, overflow: "hidden" },
+		summary: { paddingHorizontal: spacing.xl, paddingTop: spacing.lg, paddingBottom: spacing.xs },
+		row: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+		fill: { flex: 1 },
 		balance: { fontSize: 52, lineHeight: 60 },
-		progressBar: { borderRadius: radii.pill, overflow: "hidden" },
+		progressBar: { marginVertical: spacing.sm, borderRadius: radii.pill, overflow: "hidden" },
 		progressTrack: { backgroundColor: colors.onPrimary, opacity: 0.16 },
 		progressFill: { height: 6, borderRadius: radii.pill, backgroundColor: colors.onPrimary },
+		link: {
+			minHeight: sizes.touchTarget,
+			paddingHorizontal: spacing.xl,
+			paddingBottom: spacing.md,
+		},
 	});
 }

@@ -3,15 +3,15 @@ import { StyleSheet, View } from "react-native";
 import { useNow } from "../../hooks/useNow";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
 import { describePointsEntry, formatPointsChange } from "../../utils/pointsMessages";
-import { formatDay } from "../../utils/time";
+import { formatDay, MINUTE_MS } from "../../utils/time";
+import { getDeviceTimeZone } from "../../utils/timeZones";
 import AppText from "../ui/AppText";
 import Avatar from "../ui/Avatar";
 import Divider from "../ui/Divider";
 import Icon from "../ui/Icon";
 import ListRow from "../ui/ListRow";
 
-const CLOCK_INTERVAL_MS = 60_000;
-const DEVICE_TIME_ZONE = new Intl.DateTimeFormat().resolvedOptions().timeZone;
+const DEVICE_TIME_ZONE = getDeviceTimeZone();
 
 /**
  * One row of the points history. The rows of a virtualized list together draw one card.
@@ -23,7 +23,7 @@ const DEVICE_TIME_ZONE = new Intl.DateTimeFormat().resolvedOptions().timeZone;
  */
 export default function PointsEntryRow({ entry, isFirst, isLast }) {
 	const styles = useThemedStyles(createStyleSheet);
-	const day = formatDay(entry.createdAt, DEVICE_TIME_ZONE, useNow(CLOCK_INTERVAL_MS));
+	const day = formatDay(entry.createdAt, DEVICE_TIME_ZONE, useNow(MINUTE_MS));
 	const { title, icon, detail, colleagueName } = describePointsEntry(entry);
 
 	return (

@@ -4,19 +4,16 @@ import { useFormatPrice } from "../../hooks/useFormatPrice";
 import { useNearbyRestaurantsQuery } from "../../hooks/useRestaurants";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
 import { formatDistance } from "../../utils/distance";
-import { countRedeemableRewards } from "../../utils/pointsMessages";
+import { formatCount } from "../../utils/formatCount";
+import { countRedeemableRewards, describePointsProgress } from "../../utils/pointsMessages";
 import { WIDE_RADIUS_METERS } from "../../utils/restaurantFilters";
 import { formatRewardValue } from "../../utils/stampCards";
-import RestaurantThumbnail from "../order/RestaurantThumbnail";
+import NoticeCard from "../order/NoticeCard";
+import RestaurantCoverCard from "../order/RestaurantCoverCard";
+import CardListSkeleton from "../ui/CardListSkeleton";
 import EmptyStateView from "../ui/EmptyStateView";
-import ListCard from "../ui/ListCard";
-import ListRow from "../ui/ListRow";
 import PagedList from "../ui/PagedList";
 import SectionHeader from "../ui/SectionHeader";
-import Skeleton from "../ui/Skeleton";
-import PointsCard from "./PointsCard";
-
-const SKELETON_ROW_COUNT = 3;
 
 /**
  * The restaurants near place that accept points, with the value of each one's reward.
@@ -43,7 +40,12 @@ export default function RedemptionList({ place, rewards, onSelect, onChangeAddre
 			query={restaurantsQuery}
 			ListHeaderComponent={
 				<View style={styles.header}>
-					<PointsCard rewards={rewards} />
+					<NoticeCard
+						illustration="running-shoe"
+						title={`You have ${formatCount(rewards.pointsBalance, "point")}`}
+						message={describePointsProgress(rewards)}
+						isHighlighted={canRedeem}
+					/>
 					<SectionHeader
 						title="Rewards nearby"
 						caption={`${rewards.pointsPerReward} points each`}
@@ -51,18 +53,14 @@ export default function RedemptionList({ place, rewards, onSelect, onChangeAddre
 				</View>
 			}
 			renderItem={({ item: restaurant }) => (
-				<ListCard>
-					<ListRow
-						title={formatRewardValue(restaurant, formatPrice)}
-						subtitle={`${restaurant.name} · ${formatDistance(restaurant.distanceMeters)}`}
-						leading={<RestaurantThumbnail restaurant={restaurant} />}
-						onPress={canRedeem ? () => onSelect(restaurant) : undefined}
-					/>
-				</ListCard>
+				<RestaurantCoverCard
+					restaurant={restaurant}
+					title={formatRewardValue(restaurant, formatPrice)}
+					subtitle={`${restaurant.name} · ${formatDistance(restaurant.distanceMeters)}`}
+					onPress={canRedeem ? () => onSelect(restaurant) : undefined}
+				/>
 			)}
-			skeleton={Array.from({ length: SKELETON_ROW_COUNT }, (_, index) => (
-				<Skeleton key={index} height={74} radius="card" />
-			))}
+			skeleton={<CardListSkeleton cardHeight={171} />}
 			emptyState={
 				<EmptyStateView
 					illustration="world-map"

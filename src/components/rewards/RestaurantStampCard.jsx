@@ -35,10 +35,23 @@ export default function RestaurantStampCard({ restaurant }) {
 					style={styles.banner}
 				/>
 			)}
-			{loyaltyEnabled && (
+			{loyaltyEnabled && stamps === 0 && rewardsAvailable === 0 && (
+				<Banner
+					tone="accent"
+					icon="ribbon"
+					message={formatRemainingStamps(stampCard, formatPrice)}
+					style={styles.banner}
+				/>
+			)}
+			{loyaltyEnabled && stamps > 0 && (
 				<Card style={styles.card}>
 					<View style={styles.header}>
-						<AppText variant="bodyStrong" style={styles.title}>
+						<AppText
+							variant="bodyStrong"
+							numberOfLines={1}
+							adjustsFontSizeToFit
+							style={styles.title}
+						>
 							{formatRemainingStamps(stampCard, formatPrice)}
 						</AppText>
 						<AppText aria-hidden variant="caption" color="textSecondary">

@@ -1,11 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 
-import { countRedeemableRewards } from "../../utils/pointsMessages";
+import NoticeCard from "../order/NoticeCard";
 import Button from "../ui/Button";
 import SectionHeader from "../ui/SectionHeader";
 import PointsCard from "./PointsCard";
 import StampCard from "./StampCard";
-import StampNotice from "./StampNotice";
 
 /**
  * The points balance and the stamp cards.
@@ -17,21 +16,13 @@ export default function RewardsOverview({ rewards }) {
 
 	return (
 		<>
-			<PointsCard rewards={rewards} />
-			{countRedeemableRewards(rewards) > 0 && (
-				<Button
-					label={`Redeem ${rewards.pointsPerReward} points`}
-					icon="gift"
-					variant="secondary"
-					onPress={() => navigation.navigate("RedeemPoints")}
-				/>
-			)}
+			<PointsCard rewards={rewards} onOpenRedemptions={() => navigation.navigate("RedeemPoints")} />
 			<SectionHeader title="Stamp cards" />
 			{rewards.stampCards.map((stampCard) => (
 				<StampCard key={stampCard.restaurantId} stampCard={stampCard} />
 			))}
 			{rewards.stampCards.length === 0 && (
-				<StampNotice
+				<NoticeCard
 					title="No stamps yet"
 					message="Order from places with a stamp card, and every full card earns free food."
 				>
@@ -41,7 +32,7 @@ export default function RewardsOverview({ rewards }) {
 						size="small"
 						onPress={() => navigation.navigate("Home")}
 					/>
-				</StampNotice>
+				</NoticeCard>
 			)}
 		</>
 	);

@@ -8,7 +8,7 @@ export default function RewardsSkeleton() {
 
 	return (
 		<View style={styles.container}>
-			<Skeleton height={155} radius="hero" />
+			<Skeleton height={209} radius="hero" />
 			<Skeleton width="40%" height={24} />
 			<Skeleton height={124} radius="card" />
 			<Skeleton height={124} radius="card" />

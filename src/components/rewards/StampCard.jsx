@@ -11,9 +11,9 @@ import {
 	formatRewardValue,
 } from "../../utils/stampCards";
 import AppText from "../ui/AppText";
-import Badge from "../ui/Badge";
 import Card from "../ui/Card";
 import Icon from "../ui/Icon";
+import ListRow from "../ui/ListRow";
 import RewardCelebration from "./RewardCelebration";
 import StampGrid from "./StampGrid";
 
@@ -24,49 +24,62 @@ export default function StampCard({ stampCard }) {
 	const styles = useThemedStyles(createStyleSheet);
 	const formatPrice = useFormatPrice();
 	const { hasNewStamp, hasFilled } = useStampCardChange(stampCard);
-	const rewardLabel = rewardsAvailable > 0 ? formatRewardCount(rewardsAvailable) : null;
-	const subtitle = restaurant.loyaltyEnabled
-		? formatRemainingStamps(stampCard, formatPrice)
-		: `A reward here is ${formatRewardValue(restaurant, formatPrice)}`;
+	const hasReward = rewardsAvailable > 0;
+	const progress = restaurant.loyaltyEnabled ? formatRemainingStamps(stampCard, formatPrice) : null;
 
 	return (
 		<Card
-			aria-label={[restaurant.name, rewardLabel, subtitle].filter(Boolean).join(", ")}
+			isPadded={false}
 			isHighlighted={hasFilled}
 			onPress={() => navigation.navigate("Restaurant", { restaurantId })}
-			style={styles.card}
 		>
-			<View style={styles.header}>
-				<View style={styles.texts}>
-					<AppText variant="bodyStrong" numberOfLines={2}>
-						{restaurant.name}
-					</AppText>
-					<AppText variant="caption" color="textSecondary">
-						{subtitle}
-					</AppText>
-				</View>
-				{rewardLabel ? (
-					<Badge label={rewardLabel} tone="success" icon="gift" />
-				) : (
-					<Icon name="chevron-forward" size={18} color="textSecondary" />
+			<View style={styles.content}>
+				<ListRow
+					title={restaurant.name}
+					titleLineCount={2}
+					subtitle={progress}
+					trailing={<Icon name="chevron-forward" size={18} color="textSecondary" />}
+				/>
+				{restaurant.loyaltyEnabled && (
+					<View style={styles.stamps}>
+						<StampGrid
+							restaurant={restaurant}
+							stamps={clampStamps(stampCard)}
+							isLastStampNew={hasNewStamp}
+						/>
+					</View>
 				)}
 			</View>
-			{restaurant.loyaltyEnabled && (
-				<StampGrid
-					restaurant={restaurant}
-					stamps={clampStamps(stampCard)}
-					isLastStampNew={hasNewStamp}
-				/>
+			{hasReward && (
+				<View style={styles.reward}>
+					<Icon name="gift" size={16} color="success" />
+					<AppText variant="captionStrong" color="success" style={styles.rewardCount}>
+						{formatRewardCount(rewardsAvailable)}
+					</AppText>
+					<AppText variant="captionStrong" color="success">
+						{formatRewardValue(restaurant, formatPrice)}
+						{rewardsAvailable > 1 && " each"}
+					</AppText>
+				</View>
 			)}
 			{hasFilled && <RewardCelebration />}
 		</Card>
 	);
 }
 
-function createStyleSheet({ spacing }) {
+function createStyleSheet({ spacing, tones }) {
 	return StyleSheet.create({
-		card: { gap: spacing.md },
-		header: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
-		texts: { flex: 1 },
+		content: { paddingHorizontal: spacing.lg },
+		stamps: { paddingBottom: spacing.lg },
+		reward: {
+			flexDirection: "row",
+			flexWrap: "wrap",
+			alignItems: "center",
+			columnGap: spacing.sm,
+			paddingHorizontal: spacing.lg,
+			paddingVertical: spacing.md,
+			backgroundColor: tones.success.tint,
+		},
+		rewardCount: { flexGrow: 1 },
 	});
 }

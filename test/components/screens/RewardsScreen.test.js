@@ -55,6 +55,12 @@ test("a restaurant that disabled loyalty shows its reward without stamps", async
 	expect(screen.queryByLabelText(/of 8 stamps/)).not.toBeOnTheScreen();
 });
 
+test("a card with a reward shows the reward's value", async () => {
+	await renderRewardsScreen([buildStampCard({ rewardsAvailable: 1 })]);
+
+	expect(await screen.findByText("$8 of free food")).toBeOnTheScreen();
+});
+
 test("the empty state leads to Home", async () => {
 	const { user } = await renderRewardsScreen([]);
 
@@ -94,10 +100,13 @@ test("the end of the points history requests the next page", async () => {
 	);
 });
 
-test("Redeem opens RedeemPoints at 100 points", async () => {
-	const { user } = await renderRewardsScreen([], { pointsBalance: 100 });
+test.each([
+	[99, "See what points buy"],
+	[100, "Redeem 100 points"],
+])("at %i points, %s opens RedeemPoints", async (pointsBalance, name) => {
+	const { user } = await renderRewardsScreen([], { pointsBalance });
 
-	await user.press(await screen.findByRole("button", { name: "Redeem 100 points" }));
+	await user.press(await screen.findByRole("button", { name }));
 
 	await expectRoute("RedeemPoints");
 });
