@@ -12,6 +12,7 @@ import { createRestaurant } from "../setup/restaurants";
 import { addCard, typeCard } from "../setup/wallet";
 import { captureScreen } from "../support/captureScreen";
 import { expect, test } from "../support/fixtures";
+import { getButton } from "../support/getButton";
 import { disconnectRoute, enableAirplaneMode, holdRoute } from "../support/network";
 
 test.use({ isSeeded: false });
@@ -19,10 +20,6 @@ test.use({ isSeeded: false });
 async function captureWhenVisible(locator, name) {
 	await expect(locator).toBeVisible();
 	await captureScreen(locator.page(), name);
-}
-
-function getButton(page, name) {
-	return page.getByRole("button", { name, exact: true });
 }
 
 test("checkout, from a decline to a lost response", async ({ api, openApp }) => {
@@ -116,6 +113,7 @@ test("checkout without a card, and adding one", async ({ api, openApp }) => {
 	await captureWhenVisible(page.getByText("Enter the card number."), "add-card-invalid");
 
 	await typeCard(page, "5555555555554444");
+	await page.getByRole("tab", { name: "Company" }).click();
 	await captureScreen(page, "add-card-filled");
 
 	await disconnectRoute(page, "POST /payment-methods");
@@ -123,14 +121,18 @@ test("checkout without a card, and adding one", async ({ api, openApp }) => {
 	await captureWhenVisible(page.getByText("We can't reach Swingby"), "add-card-failed");
 });
 
-test("checkout, waiting for the server", async ({ api, openApp }) => {
+test("checkout, loading", async ({ api, openApp }) => {
 	const customer = await createCustomer(api);
 	const page = await openApp(customer, { path: null });
-	const releaseRestaurantRoute = await holdRoute(page, "GET /restaurants/{id}");
+	await holdRoute(page, "GET /restaurants/{id}");
 	await openCheckout(page, customer, await createRestaurant(api));
 	await captureWhenVisible(page.getByRole("heading", { name: "Checkout" }), "checkout-loading");
+});
 
-	releaseRestaurantRoute();
+test("checkout, paying", async ({ api, openApp }) => {
+	const customer = await createCustomer(api);
+	const page = await openApp(customer, { path: null });
+	await openCheckout(page, customer, await createRestaurant(api));
 	await holdRoute(page, "POST /orders");
 	await getPayButton(page).click();
 	await captureWhenVisible(getButton(page, "Paying"), "checkout-paying");

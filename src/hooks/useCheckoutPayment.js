@@ -77,6 +77,7 @@ export function useCheckoutPayment() {
 	const expectedTotalCents = mutation.variables?.expectedTotalCents;
 	const isRequestUnchanged =
 		hashKey([mutation.variables]) === hashKey([buildRequest(expectedTotalCents)]);
+	const error = isRequestUnchanged ? mutation.error : null;
 
 	return {
 		paymentMethod,
@@ -85,7 +86,8 @@ export function useCheckoutPayment() {
 		isUnconfirmed: !isPaying && (hasLookupFailed || (isUnpaid && submittedOrder.isActive)),
 		earlierOrder: isCartPlaced ? null : placedOrder,
 		/** The failure of the last request, until the user changes the cart, the time or the card. */
-		error: isRequestUnchanged ? mutation.error : null,
+		error,
+		isDeclined: error?.code === "card_declined",
 		/** The total of the last request. */
 		expectedTotalCents,
 		payTotal: (totalCents) =>

@@ -1,5 +1,7 @@
 import { formatDay, formatTime, toZonedMoment } from "./time";
 
+export const SLOTS_PER_HOUR = 4;
+
 /** Formats `instant` in `timeZone` as "12:30 pm", or past midnight as "12:15 am tomorrow". */
 export function formatPickupTime(instant, timeZone, now) {
 	const day = formatDay(instant, timeZone, now);
@@ -26,6 +28,11 @@ export function groupSlotsByDay(slots, timeZone, now) {
 		groups.at(-1).slots.push(slot);
 	}
 	return groups;
+}
+
+/** Returns the index of the slot at `pickupAt` within its hour in `timeZone`. */
+export function getSlotColumnIndex(pickupAt, timeZone) {
+	return Math.floor((toZonedMoment(pickupAt, timeZone).minutes() * SLOTS_PER_HOUR) / 60);
 }
 
 /** Compares two pickup times as instants. Null, which means ASAP, equals only null. */

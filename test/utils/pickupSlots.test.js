@@ -1,4 +1,4 @@
-import { formatPickupTime, groupSlotsByDay } from "../../src/utils/pickupSlots";
+import { formatPickupTime, getSlotColumnIndex, groupSlotsByDay } from "../../src/utils/pickupSlots";
 import { buildPickupSlot } from "../factories/checkout";
 
 const TIME_ZONE = "America/Los_Angeles";
@@ -20,4 +20,12 @@ test("groupSlotsByDay starts a group at the restaurant's midnight", () => {
 		{ title: "Today · Friday", slots: [slots[0]] },
 		{ title: "Tomorrow · Saturday", slots: [slots[1]] },
 	]);
+});
+
+test.each([
+	[BEFORE_MIDNIGHT, TIME_ZONE, 3],
+	[MIDNIGHT, TIME_ZONE, 0],
+	[MIDNIGHT, "Asia/Kolkata", 2],
+])("getSlotColumnIndex puts %s in %s at index %i", (pickupAt, timeZone, expected) => {
+	expect(getSlotColumnIndex(pickupAt, timeZone)).toBe(expected);
 });

@@ -1,16 +1,15 @@
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { useFormatPrice } from "../../hooks/useFormatPrice";
-import { useMediaUrl } from "../../hooks/useMediaUrl";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
 import { MAX_LINE_QUANTITY } from "../../stores/useCartStore";
+import LineThumbnail from "../order/LineThumbnail";
 import AppPressable from "../ui/AppPressable";
 import AppText from "../ui/AppText";
 import Stepper from "../ui/Stepper";
-import Thumbnail from "../ui/Thumbnail";
 
 // Scaled by the font scale, it wraps the stepper below the details before a word of the name breaks.
-const MIN_DETAILS_WIDTH = 160;
+const MIN_DETAILS_WIDTH = 120;
 
 /**
  * An editable line of the cart. children are shown below it.
@@ -33,7 +32,6 @@ export default function CartLineRow({
 	const styles = useThemedStyles(createStyleSheet);
 	const { fontScale } = useWindowDimensions();
 	const formatPrice = useFormatPrice();
-	const photoUrl = useMediaUrl(line.photo?.thumbnailPath);
 
 	return (
 		<View style={styles.line}>
@@ -43,7 +41,7 @@ export default function CartLineRow({
 					onPress={onEdit}
 					style={[styles.details, { flexBasis: MIN_DETAILS_WIDTH * fontScale }]}
 				>
-					<Thumbnail name={line.name} uri={photoUrl} illustration={line.illustration} />
+					<LineThumbnail line={line} />
 					<View style={styles.texts}>
 						<AppText variant="bodyStrong">{line.name}</AppText>
 						{line.optionNames.length > 0 && (

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
 
+import { useConfirmDialog } from "../../hooks/useConfirmDialog";
 import { useCartStore } from "../../stores/useCartStore";
 import { getLineIdentity } from "../../utils/cartLines";
 import { getLineNotice } from "../../utils/checkoutNotices";
@@ -14,9 +14,7 @@ import NoticeBanner from "./NoticeBanner";
 export default function CartLinesCard({ restaurantId, quoteQuery, onChooseTime }) {
 	const navigation = useNavigation();
 	const { lines, run, setLineQuantity } = useCartStore();
-	// The line outlives isDialogVisible, so that the dialog keeps its title while it fades out.
-	const [lineToRemove, setLineToRemove] = useState(null);
-	const [isDialogVisible, setIsDialogVisible] = useState(false);
+	const { openDialog, dialogProps } = useConfirmDialog();
 	const quotedPricesByIdentity = new Map(
 		quoteQuery.data?.lines.map((line) => [getLineIdentity(line), line.unitPriceCents]),
 	);
@@ -25,14 +23,15 @@ export default function CartLinesCard({ restaurantId, quoteQuery, onChooseTime }
 		navigation.navigate("Item", { restaurantId, menuItemId, lineKey: key });
 	}
 
-	function requestRemoval(line) {
-		setLineToRemove(line);
-		setIsDialogVisible(true);
-	}
-
-	function confirmRemoval() {
-		setIsDialogVisible(false);
-		setLineQuantity(lineToRemove.key, 0);
+	function confirmRemoval({ key, name }) {
+		openDialog({
+			title: `Remove ${name}?`,
+			message: "It comes out of your cart, along with any choices and note.",
+			confirmLabel: "Remove",
+			cancelLabel: "Keep it",
+			isDestructive: true,
+			onConfirm: () => setLineQuantity(key, 0),
+		});
 	}
 
 	return (
@@ -45,7 +44,7 @@ export default function CartLinesCard({ restaurantId, quoteQuery, onChooseTime }
 						unitPriceCents={quotedPricesByIdentity.get(getLineIdentity(line))}
 						onEdit={() => editLine(line)}
 						onQuantityChange={(quantity) => setLineQuantity(line.key, quantity)}
-						onRemove={() => requestRemoval(line)}
+						onRemove={() => confirmRemoval(line)}
 					>
 						<NoticeBanner
 							notice={getLineNotice(quoteQuery.error, index, run !== null)}
@@ -63,18 +62,7 @@ export default function CartLinesCard({ restaurantId, quoteQuery, onChooseTime }
 					onPress={() => navigation.popTo("Restaurant", { restaurantId })}
 				/>
 			</ListCard>
-			{lineToRemove && (
-				<ConfirmDialog
-					isVisible={isDialogVisible}
-					isDestructive
-					title={`Remove ${lineToRemove.name}?`}
-					message="It comes out of your cart, along with any choices and note."
-					confirmLabel="Remove"
-					cancelLabel="Keep it"
-					onConfirm={confirmRemoval}
-					onCancel={() => setIsDialogVisible(false)}
-				/>
-			)}
+			{dialogProps && <ConfirmDialog {...dialogProps} />}
 		</>
 	);
 }

@@ -14,19 +14,12 @@ import NoticeBanner from "./NoticeBanner";
  * Checkout's main button, below whatever prevents the payment.
  *
  * @param {object} props
- * @param {string} props.restaurantName
  * @param {ReturnType<typeof import("../../hooks/useCheckout").useQuoteQuery>} props.quoteQuery
  * @param {import("../../hooks/useCheckoutPayment").CheckoutPayment} props.payment
  * @param {() => void} props.onChooseTime
  * @param {() => void} props.onChooseCard
  */
-export default function CheckoutFooter({
-	restaurantName,
-	quoteQuery,
-	payment,
-	onChooseTime,
-	onChooseCard,
-}) {
+export default function CheckoutFooter({ quoteQuery, payment, onChooseTime, onChooseCard }) {
 	const formatPrice = useFormatPrice();
 	const { pickupAt, run, detachRun } = useCartStore();
 	const { error: paymentError, clearError } = payment;
@@ -50,8 +43,8 @@ export default function CheckoutFooter({
 				actionHandlers={{ retry: quoteQuery.refetch, chooseTime: onChooseTime, detachRun }}
 			/>
 			{!notice && quoteQuery.data?.totalCents !== 0 && (
-				<AppText variant="caption" color="textSecondary" align="center" numberOfLines={2}>
-					{`You're charged when ${restaurantName} accepts.`}
+				<AppText variant="caption" color="textSecondary" align="center">
+					{"You're charged once it's accepted."}
 				</AppText>
 			)}
 			<PayButton quoteQuery={quoteQuery} payment={payment} onChooseCard={onChooseCard} />
@@ -63,7 +56,7 @@ function PayButton({ quoteQuery, payment, onChooseCard }) {
 	const formatPrice = useFormatPrice();
 	const isOffline = useIsOffline();
 	const { data: paymentMethods } = usePaymentMethodsQuery();
-	const { paymentMethod, error, isPaying, payTotal } = payment;
+	const { paymentMethod, error, isDeclined, isPaying, payTotal } = payment;
 	const quote = getCurrentQuote(quoteQuery);
 
 	if (isPaying) {
@@ -88,7 +81,7 @@ function PayButton({ quoteQuery, payment, onChooseCard }) {
 		const label = paymentMethods.length > 0 ? "Choose a card" : "Add a card";
 		return <Button icon="card" label={label} onPress={onChooseCard} />;
 	}
-	if (error?.code === "card_declined") {
+	if (isDeclined) {
 		return <Button icon="card" label="Choose another card" onPress={onChooseCard} />;
 	}
 	const verb = error?.code === "total_changed" ? "Confirm and pay" : "Pay";

@@ -13,13 +13,12 @@ import Screen from "../ui/Screen";
 import CartLinesCard from "./CartLinesCard";
 import CheckoutFooter from "./CheckoutFooter";
 import CheckoutSkeleton from "./CheckoutSkeleton";
-import PaymentMethodCard from "./PaymentMethodCard";
 import PaymentMethodSheet from "./PaymentMethodSheet";
+import PaymentOptionsCard from "./PaymentOptionsCard";
 import PickupCard from "./PickupCard";
 import PickupSlotSheet from "./PickupSlotSheet";
 import QuoteSummary from "./QuoteSummary";
 import RunPickupCard from "./RunPickupCard";
-import StampRewardCard from "./StampRewardCard";
 import UnavailableLinesBanner from "./UnavailableLinesBanner";
 
 /**
@@ -58,7 +57,6 @@ export default function CheckoutForm({ restaurantId, payment }) {
 
 	const footer = restaurantQuery.data && (
 		<CheckoutFooter
-			restaurantName={restaurantQuery.data.name}
 			quoteQuery={quoteQuery}
 			payment={payment}
 			onChooseTime={chooseTime}
@@ -90,15 +88,12 @@ export default function CheckoutForm({ restaurantId, payment }) {
 							quoteQuery={quoteQuery}
 							onChooseTime={chooseTime}
 						/>
-						{quoteQuery.data?.rewardsAvailable > 0 && (
-							<StampRewardCard
-								quote={quoteQuery.data}
-								rewardValueCents={restaurant.rewardValueCents}
-							/>
-						)}
-						{quoteQuery.data?.totalCents !== 0 && (
-							<PaymentMethodCard paymentMethod={payment.paymentMethod} onPress={chooseCard} />
-						)}
+						<PaymentOptionsCard
+							quote={quoteQuery.data}
+							rewardValueCents={restaurant.rewardValueCents}
+							payment={payment}
+							onChooseCard={chooseCard}
+						/>
 						<QuoteSummary quoteQuery={quoteQuery} />
 						<PickupSlotSheet
 							restaurant={restaurant}
@@ -108,6 +103,7 @@ export default function CheckoutForm({ restaurantId, payment }) {
 						<PaymentMethodSheet
 							paymentMethods={paymentMethods}
 							selectedId={payment.paymentMethod?.id}
+							isSelectedDeclined={payment.isDeclined}
 							isVisible={isCardSheetVisible}
 							onSelect={selectCard}
 							onAddCard={addCard}

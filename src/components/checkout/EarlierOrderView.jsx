@@ -6,9 +6,9 @@ import { useCartStore } from "../../stores/useCartStore";
 import { subtractLines } from "../../utils/cartLines";
 import { isOrderVoided } from "../../utils/orderStatus";
 import OrderLineRow from "../order/OrderLineRow";
+import StatusHeadline from "../order/StatusHeadline";
 import AppText from "../ui/AppText";
 import Button from "../ui/Button";
-import EmptyStateView from "../ui/EmptyStateView";
 import ListCard from "../ui/ListCard";
 import Screen from "../ui/Screen";
 
@@ -45,9 +45,8 @@ export default function EarlierOrderView({ order }) {
 
 	return (
 		<Screen title="Checkout" footer={footer}>
-			<EmptyStateView
-				illustration="receipt"
-				title={isVoided ? "Your earlier order was cancelled" : "Your earlier order went through"}
+			<StatusHeadline
+				headline={isVoided ? "Your earlier order was cancelled" : "Your earlier order went through"}
 				message={
 					isVoided
 						? "You weren't charged for it."

@@ -9,6 +9,7 @@ import OptionRow from "../ui/OptionRow";
  * @param {object} props
  * @param {import("../../services/api/schema").PaymentMethodResponse[]} props.paymentMethods
  * @param {string} [props.selectedId]
+ * @param {boolean} props.isSelectedDeclined
  * @param {boolean} props.isVisible
  * @param {(paymentMethodId: string) => void} props.onSelect
  * @param {() => void} props.onAddCard
@@ -17,11 +18,19 @@ import OptionRow from "../ui/OptionRow";
 export default function PaymentMethodSheet({
 	paymentMethods,
 	selectedId,
+	isSelectedDeclined,
 	isVisible,
 	onSelect,
 	onAddCard,
 	onClose,
 }) {
+	function getTrailingLabel({ id, isDefault }) {
+		if (id === selectedId && isSelectedDeclined) {
+			return "Declined";
+		}
+		return isDefault ? "Default" : undefined;
+	}
+
 	return (
 		<BottomSheet
 			title="Pay with"
@@ -35,7 +44,7 @@ export default function PaymentMethodSheet({
 						key={paymentMethod.id}
 						label={formatCardName(paymentMethod)}
 						description={formatCardDetails(paymentMethod)}
-						trailingLabel={paymentMethod.isDefault ? "Default" : undefined}
+						trailingLabel={getTrailingLabel(paymentMethod)}
 						isSelected={paymentMethod.id === selectedId}
 						disabled={isCardExpired(paymentMethod)}
 						onPress={() => onSelect(paymentMethod.id)}

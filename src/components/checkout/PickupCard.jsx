@@ -8,12 +8,11 @@ import { findWalkingOrigin } from "../../utils/findWalkingOrigin";
 import { splitAddress } from "../../utils/geocodeResults";
 import { getOpeningStatus } from "../../utils/openingStatus";
 import { formatPickupTime } from "../../utils/pickupSlots";
+import { MINUTE_MS } from "../../utils/time";
 import Badge from "../ui/Badge";
 import Card from "../ui/Card";
 import ListRow from "../ui/ListRow";
 import SegmentedControl from "../ui/SegmentedControl";
-
-const CLOCK_INTERVAL_MS = 60_000;
 
 /**
  * Where and when the order is collected.
@@ -27,7 +26,7 @@ export default function PickupCard({ restaurant, asapPickupAt, onChooseTime }) {
 	const styles = useThemedStyles(createStyleSheet);
 	const { pickupAt, setPickupAt } = useCartStore();
 	const origin = findWalkingOrigin(useSavedPlacesQuery().data, restaurant);
-	const now = useNow(CLOCK_INTERVAL_MS);
+	const now = useNow(MINUTE_MS);
 	const { firstLine: street } = splitAddress(restaurant.address);
 	const formatInstant = (instant) => formatPickupTime(instant, restaurant.timeZone, now);
 

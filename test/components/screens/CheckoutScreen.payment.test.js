@@ -107,6 +107,16 @@ describe("a refused payment", () => {
 		expect(api.getRequests("POST /orders")[1].body.paymentMethodId).toBe(otherCard.id);
 	});
 
+	test("marks the declined card among the saved cards", async () => {
+		const { api, user } = await renderCheckout();
+		api.failRoute("POST /orders", { status: 402, code: "card_declined" });
+		await user.press(await findButton(PAY_LABEL));
+
+		await user.press(await findButton("Choose another card"));
+
+		expect(await screen.findByRole("radio", { name: /4242.*Declined/ })).toBeOnTheScreen();
+	});
+
 	test("asks to confirm a changed total", async () => {
 		const { api, user } = await renderCheckout();
 		const payButton = await findButton(PAY_LABEL);

@@ -159,6 +159,18 @@ test("Try again after a failed quote enables Pay", async () => {
 	expect(await findButton("Pay $15.75")).toBeEnabled();
 });
 
+test("Try again after the cards fail to load enables Pay", async () => {
+	const api = createCheckoutApi();
+	const restoreRoute = api.failRoute("GET /payment-methods");
+	const { user } = await renderCheckout({ api });
+	const retryButton = await findButton("Try again");
+	restoreRoute();
+
+	await user.press(retryButton);
+
+	expect(await findButton("Pay $15.75")).toBeEnabled();
+});
+
 describe("Use stamp reward", () => {
 	const findSwitch = () => screen.findByRole("switch", { name: /Use stamp reward/ });
 	const renderWithReward = () =>
