@@ -27,6 +27,9 @@ test("account of staff with a long name", async ({ api, openApp }) => {
 	await expect(page.getByText("Switch to your restaurant")).toBeVisible();
 
 	await captureScreen(page, "account-staff");
+
+	await page.getByRole("button", { name: "Request data deletion" }).click();
+	await captureScreen(page, "data-deletion-staff");
 });
 
 test("profile, notifications and data deletion", async ({ api, openApp }) => {
@@ -37,7 +40,12 @@ test("profile, notifications and data deletion", async ({ api, openApp }) => {
 	await page.getByRole("button", { name: "Sam Rivera" }).click();
 	await captureScreen(page, "edit-profile");
 
+	await page.getByLabel("Your name").clear();
+	await page.getByRole("button", { name: "Save" }).click();
+	await captureScreen(page, "edit-profile-invalid");
+
 	await page.getByRole("button", { name: "Back" }).click();
+	await page.getByRole("button", { name: "Discard" }).click();
 	await page.getByRole("button", { name: "Notifications" }).click();
 	await captureScreen(page, "notifications-blocked");
 

@@ -18,11 +18,7 @@ export default function ThemeSetting() {
 
 	return (
 		<>
-			<AccountRow
-				illustration="sparkles"
-				title="Theme"
-				subtitle="How Swingby looks on this phone"
-			/>
+			<AccountRow illustration="sparkles" title="Theme" subtitle="Only on this phone" />
 			<SegmentedControl
 				label="Theme"
 				options={THEME_OPTIONS}

@@ -1,12 +1,13 @@
 import { useAccountQuery } from "../../hooks/useAccount";
 import { useSavedPlacesQuery } from "../../hooks/usePlaces";
 import AccountRow from "../account/AccountRow";
+import AccountTiles from "../account/AccountTiles";
 import BusinessSection from "../account/BusinessSection";
 import ProfileCard from "../account/ProfileCard";
+import RoleShortcutCard from "../account/RoleShortcutCard";
 import SavedPlacesCard from "../account/SavedPlacesCard";
 import SignOutRow from "../account/SignOutRow";
 import ThemeSetting from "../account/ThemeSetting";
-import WalletRow from "../account/WalletRow";
 import ListCard from "../ui/ListCard";
 import ListRow from "../ui/ListRow";
 import Screen from "../ui/Screen";
@@ -15,21 +16,13 @@ import SectionHeader from "../ui/SectionHeader";
 export default function AccountScreen({ navigation }) {
 	const { data: account } = useAccountQuery();
 	const { data: savedPlaces } = useSavedPlacesQuery();
+	const isCustomer = account.role === "customer";
 
 	return (
 		<Screen title="Account" headerVariant="large">
 			<ProfileCard account={account} onEdit={() => navigation.navigate("EditProfile")} />
-			<ListCard>
-				<WalletRow onPress={() => navigation.navigate("Wallet")} />
-				<AccountRow
-					illustration="bento-box"
-					title="Perks"
-					subtitle={`Meal plan and credit from ${account.company?.name ?? "work"}`}
-					onPress={() => navigation.navigate("Perks")}
-				/>
-			</ListCard>
-
-			<BusinessSection account={account} />
+			{!isCustomer && <RoleShortcutCard role={account.role} />}
+			<AccountTiles company={account.company} />
 
 			<SectionHeader title="Saved places" />
 			<SavedPlacesCard
@@ -42,11 +35,14 @@ export default function AccountScreen({ navigation }) {
 				<AccountRow
 					illustration="bell"
 					title="Notifications"
-					subtitle="Choose what we tell you about"
+					subtitle="Choose what we send"
 					onPress={() => navigation.navigate("NotificationSettings")}
 				/>
 				<ThemeSetting />
 			</ListCard>
+
+			{isCustomer && <BusinessSection isInCompany={account.company !== null} />}
+
 			<ListCard>
 				<SignOutRow />
 				<ListRow

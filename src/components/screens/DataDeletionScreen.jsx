@@ -2,7 +2,9 @@ import { useState } from "react";
 
 import { useAccountQuery } from "../../hooks/useAccount";
 import { useRequestAccountDeletionMutation } from "../../hooks/useAccountDeletion";
-import DeletionSummary from "../account/DeletionSummary";
+import { useActiveOrdersQuery } from "../../hooks/useOrders";
+import { listDeletionWarnings } from "../../utils/accountDeletion";
+import DeletionTimeline from "../account/DeletionTimeline";
 import ConfirmDialog from "../modals/ConfirmDialog";
 import AppText from "../ui/AppText";
 import Banner from "../ui/Banner";
@@ -11,6 +13,7 @@ import Screen from "../ui/Screen";
 
 export default function DataDeletionScreen() {
 	const { data: account } = useAccountQuery();
+	const { data: activeOrders = [] } = useActiveOrdersQuery();
 	const deletionMutation = useRequestAccountDeletionMutation();
 	const [isDialogVisible, setIsDialogVisible] = useState(false);
 
@@ -25,25 +28,13 @@ export default function DataDeletionScreen() {
 
 	return (
 		<Screen title="Request data deletion" footer={footer}>
-			<AppText color="textSecondary">
-				This closes your account and signs you out on every phone. We delete your data within 30
-				days, and confirm it by e-mail to <AppText variant="bodyStrong">{account.email}</AppText>.
+			<AppText role="heading" variant="title">
+				This closes your account
 			</AppText>
-			{account.role === "staff" && (
-				<Banner
-					tone="accent"
-					icon="storefront"
-					message="If you're a restaurant's only owner, it will be taken off Swingby."
-				/>
-			)}
-			{account.role === "admin" && (
-				<Banner
-					tone="accent"
-					icon="briefcase"
-					message="If you're your company's only admin, it will be suspended and everyone's credit will stop. Make someone else an admin first."
-				/>
-			)}
-			<DeletionSummary company={account.company} />
+			{listDeletionWarnings(account, activeOrders).map((warning) => (
+				<Banner key={warning} tone="accent" icon="warning" message={warning} />
+			))}
+			<DeletionTimeline account={account} />
 			<ConfirmDialog
 				isVisible={isDialogVisible}
 				title="Delete your account and data?"

@@ -2,14 +2,13 @@ import { useForm } from "react-hook-form";
 
 import { useAccountQuery, useUpdateAccountMutation } from "../../hooks/useAccount";
 import { useDiscardConfirmation } from "../../hooks/useDiscardConfirmation";
+import { useIsFormPreviewVisible } from "../../hooks/useIsFormPreviewVisible";
 import { getErrorMessage } from "../../utils/getErrorMessage";
 import DisplayNameField from "../account/DisplayNameField";
-import ConfirmDialog from "../modals/ConfirmDialog";
-import AppText from "../ui/AppText";
+import ProfilePreview from "../account/ProfilePreview";
+import DiscardDialog from "../modals/DiscardDialog";
 import Banner from "../ui/Banner";
 import Button from "../ui/Button";
-import ListCard from "../ui/ListCard";
-import ListRow from "../ui/ListRow";
 import Screen from "../ui/Screen";
 
 export default function EditProfileScreen() {
@@ -19,6 +18,7 @@ export default function EditProfileScreen() {
 		defaultValues: { displayName: account.displayName },
 	});
 	const { dialogProps, goBackWithoutConfirmation } = useDiscardConfirmation(formState.isDirty);
+	const isPreviewVisible = useIsFormPreviewVisible();
 	const submitForm = handleSubmit(({ displayName }) =>
 		accountMutation.mutate(
 			{ displayName: displayName.trim() },
@@ -42,25 +42,18 @@ export default function EditProfileScreen() {
 
 	return (
 		<Screen title="Edit profile" footer={footer}>
-			<DisplayNameField control={control} onSubmitEditing={submitForm} />
-			<AppText variant="caption" color="textSecondary">
-				Restaurants see this name on your orders.
-			</AppText>
-			<ListCard>
-				<ListRow
-					icon="mail-outline"
-					title={account.email}
-					subtitle="You sign in with this e-mail, so it can't be changed."
-				/>
-			</ListCard>
-			<ConfirmDialog
-				isDestructive
-				title="Discard your changes?"
-				message="Your name will stay as it was."
-				confirmLabel="Discard"
-				cancelLabel="Keep editing"
-				{...dialogProps}
+			{isPreviewVisible && <ProfilePreview control={control} account={account} />}
+			<DisplayNameField
+				control={control}
+				hint="Restaurants and your teams see this name."
+				onSubmitEditing={submitForm}
 			/>
+			<Banner
+				tone="neutral"
+				icon="lock-closed"
+				message="You sign in with your e-mail, so it can't be changed."
+			/>
+			<DiscardDialog message="Your name will stay as it was." {...dialogProps} />
 		</Screen>
 	);
 }

@@ -2,23 +2,31 @@ import { NOTIFICATION_CATEGORIES } from "../../constants/notificationCategories"
 import { useAccountQuery } from "../../hooks/useAccount";
 import { usePushPermissionQuery } from "../../hooks/usePushPermission";
 import NotificationSwitch from "../account/NotificationSwitch";
-import PushPermissionStatus from "../account/PushPermissionStatus";
+import NoticeCard from "../order/NoticeCard";
+import PushPermissionCard from "../order/PushPermissionCard";
 import ListCard from "../ui/ListCard";
-import QueryBoundary from "../ui/QueryBoundary";
 import Screen from "../ui/Screen";
 import SectionHeader from "../ui/SectionHeader";
-import Skeleton from "../ui/Skeleton";
 
 export default function NotificationSettingsScreen() {
-	const permissionQuery = usePushPermissionQuery();
+	const isPermissionGranted = usePushPermissionQuery().data === "granted";
 	const isStaff = useAccountQuery().data.role === "staff";
 	const categories = NOTIFICATION_CATEGORIES.filter(({ isStaffOnly }) => isStaff || !isStaffOnly);
 
 	return (
 		<Screen title="Notifications">
-			<QueryBoundary query={permissionQuery} skeleton={<Skeleton height={84} radius="card" />}>
-				{(permission) => <PushPermissionStatus permission={permission} />}
-			</QueryBoundary>
+			{isPermissionGranted ? (
+				<NoticeCard
+					illustration="bell"
+					title="Notifications are on"
+					message="We can reach you even when Swingby is closed."
+				/>
+			) : (
+				<PushPermissionCard
+					title="Not turned on yet"
+					refusedMessage="You won't get any until you allow them in your phone's Settings."
+				/>
+			)}
 			<SectionHeader title="What we send" />
 			<ListCard>
 				{categories.map((category) => (

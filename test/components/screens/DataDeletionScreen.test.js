@@ -6,6 +6,7 @@ import { useReadyAlertStore } from "../../../src/stores/useReadyAlertStore";
 import { useRunChecklistStore } from "../../../src/stores/useRunChecklistStore";
 import { SESSION_TOKEN } from "../../factories/account";
 import { buildAdminState } from "../../factories/companies";
+import { buildOrder } from "../../factories/orders";
 import { expectRoute, renderApp } from "../../support/renderApp";
 import { findButton, RAMEN_LINE, RESTAURANT } from "../../support/renderCheckout";
 
@@ -57,6 +58,14 @@ test("a 500 shows the error and leaves the user signed in", async () => {
 
 	expect(await screen.findByText(/Something went wrong/)).toBeOnTheScreen();
 	expect(await services.tokenStorage.getToken()).toBe(SESSION_TOKEN);
+});
+
+test("a customer with an accepted order is told to collect it first", async () => {
+	const orders = [buildOrder({ state: "accepted" })];
+
+	await renderApp({ state: { orders }, route: { name: "DataDeletion" } });
+
+	expect(await screen.findByText(/Collect it first/)).toBeOnTheScreen();
 });
 
 test("an admin is told what deletion means for their company", async () => {

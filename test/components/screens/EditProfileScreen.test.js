@@ -19,6 +19,15 @@ test("Save returns to Account, which shows the new name", async () => {
 	expect(await screen.findByText("Sam Okafor")).toBeOnTheScreen();
 });
 
+test.each([
+	["Maya Okafor", "Maya Okafor"],
+	[" ", "Sam Rivera"],
+])("the preview of the typed name %j shows %s", async (typedName, expectedName) => {
+	await renderWithTypedName(typedName);
+
+	expect(screen.getByText(expectedName)).toBeOnTheScreen();
+});
+
 test("a failed save shows the error and keeps the typed name", async () => {
 	const { api, user } = await renderWithTypedName("Sam Okafor");
 	api.failRoute("PATCH /account");

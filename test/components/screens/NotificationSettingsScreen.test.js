@@ -63,7 +63,7 @@ test("Turn on notifications requests the permission", async () => {
 
 	await user.press(await findButton("Turn on notifications"));
 
-	expect(await screen.findByText("Allowed on this phone")).toBeOnTheScreen();
+	expect(await screen.findByText("Notifications are on")).toBeOnTheScreen();
 });
 
 test("a refused permission leads to the system's settings", async () => {
