@@ -1,37 +1,32 @@
-import { StyleSheet } from "react-native";
-
 import { useFormatPrice } from "../../hooks/useFormatPrice";
-import { useThemedStyles } from "../../hooks/useThemedStyles";
+import { useMediaUrl } from "../../hooks/useMediaUrl";
+import { useMenuQuery } from "../../hooks/useRestaurants";
 import AppText from "../ui/AppText";
 import ListCard from "../ui/ListCard";
 import ListRow from "../ui/ListRow";
 import SectionHeader from "../ui/SectionHeader";
+import Thumbnail from "../ui/Thumbnail";
 
-/** @param {{bestSellers: import("../../services/api/schema").BestSeller[]}} props */
-export default function BestSellerSection({ bestSellers }) {
-	const styles = useThemedStyles(createStyleSheet);
-	const formatPrice = useFormatPrice();
+// Keeps the rows aligned if a menu item has no picture, or has been renamed or deleted.
+const FALLBACK_ILLUSTRATION = "fork-and-knife-with-plate";
+
+/**
+ * @param {object} props
+ * @param {string} props.restaurantId
+ * @param {import("../../services/api/schema").BestSeller[]} props.bestSellers
+ */
+export default function BestSellerSection({ restaurantId, bestSellers }) {
+	const { data: menuItems = [] } = useMenuQuery(restaurantId);
 
 	return (
 		<>
 			<SectionHeader title="Best sellers" caption="Before tax" />
 			<ListCard>
-				{bestSellers.map(({ name, quantity, subtotalCents }, index) => (
-					<ListRow
-						key={name}
-						accessible
-						leading={
-							<AppText variant="heading" color="accent" align="center" style={styles.rank}>
-								{index + 1}
-							</AppText>
-						}
-						title={name}
-						subtitle={`${quantity.toLocaleString("en-US")} sold`}
-						trailing={
-							<AppText variant="bodyStrong" style={styles.amount}>
-								{formatPrice(subtotalCents)}
-							</AppText>
-						}
+				{bestSellers.map((bestSeller) => (
+					<BestSellerRow
+						key={bestSeller.name}
+						bestSeller={bestSeller}
+						menuItem={menuItems.find(({ name }) => name === bestSeller.name)}
 					/>
 				))}
 			</ListCard>
@@ -39,9 +34,23 @@ export default function BestSellerSection({ bestSellers }) {
 	);
 }
 
-function createStyleSheet({ spacing }) {
-	return StyleSheet.create({
-		rank: { minWidth: spacing.xxl },
-		amount: { fontVariant: ["tabular-nums"] },
-	});
+function BestSellerRow({ bestSeller: { name, quantity, subtotalCents }, menuItem }) {
+	const formatPrice = useFormatPrice();
+	const photoUrl = useMediaUrl(menuItem?.photo?.thumbnailPath);
+
+	return (
+		<ListRow
+			accessible
+			leading={
+				<Thumbnail
+					name={name}
+					uri={photoUrl}
+					illustration={menuItem?.illustration ?? FALLBACK_ILLUSTRATION}
+				/>
+			}
+			title={name}
+			subtitle={`${quantity.toLocaleString("en-US")} sold`}
+			trailing={<AppText variant="bodyStrong">{formatPrice(subtotalCents)}</AppText>}
+		/>
+	);
 }

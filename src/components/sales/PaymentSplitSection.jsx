@@ -4,7 +4,6 @@ import { useAppTheme } from "../../hooks/useAppTheme";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
 import AmountRow from "../order/AmountRow";
 import Card from "../ui/Card";
-import Divider from "../ui/Divider";
 import Icon from "../ui/Icon";
 import SectionHeader from "../ui/SectionHeader";
 
@@ -37,8 +36,6 @@ export default function PaymentSplitSection({ report }) {
 						</View>
 					</View>
 				))}
-				<Divider />
-				<AmountRow label="Total sales" amountCents={report.totalCents} variant="bodyStrong" />
 			</Card>
 		</>
 	);

@@ -1,27 +1,30 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet } from "react-native";
 
 import { useSalesReportQuery } from "../../hooks/useSales";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
 import { useToday } from "../../hooks/useToday";
-import { getCalendarRange, isSameRange, listRecentRanges } from "../../utils/dateRanges";
+import { isSameRange, listRecentRanges } from "../../utils/dateRanges";
 import DateRangePicker from "../reports/DateRangePicker";
-import ReportSkeleton from "../reports/ReportSkeleton";
-import Chip from "../ui/Chip";
 import EmptyStateView from "../ui/EmptyStateView";
 import QueryBoundary from "../ui/QueryBoundary";
 import QueryRefreshControl from "../ui/QueryRefreshControl";
 import Screen from "../ui/Screen";
+import SegmentedControl from "../ui/SegmentedControl";
 import ExportSalesButton from "./ExportSalesButton";
 import SalesOverview from "./SalesOverview";
+import SalesSkeleton from "./SalesSkeleton";
 
 /** @param {{restaurant: import("../../services/api/schema").MerchantRestaurantResponse}} props */
 export default function SalesDashboard({ restaurant }) {
 	const styles = useThemedStyles(createStyleSheet);
 	const navigation = useNavigation();
 	const today = useToday(restaurant.timeZone);
-	const [range, setRange] = useState(() => getCalendarRange(today, "month"));
+	const presets = listRecentRanges(today);
+	// A preset is stored by its label, so that its range moves on at midnight.
+	const [selection, setSelection] = useState({ label: presets.at(-1).label });
+	const { range } = presets.find(({ label }) => label === selection.label) ?? selection;
 	const reportQuery = useSalesReportQuery(restaurant.id, range);
 
 	function openHistory() {
@@ -40,22 +43,26 @@ export default function SalesDashboard({ restaurant }) {
 				refreshControl={<QueryRefreshControl query={reportQuery} />}
 				contentContainerStyle={styles.content}
 			>
-				<View role="radiogroup" aria-label="Recent periods" style={styles.chips}>
-					{listRecentRanges(today).map((preset) => (
-						<Chip
-							key={preset.label}
-							role="radio"
-							label={preset.label}
-							isSelected={isSameRange(preset.range, range)}
-							onPress={() => setRange(preset.range)}
-						/>
-					))}
-				</View>
-				<DateRangePicker range={range} today={today} onChange={setRange} />
-				<QueryBoundary query={reportQuery} skeleton={<ReportSkeleton />}>
+				<SegmentedControl
+					label="Recent periods"
+					options={presets.map(({ label }) => ({ value: label, label }))}
+					value={presets.find((preset) => isSameRange(preset.range, range))?.label}
+					onChange={(label) => setSelection({ label })}
+				/>
+				<DateRangePicker
+					range={range}
+					today={today}
+					onChange={(selectedRange) => setSelection({ range: selectedRange })}
+				/>
+				<QueryBoundary query={reportQuery} skeleton={<SalesSkeleton />}>
 					{(report) =>
 						report.orderCount + report.refundCount > 0 ? (
-							<SalesOverview report={report} today={today} onOpenHistory={openHistory} />
+							<SalesOverview
+								restaurant={restaurant}
+								report={report}
+								today={today}
+								onOpenHistory={openHistory}
+							/>
 						) : (
 							<EmptyStateView
 								illustration="bar-chart"
@@ -74,7 +81,6 @@ export default function SalesDashboard({ restaurant }) {
 
 function createStyleSheet({ spacing }) {
 	return StyleSheet.create({
-		content: { flexGrow: 1, gap: spacing.xs, padding: spacing.page, paddingTop: 0 },
-		chips: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.sm },
+		content: { flexGrow: 1, gap: spacing.xs, padding: spacing.page, paddingTop: spacing.sm },
 	});
 }

@@ -1,39 +1,34 @@
 import { StyleSheet, View } from "react-native";
 
-import { useFormatPrice } from "../../hooks/useFormatPrice";
+import { getCuisine } from "../../constants/cuisines";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
 import AmountChartCard from "../reports/AmountChartCard";
-import KpiCard from "../reports/KpiCard";
 import AppText from "../ui/AppText";
 import ListCard from "../ui/ListCard";
 import ListRow from "../ui/ListRow";
 import BestSellerSection from "./BestSellerSection";
 import PaymentSplitSection from "./PaymentSplitSection";
+import SalesSummaryCard from "./SalesSummaryCard";
 import SalesTotalsSection from "./SalesTotalsSection";
 
 /**
  * @param {object} props
+ * @param {import("../../services/api/schema").MerchantRestaurantResponse} props.restaurant
  * @param {import("../../services/api/schema").SalesReport} props.report Has an order or a refund.
  * @param {import("../../utils/calendarDates").CalendarDate} props.today
  * @param {() => void} props.onOpenHistory
  */
-export default function SalesOverview({ report, today, onOpenHistory }) {
+export default function SalesOverview({ restaurant, report, today, onOpenHistory }) {
 	const styles = useThemedStyles(createStyleSheet);
-	const formatPrice = useFormatPrice();
-	const { totalCents, orderCount, days, bestSellers } = report;
+	const { totalCents, days, bestSellers } = report;
 	const hasSales = totalCents > 0;
-	const averageCents = hasSales ? Math.round(totalCents / orderCount) : 0;
 
 	return (
 		<View style={styles.overview}>
-			<View style={styles.kpiRow}>
-				<KpiCard label="Total sales" value={formatPrice(totalCents)} caption="Tax included" />
-				<KpiCard
-					label="Orders"
-					value={orderCount.toLocaleString("en-US")}
-					caption={`${formatPrice(averageCents)} average`}
-				/>
-			</View>
+			<SalesSummaryCard
+				report={report}
+				illustration={getCuisine(restaurant.cuisines[0]).illustration}
+			/>
 			{hasSales && days.length > 1 && (
 				<AmountChartCard metricName="sales" days={days} today={today} />
 			)}
@@ -41,13 +36,15 @@ export default function SalesOverview({ report, today, onOpenHistory }) {
 				<ListRow
 					icon="time-outline"
 					title="Order history"
-					subtitle="Look up an order, or refund it"
+					subtitle="Find or refund an order"
 					onPress={onOpenHistory}
 				/>
 			</ListCard>
+			{bestSellers.length > 0 && (
+				<BestSellerSection restaurantId={restaurant.id} bestSellers={bestSellers} />
+			)}
 			{hasSales && <PaymentSplitSection report={report} />}
 			<SalesTotalsSection report={report} />
-			{bestSellers.length > 0 && <BestSellerSection bestSellers={bestSellers} />}
 			<AppText variant="caption" color="textSecondary">
 				An accepted order counts on the day it was due. A refund takes it off that same day.
 			</AppText>
@@ -58,6 +55,5 @@ export default function SalesOverview({ report, today, onOpenHistory }) {
 function createStyleSheet({ spacing }) {
 	return StyleSheet.create({
 		overview: { gap: spacing.md },
-		kpiRow: { flexDirection: "row", flexWrap: "wrap", gap: spacing.md },
 	});
 }

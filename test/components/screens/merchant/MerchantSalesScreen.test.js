@@ -1,4 +1,4 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { getCalendarDate } from "../../../../src/utils/calendarDates";
 import { buildRestaurant } from "../../../factories/restaurants";
@@ -28,12 +28,26 @@ test("Today requests the restaurant's local date", async () => {
 	const timeZone = "Pacific/Kiritimati";
 	const { api, user } = await renderSales({ merchantRestaurants: [buildRestaurant({ timeZone })] });
 
-	await user.press(await screen.findByRole("radio", { name: "Today" }));
+	await user.press(await screen.findByRole("tab", { name: "Today" }));
 
 	const today = getCalendarDate(Date.now(), timeZone);
 	await waitFor(() =>
 		expect(api.getRequests(REPORT_ROUTE).at(-1).query).toEqual({ from: today, to: today }),
 	);
+});
+
+test("Today moves to the new date at midnight", async () => {
+	jest.useFakeTimers({
+		now: Date.parse("2027-03-08T23:58:00-08:00"),
+		doNotFake: ["nextTick", "queueMicrotask", "setImmediate"],
+	});
+	const { user } = await renderSales();
+	await user.press(await screen.findByRole("tab", { name: "Today" }));
+	await screen.findByText("Mar 8, 2027");
+
+	await act(() => jest.advanceTimersByTimeAsync(3 * 60_000));
+
+	expect(screen.getByText("Mar 9, 2027")).toBeOnTheScreen();
 });
 
 test("a period with only a refund shows that refund", async () => {
