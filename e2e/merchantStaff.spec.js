@@ -3,6 +3,7 @@ import { placeOrder } from "./setup/orders";
 import { createRestaurant } from "./setup/restaurants";
 import { addStaffMember, inviteStaffMember } from "./setup/staff";
 import { expect, test } from "./support/fixtures";
+import { getButton } from "./support/getButton";
 
 test.use({ isSeeded: false });
 
@@ -16,7 +17,7 @@ test("an invited staff member can work the queue but has no Sales tab", async ({
 	await inviteStaffMember(merchant, invitee.email);
 	const page = await openApp(invitee);
 
-	await page.getByRole("button", { name: "Accept", exact: true }).click();
+	await getButton(page, "Accept").click();
 	await page.getByTestId("queue-entry").getByRole("button", { name: "Accept" }).click();
 
 	await expect(page.getByRole("tab", { name: "Preparing 1" })).toBeVisible();

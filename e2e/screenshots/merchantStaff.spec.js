@@ -3,6 +3,7 @@ import { createRestaurant } from "../setup/restaurants";
 import { addStaffMember, inviteStaffMember } from "../setup/staff";
 import { captureScreen } from "../support/captureScreen";
 import { expect, test } from "../support/fixtures";
+import { getButton } from "../support/getButton";
 
 test("a restaurant's staff", async ({ api, openApp }) => {
 	const merchant = await createRestaurant(api);
@@ -23,7 +24,7 @@ test("a restaurant's staff", async ({ api, openApp }) => {
 	await page.getByText("hana@example.com").click();
 	await captureScreen(page, "staff-invitation-actions");
 
-	await page.getByRole("button", { name: "Close", exact: true }).click();
+	await getButton(page, "Close").click();
 	await page.getByRole("button", { name: "Invite someone" }).click();
 	await captureScreen(page, "staff-invite");
 
@@ -31,6 +32,13 @@ test("a restaurant's staff", async ({ api, openApp }) => {
 	await page.getByRole("button", { name: "Send invitation" }).click();
 	await expect(page.getByText("already on your staff")).toBeVisible();
 	await captureScreen(page, "staff-invite-refused");
+});
+
+test("the staff screen for a member who is not an owner", async ({ api, openApp }) => {
+	const member = await addStaffMember(await createRestaurant(api));
+	const page = await openApp(member, { path: "/merchant/staff" });
+	await expect(page.getByText("Only owners can see this")).toBeVisible();
+	await captureScreen(page, "staff-owners-only");
 });
 
 test("a restaurant's invitation on Home", async ({ api, openApp }) => {

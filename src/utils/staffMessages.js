@@ -5,14 +5,12 @@ export const STAFF_ROLES = [
 	{
 		isOwner: false,
 		label: "Staff",
-		permissions:
-			"Work the queue, mark things sold out and pause orders. No price changes or sales figures.",
+		permissions: "Take and pause orders, and mark dishes sold out.",
 	},
 	{
 		isOwner: true,
 		label: "Owner",
-		permissions:
-			"Work the queue, edit the menu and settings, see sales, refund orders, and add or remove anyone.",
+		permissions: "Take orders and manage the menu, sales, refunds and people.",
 	},
 ];
 
@@ -37,7 +35,7 @@ export function describeStaffInviteError(error) {
 export function describeStaffInvitation(invitation) {
 	return {
 		tone: "accent",
-		illustration: "convenience-store",
+		illustration: "bellhop-bell",
 		title: `Join ${invitation.inviterName} on Swingby`,
 		message: `You're invited as ${invitation.isOwner ? "an owner" : "staff"}`,
 		terms: [

@@ -1,5 +1,4 @@
 import { useController, useForm } from "react-hook-form";
-import { View } from "react-native";
 
 import { EMAIL_RULES } from "../../constants/fieldRules";
 import { useInviteStaffMutation } from "../../hooks/useStaff";
@@ -7,7 +6,9 @@ import { showToast } from "../../stores/useToastStore";
 import { describeStaffInviteError, STAFF_ROLES } from "../../utils/staffMessages";
 import BottomSheet from "../modals/BottomSheet";
 import Button from "../ui/Button";
+import FieldLabel from "../ui/FieldLabel";
 import FormTextField from "../ui/FormTextField";
+import ListCard from "../ui/ListCard";
 import OptionRow from "../ui/OptionRow";
 
 /**
@@ -59,7 +60,8 @@ export default function InviteStaffSheet({ restaurantId, isVisible, onClose }) {
 				name="email"
 				rules={EMAIL_RULES}
 				label="Their e-mail"
-				hint="They sign in to Swingby with it, and accept there."
+				placeholder="name@example.com"
+				hint="They sign in with it to accept."
 				icon="mail-outline"
 				inputMode="email"
 				autoComplete="off"
@@ -67,7 +69,8 @@ export default function InviteStaffSheet({ restaurantId, isVisible, onClose }) {
 				autoCorrect={false}
 				enterKeyHint="done"
 			/>
-			<View role="radiogroup" aria-label="Role">
+			<FieldLabel>Role</FieldLabel>
+			<ListCard role="radiogroup" aria-label="Role">
 				{STAFF_ROLES.map(({ isOwner, label, permissions }) => (
 					<OptionRow
 						key={label}
@@ -77,7 +80,7 @@ export default function InviteStaffSheet({ restaurantId, isVisible, onClose }) {
 						onPress={() => ownerField.onChange(isOwner)}
 					/>
 				))}
-			</View>
+			</ListCard>
 		</BottomSheet>
 	);
 }

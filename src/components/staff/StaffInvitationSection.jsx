@@ -5,6 +5,7 @@ import { useInviteStaffMutation, useWithdrawStaffInvitationMutation } from "../.
 import { describeStaffInviteError, getStaffRole } from "../../utils/staffMessages";
 import { toZonedMoment } from "../../utils/time";
 import SentInvitationModals from "../invitations/SentInvitationModals";
+import Avatar from "../ui/Avatar";
 import ListCard from "../ui/ListCard";
 import ListRow from "../ui/ListRow";
 import SectionHeader from "../ui/SectionHeader";
@@ -39,8 +40,9 @@ export default function StaffInvitationSection({ restaurant, invitations }) {
 						{invitations.map((invitation) => (
 							<ListRow
 								key={invitation.id}
-								icon="mail-outline"
+								leading={<Avatar name={invitation.email} size={40} />}
 								title={invitation.email}
+								titleLineCount={1}
 								subtitle={formatSubtitle(invitation)}
 								onPress={() => openActions(invitation)}
 							/>

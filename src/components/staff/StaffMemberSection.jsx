@@ -1,9 +1,8 @@
-import { useState } from "react";
+import { Fragment, useState } from "react";
 
 import { useAccountQuery } from "../../hooks/useAccount";
 import { useRemoveStaffMutation } from "../../hooks/useStaff";
 import { formatPersonCount } from "../../utils/formatCount";
-import { getStaffRole } from "../../utils/staffMessages";
 import MutationDialog from "../modals/MutationDialog";
 import Avatar from "../ui/Avatar";
 import Badge from "../ui/Badge";
@@ -11,6 +10,11 @@ import IconButton from "../ui/IconButton";
 import ListCard from "../ui/ListCard";
 import ListRow from "../ui/ListRow";
 import SectionHeader from "../ui/SectionHeader";
+
+const ROLE_GROUPS = [
+	{ isOwner: true, groupTitle: "Owners" },
+	{ isOwner: false, groupTitle: "Staff" },
+];
 
 /**
  * @param {object} props
@@ -29,32 +33,48 @@ export default function StaffMemberSection({ restaurant, members }) {
 		setIsDialogVisible(true);
 	}
 
+	function renderMember(member) {
+		return (
+			<ListRow
+				key={member.userId}
+				leading={<Avatar name={member.displayName} size={40} />}
+				title={member.displayName}
+				subtitle={member.email}
+				subtitleLineCount={1}
+				trailing={
+					member.userId === account.id ? (
+						<Badge label="You" />
+					) : (
+						<IconButton
+							icon="remove-circle-outline"
+							color="textSecondary"
+							label={`Remove ${member.displayName}`}
+							onPress={() => confirmRemoval(member)}
+						/>
+					)
+				}
+			/>
+		);
+	}
+
+	function renderRoleGroup({ isOwner, groupTitle }) {
+		const roleMembers = members.filter((member) => member.isOwner === isOwner);
+		if (roleMembers.length === 0) {
+			return null;
+		}
+		return (
+			<Fragment key={groupTitle}>
+				<SectionHeader title={groupTitle} caption={formatPersonCount(roleMembers.length)} />
+				<ListCard aria-label={groupTitle} role="group">
+					{roleMembers.map(renderMember)}
+				</ListCard>
+			</Fragment>
+		);
+	}
+
 	return (
 		<>
-			<SectionHeader title="Your team" caption={formatPersonCount(members.length)} />
-			<ListCard>
-				{members.map((member) => (
-					<ListRow
-						key={member.userId}
-						leading={<Avatar name={member.displayName} size={40} />}
-						title={member.displayName}
-						subtitle={`${getStaffRole(member).label}\n${member.email}`}
-						trailing={
-							member.userId === account.id ? (
-								<Badge label="You" />
-							) : (
-								<IconButton
-									icon="person-remove-outline"
-									iconSize={20}
-									color="textSecondary"
-									label={`Remove ${member.displayName}`}
-									onPress={() => confirmRemoval(member)}
-								/>
-							)
-						}
-					/>
-				))}
-			</ListCard>
+			{ROLE_GROUPS.map(renderRoleGroup)}
 			{activeMember && (
 				<MutationDialog
 					isVisible={isDialogVisible}

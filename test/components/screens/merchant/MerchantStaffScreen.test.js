@@ -76,6 +76,15 @@ test("a confirmed removal takes the member off the list", async () => {
 	expect(screen.queryByText("Aiko Tan")).not.toBeOnTheScreen();
 });
 
+test("members are grouped by role", async () => {
+	const owner = buildStaffMember({ displayName: "Kenji Mori", isOwner: true });
+
+	await renderStaff({ staffMembers: [buildStaffMember(), owner] });
+
+	expect(await screen.findByLabelText("Owners")).toHaveTextContent(/^KMKenji Mori/);
+	expect(screen.getByLabelText("Staff")).toHaveTextContent(/^ATAiko Tan/);
+});
+
 test("the user's own row has no Remove button", async () => {
 	const account = buildAccount({ role: "staff" });
 
