@@ -19,7 +19,7 @@ import { useServices } from "./useServices";
 const QUEUE_POLL_INTERVAL_MS = 30_000;
 const RECOVERY_POLL_INTERVAL_MS = 3_000;
 
-const queueKeys = {
+export const queueKeys = {
 	all: ["queue"],
 	detail: (restaurantId) => ["queue", restaurantId],
 	transition: (transitionName) => ["queue", transitionName],

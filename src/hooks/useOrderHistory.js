@@ -3,6 +3,7 @@ import { useInfiniteQuery, useMutation, useQueryClient } from "@tanstack/react-q
 import { listRestaurantOrders, refundOrder } from "../services/api/orderHistory";
 import { CURSOR_PAGINATION } from "../services/queryClient";
 import { invalidateQueriesForEvent } from "./useLiveEvents";
+import { queueKeys } from "./useMerchantQueue";
 import { useServices } from "./useServices";
 
 /**
@@ -20,12 +21,13 @@ export function useOrderHistoryQuery(restaurantId, pickupCode) {
 	});
 }
 
-/** Variables: the id of an accepted order. */
+/** Variables: `{orderId}`, of an accepted order. */
 export function useRefundOrderMutation(restaurantId) {
 	const { apiClient } = useServices();
 	const queryClient = useQueryClient();
 	return useMutation({
-		async mutationFn(orderId) {
+		mutationKey: queueKeys.transition("refund"),
+		async mutationFn({ orderId }) {
 			try {
 				await refundOrder(apiClient, orderId);
 			} catch (error) {

@@ -31,13 +31,15 @@ export function useQueueRemovals(restaurantId, entries, onRemoval) {
 		};
 	}, []);
 
-	function isLocallyRejected({ id, state, entry }) {
-		const hasRejection = (targetId) => hasLocalTransition(queryClient, targetId, "reject");
-		return state === "placed" && (hasRejection(id) || hasRejection(entry.id));
+	function isLocallyRemoved({ id, state, entry }) {
+		const transitionName = state === "placed" ? "reject" : "refund";
+		return [id, entry.id].some((targetId) =>
+			hasLocalTransition(queryClient, targetId, transitionName),
+		);
 	}
 
 	async function reportRemovals(missingOrders) {
-		const unexpectedOrders = missingOrders.filter((order) => !isLocallyRejected(order));
+		const unexpectedOrders = missingOrders.filter((order) => !isLocallyRemoved(order));
 		const removedOrders = await fetchRemovedOrders(apiClient, restaurantId, unexpectedOrders);
 		if (removedOrders.length > 0 && isMountedRef.current) {
 			addRemovedOrders(removedOrders);

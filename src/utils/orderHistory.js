@@ -1,4 +1,5 @@
 import { getCalendarDate } from "./calendarDates";
+import { formatList } from "./formatList";
 import { formatTime, toZonedMoment } from "./time";
 
 /** @import { HistoryOrder } from "../services/api/schema" */
@@ -85,13 +86,18 @@ export function listOrderTimes(order, timeZone) {
  */
 export function describeRefund({ amounts, state }, formatPrice) {
 	const { totalCents, perkCreditCents, stampRewardCents } = amounts;
-	const effects = [
-		totalCents > 0 && `${formatPrice(totalCents)} goes back to their card.`,
-		perkCreditCents > 0 && `${formatPrice(perkCreditCents)} of company credit is returned.`,
-		stampRewardCents > 0 && `They get back the reward that paid ${formatPrice(stampRewardCents)}.`,
+	const returnedParts = [
+		totalCents > 0 && `${formatPrice(totalCents)} on their card`,
+		perkCreditCents > 0 && `${formatPrice(perkCreditCents)} of company credit`,
+		stampRewardCents > 0 && `the reward that paid ${formatPrice(stampRewardCents)}`,
+	].filter(Boolean);
+	return [
+		returnedParts.length > 0 && `The customer gets back ${formatList(returnedParts)}.`,
 		state !== "collected" && "The order leaves your queue.",
-	];
-	return [...effects.filter(Boolean), "This can't be undone."].join("\n");
+		"You can't undo this.",
+	]
+		.filter(Boolean)
+		.join(" ");
 }
 
 function createRejectionOutcome(label, cause) {

@@ -27,7 +27,13 @@ export default function HistoryOrderAmounts({ amounts, wasCharged }) {
 			<AmountRow label="Tax" amountCents={amounts.taxCents} color="textSecondary" />
 			<AmountRow label="Total" amountCents={getGrossCents(amounts)} variant="subheading" />
 			{usedSources.map(({ field, label }) => (
-				<AmountRow key={field} label={label} amountCents={amounts[field]} color="textSecondary" />
+				<AmountRow
+					key={field}
+					label={label}
+					amountCents={amounts[field]}
+					variant="caption"
+					color="textSecondary"
+				/>
 			))}
 		</View>
 	);

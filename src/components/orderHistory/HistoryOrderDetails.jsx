@@ -1,16 +1,14 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
-import { useThemedStyles } from "../../hooks/useThemedStyles";
-import { getCustomerName, getOrderOutcome, listOrderTimes } from "../../utils/orderHistory";
+import { getCustomerName, getOrderOutcome } from "../../utils/orderHistory";
 import { toZonedMoment } from "../../utils/time";
 import QueueEntryLine from "../queue/QueueEntryLine";
 import AppText from "../ui/AppText";
 import Avatar from "../ui/Avatar";
 import Badge from "../ui/Badge";
-import Banner from "../ui/Banner";
-import Divider from "../ui/Divider";
 import ListRow from "../ui/ListRow";
 import HistoryOrderAmounts from "./HistoryOrderAmounts";
+import HistoryOrderTimes from "./HistoryOrderTimes";
 
 /**
  * @param {object} props
@@ -18,7 +16,6 @@ import HistoryOrderAmounts from "./HistoryOrderAmounts";
  * @param {string} props.timeZone
  */
 export default function HistoryOrderDetails({ order, timeZone }) {
-	const styles = useThemedStyles(createStyleSheet);
 	const { label, tone, explanation } = getOrderOutcome(order);
 	const customerName = getCustomerName(order);
 	const dateText = toZonedMoment(order.dueAt, timeZone).format("ddd, MMM D, YYYY");
@@ -31,22 +28,13 @@ export default function HistoryOrderDetails({ order, timeZone }) {
 				title={customerName}
 				subtitle={order.runId ? `${dateText} · Team run` : dateText}
 				trailing={<Badge label={label} tone={tone} />}
+				style={styles.customer}
 			/>
-			{explanation && <Banner tone="neutral" icon="information-circle" message={explanation} />}
+			{explanation && <AppText>{explanation}</AppText>}
+			<HistoryOrderTimes order={order} timeZone={timeZone} />
 			{order.lines.map((line, index) => (
 				<QueueEntryLine key={index} line={line} />
 			))}
-			<Divider />
-			<View style={styles.times}>
-				{listOrderTimes(order, timeZone).map((time) => (
-					<View key={time.label} accessible>
-						<AppText variant="caption" color="textSecondary">
-							{time.label}
-						</AppText>
-						<AppText variant="captionStrong">{time.text}</AppText>
-					</View>
-				))}
-			</View>
 			{order.amounts && (
 				<HistoryOrderAmounts amounts={order.amounts} wasCharged={order.acceptedAt !== null} />
 			)}
@@ -54,8 +42,6 @@ export default function HistoryOrderDetails({ order, timeZone }) {
 	);
 }
 
-function createStyleSheet({ spacing }) {
-	return StyleSheet.create({
-		times: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.xl, rowGap: spacing.sm },
-	});
-}
+const styles = StyleSheet.create({
+	customer: { paddingVertical: 0 },
+});

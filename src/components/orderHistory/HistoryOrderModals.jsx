@@ -48,7 +48,7 @@ export default function HistoryOrderModals({ restaurant, order, modals }) {
 					message={describeRefund(order, formatPrice)}
 					confirmLabel={`Refund ${formatPrice(getGrossCents(order.amounts))}`}
 					mutation={refundMutation}
-					variables={order.id}
+					variables={{ orderId: order.id }}
 					successTitle={`Order ${order.pickupCode} was refunded`}
 					onClose={closeModal}
 				/>

@@ -1,6 +1,7 @@
 import { act, screen } from "@testing-library/react-native";
 
 import { ERROR_MESSAGES } from "../../../../src/constants/errorMessages";
+import { buildQueueEntry } from "../../../factories/merchantQueue";
 import { buildHistoryOrder } from "../../../factories/orderHistory";
 import { renderApp } from "../../../support/renderApp";
 import { findButton } from "../../../support/renderCheckout";
@@ -72,6 +73,22 @@ test("a confirmed refund marks the order as refunded", async () => {
 
 	await screen.findByText("Order 4827 was refunded");
 	expect(screen.getByTestId("history-order")).toHaveTextContent(/Refunded/);
+});
+
+test("a refund on this device plays no cancellation alert", async () => {
+	const order = buildHistoryOrder({ state: "accepted" });
+	const queueEntries = [buildQueueEntry({ id: order.id, state: "accepted" })];
+	const { services, user } = await renderApp({
+		api: createStaffApi({ historyOrders: [order], queueEntries }),
+		route: { name: "OrderHistory" },
+	});
+
+	await confirmRefund(user);
+
+	await screen.findByText("Order 4827 was refunded");
+	await user.press(screen.getByRole("button", { name: "Back" }));
+	await screen.findByRole("tab", { name: "Preparing 0" });
+	expect(services.alarmService.playCancellationAlert).not.toHaveBeenCalled();
 });
 
 test("a refund that the server has already made is reported as done", async () => {

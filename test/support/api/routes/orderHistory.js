@@ -11,8 +11,9 @@ export const routes = {
 			),
 			query,
 		),
-	"POST /merchant/orders/{order_id}/refund": ({ state, params }) =>
-		Object.assign(getRecordById(state.historyOrders, params.order_id), {
-			refundedAt: buildTimestamp(0),
-		}),
+	"POST /merchant/orders/{order_id}/refund"({ state, params }) {
+		state.queueEntries = state.queueEntries.filter(({ id }) => id !== params.order_id);
+		const order = getRecordById(state.historyOrders, params.order_id);
+		return Object.assign(order, { refundedAt: buildTimestamp(0) });
+	},
 };
