@@ -83,6 +83,21 @@ test("an unanswered order is rejected and staff are told", async ({ api, openApp
 	expect(await getOrder()).toMatchObject({ state: "rejected", rejectionCause: "timeout" });
 });
 
+test("a run of three orders can be accepted without scrolling at 360x640", async ({
+	api,
+	openApp,
+}) => {
+	const merchant = await createRestaurant(api);
+	const members = await Promise.all(Array.from({ length: 3 }, () => createCustomer(api)));
+	await createSentRun(await createCustomer(api), members, merchant);
+	const page = await openApp(merchant.owner);
+	const acceptButton = page.getByRole("button", { name: "Accept all" });
+
+	await page.setViewportSize({ width: 360, height: 640 });
+
+	await expect(acceptButton).toBeInViewport({ ratio: 1 });
+});
+
 test("staff reject one order of a run and accept the other", async ({ api, openApp }) => {
 	const merchant = await createRestaurant(api);
 	const members = [

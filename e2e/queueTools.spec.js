@@ -1,9 +1,10 @@
 import { createCustomer } from "./setup/accounts";
-import { acceptOrder, pauseOrders, refundOrder } from "./setup/merchantQueue";
+import { acceptOrder, markOrderReady, pauseOrders, refundOrder } from "./setup/merchantQueue";
 import { placeOrder } from "./setup/orders";
 import { createRestaurant } from "./setup/restaurants";
 import { addStaffMember } from "./setup/staff";
 import { expect, test } from "./support/fixtures";
+import { scanCode } from "./support/scanCode";
 
 test.use({ isSeeded: false });
 
@@ -48,6 +49,20 @@ test("Add time moves the customer's promised time", async ({ api, openApp }) => 
 	await page.getByText("Added time").waitFor();
 	const { promisedAt } = await customer.api.get(`/orders/${order.id}`);
 	expect(Date.parse(promisedAt) - Date.parse(order.promisedAt)).toBe(10 * 60_000);
+});
+
+test("a scanned pickup code leads to the order's collection", async ({ api, openApp }) => {
+	const merchant = await createRestaurant(api);
+	const customer = await createCustomer(api);
+	const order = await acceptOrder(merchant.owner, await placeOrder(customer, merchant));
+	await markOrderReady(merchant.owner, order);
+	const page = await openApp(merchant.owner, { path: "/merchant/find-order" });
+
+	await scanCode(page, order.pickupCode);
+	await page.getByRole("button", { name: "Mark collected" }).click();
+
+	await page.getByText("handed over").waitFor();
+	expect(await customer.api.get(`/orders/${order.id}`)).toMatchObject({ state: "collected" });
 });
 
 test("Resume ends a pause", async ({ api, openApp }) => {

@@ -45,5 +45,5 @@ export function getMerchantStatus({ status, isOpen, unavailableReason }) {
 /** @param {{pausedUntil: string, timeZone: string}} restaurant */
 export function formatPauseMessage({ pausedUntil, timeZone }) {
 	const isMidnight = toZonedMoment(pausedUntil, timeZone).format("HH:mm") === "00:00";
-	return `New orders are paused until ${isMidnight ? "midnight" : formatTime(pausedUntil, timeZone)}.`;
+	return `Paused until ${isMidnight ? "midnight" : formatTime(pausedUntil, timeZone)}`;
 }

@@ -10,7 +10,7 @@ import { formatRunOrderLabels, labelRunOrders } from "./queueRuns";
  */
 
 const MESSAGES_BY_CAUSE = {
-	cancelled: "Cancelled by the customer.",
+	cancelled: "The customer cancelled.",
 	refunded: "Refunded by an owner.",
 	staff: "Rejected on another device.",
 	timeout: "Nobody accepted it in time.",

@@ -43,7 +43,8 @@ function getPlacedTiming(entry, timeZone, nowMs) {
 		return { label: pickupLabel, tone: "accent" };
 	}
 	if (remainingMs <= AUTO_REJECT_WARNING_MS) {
-		return { label: `${pickupLabel} · ${formatCountdown(remainingMs)} to accept`, tone: "danger" };
+		const warning = `${formatCountdown(remainingMs)} to accept`;
+		return { label: entry.pickupAt ? `${pickupLabel} · ${warning}` : warning, tone: "danger" };
 	}
 	const elapsedMs = nowMs - Date.parse(entry.dueAt);
 	return { label: `${pickupLabel} · waiting ${formatCountdown(elapsedMs)}`, tone: "accent" };

@@ -6,7 +6,13 @@ import { buildQueueEntry } from "../factories/merchantQueue";
 import { buildRestaurant } from "../factories/restaurants";
 import { buildTimestamp } from "../factories/time";
 import { expectRoute, renderApp } from "../support/renderApp";
-import { createStaffApi, publishQueue, recordRemoval, renderQueue } from "../support/renderQueue";
+import {
+	createStaffApi,
+	publishQueue,
+	recordRemoval,
+	renderQueue,
+	switchToOrdering,
+} from "../support/renderQueue";
 
 afterEach(() => act(async () => focusManager.setFocused(undefined)));
 
@@ -83,7 +89,7 @@ test("the queue keeps the screen awake", async () => {
 test("switching to ordering lets the screen lock", async () => {
 	const { services, user } = await renderQueue([]);
 
-	await user.press(screen.getByRole("button", { name: "Switch to ordering" }));
+	await switchToOrdering(user);
 
 	expect(services.keepAwakeService.deactivateKeepAwake).toHaveBeenCalledTimes(1);
 });

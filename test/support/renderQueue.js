@@ -26,3 +26,8 @@ export function publishQueue(api, queueEntries) {
 export function recordRemoval(api, { id, pickupCode }, outcome = { state: "cancelled" }) {
 	api.state.historyOrders.push(buildHistoryOrder({ id, pickupCode, ...outcome }));
 }
+
+export async function switchToOrdering(user) {
+	await user.press(screen.getByLabelText("Settings"));
+	await user.press(await screen.findByRole("button", { name: /^Switch to ordering/ }));
+}

@@ -21,8 +21,6 @@ test.each([
 ])(
 	"formatPauseMessage gives the end %s as %p in the restaurant's time zone",
 	(pausedUntil, expected) => {
-		expect(formatPauseMessage(buildRestaurant({ pausedUntil }))).toBe(
-			`New orders are paused until ${expected}.`,
-		);
+		expect(formatPauseMessage(buildRestaurant({ pausedUntil }))).toBe(`Paused until ${expected}`);
 	},
 );

@@ -43,6 +43,6 @@ test.each([
 
 test("buildRemovalNotice names the run of a removed order", () => {
 	expect(buildRemovalNotice(buildRemovedRunOrders(["cancelled"])).message).toBe(
-		"Run 1906 · Cancelled by the customer.",
+		"Run 1906 · The customer cancelled.",
 	);
 });

@@ -7,7 +7,7 @@ const SLOT = { pickupAt: buildInstant("12:15:00") };
 test.each([
 	["12:00:42", "ASAP · waiting 0:42", "accent", {}],
 	["11:59:59", "ASAP · waiting 0:00", "accent", {}],
-	["12:07:00", "ASAP · 3:00 to accept", "danger", {}],
+	["12:07:00", "3:00 to accept", "danger", {}],
 	["11:30:00", "For 12:15 pm", "accent", SLOT],
 	["12:01:00", "For 12:15 pm · waiting 1:00", "accent", SLOT],
 	["12:09:30", "For 12:15 pm · 0:30 to accept", "danger", SLOT],

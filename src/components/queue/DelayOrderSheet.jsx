@@ -51,7 +51,7 @@ export default function DelayOrderSheet({ target, timeZone, isVisible, onClose }
 		<DurationSheet
 			isVisible={isVisible}
 			title={`Add time to ${targetName}`}
-			description={`It's due at ${formatTime(target.promisedAt, timeZone)}. How much longer do you need? We'll tell ${recipients} the new time.`}
+			description={`How much longer do you need? We'll tell ${recipients} the new time.`}
 			options={DELAY_OPTIONS}
 			mutation={delayMutation}
 			onSelect={submitDelay}

@@ -1,14 +1,16 @@
+import { useIsFocused } from "@react-navigation/native";
 import { useState } from "react";
-import { Keyboard, StyleSheet } from "react-native";
+import { Keyboard, StyleSheet, View } from "react-native";
 
 import { useServices } from "../../hooks/useServices";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
 import { playImpactHaptic } from "../../utils/haptics";
 import { isPickupCode, normalizePickupCode, PICKUP_CODE_LENGTH } from "../../utils/pickupCodeInput";
-import AppText from "../ui/AppText";
 import Banner from "../ui/Banner";
+import FieldLabel from "../ui/FieldLabel";
 import TextField from "../ui/TextField";
 import OrderLookupResult from "./OrderLookupResult";
+import OrderLookupSuggestions from "./OrderLookupSuggestions";
 
 /**
  * Reads a pickup code from the keyboard or the camera, and shows its queue entry.
@@ -18,6 +20,8 @@ import OrderLookupResult from "./OrderLookupResult";
 export default function OrderLookup({ restaurant }) {
 	const { CodeScanner } = useServices();
 	const styles = useThemedStyles(createStyleSheet);
+	// A mounted scanner would keep the camera on under the next screen.
+	const isFocused = useIsFocused();
 	const [pickupCode, setPickupCode] = useState("");
 	const [isScanInvalid, setIsScanInvalid] = useState(false);
 
@@ -51,6 +55,17 @@ export default function OrderLookup({ restaurant }) {
 				value={pickupCode}
 				onChangeText={changePickupCode}
 			/>
+			{pickupCode === "" && (
+				<>
+					<FieldLabel>{"Or scan the customer's QR code"}</FieldLabel>
+					{isScanInvalid && <Banner tone="danger" message="That isn't a Swingby pickup code." />}
+					{isFocused ? (
+						<CodeScanner onScan={handleScan} style={styles.scanner} />
+					) : (
+						<View style={styles.scanner} />
+					)}
+				</>
+			)}
 			{isPickupCode(pickupCode) ? (
 				<OrderLookupResult
 					key={pickupCode}
@@ -59,13 +74,11 @@ export default function OrderLookup({ restaurant }) {
 					onReset={() => setPickupCode("")}
 				/>
 			) : (
-				<>
-					<AppText variant="captionStrong" color="textSecondary">
-						{"Or scan the QR code on the customer's phone"}
-					</AppText>
-					{isScanInvalid && <Banner tone="danger" message="That isn't a Swingby pickup code." />}
-					<CodeScanner onScan={handleScan} style={styles.scanner} />
-				</>
+				<OrderLookupSuggestions
+					restaurantId={restaurant.id}
+					codePrefix={pickupCode}
+					onSelect={changePickupCode}
+				/>
 			)}
 		</>
 	);
@@ -73,6 +86,6 @@ export default function OrderLookup({ restaurant }) {
 
 function createStyleSheet({ radii }) {
 	return StyleSheet.create({
-		scanner: { flexGrow: 1, minHeight: 280, maxHeight: 420, borderRadius: radii.hero },
+		scanner: { flexGrow: 1, minHeight: 240, borderRadius: radii.hero },
 	});
 }

@@ -37,7 +37,7 @@ export default function PauseBanner({ restaurant }) {
 	return (
 		<View style={styles.banner}>
 			<Icon name="pause-circle" size={22} color="accent" />
-			<AppText variant="captionStrong" style={styles.message}>
+			<AppText variant="bodyStrong" style={styles.message}>
 				{formatPauseMessage(restaurant)}
 			</AppText>
 			<Button

@@ -21,7 +21,7 @@ export default function PauseOrdersSheet({ restaurantId, isVisible, onClose }) {
 		<DurationSheet
 			isVisible={isVisible}
 			title="Pause new orders"
-			description="The orders you already have stay in the queue. New ones start again when the time is up, or as soon as you resume."
+			description="Your current orders stay in the queue. You can resume early at any time."
 			options={PAUSE_OPTIONS}
 			mutation={pauseMutation}
 			onSelect={(minutes) => pauseMutation.mutate({ minutes }, { onSuccess: onClose })}

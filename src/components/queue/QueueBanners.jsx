@@ -1,5 +1,6 @@
 import { getMerchantStatus } from "../../utils/merchantStatus";
 import Banner from "../ui/Banner";
+import AlarmScopeBanner from "./AlarmScopeBanner";
 import PauseBanner from "./PauseBanner";
 import QueuePushPrompt from "./QueuePushPrompt";
 
@@ -18,6 +19,7 @@ export default function QueueBanners({ restaurant, isQueueEmpty }) {
 			{explanation ? <Banner tone={tone} message={explanation} /> : null}
 			{restaurant.pausedUntil ? <PauseBanner restaurant={restaurant} /> : null}
 			<QueuePushPrompt isQueueEmpty={isQueueEmpty} />
+			{isQueueEmpty && <AlarmScopeBanner restaurant={restaurant} />}
 		</>
 	);
 }

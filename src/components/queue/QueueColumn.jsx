@@ -2,6 +2,7 @@ import { FlatList, StyleSheet } from "react-native";
 
 import { useThemedStyles } from "../../hooks/useThemedStyles";
 import { selectEntriesByState } from "../../utils/queueTiming";
+import OrderHistoryButton from "../orderHistory/OrderHistoryButton";
 import EmptyStateView from "../ui/EmptyStateView";
 import QueryRefreshControl from "../ui/QueryRefreshControl";
 import QueueEntryCard from "./QueueEntryCard";
@@ -13,9 +14,16 @@ import { QUEUE_SECTIONS } from "./queueSections";
  * @param {object} props
  * @param {keyof typeof QUEUE_SECTIONS} props.state
  * @param {import("@tanstack/react-query").UseQueryResult} props.queueQuery Its data must be defined.
+ * @param {boolean} [props.hasHistoryButton]
  * @param {object} [props.contentStyle]
  */
-export default function QueueColumn({ state, queueQuery, contentStyle, ...cardProps }) {
+export default function QueueColumn({
+	state,
+	queueQuery,
+	hasHistoryButton = true,
+	contentStyle,
+	...cardProps
+}) {
 	const styles = useThemedStyles(createStyleSheet);
 
 	return (
@@ -30,6 +38,7 @@ export default function QueueColumn({ state, queueQuery, contentStyle, ...cardPr
 			)}
 			refreshControl={<QueryRefreshControl query={queueQuery} />}
 			ListEmptyComponent={<EmptyStateView {...QUEUE_SECTIONS[state].emptyState} />}
+			ListFooterComponent={hasHistoryButton ? <OrderHistoryButton /> : null}
 			contentContainerStyle={[styles.content, contentStyle]}
 		/>
 	);

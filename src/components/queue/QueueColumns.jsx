@@ -30,6 +30,7 @@ export default function QueueColumns({ queueQuery, ...columnProps }) {
 					<QueueColumn
 						state={state}
 						queueQuery={queueQuery}
+						hasHistoryButton={state === "ready"}
 						contentStyle={styles.columnContent}
 						{...columnProps}
 					/>

@@ -26,13 +26,13 @@ export default function QueueConnectionStatus({ queueQuery }) {
 		return (
 			<View accessible role="alert" style={styles.alert}>
 				<View style={styles.titleRow}>
-					<Icon name="cloud-offline" size={28} color="background" />
-					<AppText variant="title" color="background" style={styles.title}>
+					<Icon name="cloud-offline" size={24} color="background" />
+					<AppText variant="heading" color="background" style={styles.title}>
 						{DISCONNECTED_TITLE}
 					</AppText>
 				</View>
 				<AppText variant="bodyStrong" color="background">
-					{"New orders can't reach you. We'll keep trying. Check your Wi-Fi or mobile data."}
+					{"New orders can't reach you.\nCheck your Wi-Fi or mobile data."}
 				</AppText>
 			</View>
 		);

@@ -83,12 +83,11 @@ export default function QueueEntryActions({ entry, defaultPrepMinutes, onReject,
 				<Button
 					label="Reject"
 					aria-label={`Reject, ${formatTargetName(entry)}`}
-					variant="danger"
+					variant="dangerText"
 					size="small"
 					disabled={acceptMutation.isPending}
 					requiresConnection
 					onPress={() => onReject(entry)}
-					style={styles.secondaryButton}
 				/>
 			</View>
 		</View>
@@ -131,7 +130,7 @@ function createStyleSheet({ spacing }) {
 		// With large text, the buttons wrap below the stepper together.
 		actions: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
 		stepper: { flexGrow: 1 },
-		buttons: { flexDirection: "row", flexGrow: 8, gap: spacing.sm },
+		buttons: { flexDirection: "row", flexGrow: 8, gap: spacing.xs },
 		primaryButton: { flexGrow: 2, paddingHorizontal: spacing.sm },
 		secondaryButton: { flexGrow: 1, paddingHorizontal: spacing.sm },
 	});

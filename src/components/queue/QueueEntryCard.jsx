@@ -3,14 +3,13 @@ import { StyleSheet, View } from "react-native";
 
 import { useThemedStyles } from "../../hooks/useThemedStyles";
 import { formatShortName } from "../../utils/formatShortName";
-import { formatRunOrderCount } from "../../utils/queueRuns";
 import AppText from "../ui/AppText";
-import Badge from "../ui/Badge";
 import Card from "../ui/Card";
 import Divider from "../ui/Divider";
 import QueueEntryActions from "./QueueEntryActions";
 import QueueEntryLine from "./QueueEntryLine";
 import QueueEntryTimer from "./QueueEntryTimer";
+import RunEntryHeader from "./RunEntryHeader";
 import RunOrderList from "./RunOrderList";
 
 /**
@@ -24,30 +23,24 @@ import RunOrderList from "./RunOrderList";
  */
 function QueueEntryCard({ entry, restaurant, isHighlighted, onReject, ...actionProps }) {
 	const styles = useThemedStyles(createStyleSheet);
-	const shortName = formatShortName(entry.customerName);
 
 	return (
 		<Card testID="queue-entry" isPadded={false} isHighlighted={isHighlighted}>
 			<View style={styles.header}>
-				<View style={[styles.identity, entry.runId && styles.runIdentity]}>
+				<View style={styles.identity}>
 					<AppText role="heading" variant="code">
 						{entry.pickupCode}
 					</AppText>
-					<AppText color="textSecondary" numberOfLines={1} style={styles.customerName}>
-						{entry.runId ? `${shortName} collects` : shortName}
-					</AppText>
+					{!entry.runId && (
+						<AppText color="textSecondary" numberOfLines={1} style={styles.customerName}>
+							{formatShortName(entry.customerName)}
+						</AppText>
+					)}
 				</View>
-				{entry.runId && (
-					<Badge
-						label={`Run · ${formatRunOrderCount(entry.runOrders)}`}
-						tone="info"
-						icon="people"
-					/>
-				)}
 				<QueueEntryTimer entry={entry} timeZone={restaurant.timeZone} />
 			</View>
+			{entry.runId ? <RunEntryHeader entry={entry} /> : <Divider />}
 			<View style={styles.body}>
-				<Divider />
 				{entry.lines.map((line, index) => (
 					<QueueEntryLine key={index} line={line} />
 				))}
@@ -73,13 +66,11 @@ function createStyleSheet({ spacing }) {
 			alignItems: "center",
 			justifyContent: "space-between",
 			gap: spacing.xs,
-			padding: spacing.lg,
+			padding: spacing.md,
 			paddingBottom: spacing.sm,
 		},
 		identity: { flexDirection: "row", flexShrink: 1, alignItems: "center", gap: spacing.sm },
-		// Moves both badges of a run to the second row.
-		runIdentity: { width: "100%" },
 		customerName: { flexShrink: 1 },
-		body: { gap: spacing.md, padding: spacing.lg, paddingTop: 0 },
+		body: { gap: spacing.md, padding: spacing.md },
 	});
 }

@@ -4,12 +4,12 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useThemedStyles } from "../../hooks/useThemedStyles";
 import AppText from "../ui/AppText";
-import Button from "../ui/Button";
 import IconButton from "../ui/IconButton";
 import MerchantStatusBadge from "./MerchantStatusBadge";
 
 /**
- * Replaces ScreenHeader, whose single row can't hold four controls at a width of 360 points.
+ * Replaces ScreenHeader, which would wrap the controls to a second row. Here the title shrinks
+ * instead, which leaves the height to the entries.
  *
  * @param {object} props
  * @param {import("../../services/api/schema").MerchantRestaurantResponse | null} [props.restaurant]
@@ -20,40 +20,30 @@ export default function QueueHeader({ restaurant }) {
 	const insets = useSafeAreaInsets();
 
 	return (
-		<View style={[styles.header, { paddingTop: insets.top }]}>
+		<View style={[styles.header, { marginTop: insets.top }]}>
+			<AppText variant="overline" color="textSecondary" numberOfLines={1} style={styles.name}>
+				{restaurant?.name}
+			</AppText>
 			<View style={styles.row}>
-				<AppText variant="overline" color="textSecondary" numberOfLines={1} style={styles.name}>
-					{restaurant?.name}
+				<AppText
+					role="heading"
+					variant="largeTitle"
+					numberOfLines={1}
+					adjustsFontSizeToFit
+					style={styles.title}
+				>
+					Orders
 				</AppText>
 				{restaurant && (
-					<Button
-						label="History"
-						aria-label="Order history"
-						variant="text"
-						size="small"
-						onPress={() => navigation.navigate("OrderHistory")}
-					/>
-				)}
-				<IconButton
-					icon="swap-horizontal"
-					label="Switch to ordering"
-					onPress={() => navigation.navigate("CustomerTabs")}
-				/>
-			</View>
-			<View style={styles.row}>
-				<View style={styles.titleAndStatus}>
-					<AppText role="heading" variant="largeTitle" style={styles.title}>
-						Orders
-					</AppText>
-					{restaurant && <MerchantStatusBadge key={restaurant.id} restaurant={restaurant} />}
-				</View>
-				{restaurant && (
-					<IconButton
-						icon="scan"
-						variant="filled"
-						label="Find an order"
-						onPress={() => navigation.navigate("FindOrder")}
-					/>
+					<>
+						<MerchantStatusBadge key={restaurant.id} restaurant={restaurant} />
+						<IconButton
+							icon="scan"
+							variant="filled"
+							label="Find an order"
+							onPress={() => navigation.navigate("FindOrder")}
+						/>
+					</>
 				)}
 			</View>
 		</View>
@@ -62,15 +52,16 @@ export default function QueueHeader({ restaurant }) {
 
 function createStyleSheet({ sizes, spacing }) {
 	return StyleSheet.create({
-		header: { paddingHorizontal: spacing.page, paddingBottom: spacing.xs },
+		header: { paddingHorizontal: spacing.page, paddingTop: spacing.sm, paddingBottom: spacing.xs },
+		name: { marginRight: sizes.control },
 		row: {
 			flexDirection: "row",
 			alignItems: "center",
 			gap: spacing.sm,
 			minHeight: sizes.touchTarget,
+			// Aligns the title with that of the other tabs.
+			marginTop: -spacing.xs,
 		},
-		name: { flex: 1 },
-		titleAndStatus: { flex: 1, flexDirection: "row", flexWrap: "wrap", alignItems: "center" },
-		title: { flexGrow: 1 },
+		title: { flex: 1 },
 	});
 }

@@ -3,8 +3,7 @@ import {
 	useRequestPushPermissionMutation,
 } from "../../hooks/usePushPermission";
 import { openAppSettings } from "../../services/appSettings";
-import { showToast } from "../../stores/useToastStore";
-import { getErrorMessage } from "../../utils/getErrorMessage";
+import { showErrorToast } from "../../services/showErrorToast";
 import Banner from "../ui/Banner";
 
 /**
@@ -19,7 +18,7 @@ export default function QueuePushPrompt({ isQueueEmpty }) {
 
 	function requestPermission() {
 		requestMutation.mutate(undefined, {
-			onError: (error) => showToast({ tone: "danger", title: getErrorMessage(error) }),
+			onError: (error) => showErrorToast("Couldn't turn on notifications", error),
 		});
 	}
 
@@ -27,7 +26,7 @@ export default function QueuePushPrompt({ isQueueEmpty }) {
 		return (
 			<Banner
 				icon="notifications"
-				message="Get a notification for every new order, even when Swingby is closed."
+				message="Get notified of orders while Swingby is closed."
 				actionLabel="Turn on"
 				onAction={requestPermission}
 			/>
@@ -39,7 +38,7 @@ export default function QueuePushPrompt({ isQueueEmpty }) {
 				tone="accent"
 				icon="notifications-off"
 				message="Notifications are blocked, so you'll miss orders while Swingby is closed."
-				actionLabel="Allow them"
+				actionLabel="Allow"
 				onAction={() => openAppSettings("notifications")}
 			/>
 		);

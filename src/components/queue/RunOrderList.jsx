@@ -1,5 +1,7 @@
-import { useState } from "react";
+import { Fragment, useState } from "react";
+import { StyleSheet, View } from "react-native";
 
+import { useThemedStyles } from "../../hooks/useThemedStyles";
 import {
 	formatRunOrderLabels,
 	isPartlyAccepted,
@@ -7,6 +9,7 @@ import {
 	selectPlacedOrders,
 } from "../../utils/queueRuns";
 import Banner from "../ui/Banner";
+import Divider from "../ui/Divider";
 import RunOrderSection from "./RunOrderSection";
 import RunSummary from "./RunSummary";
 
@@ -21,6 +24,7 @@ const MAX_UNCOLLAPSED_ORDER_COUNT = 4;
  * @param {(runOrder: object) => void} props.onReject
  */
 export default function RunOrderList({ entry, onReject }) {
+	const styles = useThemedStyles(createStyleSheet);
 	const [isExpanded, setIsExpanded] = useState(false);
 	const runOrders = labelRunOrders(entry);
 	const isCollapsible = runOrders.length > MAX_UNCOLLAPSED_ORDER_COUNT;
@@ -42,15 +46,26 @@ export default function RunOrderList({ entry, onReject }) {
 					onToggle={() => setIsExpanded(!isExpanded)}
 				/>
 			)}
-			{(isExpanded || !isCollapsible) &&
-				runOrders.map((runOrder) => (
-					<RunOrderSection
-						key={runOrder.id}
-						runOrder={runOrder}
-						isStateVisible={hasMixedStates}
-						onReject={runOrders.length > 1 ? onReject : undefined}
-					/>
-				))}
+			{(isExpanded || !isCollapsible) && (
+				<View style={styles.orders}>
+					{runOrders.map((runOrder, index) => (
+						<Fragment key={runOrder.id}>
+							{index > 0 && <Divider />}
+							<RunOrderSection
+								runOrder={runOrder}
+								isStateVisible={hasMixedStates}
+								onReject={runOrders.length > 1 ? onReject : undefined}
+							/>
+						</Fragment>
+					))}
+				</View>
+			)}
 		</>
 	);
+}
+
+function createStyleSheet({ spacing }) {
+	return StyleSheet.create({
+		orders: { gap: spacing.sm },
+	});
 }

@@ -1,12 +1,11 @@
 import { StyleSheet, View } from "react-native";
 
+import { useIsOffline } from "../../hooks/useIsOffline";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
 import { formatTargetName } from "../../utils/queueMessages";
 import AppText from "../ui/AppText";
 import Badge from "../ui/Badge";
-import Button from "../ui/Button";
-import Divider from "../ui/Divider";
-import Icon from "../ui/Icon";
+import IconButton from "../ui/IconButton";
 import QueueEntryLine from "./QueueEntryLine";
 
 /**
@@ -19,51 +18,53 @@ import QueueEntryLine from "./QueueEntryLine";
  */
 export default function RunOrderSection({ runOrder, isStateVisible, onReject }) {
 	const styles = useThemedStyles(createStyleSheet);
+	const isOffline = useIsOffline();
 	const isPlaced = runOrder.state === "placed";
 
 	return (
 		<View testID="run-order" style={styles.section}>
-			<View style={styles.header}>
-				<Icon name="bag-handle" size={16} color="info" />
-				<AppText role="heading" variant="captionStrong" color="textSecondary" style={styles.label}>
-					{runOrder.label}
-				</AppText>
-				{isStateVisible && isPlaced && <Badge label="To accept" tone="accent" icon="time" />}
-				{isStateVisible && !isPlaced && <Badge label="Accepted" tone="success" icon="checkmark" />}
-				{onReject && isPlaced && (
-					<Button
-						label="Reject"
-						aria-label={`Reject ${formatTargetName(runOrder)}`}
-						variant="dangerText"
-						size="small"
-						requiresConnection
-						onPress={() => onReject(runOrder)}
-						style={styles.rejectButton}
-					/>
-				)}
+			<View style={styles.contents}>
+				<View style={styles.header}>
+					<AppText
+						role="heading"
+						variant="captionStrong"
+						color="textSecondary"
+						style={styles.label}
+					>
+						{runOrder.label}
+					</AppText>
+					{isStateVisible && !isPlaced && (
+						<Badge label="Accepted" tone="success" icon="checkmark" />
+					)}
+				</View>
+				<View style={styles.lines}>
+					{runOrder.lines.map((line, index) => (
+						<QueueEntryLine key={index} line={line} />
+					))}
+				</View>
 			</View>
-			<View style={styles.lines}>
-				{runOrder.lines.map((line, index) => (
-					<QueueEntryLine key={index} line={line} />
-				))}
-				<Divider />
-			</View>
+			{onReject && isPlaced && (
+				<IconButton
+					icon="close-circle-outline"
+					color="textSecondary"
+					label={`Reject ${formatTargetName(runOrder)}`}
+					disabled={isOffline}
+					onPress={() => onReject(runOrder)}
+					style={styles.rejectButton}
+				/>
+			)}
 		</View>
 	);
 }
 
-function createStyleSheet({ sizes, spacing }) {
+function createStyleSheet({ spacing }) {
 	return StyleSheet.create({
-		// The header's touch target height replaces the parent's gap.
-		section: { marginTop: -spacing.md },
-		header: {
-			flexDirection: "row",
-			alignItems: "center",
-			gap: spacing.sm,
-			minHeight: sizes.touchTarget,
-		},
+		section: { flexDirection: "row" },
+		contents: { flex: 1, gap: spacing.xs },
+		header: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
 		label: { flex: 1, textTransform: "uppercase" },
+		lines: { gap: spacing.sm },
+		// Aligns the glyph, not its touch target, with the card's padding.
 		rejectButton: { marginRight: -spacing.sm },
-		lines: { gap: spacing.md },
 	});
 }

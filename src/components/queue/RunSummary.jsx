@@ -3,7 +3,6 @@ import { aggregateLines, formatRunOrderCount } from "../../utils/queueRuns";
 import AppText from "../ui/AppText";
 import Badge from "../ui/Badge";
 import Button from "../ui/Button";
-import Divider from "../ui/Divider";
 import QueueEntryLine from "./QueueEntryLine";
 
 /**
@@ -41,7 +40,6 @@ export default function RunSummary({ runOrders, isExpanded, onToggle }) {
 				size="small"
 				onPress={onToggle}
 			/>
-			{isExpanded && <Divider />}
 		</>
 	);
 }

@@ -20,7 +20,7 @@ test.each([
 
 	await user.press(screen.getByRole("button", { name }));
 
-	await screen.findByText(/paused until/);
+	await screen.findByText(/^Paused until/);
 	expect(api.getRequests(PAUSE_ROUTE)).toMatchObject([{ body: { minutes } }]);
 });
 

@@ -10,7 +10,7 @@ const HISTORY_ROUTE = "GET /merchant/restaurants/{restaurant_id}/orders";
 const FAILED_CAPTURE = { state: "rejected", rejectionCause: "capture_failed" };
 
 test.each([
-	["placed", "Cancelled by the customer.", { state: "cancelled" }],
+	["placed", "The customer cancelled.", { state: "cancelled" }],
 	["placed", "Rejected on another device.", { state: "rejected", rejectionCause: "staff" }],
 	["placed", "Nobody accepted it in time.", { state: "rejected", rejectionCause: "timeout" }],
 	["placed", "The payment didn't go through.", FAILED_CAPTURE],

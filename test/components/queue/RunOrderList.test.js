@@ -18,7 +18,7 @@ test("acceptance check 6: a run is one entry with a named order per customer", a
 	await renderQueue([buildRunQueueEntry()]);
 
 	expect(screen.getByTestId("queue-entry")).toHaveTextContent(
-		/1906Maya O. collects.*Run · 3 bags.*Jon P\..*Maya O\..*Priya N\./,
+		/1906.*Run · 3 bagsMaya O\. collects.*Jon P\..*Maya O\..*Priya N\./,
 	);
 });
 

@@ -1,20 +1,19 @@
-import { useCurrentRestaurantQuery } from "../../../hooks/useMerchantRestaurants";
+import OrderHistoryButton from "../../orderHistory/OrderHistoryButton";
 import OrderLookup from "../../queue/OrderLookup";
-import NoRestaurantView from "../../staff/NoRestaurantView";
-import QueryBoundary from "../../ui/QueryBoundary";
+import StaffGuard from "../../staff/StaffGuard";
 import Screen from "../../ui/Screen";
 import Skeleton from "../../ui/Skeleton";
 
-export default function FindOrderScreen() {
-	const restaurantQuery = useCurrentRestaurantQuery();
+const TITLE = "Find an order";
 
+export default function FindOrderScreen() {
 	return (
-		<Screen title="Find an order">
-			<QueryBoundary query={restaurantQuery} skeleton={<Skeleton height={360} radius="hero" />}>
-				{(restaurant) =>
-					restaurant ? <OrderLookup restaurant={restaurant} /> : <NoRestaurantView />
-				}
-			</QueryBoundary>
-		</Screen>
+		<StaffGuard title={TITLE} skeleton={<Skeleton height={360} radius="hero" />}>
+			{(restaurant) => (
+				<Screen title={TITLE} headerAction={<OrderHistoryButton label="History" />}>
+					<OrderLookup restaurant={restaurant} />
+				</Screen>
+			)}
+		</StaffGuard>
 	);
 }

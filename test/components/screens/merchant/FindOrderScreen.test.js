@@ -4,6 +4,7 @@ import { buildQueueEntry, buildRunQueueEntry } from "../../../factories/merchant
 import { buildTimestamp } from "../../../factories/time";
 import { expectRoute } from "../../../support/renderApp";
 import { renderQueue } from "../../../support/renderQueue";
+import { scanCode } from "../../../support/scanCode";
 
 async function renderFindOrder() {
 	const readyEntry = buildQueueEntry({
@@ -16,13 +17,11 @@ async function renderFindOrder() {
 	return {
 		user,
 		typeCode: (text) => user.type(screen.getByLabelText("Pickup code"), text),
-		scanCode: (text) =>
-			user.type(screen.getByLabelText("Scanned text"), text, { submitEditing: true }),
 	};
 }
 
 test("a scanned code shows its entry", async () => {
-	const { scanCode } = await renderFindOrder();
+	await renderFindOrder();
 
 	await scanCode("1906");
 
@@ -30,7 +29,7 @@ test("a scanned code shows its entry", async () => {
 });
 
 test("a scanned text that only contains a code is refused", async () => {
-	const { scanCode } = await renderFindOrder();
+	await renderFindOrder();
 
 	await scanCode("x/1906");
 
@@ -44,6 +43,31 @@ test("an order found by its typed code can be marked collected", async () => {
 	await user.press(screen.getByRole("button", { name: /^Mark collected/ }));
 
 	expect(await screen.findByText("That's order 0042 handed over.")).toBeOnTheScreen();
+});
+
+test("a ready order can be opened without its code", async () => {
+	const { user } = await renderFindOrder();
+
+	await user.press(screen.getByRole("button", { name: /^0042/ }));
+
+	expect(screen.getByTestId("queue-entry")).toHaveTextContent(/0042.*Mark collected/);
+});
+
+test("a partial code lists only the entries that start with it", async () => {
+	const { typeCode } = await renderFindOrder();
+
+	await typeCode("19");
+
+	expect(screen.getByRole("button", { name: /^\d{4}/ })).toHaveTextContent(/1906.*New · 3 bags/);
+});
+
+test("opening the history unmounts the scanner", async () => {
+	const { user } = await renderFindOrder();
+
+	await user.press(screen.getByRole("button", { name: "History" }));
+
+	await expectRoute("OrderHistory");
+	expect(screen.queryByLabelText("Scanned text", { includeHiddenElements: true })).toBeNull();
 });
 
 test("a code that isn't in the queue leads to its history", async () => {

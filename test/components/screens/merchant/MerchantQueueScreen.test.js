@@ -5,7 +5,12 @@ import { buildOrderLine } from "../../../factories/orders";
 import { buildRestaurant } from "../../../factories/restaurants";
 import { enableAirplaneMode } from "../../../support/network";
 import { expectRoute, renderApp } from "../../../support/renderApp";
-import { createStaffApi, publishQueue, renderQueue } from "../../../support/renderQueue";
+import {
+	createStaffApi,
+	publishQueue,
+	renderQueue,
+	switchToOrdering,
+} from "../../../support/renderQueue";
 
 const QUEUE_ROUTE = "GET /merchant/restaurants/{restaurant_id}/queue";
 
@@ -70,7 +75,7 @@ test("the toast for a new order leads from another tab to the order", async () =
 
 test("the toast for a new order leads back from the customer tabs", async () => {
 	const { api, user } = await renderQueue([]);
-	await user.press(screen.getByRole("button", { name: "Switch to ordering" }));
+	await switchToOrdering(user);
 	publishQueue(api, [buildQueueEntry()]);
 
 	await user.press(await screen.findByText("New order 4827"));
@@ -137,15 +142,21 @@ test("staff without a restaurant see an empty state", async () => {
 	expect(await screen.findByText("No restaurant to show")).toBeOnTheScreen();
 });
 
-test("Switch to ordering opens Home", async () => {
-	const { user } = await renderQueue([]);
+test("staff of two restaurants are told that the alarm covers one", async () => {
+	await renderQueue([], { merchantRestaurants: [buildRestaurant(), buildRestaurant()] });
 
-	await user.press(screen.getByRole("button", { name: "Switch to ordering" }));
-
-	await expectRoute("Home");
+	expect(screen.getByText(/alarm rings for this restaurant only/)).toBeOnTheScreen();
 });
 
-test("History opens the order history", async () => {
+test("a second restaurant that is only a draft adds no alarm banner", async () => {
+	const merchantRestaurants = [buildRestaurant(), buildRestaurant({ status: "draft" })];
+
+	await renderQueue([], { merchantRestaurants });
+
+	expect(screen.queryByText(/alarm rings/)).not.toBeOnTheScreen();
+});
+
+test("Order history opens from the end of the list", async () => {
 	const { user } = await renderQueue([]);
 
 	await user.press(screen.getByRole("button", { name: "Order history" }));
