@@ -40,6 +40,7 @@ export default function CheckoutForm({ restaurantId, payment }) {
 	const [isCardSheetVisible, setIsCardSheetVisible] = useState(false);
 
 	const hasAsapQuote = quoteQuery.isSuccess && quoteQuery.data.isAsap;
+	const isRunClosed = quoteQuery.error?.code === "run_closed";
 	const chooseTime = () => setIsSlotSheetVisible(true);
 	const chooseCard = () => (paymentMethods.length > 0 ? setIsCardSheetVisible(true) : addCard());
 
@@ -72,10 +73,10 @@ export default function CheckoutForm({ restaurantId, payment }) {
 						aria-hidden={payment.isPaying}
 						style={[styles.form, payment.isPaying && styles.disabled]}
 					>
-						<RunCartBanner restaurantId={restaurantId} />
+						{!isRunClosed && <RunCartBanner restaurantId={restaurantId} />}
 						<UnavailableLinesBanner />
 						{run ? (
-							<RunPickupCard run={run} restaurant={restaurant} />
+							<RunPickupCard run={run} restaurant={restaurant} isClosed={isRunClosed} />
 						) : (
 							<PickupCard
 								restaurant={restaurant}
@@ -119,6 +120,6 @@ export default function CheckoutForm({ restaurantId, payment }) {
 function createStyleSheet({ spacing }) {
 	return StyleSheet.create({
 		form: { gap: spacing.md },
-		disabled: { opacity: 0.6, pointerEvents: "none" },
+		disabled: { pointerEvents: "none" },
 	});
 }

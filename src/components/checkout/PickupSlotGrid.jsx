@@ -20,11 +20,15 @@ const COLUMN_WIDTH_PERCENT = 100 / SLOTS_PER_HOUR;
  */
 export default function PickupSlotGrid({ label, slots, timeZone, selectedPickupAt, onSelect }) {
 	const styles = useThemedStyles(createStyleSheet);
-	const offsetPercent = getSlotColumnIndex(slots[0].pickupAt, timeZone) * COLUMN_WIDTH_PERCENT;
+	const emptyCellCount = getSlotColumnIndex(slots[0].pickupAt, timeZone);
 
 	return (
 		<View role="radiogroup" aria-label={label} style={styles.grid}>
-			<View style={{ width: `${offsetPercent}%` }} />
+			{Array.from({ length: emptyCellCount }, (_, index) => (
+				<View key={index} style={styles.cell}>
+					<View style={[styles.slot, styles.unavailableSlot, styles.emptySlot]} />
+				</View>
+			))}
 			{slots.map((slot) => (
 				<View key={slot.pickupAt} style={styles.cell}>
 					<SlotOption
@@ -52,7 +56,7 @@ function SlotOption({ slot: { pickupAt, available }, timeZone, isSelected, onPre
 			aria-checked={isSelected}
 			disabled={!available}
 			onPress={onPress}
-			style={[styles.slot, isSelected && styles.selectedSlot, !available && styles.fullSlot]}
+			style={[styles.slot, isSelected && styles.selectedSlot, !available && styles.unavailableSlot]}
 		>
 			<AppText
 				variant={available ? "bodyStrong" : "body"}
@@ -75,6 +79,7 @@ function createStyleSheet({ colors, radii, sizes, spacing, tones }) {
 		grid: { flexDirection: "row", flexWrap: "wrap", margin: -spacing.xs },
 		cell: { width: `${COLUMN_WIDTH_PERCENT}%`, padding: spacing.xs },
 		slot: {
+			flexGrow: 1,
 			alignItems: "center",
 			justifyContent: "center",
 			minHeight: sizes.control,
@@ -86,6 +91,7 @@ function createStyleSheet({ colors, radii, sizes, spacing, tones }) {
 		},
 		selectedSlot: { borderColor: colors.accentBorder, backgroundColor: tones.accent.tint },
 		selectedText: { color: tones.accent.text },
-		fullSlot: { backgroundColor: colors.surface },
+		unavailableSlot: { backgroundColor: colors.surface },
+		emptySlot: { borderStyle: "dashed" },
 	});
 }

@@ -1,21 +1,23 @@
-import { useCartRunState } from "../../hooks/useCheckout";
 import { describeRunPickup } from "../../utils/runOrdering";
 import DropOffRow from "../run/DropOffRow";
 import ListCard from "../ui/ListCard";
 import ListRow from "../ui/ListRow";
 
 /**
- * Who collects an order in a run, and where it is dropped off. Renders nothing once it closes.
+ * Who collects an order in a run, and where it is dropped off.
  *
  * @param {object} props
  * @param {import("../../stores/useCartStore").CartRun} props.run
  * @param {import("../../services/api/schema").RestaurantResponse} props.restaurant
+ * @param {boolean} props.isClosed Shows only the restaurant, because the order can't join the run.
  */
-export default function RunPickupCard({ run, restaurant }) {
-	const state = useCartRunState(run.id);
-
-	if (state !== "open") {
-		return null;
+export default function RunPickupCard({ run, restaurant, isClosed }) {
+	if (isClosed) {
+		return (
+			<ListCard>
+				<ListRow icon="storefront-outline" title={restaurant.name} />
+			</ListCard>
+		);
 	}
 	return (
 		<ListCard>

@@ -17,6 +17,12 @@ async function renderRunCheckout(overrides) {
 	return { ...app, run };
 }
 
+function cancelRun(api, run) {
+	api.state.runs[0].state = "cancelled";
+	api.failRoute("POST /orders/quote", RUN_CLOSED_ERROR);
+	api.events.publish({ type: "run", id: run.id });
+}
+
 test("acceptance check 6: a member pays their own total with their own card and returns to the run", async () => {
 	const { api, run, user } = await renderRunCheckout();
 
@@ -84,11 +90,18 @@ test.each([RUN_CLOSED_ERROR, { status: 422, code: "run_full" }])(
 
 test("a run that is cancelled during checkout disables Pay", async () => {
 	const { api, run } = await renderRunCheckout();
-	api.state.runs[0].state = "cancelled";
-	api.failRoute("POST /orders/quote", RUN_CLOSED_ERROR);
 
-	api.events.publish({ type: "run", id: run.id });
+	cancelRun(api, run);
 
 	await screen.findByText(ERROR_MESSAGES.run_closed);
 	expect(await findButton("Pay")).toBeDisabled();
+});
+
+test("a closed run offers a single action for ordering alone", async () => {
+	const { api, run } = await renderRunCheckout();
+
+	cancelRun(api, run);
+
+	expect(await findButton("Order on my own")).toBeOnTheScreen();
+	expect(screen.queryByText("Order alone")).not.toBeOnTheScreen();
 });
