@@ -12,11 +12,6 @@ test("wallet", async ({ api, openApp }) => {
 	await expect(page.getByText("Expired 04/24")).toBeVisible();
 	await captureScreen(page, "wallet");
 
-	await failRoute(page, "PATCH /payment-methods/{id}");
-	await page.getByRole("button", { name: "Set default" }).click();
-	await expect(page.getByRole("alert")).toBeVisible();
-	await captureScreen(page, "wallet-save-failed");
-
 	await dragCardLeft(page, "4242");
 	await captureScreen(page, "wallet-swipe");
 
@@ -28,6 +23,12 @@ test("wallet", async ({ api, openApp }) => {
 	await expect(page.getByText("You have no default card")).toBeVisible();
 	await captureScreen(page, "wallet-no-default");
 
+	await failRoute(page, "PATCH /payment-methods/{id}");
+	await page.getByRole("button", { name: "Set default" }).click();
+	await expect(page.getByRole("alert")).toBeVisible();
+	await captureScreen(page, "wallet-save-failed");
+
+	await page.getByRole("alert").waitFor({ state: "hidden" });
 	await enableAirplaneMode(page);
 	await expect(page.getByRole("button", { name: "Add card" })).toBeDisabled();
 	await captureScreen(page, "wallet-offline");

@@ -18,7 +18,7 @@ export default function ProfileCard({ account, onEdit }) {
 		<Card accessibilityHint="Edits your profile" onPress={onEdit} style={styles.card}>
 			<Avatar name={account.displayName} size={56} />
 			<View style={styles.texts}>
-				<AppText variant="heading" numberOfLines={2} adjustsFontSizeToFit>
+				<AppText variant="heading" numberOfLines={2}>
 					{account.displayName}
 				</AppText>
 				<AppText variant="caption" color="textSecondary" numberOfLines={1} ellipsizeMode="middle">

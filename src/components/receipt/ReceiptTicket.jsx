@@ -26,7 +26,7 @@ export default function ReceiptTicket({ order }) {
 			<View style={styles.ticket}>
 				<View style={[styles.section, styles.header]}>
 					<RestaurantThumbnail restaurant={restaurant} />
-					<AppText role="heading" variant="title" align="center">
+					<AppText role="heading" variant="heading" align="center">
 						{restaurant.name}
 					</AppText>
 					<AppText variant="caption" color="textSecondary" align="center">

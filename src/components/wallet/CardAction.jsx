@@ -7,6 +7,8 @@ import AppText from "../ui/AppText";
 import Icon from "../ui/Icon";
 
 const ICON_SIZE = 20;
+// Three actions share a line, which holds no larger text on a 360-point screen.
+const MAX_FONT_SCALE = 1.15;
 
 /**
  * A button in the bar under a saved card.
@@ -50,7 +52,12 @@ export default function CardAction({
 					style={styles.icon}
 				/>
 			)}
-			<AppText variant="captionStrong" color={disabled ? "textSecondary" : "text"} align="center">
+			<AppText
+				variant="captionStrong"
+				color={disabled ? "textSecondary" : "text"}
+				align="center"
+				maxFontSizeMultiplier={MAX_FONT_SCALE}
+			>
 				{label}
 			</AppText>
 		</AppPressable>

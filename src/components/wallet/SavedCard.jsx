@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { useIsOffline } from "../../hooks/useIsOffline";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
 import { useUpdatePaymentMethodMutation } from "../../hooks/useWallet";
-import { getErrorMessage } from "../../utils/getErrorMessage";
+import { showErrorToast } from "../../services/showErrorToast";
 import {
 	CARD_LABEL_ICONS,
 	formatCardExpiry,
@@ -11,7 +11,6 @@ import {
 	isCardExpired,
 } from "../../utils/paymentMethods";
 import Badge from "../ui/Badge";
-import Banner from "../ui/Banner";
 import Card from "../ui/Card";
 import CardAction from "./CardAction";
 import CardFace from "./CardFace";
@@ -26,10 +25,14 @@ export default function SavedCard({ paymentMethod, onDelete }) {
 	const { id, brand, last4, label, isDefault } = paymentMethod;
 	const styles = useThemedStyles(createStyleSheet);
 	const isOffline = useIsOffline();
-	const { mutate, variables, isPending, error } = useUpdatePaymentMethodMutation(id);
+	const { mutate, variables, isPending } = useUpdatePaymentMethodMutation(id);
 	const isExpired = isCardExpired(paymentMethod);
 	const otherLabel = label === "personal" ? "company" : "personal";
 	const actionProps = { cardName: formatCardName(paymentMethod), disabled: isOffline || isPending };
+
+	function saveChanges(changes) {
+		mutate(changes, { onError: (error) => showErrorToast("Couldn't change that card", error) });
+	}
 
 	return (
 		<SwipeToDelete disabled={isOffline} onDelete={onDelete}>
@@ -49,7 +52,7 @@ export default function SavedCard({ paymentMethod, onDelete }) {
 							label="Set default"
 							icon="star-outline"
 							isLoading={isPending && "isDefault" in variables}
-							onPress={() => mutate({ isDefault: true })}
+							onPress={() => saveChanges({ isDefault: true })}
 							{...actionProps}
 						/>
 					)}
@@ -57,7 +60,7 @@ export default function SavedCard({ paymentMethod, onDelete }) {
 						label={`Mark as ${otherLabel}`}
 						icon={CARD_LABEL_ICONS[otherLabel]}
 						isLoading={isPending && "label" in variables}
-						onPress={() => mutate({ label: otherLabel })}
+						onPress={() => saveChanges({ label: otherLabel })}
 						{...actionProps}
 					/>
 					<CardAction
@@ -68,7 +71,6 @@ export default function SavedCard({ paymentMethod, onDelete }) {
 						{...actionProps}
 					/>
 				</View>
-				{error && <Banner tone="danger" message={getErrorMessage(error)} style={styles.error} />}
 			</Card>
 		</SwipeToDelete>
 	);
@@ -83,7 +85,6 @@ function renderBadge({ isExpired, isDefault }) {
 
 function createStyleSheet({ spacing }) {
 	return StyleSheet.create({
-		actions: { flexDirection: "row", flexWrap: "wrap", padding: spacing.xs },
-		error: { margin: spacing.md, marginTop: 0 },
+		actions: { flexDirection: "row", padding: spacing.xs },
 	});
 }
