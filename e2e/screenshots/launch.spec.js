@@ -1,4 +1,5 @@
 import { createCustomer } from "../setup/accounts";
+import { openCrashedApp } from "../setup/crash";
 import { captureScreen } from "../support/captureScreen";
 import { expect, test } from "../support/fixtures";
 import { disconnectRoute, holdRoute } from "../support/network";
@@ -19,4 +20,10 @@ test("launch, failed", async ({ api, openApp }) => {
 	await expect(page.getByRole("button", { name: "Try again" })).toBeVisible();
 
 	await captureScreen(page, "launch-failed");
+});
+
+test("crash", async ({ api, openApp }) => {
+	const page = await openCrashedApp({ api, openApp });
+
+	await captureScreen(page, "crash");
 });

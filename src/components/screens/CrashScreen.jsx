@@ -1,3 +1,4 @@
+import { useCrashRecoveryMutation } from "../../hooks/useCrashRecovery";
 import EmptyStateView from "../ui/EmptyStateView";
 import Screen from "../ui/Screen";
 
@@ -7,14 +8,17 @@ import Screen from "../ui/Screen";
  * @param {import("react-error-boundary").FallbackProps} props
  */
 export default function CrashScreen({ resetErrorBoundary }) {
+	const recoveryMutation = useCrashRecoveryMutation();
+
 	return (
 		<Screen headerVariant="none">
 			<EmptyStateView
-				illustration="satellite-antenna"
+				illustration="cooking"
 				title="Something went wrong"
 				message="Sorry about that. Your cart and your orders are safe."
 				actionLabel="Start again"
-				onAction={resetErrorBoundary}
+				isActionLoading={recoveryMutation.isPending}
+				onAction={() => recoveryMutation.mutate(undefined, { onSettled: resetErrorBoundary })}
 			/>
 		</Screen>
 	);
