@@ -3,6 +3,11 @@ import { formatDistance } from "./distance";
 
 export const DEFAULT_RADIUS_METERS = 3_000;
 export const WIDE_RADIUS_METERS = 10_000;
+export const CLEARED_ATTRIBUTE_FILTERS = {
+	cuisine: undefined,
+	openNow: undefined,
+	favoritesOnly: undefined,
+};
 
 /**
  * @typedef {object} RestaurantFilters Query parameters of the restaurant list. An inactive filter is
@@ -17,6 +22,18 @@ export const WIDE_RADIUS_METERS = 10_000;
 /** @param {RestaurantFilters} filters `q` and `radius` are ignored. */
 export function hasAttributeFilter({ cuisine, openNow, favoritesOnly }) {
 	return Boolean(cuisine || openNow || favoritesOnly);
+}
+
+/**
+ * @param {import("../services/api/schema").RestaurantListItem} restaurant
+ * @param {RestaurantFilters} filters `q` and `radius` are ignored.
+ */
+export function matchesAttributeFilters(restaurant, { cuisine, openNow, favoritesOnly }) {
+	return (
+		(!cuisine || restaurant.cuisines.includes(cuisine)) &&
+		(!openNow || restaurant.isOpen) &&
+		(!favoritesOnly || restaurant.isFavorite)
+	);
 }
 
 /** Returns the word for `place` in phrases such as "Near work" and "within 3 km of you". */

@@ -1,6 +1,7 @@
 import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { formatDistance } from "../../utils/distance";
 import {
+	CLEARED_ATTRIBUTE_FILTERS,
 	getEmptyResultMessage,
 	hasAttributeFilter,
 	WIDE_RADIUS_METERS,
@@ -46,9 +47,7 @@ export default function NoRestaurantsView({
 				title={filters.favoritesOnly ? "Tap a heart to save a place" : "Fancy something else?"}
 				message={message}
 				actionLabel="Clear filters"
-				onAction={() =>
-					onFiltersChange({ cuisine: undefined, openNow: undefined, favoritesOnly: undefined })
-				}
+				onAction={() => onFiltersChange(CLEARED_ATTRIBUTE_FILTERS)}
 			/>
 		);
 	}

@@ -6,6 +6,7 @@ import { buildAccount } from "../../factories/account";
 import { buildSavedPlace } from "../../factories/places";
 import { buildRestaurant } from "../../factories/restaurants";
 import { createInMemoryApi } from "../../support/api/createInMemoryApi";
+import { enableAirplaneMode } from "../../support/network";
 import { expectRoute, renderApp } from "../../support/renderApp";
 
 const SEARCH_ROUTE = "GET /restaurants";
@@ -127,6 +128,23 @@ describe("filters", () => {
 
 		expect(await screen.findByTestId("restaurant-card")).toHaveTextContent(/Tide/);
 	});
+
+	test.each(["Sushi", "Open now", "Favourites"])(
+		"offline, %p filters the cached list",
+		async (name) => {
+			const restaurants = [
+				buildRestaurant({ isOpen: false, unavailableReason: "closed" }),
+				buildRestaurant({ name: "Tide", cuisines: ["sushi"], isFavorite: true }),
+			];
+			const { api, user } = await renderApp({ state: { restaurants } });
+			await screen.findByText("Tide");
+			enableAirplaneMode(api);
+
+			await user.press(screen.getByRole("checkbox", { name }));
+
+			expect(await screen.findByTestId("restaurant-card")).toHaveTextContent(/Tide/);
+		},
+	);
 
 	test.each(["Search within 10 km", "Within 3 km"])("%p widens the radius", async (name) => {
 		const { api, user } = await renderApp();
