@@ -36,6 +36,7 @@ test("home, among the seeded restaurants", async ({ api, openApp }) => {
 	await captureScreen(page, "home-loading");
 
 	await page.getByRole("button", { name: "Show map" }).click();
+	await page.getByRole("checkbox", { name: "Open now" }).click();
 	await captureScreen(page, "home-map-loading");
 });
 

@@ -26,7 +26,7 @@ function pressBack(page) {
 test("offline", async ({ api, openApp }) => {
 	const customer = await createCustomer(api, { place: ISOLATED_PLACE });
 	await placeOrder(customer, await createIsolatedRestaurant(api));
-	await createIsolatedRestaurant(api, { name: "Ninth Pleat" });
+	await createIsolatedRestaurant(api, { name: "Ninth Pleat", cuisines: ["chinese"], lat: 38.442 });
 	const page = await openApp(customer);
 	await openMenuFromHome(page);
 	await openCheckoutFromMenu(page);

@@ -12,25 +12,38 @@ const MIN_COLUMN_WIDTH = 90;
 /**
  * @param {object} props
  * @param {number} [props.maxRowCount]
- * @param {string} [props.selectedId]
+ * @param {string[]} [props.selectedIds]
+ * @param {number} [props.maxSelectedCount] Above 1, the tiles are checkboxes.
  * @param {(cuisineId: string) => void} props.onSelect
  */
-export default function CuisineGrid({ maxRowCount = Infinity, selectedId, onSelect }) {
+export default function CuisineGrid({
+	maxRowCount = Infinity,
+	selectedIds = [],
+	maxSelectedCount = 1,
+	onSelect,
+}) {
 	const { thumbnailColors } = useAppTheme();
 	const styles = useThemedStyles(createStyleSheet);
 	const { width, fontScale } = useWindowDimensions();
 	const columnCount = Math.max(2, Math.floor(width / (MIN_COLUMN_WIDTH * fontScale)));
+	const isMultiSelect = maxSelectedCount > 1;
 
 	function renderCuisine({ id, label, illustration }, index) {
-		const isSelected = id === selectedId;
+		const isSelected = selectedIds.includes(id);
+		const isDisabled = isMultiSelect && !isSelected && selectedIds.length >= maxSelectedCount;
 		const backgroundColor = thumbnailColors[index % thumbnailColors.length];
 		return (
 			<AppPressable
 				key={id}
-				role="radio"
+				role={isMultiSelect ? "checkbox" : "radio"}
 				aria-checked={isSelected}
+				disabled={isDisabled}
 				onPress={() => onSelect(id)}
-				style={[styles.cell, { width: `${Math.floor(100 / columnCount)}%` }]}
+				style={[
+					styles.cell,
+					isDisabled && styles.disabled,
+					{ width: `${Math.floor(100 / columnCount)}%` },
+				]}
 			>
 				<View style={[styles.tile, { backgroundColor }, isSelected && styles.selectedTile]}>
 					<Illustration name={illustration} size={44} />
@@ -43,7 +56,7 @@ export default function CuisineGrid({ maxRowCount = Infinity, selectedId, onSele
 	}
 
 	return (
-		<View role="radiogroup" style={styles.grid}>
+		<View role={isMultiSelect ? "group" : "radiogroup"} style={styles.grid}>
 			{CUISINES.slice(0, maxRowCount * columnCount).map(renderCuisine)}
 		</View>
 	);
@@ -58,6 +71,7 @@ function createStyleSheet({ colors, radii, spacing }) {
 			marginHorizontal: -spacing.xs,
 		},
 		cell: { gap: spacing.xs },
+		disabled: { opacity: 0.45 },
 		tile: {
 			alignItems: "center",
 			justifyContent: "center",

@@ -24,7 +24,7 @@ export default function CuisineSheet({ isVisible, cuisineId, onChange, onClose }
 				<Button label="Any cuisine" variant="secondary" onPress={() => selectCuisine(undefined)} />
 			}
 		>
-			<CuisineGrid selectedId={cuisineId} onSelect={selectCuisine} />
+			<CuisineGrid selectedIds={[cuisineId]} onSelect={selectCuisine} />
 		</BottomSheet>
 	);
 }

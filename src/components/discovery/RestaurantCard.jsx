@@ -10,6 +10,7 @@ import Badge from "../ui/Badge";
 import Card from "../ui/Card";
 import CoverImage from "../ui/CoverImage";
 import Icon from "../ui/Icon";
+import RestaurantBadges from "./RestaurantBadges";
 import RestaurantSummary from "./RestaurantSummary";
 
 export const COVER_HEIGHT = 150;
@@ -32,7 +33,11 @@ function RestaurantCard({ restaurant }) {
 				onPress={() => navigation.navigate("Restaurant", { restaurantId: id })}
 			>
 				<CoverImage seed={id} uri={photoUrl} cuisineId={cuisines[0]} height={COVER_HEIGHT} />
-				<RestaurantSummary restaurant={restaurant} style={styles.summary} />
+				<RestaurantSummary
+					restaurant={restaurant}
+					badges={<RestaurantBadges restaurant={restaurant} />}
+					style={styles.summary}
+				/>
 				{/* Drawn over the cover, but last, so that screen readers start with the name. */}
 				{restaurant.unavailableReason ? (
 					<View style={styles.unavailableOverlay}>

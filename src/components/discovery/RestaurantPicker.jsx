@@ -13,7 +13,8 @@ import RestaurantPickerList from "./RestaurantPickerList";
  * @param {object} props
  * @param {boolean} props.isVisible
  * @param {string} props.title
- * @param {boolean} [props.requiresAvailability] Hides closed restaurants and disables paused ones.
+ * @param {boolean} [props.requiresAvailability] Hides closed restaurants, disables paused ones, and
+ *   shows opening status and badges.
  * @param {string[]} [props.selectedIds] Enables multiple selection: the rows become checkboxes, and
  *   onSelect is called for each toggle.
  * @param {(restaurant: import("../../services/api/schema").RestaurantListItem) => void} props.onSelect

@@ -16,6 +16,7 @@ import EmptyStateView from "../ui/EmptyStateView";
 import Icon from "../ui/Icon";
 import PagedList from "../ui/PagedList";
 import TextField from "../ui/TextField";
+import RestaurantBadges from "./RestaurantBadges";
 import RestaurantSummary from "./RestaurantSummary";
 
 /**
@@ -64,6 +65,7 @@ export default function RestaurantPickerList({
 				<RestaurantSummary
 					restaurant={restaurant}
 					hasOpeningStatus={requiresAvailability}
+					badges={requiresAvailability && <RestaurantBadges restaurant={restaurant} isCompact />}
 					style={styles.summary}
 				/>
 				{selectedIds && (

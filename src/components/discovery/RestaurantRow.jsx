@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
 import RestaurantThumbnail from "../order/RestaurantThumbnail";
 import AppPressable from "../ui/AppPressable";
+import RestaurantBadges from "./RestaurantBadges";
 import RestaurantSummary from "./RestaurantSummary";
 
 /**
@@ -22,7 +23,11 @@ export default function RestaurantRow({ restaurant, style }) {
 			style={[styles.row, style]}
 		>
 			<RestaurantThumbnail restaurant={restaurant} />
-			<RestaurantSummary restaurant={restaurant} style={styles.summary} />
+			<RestaurantSummary
+				restaurant={restaurant}
+				badges={<RestaurantBadges restaurant={restaurant} isCompact />}
+				style={styles.summary}
+			/>
 		</AppPressable>
 	);
 }

@@ -4,11 +4,8 @@ import { getCuisine } from "../../constants/cuisines";
 import { useNow } from "../../hooks/useNow";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
 import { formatDistance } from "../../utils/distance";
-import { getStampBadge } from "../../utils/getStampBadge";
 import { getOpeningStatus } from "../../utils/openingStatus";
-import BonusBadge from "../perks/BonusBadge";
 import AppText from "../ui/AppText";
-import Badge from "../ui/Badge";
 
 const STATUS_INTERVAL_MS = 60_000;
 
@@ -17,13 +14,13 @@ const STATUS_INTERVAL_MS = 60_000;
  *
  * @param {object} props
  * @param {import("../../services/api/schema").RestaurantListItem} props.restaurant
+ * @param {import("react").ReactNode} [props.badges]
  * @param {boolean} [props.hasOpeningStatus]
  */
-export default function RestaurantSummary({ restaurant, hasOpeningStatus = true, style }) {
+export default function RestaurantSummary({ restaurant, badges, hasOpeningStatus = true, style }) {
 	const styles = useThemedStyles(createStyleSheet);
-	const { name, cuisines, distanceMeters, isNew, bonusPercent } = restaurant;
+	const { name, cuisines, distanceMeters } = restaurant;
 	const openingStatus = getOpeningStatus(restaurant, useNow(STATUS_INTERVAL_MS));
-	const stampBadge = getStampBadge(restaurant);
 
 	return (
 		<View style={[styles.summary, style]}>
@@ -31,15 +28,7 @@ export default function RestaurantSummary({ restaurant, hasOpeningStatus = true,
 				<AppText variant="subheading" numberOfLines={2} style={styles.name}>
 					{name}
 				</AppText>
-				<View style={styles.badges}>
-					{isNew && <Badge tone="info" icon="sparkles" label="New" />}
-					{bonusPercent > 0 && <BonusBadge bonusPercent={bonusPercent} />}
-					{stampBadge && (
-						<View role="img" aria-label={stampBadge.description}>
-							<Badge tone={stampBadge.tone} icon={stampBadge.icon} label={stampBadge.label} />
-						</View>
-					)}
-				</View>
+				{badges}
 			</View>
 			<View style={styles.details}>
 				<AppText variant="caption" color="textSecondary">
@@ -65,7 +54,6 @@ function createStyleSheet({ spacing }) {
 			alignItems: "center",
 			gap: spacing.xs,
 		},
-		badges: { flexDirection: "row", flexShrink: 1, flexWrap: "wrap", gap: spacing.xs },
 		// Separate texts, so that the opening status wraps as a whole.
 		details: { flexDirection: "row", flexWrap: "wrap" },
 		name: { flexGrow: 1, flexShrink: 1 },

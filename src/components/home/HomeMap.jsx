@@ -23,6 +23,13 @@ export default function HomeMap({ place, restaurantsQuery, filters, onFiltersCha
 			onPress={() => restaurantsQuery.fetchNextPage()}
 		/>
 	);
+	const skeleton = (
+		<>
+			<Skeleton height={windowHeight / 2} radius="none" />
+			<Skeleton width="50%" height={20} style={styles.skeletonLine} />
+			<Skeleton width="70%" style={styles.skeletonLine} />
+		</>
+	);
 
 	function renderPages({ pages }) {
 		const restaurants = pages.flatMap((page) => page.items);
@@ -36,10 +43,7 @@ export default function HomeMap({ place, restaurantsQuery, filters, onFiltersCha
 		<>
 			<FilterBar filters={filters} onChange={onFiltersChange} />
 			<View style={styles.content}>
-				<QueryBoundary
-					query={restaurantsQuery}
-					skeleton={<Skeleton height={windowHeight} radius="none" />}
-				>
+				<QueryBoundary query={restaurantsQuery} skeleton={skeleton}>
 					{renderPages}
 				</QueryBoundary>
 			</View>
@@ -50,6 +54,7 @@ export default function HomeMap({ place, restaurantsQuery, filters, onFiltersCha
 function createStyleSheet({ spacing }) {
 	return StyleSheet.create({
 		content: { flex: 1, marginTop: spacing.xs, overflow: "hidden" },
+		skeletonLine: { marginLeft: spacing.page },
 		emptyState: { flexGrow: 1 },
 	});
 }

@@ -65,7 +65,17 @@ export default function CoverLayout({
 			}
 			footer={footer}
 		>
-			<View style={[styles.titleBar, { marginTop: insets.top }]}>
+			<View
+				onLayout={({ nativeEvent }) => setBannerHeight(nativeEvent.layout.height)}
+				style={{ marginTop: insets.top }}
+			>
+				<RunCartBanner restaurantId={restaurantId} style={styles.banner} />
+				<OfflineBanner
+					message="You're offline. You can still fill your cart."
+					style={styles.banner}
+				/>
+			</View>
+			<View style={styles.titleBar}>
 				<IconButton {...backButton} variant="filled" onPress={() => navigation.goBack()} />
 				<Animated.View aria-hidden style={[styles.title, fadeInStyle]}>
 					<AppText variant="subheading" numberOfLines={1}>
@@ -74,13 +84,6 @@ export default function CoverLayout({
 				</Animated.View>
 				{actions}
 				<Animated.View style={[styles.border, fadeInStyle]} />
-			</View>
-			<View onLayout={({ nativeEvent }) => setBannerHeight(nativeEvent.layout.height)}>
-				<RunCartBanner restaurantId={restaurantId} style={styles.banner} />
-				<OfflineBanner
-					message="You're offline. You can still fill your cart."
-					style={styles.banner}
-				/>
 			</View>
 			{children}
 		</Screen>
@@ -92,9 +95,10 @@ function ParallaxCover({ coverProps, scrollY, bannerHeight }) {
 	const styles = useThemedStyles(createStyleSheet);
 	const insets = useSafeAreaInsets();
 	const exposedHeight = useExposedCoverHeight();
-	const height = insets.top + TITLE_BAR_HEIGHT + bannerHeight + exposedHeight + radii.hero;
-	// An illustration fits between the title bar's buttons, but the banner would cover it.
-	const paddingTop = insets.top + (bannerHeight > 0 ? TITLE_BAR_HEIGHT + bannerHeight / 2 : 0);
+	// The illustrations are sized for the part of the cover below the status bar and the banners.
+	const paddingTop = insets.top + bannerHeight;
+	const contentHeight = TITLE_BAR_HEIGHT + exposedHeight + radii.hero;
+	const height = paddingTop + contentHeight;
 	const parallaxStyle = useAnimatedStyle(() => {
 		const offset = scrollY.get();
 		return {
@@ -112,8 +116,8 @@ function ParallaxCover({ coverProps, scrollY, bannerHeight }) {
 			<Animated.View style={[styles.cover, parallaxStyle]}>
 				<CoverImage
 					{...coverProps}
-					height={height}
-					style={{ paddingTop, paddingBottom: radii.hero }}
+					height={contentHeight}
+					style={{ height, paddingTop, paddingBottom: radii.hero }}
 				/>
 			</Animated.View>
 			{/* Keeps the status bar, whose color follows the theme, legible over any photo. */}
@@ -138,7 +142,7 @@ function createStyleSheet({ colors, spacing }) {
 		// A cover can have the same color as the banner.
 		banner: {
 			marginHorizontal: spacing.page,
-			marginVertical: spacing.xs,
+			marginTop: spacing.sm,
 			borderWidth: StyleSheet.hairlineWidth,
 			borderColor: `${colors.textSecondary}66`,
 		},

@@ -33,9 +33,12 @@ export default function RestaurantInfoButton({ restaurant }) {
 				onPress={() => setIsSheetVisible(true)}
 				style={styles.button}
 			>
-				<AppText variant="caption" color="textSecondary" numberOfLines={1}>
-					{prepLabel} · {street}
-				</AppText>
+				<View style={styles.detailsRow}>
+					<AppText variant="caption" color="textSecondary">{`${prepLabel} · `}</AppText>
+					<AppText variant="caption" color="textSecondary" numberOfLines={1}>
+						{street}
+					</AppText>
+				</View>
 				<View style={styles.statusRow}>
 					<AppText variant="captionStrong" color={status.color} style={styles.status}>
 						{status.label}
@@ -56,6 +59,7 @@ export default function RestaurantInfoButton({ restaurant }) {
 function createStyleSheet({ sizes, spacing }) {
 	return StyleSheet.create({
 		button: { flex: 1, justifyContent: "center", gap: 2, minHeight: sizes.touchTarget },
+		detailsRow: { flexDirection: "row", flexWrap: "wrap" },
 		statusRow: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
 		status: { flexShrink: 1 },
 	});

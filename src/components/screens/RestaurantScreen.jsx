@@ -12,7 +12,6 @@ import CoverOverlap from "../restaurant/CoverOverlap";
 import FavoriteButton from "../restaurant/FavoriteButton";
 import RestaurantHeader from "../restaurant/RestaurantHeader";
 import RestaurantSkeleton from "../restaurant/RestaurantSkeleton";
-import CoverImage from "../ui/CoverImage";
 import EmptyStateView from "../ui/EmptyStateView";
 import IconButton from "../ui/IconButton";
 import QueryBoundary from "../ui/QueryBoundary";

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, within } from "@testing-library/react-native";
+import { fireEvent, screen, within } from "@testing-library/react-native";
 import { FlatList, StyleSheet } from "react-native";
 
 import * as menuItemLabels from "../../../src/utils/menuItemLabels";

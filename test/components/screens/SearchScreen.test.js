@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor, within } from "@testing-library/react-native";
 
 import { buildMenuItem } from "../../factories/menus";
 import { buildRestaurant } from "../../factories/restaurants";
@@ -56,6 +56,18 @@ test("pressing a result opens Restaurant", async () => {
 	await user.press(await screen.findByText("Tide"));
 
 	await expectRoute("Restaurant", { restaurantId: TIDE.id });
+});
+
+test.each([
+	[0, 0],
+	[3, 1],
+])("a result with %i stamps has %i stamp badges", async (stamps, expectedCount) => {
+	const restaurants = [buildRestaurant({ loyaltyEnabled: true, stamps })];
+
+	await renderApp({ state: { restaurants }, route: { name: "Search" } });
+
+	const result = within(await screen.findByTestId("search-result"));
+	expect(result.queryAllByLabelText(/stamps/)).toHaveLength(expectedCount);
 });
 
 test.each(["Open now", "Favourites"])("the %p chip filters the results", async (label) => {
