@@ -1,37 +1,79 @@
-import "./support/asyncEnvironment";
-
-import { render, screen } from "@testing-library/react-native";
+import { render, screen, waitFor } from "@testing-library/react-native";
 import { registerRootComponent } from "expo";
 import Constants from "expo-constants";
+import { getLastNotificationResponse } from "expo-notifications";
+import { getItemAsync } from "expo-secure-store";
+import { Platform } from "react-native";
+
+import { SESSION_TOKEN } from "./factories/account";
+import { buildOrder } from "./factories/orders";
+import { API_URL, createInMemoryApi } from "./support/api/createInMemoryApi";
+import { START_TIMEOUT_MS } from "./support/asyncEnvironment";
 
 jest.mock("expo", () => ({ ...jest.requireActual("expo"), registerRootComponent: jest.fn() }));
+jest.mock("expo-secure-store");
 
 // These packages access their native modules on import.
 jest.mock("@react-native-community/datetimepicker", () => ({}));
 jest.mock("expo-audio", () => ({}));
-jest.mock("expo-notifications", () => ({ setNotificationHandler: jest.fn() }));
-jest.mock("react-native-maps", () => ({}));
+jest.mock("react-native-maps", () => ({ __esModule: true, default: "MapView", Marker: "Marker" }));
+jest.mock("expo-notifications", () => {
+	const addListener = () => ({ remove() {} });
+	return {
+		AndroidImportance: {},
+		addNotificationReceivedListener: addListener,
+		addNotificationResponseReceivedListener: addListener,
+		addPushTokenListener: addListener,
+		clearLastNotificationResponse: jest.fn(),
+		getDevicePushTokenAsync: async () => ({ data: "native-token" }),
+		getLastNotificationResponse: jest.fn(),
+		getPermissionsAsync: async () => ({ granted: true }),
+		setNotificationChannelAsync: jest.fn(),
+		setNotificationHandler: jest.fn(),
+	};
+});
 
-// For a missing key, jest-expo resolves with undefined, and a device with null.
-jest.mock("expo-secure-store", () => ({ getItemAsync: async () => null }));
+const WAIT_OPTIONS = { timeout: START_TIMEOUT_MS };
 
-// With a cold cache, the first render of a screen also transforms its modules.
-const START_TIMEOUT_MS = 90_000;
+let api;
 
-/** Runs index.js without a network, and returns the component that it registers. */
-function loadRootComponent() {
-	Constants.expoConfig.extra = { apiUrl: "https://api.test", cardVaultUrl: "https://vault.test" };
-	globalThis.fetch = jest.fn().mockRejectedValue(new Error("fetch is disabled in this test"));
+/** Runs index.js against the in-memory API, and renders the component that it registers. */
+function renderEntry({ storedToken, state }) {
+	api = createInMemoryApi(state);
+	getItemAsync.mockResolvedValue(storedToken);
+	Constants.expoConfig.extra = { apiUrl: API_URL, cardVaultUrl: "https://vault.swingby.test" };
+	// index.js runs once and keeps this function, so it has to read the current `api`.
+	globalThis.fetch = (request) => api.fetch(request);
+	globalThis.WebSocket = jest.fn(api.events.createWebSocket);
+
 	require("../index");
-	return registerRootComponent.mock.lastCall[0];
+	const [RootComponent] = registerRootComponent.mock.lastCall;
+	render(<RootComponent />);
 }
 
 test("the production entry opens the sign-in screen without a stored session", async () => {
-	const RootComponent = loadRootComponent();
+	renderEntry({ storedToken: null });
 
-	render(<RootComponent />);
+	expect(await screen.findByLabelText("Your e-mail", {}, WAIT_OPTIONS)).toBeOnTheScreen();
+});
 
-	expect(
-		await screen.findByLabelText("Your e-mail", {}, { timeout: START_TIMEOUT_MS }),
-	).toBeOnTheScreen();
+test("the production entry registers the native push token for a stored session", async () => {
+	renderEntry({ storedToken: SESSION_TOKEN });
+
+	await waitFor(
+		() => expect(api.state.devices).toEqual([{ token: "native-token", platform: Platform.OS }]),
+		WAIT_OPTIONS,
+	);
+});
+
+test("the production entry shows the order of the push that started the app", async () => {
+	const order = buildOrder({ state: "ready" });
+	const content = { data: { type: "order_ready", orderId: order.id } };
+	getLastNotificationResponse.mockReturnValueOnce({ notification: { request: { content } } });
+
+	renderEntry({ storedToken: SESSION_TOKEN, state: { orders: [order] } });
+
+	expect(await screen.findByTestId("pickup-code", {}, WAIT_OPTIONS)).toHaveTextContent(
+		order.pickupCode,
+	);
 });

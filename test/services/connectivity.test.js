@@ -6,17 +6,15 @@ import {
 	RECOVERY_CHECK_INTERVAL_MS,
 	startConnectivityMonitor,
 } from "../../src/services/connectivity";
-import { createInMemoryApi } from "../support/api/createInMemoryApi";
+import { API_URL, createInMemoryApi } from "../support/api/createInMemoryApi";
 import { emitNetInfoState, enableAirplaneMode } from "../support/network";
-
-const BASE_URL = "https://api.swingby.test";
 
 beforeEach(() => jest.useFakeTimers({ doNotFake: ["nextTick", "queueMicrotask"] }));
 
 function startMonitor() {
 	const api = createInMemoryApi();
 	const onChange = jest.fn();
-	const apiClient = createApiClient({ baseUrl: BASE_URL, fetch: api.fetch });
+	const apiClient = createApiClient({ baseUrl: API_URL, fetch: api.fetch });
 	return { api, onChange, monitor: startConnectivityMonitor(apiClient, onChange) };
 }
 
@@ -24,7 +22,7 @@ test("points NetInfo's reachability check at GET /health", () => {
 	startMonitor();
 
 	expect(NetInfo.configure.mock.lastCall[0]).toMatchObject({
-		reachabilityUrl: `${BASE_URL}/health`,
+		reachabilityUrl: `${API_URL}/health`,
 		reachabilityMethod: "GET",
 	});
 });

@@ -4,9 +4,9 @@ export const DEVICE_TOKEN = "test-device-token";
 
 /** A PushService whose events a test fires with its `emit…` methods. */
 export function createFakePushService(apiClient, { initialPermission, launchPush }) {
-	const ready = createEmitter();
-	const open = createEmitter();
-	const tokenChange = createEmitter();
+	const readyEmitter = createEmitter();
+	const openEmitter = createEmitter();
+	const tokenEmitter = createEmitter();
 	let permission = initialPermission;
 
 	return {
@@ -14,8 +14,8 @@ export function createFakePushService(apiClient, { initialPermission, launchPush
 		getDeviceToken: async () => DEVICE_TOKEN,
 		register: (token) => registerDevice(apiClient, { token, platform: "ios" }),
 		unregister: () => deleteDevice(apiClient),
-		onReady: ready.subscribe,
-		onTokenChange: tokenChange.subscribe,
+		onReady: readyEmitter.subscribe,
+		onTokenChange: tokenEmitter.subscribe,
 
 		async requestPermission() {
 			if (permission === "undetermined") {
@@ -28,13 +28,13 @@ export function createFakePushService(apiClient, { initialPermission, launchPush
 			if (launchPush) {
 				handler(launchPush);
 			}
-			return open.subscribe(handler);
+			return openEmitter.subscribe(handler);
 		},
 
-		emitReady: (orderId) => ready.emit({ type: "order_ready", orderId }),
-		emitRunPush: (type, runId) => ready.emit({ type, runId }),
-		emitOpen: open.emit,
-		emitTokenChange: tokenChange.emit,
+		emitReady: (orderId) => readyEmitter.emit({ type: "order_ready", orderId }),
+		emitRunPush: (type, runId) => readyEmitter.emit({ type, runId }),
+		emitOpen: openEmitter.emit,
+		emitTokenChange: tokenEmitter.emit,
 	};
 }
 

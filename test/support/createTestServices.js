@@ -3,10 +3,9 @@ import CodeScanner from "../../dev/preview/CodeScanner";
 import MapView from "../../dev/preview/MapView";
 import { DeviceError } from "../../src/services/adapters/DeviceError";
 import { createApiClient } from "../../src/services/api/client";
+import { API_URL } from "./api/createInMemoryApi";
 import { createFakePushService } from "./createFakePushService";
 import { FakeDatePicker } from "./datePicker";
-
-export const API_URL = "https://api.swingby.test";
 
 /** @returns {import("../../src/hooks/useServices").Services} */
 export function createTestServices({ api, storedToken, position, pushPermission, launchPush }) {

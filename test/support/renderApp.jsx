@@ -1,5 +1,3 @@
-import "./asyncEnvironment";
-
 import { act, render, screen, userEvent, waitFor } from "@testing-library/react-native";
 
 import App from "../../src/App";
@@ -8,10 +6,8 @@ import { useNetworkStore } from "../../src/stores/useNetworkStore";
 import { useSessionStore } from "../../src/stores/useSessionStore";
 import { SESSION_TOKEN } from "../factories/account";
 import { createInMemoryApi } from "./api/createInMemoryApi";
+import { START_TIMEOUT_MS } from "./asyncEnvironment";
 import { createTestServices } from "./createTestServices";
-
-// With a cold cache, the first render of a screen also transforms its modules.
-const START_TIMEOUT_MS = 90_000;
 
 /**
  * Mounts the real app on test services, and resolves once it is past its loading screen.

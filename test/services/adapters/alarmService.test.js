@@ -8,7 +8,14 @@ jest.mock("expo-audio", () => ({ createAudioPlayer: jest.fn(), setAudioModeAsync
 let player;
 
 beforeEach(() => {
-	player = { play: jest.fn(), pause: jest.fn(), remove: jest.fn(), release: jest.fn() };
+	jest.clearAllMocks();
+	player = {
+		play: jest.fn(),
+		pause: jest.fn(),
+		seekTo: jest.fn(),
+		remove: jest.fn(),
+		release: jest.fn(),
+	};
 	createAudioPlayer.mockReturnValue(player);
 	setAudioModeAsync.mockResolvedValue();
 	jest.spyOn(Vibration, "vibrate").mockImplementation(() => {});
@@ -52,4 +59,21 @@ test("stopAlarm prevents a sound that has not started yet", async () => {
 	await flushPromises();
 
 	expect(player.play).not.toHaveBeenCalled();
+});
+
+test("playCancellationAlert plays its sound from the start", async () => {
+	createAlarmService().playCancellationAlert();
+	await flushPromises();
+
+	expect(player.seekTo).toHaveBeenCalledWith(0);
+	expect(player.play).toHaveBeenCalledTimes(1);
+});
+
+test("playCancellationAlert doesn't replace the alarm's repeating vibration", () => {
+	const alarmService = createAlarmService();
+	alarmService.startAlarm();
+
+	alarmService.playCancellationAlert();
+
+	expect(Vibration.vibrate).toHaveBeenCalledTimes(1);
 });

@@ -3,7 +3,7 @@ import { Platform } from "react-native";
 
 import { createPushService } from "../../../src/services/adapters/pushService";
 import { createApiClient } from "../../../src/services/api/client";
-import { createInMemoryApi } from "../../support/api/createInMemoryApi";
+import { API_URL, createInMemoryApi } from "../../support/api/createInMemoryApi";
 
 jest.mock("expo-notifications", () => ({
 	AndroidImportance: { HIGH: 6 },
@@ -27,9 +27,7 @@ let pushService;
 beforeEach(() => {
 	jest.clearAllMocks();
 	api = createInMemoryApi();
-	pushService = createPushService(
-		createApiClient({ baseUrl: "https://api.swingby.test", fetch: api.fetch }),
-	);
+	pushService = createPushService(createApiClient({ baseUrl: API_URL, fetch: api.fetch }));
 });
 
 function buildNotification(data) {

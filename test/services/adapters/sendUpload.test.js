@@ -2,6 +2,7 @@ import { sendUpload } from "../../../src/services/adapters/sendUpload";
 import { createApiClient } from "../../../src/services/api/client";
 import { useSessionStore } from "../../../src/stores/useSessionStore";
 import { buildPickedPhoto } from "../../factories/files";
+import { API_URL } from "../../support/api/createInMemoryApi";
 
 let xhr;
 
@@ -9,7 +10,7 @@ let xhr;
 function uploadPhoto(onSend, onProgress) {
 	xhr = { open: jest.fn(), setRequestHeader: jest.fn(), upload: {}, send: onSend };
 	globalThis.XMLHttpRequest = jest.fn(() => xhr);
-	const apiClient = createApiClient({ baseUrl: "https://api.swingby.test", sendUpload });
+	const apiClient = createApiClient({ baseUrl: API_URL, sendUpload });
 	return apiClient.uploadFile("PUT", "/photo", { pickedFile: buildPickedPhoto(), onProgress });
 }
 

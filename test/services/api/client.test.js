@@ -1,11 +1,12 @@
 import { createApiClient } from "../../../src/services/api/client";
 import { useClockStore } from "../../../src/stores/useClockStore";
 import { useSessionStore } from "../../../src/stores/useSessionStore";
+import { API_URL } from "../../support/api/createInMemoryApi";
 
 beforeEach(() => useSessionStore.getState().startSession("session-token"));
 
 function getAccount(fetch) {
-	return createApiClient({ baseUrl: "https://api.swingby.test", fetch }).GET("/account");
+	return createApiClient({ baseUrl: API_URL, fetch }).GET("/account");
 }
 
 function createFetch(body, init) {

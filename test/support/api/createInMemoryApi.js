@@ -3,8 +3,10 @@ import { createEventServer } from "./createEventServer";
 import { HttpError, NetworkError } from "./responses";
 import { createDefaultState, ROUTE_HANDLERS } from "./routeRegistry";
 
+export const API_URL = "https://api.swingby.test";
+
 /**
- * Creates a stand-in for the server. It stores and returns records, holds no business rule, and
+ * Creates a fake of the server. It stores and returns records, holds no business rule, and
  * validates every request and response against openapi.json. A `route` is written as it is there.
  * @param {object} [initialState] Replaces keys of the default state; see routes/.
  */
