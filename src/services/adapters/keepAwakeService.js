@@ -8,7 +8,9 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 
 /** @type {KeepAwakeService} */
 export const keepAwakeService = {
-	activateKeepAwake: () => activateKeepAwakeAsync().catch(logFailure),
+	// Android ignores an activation while it still counts the one of a destroyed activity.
+	activateKeepAwake: () =>
+		Promise.all([deactivateKeepAwake(), activateKeepAwakeAsync()]).catch(logFailure),
 	deactivateKeepAwake: () => deactivateKeepAwake().catch(logFailure),
 };
 
