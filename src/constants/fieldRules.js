@@ -9,6 +9,9 @@ export const EMAIL_RULES = {
 
 export const MAX_DISPLAY_NAME_LENGTH = 50;
 
-export const DISPLAY_NAME_RULES = {
-	validate: (displayName) => displayName.trim() !== "" || "Enter your name",
-};
+export const DISPLAY_NAME_RULES = buildRequiredTextRules("Enter your name");
+
+/** Unlike `required`, these rules also reject text that is only whitespace. */
+export function buildRequiredTextRules(message) {
+	return { validate: (text) => text.trim() !== "" || message };
+}
