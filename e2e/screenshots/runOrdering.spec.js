@@ -56,11 +56,16 @@ test("a member orders in a run until it is cancelled", async ({ openApp, openRun
 	await captureScreen(page, "restaurant-run-left");
 });
 
-test("the runner's checkout", async ({ openApp, openRun: { merchant, runner, run } }) => {
+test("the runner's checkout", async ({ openApp, openRun: { merchant, runner, member, run } }) => {
 	const page = await openApp(runner, { path: null });
 	await openCheckout(page, runner, merchant, run);
 	await expect(getPayButton(page)).toBeVisible();
 	await captureScreen(page, "checkout-run-runner");
+
+	await placeRunOrder(member, merchant, run);
+	await page.goto(`/runs/${run.id}`);
+	await expect(page.getByRole("button", { name: "Finish my order" })).toBeVisible();
+	await captureScreen(page, "run-runner-unpaid-cart");
 });
 
 test("a member's order in a run", async ({ openApp, openRun }) => {

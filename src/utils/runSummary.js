@@ -52,7 +52,7 @@ export function formatRunCaption(run, now) {
 	return `${formatRunName(run)} · ${formatDay(run.createdAt, run.restaurant.timeZone, now)}`;
 }
 
-/** @param {RunSummary} run */
+/** Formats `joinedCount` as "3 joined", with a non-breaking space. */
 export function formatJoinedCount({ joinedCount }) {
-	return `${joinedCount} joined`;
+	return `${joinedCount}\u00a0joined`;
 }

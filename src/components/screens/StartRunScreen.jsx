@@ -8,40 +8,22 @@ import Screen from "../ui/Screen";
 export default function StartRunScreen({ route }) {
 	const { teamId, restaurantId } = route.params ?? {};
 	const teamsQuery = useTeamsQuery();
+	const restaurantQuery = useRestaurantQuery(restaurantId);
+	const requiredQueries = restaurantId ? [restaurantQuery, teamsQuery] : [teamsQuery];
+	const pendingQuery = requiredQueries.find((query) => !query.data);
 
-	function renderForm(restaurant) {
-		if (!teamsQuery.data) {
-			return <PendingScreen query={teamsQuery} />;
-		}
+	if (pendingQuery) {
 		return (
-			<StartRunForm teams={teamsQuery.data} initialTeamId={teamId} initialRestaurant={restaurant} />
+			<Screen title="Start a run">
+				<QueryBoundary query={pendingQuery} skeleton={<FormSkeleton />} />
+			</Screen>
 		);
 	}
-
-	return restaurantId ? (
-		<RestaurantLoader restaurantId={restaurantId}>{renderForm}</RestaurantLoader>
-	) : (
-		renderForm()
-	);
-}
-
-function RestaurantLoader({ restaurantId, children }) {
-	const restaurantQuery = useRestaurantQuery(restaurantId);
-
-	return restaurantQuery.data ? (
-		children(restaurantQuery.data)
-	) : (
-		<PendingScreen query={restaurantQuery} />
-	);
-}
-
-/** Renders the loading or error state of `query`. */
-function PendingScreen({ query }) {
 	return (
-		<Screen title="Start a run">
-			<QueryBoundary query={query} skeleton={<FormSkeleton />}>
-				{() => null}
-			</QueryBoundary>
-		</Screen>
+		<StartRunForm
+			teams={teamsQuery.data}
+			initialTeamId={teamId}
+			initialRestaurant={restaurantQuery.data}
+		/>
 	);
 }

@@ -1,6 +1,5 @@
 import { useState } from "react";
 
-import { useIsOffline } from "../../hooks/useIsOffline";
 import { useTeamQuery } from "../../hooks/useTeams";
 import StatusGlow from "../order/StatusGlow";
 import InvitePanel from "../team/InvitePanel";
@@ -10,7 +9,6 @@ import TeamOverview from "../team/TeamOverview";
 import TeamSkeleton from "../team/TeamSkeleton";
 import Button from "../ui/Button";
 import EmptyStateView from "../ui/EmptyStateView";
-import IconButton from "../ui/IconButton";
 import Illustration from "../ui/Illustration";
 import QueryBoundary from "../ui/QueryBoundary";
 import Screen from "../ui/Screen";
@@ -18,7 +16,6 @@ import Screen from "../ui/Screen";
 export default function TeamScreen({ navigation, route }) {
 	const { teamId } = route.params;
 	const teamQuery = useTeamQuery(teamId);
-	const isOffline = useIsOffline();
 	const [isLeaveDialogVisible, setIsLeaveDialogVisible] = useState(false);
 	const team = teamQuery.data;
 	// The cached team outlives the membership, so this error takes precedence over it.
@@ -27,10 +24,11 @@ export default function TeamScreen({ navigation, route }) {
 	const hasColleagues = isMember && team.memberCount > 1;
 
 	const leaveButton = (
-		<IconButton
-			icon="exit-outline"
+		<Button
+			variant="dangerText"
+			size="small"
 			label="Leave"
-			disabled={isOffline}
+			requiresConnection
 			onPress={() => setIsLeaveDialogVisible(true)}
 		/>
 	);
@@ -55,7 +53,7 @@ export default function TeamScreen({ navigation, route }) {
 					<EmptyStateView
 						illustration="locked"
 						title={team ? `You're no longer in ${team.name}` : "You're not in this team"}
-						message="To join, ask someone in the team for its code."
+						message="To join, ask a member for its code."
 						actionLabel="See your teams"
 						onAction={() => navigation.popTo("CustomerTabs", { screen: "Teams" })}
 					/>

@@ -25,7 +25,9 @@ export default function RunTeamField({ control, teams }) {
 		control,
 		name: "teamId",
 		// The user can be removed from the selected team while the form is open.
-		rules: { validate: (value) => teams.some(({ id }) => id === value) || "A run needs a team" },
+		rules: {
+			validate: (value) => teams.some(({ id }) => id === value) || "Choose which team it's for",
+		},
 	});
 	const [visibleSheet, setVisibleSheet] = useState(null);
 	const selectedTeam = teams.find(({ id }) => id === teamId);

@@ -5,6 +5,7 @@ import { shallow } from "zustand/shallow";
 
 import { useDiscardConfirmation } from "../../hooks/useDiscardConfirmation";
 import { useStartRunMutation } from "../../hooks/useRuns";
+import { useCartStore } from "../../stores/useCartStore";
 import { playSuccessHaptic } from "../../utils/haptics";
 import { RUN_POINTS_MESSAGE } from "../../utils/pointsMessages";
 import { DEFAULT_CUTOFF_MINUTES, describeStartRunError } from "../../utils/runCutoff";
@@ -59,7 +60,9 @@ export default function StartRunForm({ teams, initialTeamId, initialRestaurant }
 		}
 	}, [navigation, runId]);
 
-	const submitForm = handleSubmit(() => startMutation.mutate(runFields));
+	const submitForm = handleSubmit(() =>
+		startMutation.mutate(runFields, { onSuccess: attachMatchingCart }),
+	);
 
 	const footer = (
 		<>
@@ -88,7 +91,7 @@ export default function StartRunForm({ teams, initialTeamId, initialRestaurant }
 			<RunRestaurantField control={control} />
 			<SectionHeader title="Who's it for?" />
 			<RunTeamField control={control} teams={teams} />
-			<SectionHeader title="How long to order?" />
+			<SectionHeader title="When's the cutoff?" />
 			<RunCutoffField control={control} timeZone={restaurant?.timeZone} />
 			<FormTextField
 				control={control}
@@ -108,6 +111,14 @@ export default function StartRunForm({ teams, initialTeamId, initialRestaurant }
 			/>
 		</Screen>
 	);
+}
+
+/** Makes the food that the runner has already chosen at the run's restaurant part of `run`. */
+function attachMatchingCart(run) {
+	const cart = useCartStore.getState();
+	if (cart.restaurant?.id === run.restaurantId) {
+		cart.attachRun(run);
+	}
 }
 
 function StartRunErrorBanner({ error, onApplyCutoff }) {

@@ -1,5 +1,6 @@
 import { useForm } from "react-hook-form";
 
+import { buildRequiredTextRules } from "../../constants/fieldRules";
 import { useCreateTeamMutation } from "../../hooks/useTeams";
 import { getErrorMessage } from "../../utils/getErrorMessage";
 import BottomSheet from "../modals/BottomSheet";
@@ -8,7 +9,7 @@ import Button from "../ui/Button";
 import FormTextField from "../ui/FormTextField";
 
 const MAX_NAME_LENGTH = 80;
-const NAME_RULES = { validate: (name) => name.trim() !== "" || "Give your team a name" };
+const NAME_RULES = buildRequiredTextRules("Give your team a name");
 
 /**
  * @param {object} props

@@ -6,7 +6,7 @@ import Avatar from "../ui/Avatar";
 import Skeleton from "../ui/Skeleton";
 
 const MAX_AVATAR_COUNT = 4;
-const OVERLAP_RATIO = 0.22;
+const OVERLAP_RATIO = 0.15;
 
 /**
  * Overlapping avatars of the first members of team.

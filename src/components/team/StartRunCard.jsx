@@ -22,7 +22,7 @@ export default function StartRunCard() {
 						Heading out?
 					</AppText>
 					<AppText variant="captionStrong" color="onPrimary">
-						Pick up for the team and earn points.
+						Collect for your colleagues and earn points.
 					</AppText>
 					<View style={styles.action}>
 						<Icon name="walk" size={18} color="onOverlay" />

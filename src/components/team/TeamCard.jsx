@@ -32,7 +32,7 @@ export default function TeamCard({ team }) {
 					</View>
 					<Icon name="chevron-forward" size={18} color="textSecondary" />
 				</View>
-				<MemberAvatars team={team} size={40} />
+				<MemberAvatars team={team} size={38} />
 			</AppPressable>
 			{/* A screen reader can't reach a button that is nested in another. */}
 			<InviteButton team={team} style={styles.inviteButton} />

@@ -1,6 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
+import { StyleSheet, View } from "react-native";
 
 import { useJoinTeamMutation } from "../../hooks/useTeams";
+import { useThemedStyles } from "../../hooks/useThemedStyles";
 import { showToast } from "../../stores/useToastStore";
 import { formatCount } from "../../utils/formatCount";
 import { getErrorMessage } from "../../utils/getErrorMessage";
@@ -23,6 +25,7 @@ import TeamHeading from "./TeamHeading";
  */
 export default function TeamInvitationView({ teamPreview, inviteCode }) {
 	const navigation = useNavigation();
+	const styles = useThemedStyles(createStyleSheet);
 	const joinMutation = useJoinTeamMutation();
 
 	function openTeam(team) {
@@ -47,28 +50,36 @@ export default function TeamInvitationView({ teamPreview, inviteCode }) {
 
 	return (
 		<Screen background={<StatusGlow tone="info" />} footer={footer}>
-			<TeamHeading
-				image={<Illustration name="party-popper" size={96} />}
-				title={`Join ${teamPreview.name}?`}
-				subtitle={`You're invited · ${formatCount(teamPreview.memberCount, "member")}`}
-			/>
-			<ListCard>
-				<ListRow
-					leading={<Illustration name="takeout-box" />}
-					title="Lunch comes to you"
-					subtitle="Add your order when a teammate heads out."
+			<View style={styles.content}>
+				<TeamHeading
+					image={<Illustration name="party-popper" size={112} />}
+					title={`Join ${teamPreview.name}?`}
+					subtitle={`You're invited · ${formatCount(teamPreview.memberCount, "member")}`}
 				/>
-				<ListRow
-					leading={<Illustration name="credit-card" />}
-					title="You pay for your own"
-					subtitle="Nobody splits a bill."
-				/>
-				<ListRow
-					leading={<Illustration name="locked" />}
-					title="What the team sees"
-					subtitle="Your name and what you order in a run. Never your card or what you pay."
-				/>
-			</ListCard>
+				<ListCard>
+					<ListRow
+						leading={<Illustration name="takeout-box" />}
+						title="Lunch comes to you"
+						subtitle="Add your order when a teammate heads out."
+					/>
+					<ListRow
+						leading={<Illustration name="credit-card" />}
+						title="You pay for your own"
+						subtitle="Nobody splits a bill."
+					/>
+					<ListRow
+						leading={<Illustration name="locked" />}
+						title="What the team sees"
+						subtitle="Your name and what you order in a run. Never your card or what you pay."
+					/>
+				</ListCard>
+			</View>
 		</Screen>
 	);
+}
+
+function createStyleSheet({ spacing }) {
+	return StyleSheet.create({
+		content: { flexGrow: 1, justifyContent: "center", gap: spacing.xl, paddingBottom: spacing.xxl },
+	});
 }

@@ -46,7 +46,7 @@ export default function TeamOverview({ team }) {
 				<EmptyStateView
 					illustration="running-shoe"
 					title="No runs yet"
-					message="Start one, and the team can add their orders."
+					message="Start one, and the team can join in."
 				/>
 			),
 		},
@@ -73,7 +73,7 @@ export default function TeamOverview({ team }) {
 			<InviteButton team={team} trailingLabel={team.inviteCode} />
 			<PushPermissionCard
 				title="Never miss a run"
-				message="We'll tell you when a teammate heads out."
+				message="Hear when a teammate heads out."
 				refusedMessage="You won't hear when a teammate heads out."
 			/>
 			<SegmentedControl

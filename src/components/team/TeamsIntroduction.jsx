@@ -22,7 +22,7 @@ const STEPS = [
 export default function TeamsIntroduction() {
 	return (
 		<FeatureIntroduction
-			title="One walks, everyone eats"
+			title={"One walks,\neveryone eats"}
 			message="Team up with your colleagues."
 			illustration="running-shoe"
 			steps={STEPS}

@@ -1,11 +1,12 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
 import { navigationRef } from "../../../src/services/navigation/navigationRef";
+import { useCartStore } from "../../../src/stores/useCartStore";
 import { buildRestaurant } from "../../factories/restaurants";
 import { buildTeam } from "../../factories/teams";
 import { enableAirplaneMode } from "../../support/network";
 import { expectRoute, renderApp } from "../../support/renderApp";
-import { findButton } from "../../support/renderCheckout";
+import { findButton, RAMEN_LINE } from "../../support/renderCheckout";
 
 const TEAM = buildTeam();
 const RESTAURANT = buildRestaurant();
@@ -35,16 +36,38 @@ test("Start run sends the form and replaces the screen with RunDetail", async ()
 	});
 });
 
-test("Start run requires a restaurant, and a choice among several teams", async () => {
+test.each([
+	{ cartName: "the same restaurant's", cartRestaurant: RESTAURANT, expected: /^Finish my order/ },
+	{
+		cartName: "another restaurant's",
+		cartRestaurant: buildRestaurant(),
+		expected: /^Choose my food/,
+	},
+])("Start run with $cartName cart then offers $expected", async ({ cartRestaurant, expected }) => {
+	useCartStore.getState().addLine(cartRestaurant, RAMEN_LINE);
+	const { user } = await renderStartRun();
+
+	await user.press(await findButton("Start run"));
+
+	expect(await findButton(expected)).toBeOnTheScreen();
+});
+
+test("Start run requires a restaurant", async () => {
+	const { user } = await renderStartRun({ params: {} });
+
+	await user.press(await findButton("Start run"));
+
+	expect(await screen.findByText("Choose where you're going")).toBeOnTheScreen();
+});
+
+test("Start run requires a choice among several teams", async () => {
 	const { user } = await renderStartRun({
-		params: {},
 		teams: [TEAM, buildTeam({ name: "Sales" })],
 	});
 
 	await user.press(await findButton("Start run"));
 
-	expect(await screen.findByText("Choose where you're going")).toBeOnTheScreen();
-	expect(screen.getByText("A run needs a team")).toBeOnTheScreen();
+	expect(await screen.findByText("Choose which team it's for")).toBeOnTheScreen();
 });
 
 test("Start run uses a team that was created from the form", async () => {
