@@ -10,7 +10,7 @@ from swingby.companies.models import Company, CompanyMember
 from swingby.core.approval import ApprovalStatus
 from swingby.core.errors import NotFoundError
 from swingby.core.events import EventType, publish_event
-from swingby.core.locking import lock_by_ids
+from swingby.core.locking import lock_by_id
 from swingby.core.sql import build_any_condition
 
 
@@ -21,10 +21,10 @@ def require_approved(company: Company) -> None:
 
 async def lock_company(session: AsyncSession, company_id: UUID) -> Company:
     """Lock the row that guards the company's members and invitations."""
-    companies = await lock_by_ids(session, Company, [company_id])
-    if not companies:
+    company = await lock_by_id(session, Company, company_id)
+    if company is None:
         raise NotFoundError("company", company_id)
-    return companies[0]
+    return company
 
 
 async def list_companies(session: AsyncSession, status: ApprovalStatus | None) -> Sequence[Company]:

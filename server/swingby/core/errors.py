@@ -22,6 +22,13 @@ class ForbiddenError(ApiError):
     status_code = 403
 
 
+class OwnerRequiredError(ForbiddenError):
+    code = "owner_required"
+
+    def __init__(self, resource_name: str, resource_id: object) -> None:
+        super().__init__(f"this operation requires an owner of {resource_name} {resource_id}")
+
+
 class NotFoundError(ApiError):
     """Also raised for another party's record, so that the answer does not reveal its existence."""
 

@@ -25,8 +25,17 @@ async def lock_rows(
     return (await session.exec(_add_lock(statement, skip_locked=skip_locked))).all()
 
 
+async def lock_row(session: AsyncSession, statement: SelectOfScalar[RowT]) -> RowT | None:
+    return (await session.exec(_add_lock(statement, skip_locked=False))).one_or_none()
+
+
 async def lock_by_ids(session: AsyncSession, table: type[RowT], ids: Iterable[UUID | None]) -> Sequence[RowT]:
     return (await session.exec(_build_id_statement(table), params={"ids": list(ids)})).all()
+
+
+async def lock_by_id(session: AsyncSession, table: type[RowT], row_id: UUID) -> RowT | None:
+    rows = await lock_by_ids(session, table, [row_id])
+    return rows[0] if rows else None
 
 
 @cache

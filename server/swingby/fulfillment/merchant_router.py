@@ -17,7 +17,7 @@ from swingby.fulfillment.schemas import (
     QueueEntry,
     RejectRequest,
 )
-from swingby.restaurants.access import CurrentStaffAccess, get_owned_restaurant, get_staff_access
+from swingby.restaurants.access import CurrentStaffAccess, get_staff_access
 
 router = APIRouter(prefix="/merchant", tags=["fulfillment"])
 
@@ -78,7 +78,8 @@ async def delay_order(context: RequestContext, batch: StaffOrder, body: DelayReq
 
 @router.post("/orders/{order_id}/refund")
 async def refund_order(context: RequestContext, user: CurrentUser, batch: StaffOrder) -> MerchantOrderFields:
-    await get_owned_restaurant(await get_staff_access(context, user, batch.restaurant.id))
+    access = await get_staff_access(context, user, batch.restaurant.id)
+    access.require_owner()
     await order_actions.refund_order(context, batch)
     return _build_order_response(batch)
 

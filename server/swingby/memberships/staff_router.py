@@ -6,7 +6,7 @@ from swingby.accounts.authentication import CurrentUser
 from swingby.core.context import RequestContext
 from swingby.memberships import restaurant_staff
 from swingby.memberships.schemas import StaffInvitation, StaffInvitationRequest, StaffResponse
-from swingby.restaurants.access import CurrentStaffAccess, OwnedRestaurant, get_owned_restaurant
+from swingby.restaurants.access import CurrentStaffAccess, OwnedRestaurant
 
 router = APIRouter(prefix="/merchant/restaurants/{restaurant_id}", tags=["staff"])
 
@@ -35,8 +35,9 @@ async def remove_staff_member(
     context: RequestContext, user: CurrentUser, access: CurrentStaffAccess, user_id: UUID
 ) -> None:
     """Anyone can leave; only an owner removes others."""
-    restaurant = access.restaurant if user_id == user.id else await get_owned_restaurant(access)
-    await restaurant_staff.remove_staff_member(context.session, restaurant.id, user_id)
+    if user_id != user.id:
+        access.require_owner()
+    await restaurant_staff.remove_staff_member(context.session, access.restaurant.id, user_id)
 
 
 @router.delete("/staff-invitations/{invitation_id}", status_code=204)

@@ -12,7 +12,7 @@ from swingby.menu_import.schemas import (
     MenuImportRequest,
     MergeCounts,
 )
-from swingby.restaurants.access import OwnedRestaurant, get_owned_restaurant, get_staff_access
+from swingby.restaurants.access import OwnedRestaurant, get_staff_access
 
 router = APIRouter(prefix="/merchant/restaurants/{restaurant_id}/menu", tags=["menu import"])
 
@@ -42,5 +42,6 @@ async def import_menu(
 async def copy_menu(
     context: RequestContext, user: CurrentUser, restaurant: OwnedRestaurant, body: MenuCopyRequest
 ) -> MergeCounts:
-    source = await get_owned_restaurant(await get_staff_access(context, user, body.source_restaurant_id))
-    return await service.copy_menu(context.session, source.id, restaurant.id)
+    source_access = await get_staff_access(context, user, body.source_restaurant_id)
+    source_access.require_owner()
+    return await service.copy_menu(context.session, body.source_restaurant_id, restaurant.id)

@@ -6,7 +6,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from swingby.core.context import Context
 from swingby.core.events import EventType, publish_event
-from swingby.core.locking import lock_by_ids
+from swingby.core.locking import lock_by_id
 from swingby.core.rows import fetch_rows
 from swingby.orders.models import Order
 from swingby.orders.staff_alerts import alert_new_queue_entry
@@ -20,8 +20,7 @@ _SELECT_STAFF = select(StaffMember.restaurant_id, StaffMember.user_id).where(
 
 
 async def lock_order(session: AsyncSession, order_id: UUID) -> Order | None:
-    orders = await lock_by_ids(session, Order, [order_id])
-    return orders[0] if orders else None
+    return await lock_by_id(session, Order, order_id)
 
 
 def enqueue_payment_release(context: Context, order: Order) -> None:

@@ -10,9 +10,8 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from swingby.accounts.authentication import CurrentUser
 from swingby.accounts.models import User, UserRole
 from swingby.core.approval import ApprovalStatus
-from swingby.core.context import RequestContext
-from swingby.core.errors import NotFoundError
-from swingby.restaurants.errors import OwnerRequiredError
+from swingby.core.context import Context, RequestContext
+from swingby.core.errors import NotFoundError, OwnerRequiredError
 from swingby.restaurants.models import Restaurant, StaffMember
 
 
@@ -20,6 +19,10 @@ from swingby.restaurants.models import Restaurant, StaffMember
 class StaffAccess:
     restaurant: Restaurant
     is_owner: bool
+
+    def require_owner(self) -> None:
+        if not self.is_owner:
+            raise OwnerRequiredError("restaurant", self.restaurant.id)
 
 
 async def get_staff_access(context: RequestContext, user: CurrentUser, restaurant_id: UUID) -> StaffAccess:
@@ -39,15 +42,14 @@ CurrentStaffAccess = Annotated[StaffAccess, Depends(get_staff_access)]
 
 
 async def get_owned_restaurant(access: CurrentStaffAccess) -> Restaurant:
-    if not access.is_owner:
-        raise OwnerRequiredError(access.restaurant.id)
+    access.require_owner()
     return access.restaurant
 
 
 OwnedRestaurant = Annotated[Restaurant, Depends(get_owned_restaurant)]
 
 
-async def get_visible_restaurant(context: RequestContext, user: User, restaurant_id: UUID) -> Restaurant:
+async def get_visible_restaurant(context: Context, user: User, restaurant_id: UUID) -> Restaurant:
     """Return an approved restaurant to anyone, and any other only to its staff."""
     restaurant = await context.session.get(Restaurant, restaurant_id)
     if restaurant and restaurant.status is ApprovalStatus.APPROVED:

@@ -10,7 +10,7 @@ from swingby.accounts.service import grant_role, publish_account_change
 from swingby.core.approval import ApprovalStatus, get_submitted_status
 from swingby.core.context import Context
 from swingby.core.errors import NotFoundError
-from swingby.core.locking import lock_by_ids, lock_rows
+from swingby.core.locking import lock_by_id, lock_rows
 from swingby.core.text_folding import build_search_text
 from swingby.media.storage import save_photo
 from swingby.restaurants.access import StaffAccess, list_staff_user_ids
@@ -26,10 +26,10 @@ from swingby.restaurants.schemas import (
 
 async def lock_restaurant(session: AsyncSession, restaurant_id: UUID) -> Restaurant:
     """Lock the row that guards the restaurant's menu, slots and pickup codes."""
-    restaurants = await lock_by_ids(session, Restaurant, [restaurant_id])
-    if not restaurants:
+    restaurant = await lock_by_id(session, Restaurant, restaurant_id)
+    if restaurant is None:
         raise NotFoundError("restaurant", restaurant_id)
-    return restaurants[0]
+    return restaurant
 
 
 async def create_restaurant(context: Context, owner: User, request: RestaurantCreate) -> Restaurant:

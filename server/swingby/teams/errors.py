@@ -1,6 +1,4 @@
-from uuid import UUID
-
-from swingby.core.errors import ApiError, ForbiddenError
+from swingby.core.errors import ApiError
 
 
 class InvalidInviteCodeError(ApiError):
@@ -9,10 +7,3 @@ class InvalidInviteCodeError(ApiError):
 
     def __init__(self) -> None:
         super().__init__("no team has this inviteCode")
-
-
-class TeamOwnerRequiredError(ForbiddenError):
-    code = "owner_required"
-
-    def __init__(self, team_id: UUID) -> None:
-        super().__init__(f"this operation requires the owner of team {team_id}")

@@ -6,10 +6,10 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from swingby.accounts.models import User
 from swingby.accounts.service import lock_acting_user
 from swingby.core.context import Context
-from swingby.core.errors import NotFoundError
-from swingby.core.locking import lock_by_ids, lock_rows
+from swingby.core.errors import NotFoundError, OwnerRequiredError
+from swingby.core.locking import lock_by_id, lock_row
 from swingby.teams import members
-from swingby.teams.errors import InvalidInviteCodeError, TeamOwnerRequiredError
+from swingby.teams.errors import InvalidInviteCodeError
 from swingby.teams.invite_codes import allocate_invite_code
 from swingby.teams.models import Team, TeamMember
 from swingby.teams.schemas import TeamCreate, TeamFields, TeamPreview, TeamResponse
@@ -66,12 +66,12 @@ async def preview_team(session: AsyncSession, invite_code: str) -> TeamPreview:
 
 
 async def join_team(context: Context, user: User, invite_code: str) -> TeamResponse:
-    teams = await lock_rows(context.session, select(Team).where(Team.invite_code == invite_code))
-    if not teams:
+    team = await lock_row(context.session, select(Team).where(Team.invite_code == invite_code))
+    if team is None:
         raise InvalidInviteCodeError
-    await members.add_member(context, teams[0], user.id)
+    await members.add_member(context, team, user.id)
     await context.session.commit()
-    return await get_team(context.session, user, teams[0].id)
+    return await get_team(context.session, user, team.id)
 
 
 async def rotate_invite_code(
@@ -92,13 +92,14 @@ async def remove_team_member(session: AsyncSession, user: User, team_id: UUID, m
 
 async def lock_company_team(session: AsyncSession, company_id: UUID) -> Team | None:
     """Return None for a new company, and for one whose team everybody has left."""
-    teams = await lock_rows(session, select(Team).where(Team.company_id == company_id))
-    return teams[0] if teams else None
+    return await lock_row(session, select(Team).where(Team.company_id == company_id))
 
 
 async def _lock_team(session: AsyncSession, user: User, team_id: UUID, *, requires_owner: bool) -> Team:
-    teams = await lock_by_ids(session, Team, [team_id])
+    team = await lock_by_id(session, Team, team_id)
+    if team is None:
+        raise NotFoundError("team", team_id)
     membership = await members.get_membership(session, team_id, user.id)
     if requires_owner and not membership.is_owner:
-        raise TeamOwnerRequiredError(team_id)
-    return teams[0]
+        raise OwnerRequiredError("team", team_id)
+    return team
