@@ -5,8 +5,7 @@ from datetime import timedelta
 from uuid import UUID
 
 from anyio import to_thread
-from sqlalchemy import Text, Uuid, func, literal
-from sqlalchemy import select as select_columns
+from sqlalchemy import Select, Text, Uuid, func, literal
 from sqlalchemy.dialects.postgresql import ARRAY, insert
 from sqlmodel import col, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -19,8 +18,9 @@ from swingby.core.errors import NotFoundError
 from swingby.core.field_types import parse_email_address
 from swingby.core.pagination import Page, build_page, paginate_alphabetically
 from swingby.core.sql import build_any_condition, build_contains_condition
-from swingby.invitations.delivery import deliver_invitations, publish_to_invitees
+from swingby.invitations.delivery import deliver_invitations
 from swingby.invitations.models import Invitation
+from swingby.invitations.withdrawal import withdraw_invitations
 from swingby.memberships.errors import InvalidEmailsError
 from swingby.memberships.roster_parsing import parse_roster
 from swingby.memberships.schemas import (
@@ -100,17 +100,23 @@ async def list_sent_invitations(
 async def resend_invitation(context: Context, company: Company, invitation_id: UUID) -> None:
     require_approved(company)
     await enforce_rate_limit(context, RESENDS_PER_INVITATION, (company.id, invitation_id))
-    invitation = await _lock_invitation(context.session, company, invitation_id)
+    await lock_company(context.session, company.id)
+    invitation = await context.session.get(Invitation, invitation_id)
+    if invitation is None or invitation.company_id != company.id:
+        raise NotFoundError("invitation", invitation_id)
     invitation.sent_at = context.now
     await deliver_invitations(context, [invitation_id])
     await context.session.commit()
 
 
 async def withdraw_invitation(session: AsyncSession, company: Company, invitation_id: UUID) -> None:
-    invitation = await _lock_invitation(session, company, invitation_id)
-    await publish_to_invitees(session, [invitation_id])
+    await lock_company(session, company.id)
+    withdrawn_count = await withdraw_invitations(
+        session, col(Invitation.id) == invitation_id, col(Invitation.company_id) == company.id
+    )
+    if withdrawn_count == 0:
+        raise NotFoundError("invitation", invitation_id)
     await publish_to_admins(session, company.id)
-    await session.delete(invitation)
     await session.commit()
 
 
@@ -119,14 +125,6 @@ def _validate_emails(texts: Sequence[str]) -> set[str]:
     if invalid_indexes := [index for index, email in enumerate(emails) if email is None]:
         raise InvalidEmailsError(invalid_indexes)
     return {email for email in emails if email}
-
-
-async def _lock_invitation(session: AsyncSession, company: Company, invitation_id: UUID) -> Invitation:
-    await lock_company(session, company.id)
-    invitation = await session.get(Invitation, invitation_id)
-    if invitation is None or invitation.company_id != company.id:
-        raise NotFoundError("invitation", invitation_id)
-    return invitation
 
 
 async def _list_member_emails(session: AsyncSession, company: Company) -> set[str]:
@@ -148,6 +146,6 @@ async def _insert_invitations(
         "meal_plan_id": literal(meal_plan_id, Uuid),
         "sent_at": literal(context.now),
     }
-    statement = insert(Invitation).from_select(list(values), select_columns(*values.values()))
+    statement = insert(Invitation).from_select(list(values), Select(*values.values()))
     result = await context.session.exec(statement.on_conflict_do_nothing().returning(col(Invitation.id)))
     return result.scalars().all()

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlmodel import col, delete, func, select
+from sqlmodel import col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from swingby.accounts.models import User
@@ -12,6 +12,7 @@ from swingby.companies.service import lock_company, publish_to_admins, require_a
 from swingby.core.approval import ApprovalStatus
 from swingby.core.context import Context
 from swingby.core.errors import NotFoundError
+from swingby.core.locking import lock_by_id
 from swingby.invitations.models import Invitation
 from swingby.memberships.company_members import add_company_member
 from swingby.memberships.restaurant_staff import add_staff_member
@@ -58,7 +59,7 @@ async def decline_invitation(session: AsyncSession, user: User, invitation_id: U
 
 
 async def _consume_invitation(session: AsyncSession, user: User, invitation_id: UUID) -> Invitation:
-    """Lock the inviter and delete the invitation, unless it was withdrawn in the meantime."""
+    """Lock the inviter, then delete the invitation and return it."""
     invitation = await session.get(Invitation, invitation_id)
     if invitation is None or invitation.email != user.email:
         raise NotFoundError("invitation", invitation_id)
@@ -69,8 +70,10 @@ async def _consume_invitation(session: AsyncSession, user: User, invitation_id: 
         await lock_restaurant(session, invitation.restaurant_id)
         await publish_restaurant_change(session, invitation.restaurant_id)
 
-    result = await session.exec(delete(Invitation).where(col(Invitation.id) == invitation_id))
-    if result.rowcount == 0:
+    # Read again, because the inviter may have withdrawn or changed it before the lock was taken.
+    invitation = await lock_by_id(session, Invitation, invitation_id)
+    if invitation is None:
         raise NotFoundError("invitation", invitation_id)
+    await session.delete(invitation)
     publish_account_change(session, user.id)
     return invitation

@@ -1,32 +1,25 @@
 """Joining and leaving a restaurant's staff, which also changes the person's role."""
 
 from collections.abc import Sequence
-from datetime import timedelta
 from uuid import UUID
 
-from sqlmodel import col, delete, select
+from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from swingby.accounts.models import User, UserRole
 from swingby.accounts.service import grant_role, lock_users, revoke_role
 from swingby.core.approval import ApprovalStatus
-from swingby.core.context import Context
 from swingby.core.errors import NotFoundError
-from swingby.invitations.delivery import deliver_invitations, publish_to_invitees
 from swingby.invitations.models import Invitation
-from swingby.memberships.errors import AlreadyStaffError, LastOwnerError, RestaurantNotDraftError
+from swingby.invitations.withdrawal import withdraw_invitations
+from swingby.memberships.errors import LastOwnerError, RestaurantNotDraftError
 from swingby.memberships.schemas import (
     StaffInvitation,
-    StaffInvitationRequest,
     StaffMemberResponse,
     StaffResponse,
 )
-from swingby.rate_limits.service import RateLimit, enforce_rate_limit
 from swingby.restaurants.models import StaffMember
 from swingby.restaurants.service import lock_restaurant, publish_restaurant_change
-
-# Anyone can register a restaurant, so this bounds the mail that one account can cause.
-STAFF_INVITATIONS_PER_USER = RateLimit("staff_invitations_per_user", 50, timedelta(days=1))
 
 
 async def list_staff(session: AsyncSession, restaurant_id: UUID) -> StaffResponse:
@@ -48,43 +41,6 @@ async def list_staff(session: AsyncSession, restaurant_id: UUID) -> StaffRespons
         ],
         invitations=[StaffInvitation.model_validate(invitation) for invitation in invitations],
     )
-
-
-async def invite_staff_member(
-    context: Context, owner: User, restaurant_id: UUID, request: StaffInvitationRequest
-) -> Invitation:
-    """Inviting an address again updates and resends its invitation."""
-    await enforce_rate_limit(context, STAFF_INVITATIONS_PER_USER, owner.id)
-    session = context.session
-    await lock_restaurant(session, restaurant_id)
-    if any(member.email == request.email for member in (await list_staff(session, restaurant_id)).items):
-        raise AlreadyStaffError(restaurant_id)
-
-    statement = select(Invitation).where(
-        Invitation.restaurant_id == restaurant_id, Invitation.email == request.email
-    )
-    invitation = (await session.exec(statement)).first()
-    invitation = invitation or Invitation(
-        email=request.email, restaurant_id=restaurant_id, sent_at=context.now
-    )
-    invitation.is_owner = request.is_owner
-    invitation.sent_at = context.now
-    session.add(invitation)
-    await deliver_invitations(context, [invitation.id])
-    await publish_restaurant_change(session, restaurant_id)
-    await session.commit()
-    return invitation
-
-
-async def withdraw_staff_invitation(session: AsyncSession, restaurant_id: UUID, invitation_id: UUID) -> None:
-    await lock_restaurant(session, restaurant_id)
-    invitation = await session.get(Invitation, invitation_id)
-    if invitation is None or invitation.restaurant_id != restaurant_id:
-        raise NotFoundError("invitation", invitation_id)
-    await publish_to_invitees(session, [invitation_id])
-    await publish_restaurant_change(session, restaurant_id)
-    await session.delete(invitation)
-    await session.commit()
 
 
 async def add_staff_member(session: AsyncSession, restaurant_id: UUID, user: User, *, is_owner: bool) -> None:
@@ -110,7 +66,7 @@ async def delete_draft_restaurant(session: AsyncSession, restaurant_id: UUID) ->
     if restaurant.status is not ApprovalStatus.DRAFT:
         raise RestaurantNotDraftError(restaurant_id)
     await _delete_members(session, restaurant_id, await _list_members(session, restaurant_id))
-    await session.exec(delete(Invitation).where(col(Invitation.restaurant_id) == restaurant_id))
+    await withdraw_invitations(session, col(Invitation.restaurant_id) == restaurant_id)
     await session.delete(restaurant)
     await session.commit()
 

@@ -4,7 +4,7 @@ from fastapi import APIRouter
 
 from swingby.accounts.authentication import CurrentUser
 from swingby.core.context import RequestContext
-from swingby.memberships import restaurant_staff
+from swingby.memberships import restaurant_staff, staff_invitations
 from swingby.memberships.schemas import StaffInvitation, StaffInvitationRequest, StaffResponse
 from swingby.restaurants.access import CurrentStaffAccess, OwnedRestaurant
 
@@ -25,9 +25,8 @@ async def list_staff(context: RequestContext, restaurant: OwnedRestaurant) -> St
 async def invite_staff_member(
     context: RequestContext, user: CurrentUser, restaurant: OwnedRestaurant, body: StaffInvitationRequest
 ) -> StaffInvitation:
-    return StaffInvitation.model_validate(
-        await restaurant_staff.invite_staff_member(context, user, restaurant.id, body)
-    )
+    invitation = await staff_invitations.invite_staff_member(context, user, restaurant.id, body)
+    return StaffInvitation.model_validate(invitation)
 
 
 @router.delete("/staff/{user_id}", status_code=204)
@@ -44,4 +43,4 @@ async def remove_staff_member(
 async def withdraw_staff_invitation(
     context: RequestContext, restaurant: OwnedRestaurant, invitation_id: UUID
 ) -> None:
-    await restaurant_staff.withdraw_staff_invitation(context.session, restaurant.id, invitation_id)
+    await staff_invitations.withdraw_staff_invitation(context.session, restaurant.id, invitation_id)

@@ -19,6 +19,7 @@ from swingby.core.pubsub import notify_on_commit
 from tests.support.faults import block_next_call
 from tests.support.live_instances import run_live_instance
 from tests.support.orders import mark_order_ready
+from tests.support.restaurants import create_restaurant, get_merchant_path
 from tests.support.servers import SHORT_TIMEOUT_SECONDS, wait_for_result
 from tests.support.users import create_user_client
 
@@ -55,6 +56,13 @@ async def notified_order(runtime, accepted_order):
     """An accepted order with no push left in the outbox."""
     await run_due_work(runtime)
     return accepted_order
+
+
+@pytest.fixture
+async def draft_with_invitation(owner, customer):
+    draft = await create_restaurant(owner, isDraft=True)
+    await owner.post(get_merchant_path(draft, "/staff"), json={"email": customer.email})
+    return draft
 
 
 async def receive_event(socket):
@@ -134,6 +142,16 @@ async def test_company_update_reaches_a_members_socket(meal_plan, open_socket, a
     await admin.patch(company.path, json={"timeZone": "UTC"})
 
     assert await receive_event(socket) == {"type": "company", "id": company.id}
+
+
+async def test_deleting_a_draft_reaches_an_invitees_socket(
+    draft_with_invitation, open_socket, owner, customer
+):
+    socket = await open_socket(customer.token)
+
+    await owner.delete(get_merchant_path(draft_with_invitation))
+
+    assert await receive_event(socket) == {"type": "account", "id": customer.user_id}
 
 
 async def test_mark_ready_reaches_the_customers_socket_and_the_push_adapter(

@@ -1,13 +1,14 @@
 import pytest
 
 from dev.background_work import run_due_work
+from swingby.memberships import received_invitations
 from tests.support.companies import JANUARY
 from tests.support.responses import read_error, read_items, read_json
 from tests.support.restaurants import add_staff_member, create_restaurant, get_merchant_path
 
 
-async def invite_staff_member(owner, restaurant, email):
-    return await owner.post(get_merchant_path(restaurant, "/staff"), json={"email": email})
+async def invite_staff_member(owner, restaurant, email, **overrides):
+    return await owner.post(get_merchant_path(restaurant, "/staff"), json={"email": email} | overrides)
 
 
 async def remove_staff_member(client, restaurant, member):
@@ -42,6 +43,23 @@ async def test_withdrawn_staff_invitation_disappears(owner, customer, restaurant
     await owner.delete(get_merchant_path(restaurant, f"/staff-invitations/{invitation['id']}"))
 
     assert read_items(await customer.get("/invitations")) == []
+
+
+async def test_invitation_changed_during_acceptance_grants_its_new_role(
+    owner, customer, restaurant, monkeypatch
+):
+    invitation = read_json(await invite_staff_member(owner, restaurant, customer.email, isOwner=True))
+    lock_restaurant = received_invitations.lock_restaurant
+
+    async def change_invitation_and_lock(session, restaurant_id):
+        read_json(await invite_staff_member(owner, restaurant, customer.email, isOwner=False))
+        return await lock_restaurant(session, restaurant_id)
+
+    monkeypatch.setattr(received_invitations, "lock_restaurant", change_invitation_and_lock)
+
+    await customer.post(f"/invitations/{invitation['id']}/accept")
+
+    assert [item["isOwner"] for item in read_items(await customer.get("/merchant/restaurants"))] == [False]
 
 
 async def test_company_admin_cannot_accept_a_staff_invitation(owner, admin, restaurant, company):
