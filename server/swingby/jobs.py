@@ -15,7 +15,7 @@ from swingby.core.context import Context, Runtime
 from swingby.core.events import EVENT_CHANNEL
 from swingby.core.pubsub import run_listener
 from swingby.events.hub import EventHub
-from swingby.fulfillment.order_actions import reject_unanswered_orders
+from swingby.fulfillment.acceptance_timeout import reject_unanswered_orders
 from swingby.fulfillment.run_closing import send_due_runs
 from swingby.invitations.delivery import SendInvitationTask, send_invitation
 from swingby.menus.stock import restock_due_items

@@ -8,7 +8,7 @@ from swingby.adapters.interfaces import Adapters
 from swingby.adapters.smtp_mailer import SmtpMailer
 from swingby.adapters.system_clock import SystemClock
 from swingby.application import create_app
-from swingby.core.request_logging import configure_logging
+from swingby.core.json_logging import configure_logging
 from swingby.core.settings import ProductionEnvironment, Settings, load_environment
 
 environment = load_environment(ProductionEnvironment)

@@ -21,7 +21,7 @@ from swingby.notifications.push import discard_pushes
 from swingby.orders.lifecycle import build_active_condition
 from swingby.orders.models import Order
 from swingby.payments.card_deletion import delete_all_payment_methods
-from swingby.restaurants.service import suspend_solely_owned_restaurants
+from swingby.restaurants.approval import suspend_solely_owned_restaurants
 from swingby.runs.models import Run
 from swingby.teams.members import remove_from_all_teams
 

@@ -5,18 +5,11 @@ from sqlalchemy import ColumnElement
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from swingby.companies.errors import CompanyNotApprovedError
 from swingby.companies.models import Company, CompanyMember
-from swingby.core.approval import ApprovalStatus
 from swingby.core.errors import NotFoundError
 from swingby.core.events import EventType, publish_event
 from swingby.core.locking import lock_by_id
 from swingby.core.sql import build_any_condition
-
-
-def require_approved(company: Company) -> None:
-    if company.status is not ApprovalStatus.APPROVED:
-        raise CompanyNotApprovedError(company)
 
 
 async def lock_company(session: AsyncSession, company_id: UUID) -> Company:
@@ -24,21 +17,6 @@ async def lock_company(session: AsyncSession, company_id: UUID) -> Company:
     company = await lock_by_id(session, Company, company_id)
     if company is None:
         raise NotFoundError("company", company_id)
-    return company
-
-
-async def list_companies(session: AsyncSession, status: ApprovalStatus | None) -> Sequence[Company]:
-    statement = select(Company).order_by(col(Company.created_at))
-    if status:
-        statement = statement.where(Company.status == status)
-    return (await session.exec(statement)).all()
-
-
-async def set_company_status(session: AsyncSession, company_id: UUID, status: ApprovalStatus) -> Company:
-    company = await lock_company(session, company_id)
-    company.status = status
-    await publish_to_members(session, company_id)
-    await session.commit()
     return company
 
 

@@ -6,7 +6,7 @@ from sqlmodel import col, func, select
 
 from swingby.accounts.models import User
 from swingby.core.context import Context
-from swingby.fulfillment.order_actions import ACCEPTANCE_TIMEOUT
+from swingby.fulfillment.acceptance_timeout import ACCEPTANCE_TIMEOUT
 from swingby.fulfillment.schemas import MerchantOrderFields, QueueEntry, RunOrder
 from swingby.orders.lifecycle import IN_PROGRESS_STATES, IS_QUEUED, build_active_condition
 from swingby.orders.models import Order

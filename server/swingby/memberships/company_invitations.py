@@ -11,8 +11,9 @@ from sqlmodel import col, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from swingby.accounts.models import User
+from swingby.companies.approval import require_approved
 from swingby.companies.models import Company, CompanyMember
-from swingby.companies.service import lock_company, publish_to_admins, require_approved
+from swingby.companies.service import lock_company, publish_to_admins
 from swingby.core.context import Context
 from swingby.core.errors import NotFoundError
 from swingby.core.field_types import parse_email_address

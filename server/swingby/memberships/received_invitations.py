@@ -7,8 +7,9 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from swingby.accounts.models import User
 from swingby.accounts.service import publish_account_change
+from swingby.companies.approval import require_approved
 from swingby.companies.models import Company
-from swingby.companies.service import lock_company, publish_to_admins, require_approved
+from swingby.companies.service import lock_company, publish_to_admins
 from swingby.core.approval import ApprovalStatus
 from swingby.core.context import Context
 from swingby.core.errors import NotFoundError

@@ -4,8 +4,9 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import Depends
-from sqlmodel import select
+from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
+from sqlmodel.sql.expression import Select
 
 from swingby.accounts.authentication import CurrentUser
 from swingby.accounts.models import User, UserRole
@@ -25,13 +26,20 @@ class StaffAccess:
             raise OwnerRequiredError("restaurant", self.restaurant.id)
 
 
+def _select_staff_accesses(user: User) -> Select[Restaurant, bool]:
+    return select(Restaurant, StaffMember.is_owner).join(StaffMember).where(StaffMember.user_id == user.id)
+
+
+async def list_staff_accesses(session: AsyncSession, user: User) -> list[StaffAccess]:
+    if user.role is not UserRole.STAFF:
+        return []
+    statement = _select_staff_accesses(user).order_by(col(Restaurant.created_at))
+    return [StaffAccess(*row) for row in await session.exec(statement)]
+
+
 async def get_staff_access(context: RequestContext, user: CurrentUser, restaurant_id: UUID) -> StaffAccess:
     """Require both the staff role and membership of restaurant_id."""
-    statement = (
-        select(Restaurant, StaffMember.is_owner)
-        .join(StaffMember)
-        .where(Restaurant.id == restaurant_id, StaffMember.user_id == user.id)
-    )
+    statement = _select_staff_accesses(user).where(Restaurant.id == restaurant_id)
     row = (await context.session.exec(statement)).first()
     if row is None or user.role is not UserRole.STAFF:
         raise NotFoundError("restaurant", restaurant_id)

@@ -3,7 +3,7 @@ from uuid import UUID
 import pytest
 
 from dev.background_work import run_due_work
-from swingby.companies.service import set_company_status
+from swingby.companies.approval import set_company_status
 from swingby.core.approval import ApprovalStatus
 from tests.support.companies import create_company, get_perks
 from tests.support.responses import read_error, read_items, read_json

@@ -7,7 +7,7 @@ from pydantic import ValidationError
 from sqlalchemy.exc import IntegrityError
 from sqlmodel import update
 
-from swingby.core.request_logging import JsonFormatter
+from swingby.core.json_logging import JsonFormatter
 from swingby.notifications.mail import SendMailTask
 from swingby.orders.models import Order
 from tests.support.faults import fail_next_call

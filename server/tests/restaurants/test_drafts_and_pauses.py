@@ -4,7 +4,7 @@ from uuid import UUID
 import pytest
 
 from swingby.core.approval import ApprovalStatus
-from swingby.restaurants.service import set_restaurant_status
+from swingby.restaurants.approval import set_restaurant_status
 from tests.support.clock import format_api_time, parse_local_time
 from tests.support.discovery import search_names
 from tests.support.orders import build_order_request
