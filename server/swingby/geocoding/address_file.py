@@ -12,7 +12,8 @@ from typing import NamedTuple
 from swingby.geocoding.address_import import AddressRow
 from swingby.geocoding.errors import InvalidAddressFileError
 from swingby.geocoding.search_keys import parse_number_value
-from swingby.spreadsheets.reading import DELIMITERS, MAX_HEADER_ROW_COUNT, decode_text
+from swingby.spreadsheets.csv_reading import DELIMITERS, detect_encoding
+from swingby.spreadsheets.reading import MAX_HEADER_ROW_COUNT
 
 REQUIRED_COLUMNS = ("LON", "LAT", "NUMBER", "STREET")
 COLUMNS = (*REQUIRED_COLUMNS, "CITY", "REGION", "POSTCODE")
@@ -33,13 +34,13 @@ class Header(NamedTuple):
     column_names: list[str]
 
 
-def detect_encoding(path: Path) -> str:
-    match = decode_text(path.read_bytes())
-    if match is None:
+def detect_file_encoding(path: Path) -> str:
+    encoding = detect_encoding(path.read_bytes())
+    if encoding is None:
         raise InvalidAddressFileError(
             f"{path} is not UTF-8, UTF-16 or Windows-1252 text; extract an archive, or save a workbook as CSV"
         )
-    return "utf_8_sig" if match.encoding == "utf_8" else match.encoding
+    return encoding
 
 
 def _read_header(lines: Iterator[str]) -> Header:

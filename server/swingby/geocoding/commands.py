@@ -7,14 +7,14 @@ from rich.progress import Progress, SpinnerColumn
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from swingby.core.commands import run_with_session
-from swingby.geocoding.address_file import AddressFileReader, detect_encoding
+from swingby.geocoding.address_file import AddressFileReader, detect_file_encoding
 from swingby.geocoding.address_import import import_addresses
 
 commands = typer.Typer(help="Load street addresses for the address search.")
 
 
 async def _import_file(session: AsyncSession, path: Path, reader: AddressFileReader) -> int:
-    encoding = detect_encoding(path)
+    encoding = detect_file_encoding(path)
     # finished_text shows from the last line read until the commit.
     progress = Progress(
         *Progress.get_default_columns(),

@@ -78,9 +78,12 @@ class RosterPerson(ApiModel):
     membership: Literal["member", "invited"] | None = None
 
 
+RosterErrorCode = Literal["missing_email", "invalid_email", "duplicate_email"]
+
+
 class RosterRowError(ApiModel):
     row_number: int
-    code: Literal["missing_email", "invalid_email", "duplicate_email"]
+    code: RosterErrorCode
     value: str
 
 

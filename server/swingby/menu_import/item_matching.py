@@ -1,4 +1,4 @@
-from collections import Counter
+from collections import defaultdict
 from collections.abc import Sequence
 from typing import Protocol
 
@@ -25,30 +25,27 @@ def match_items(
     """Return the current item that each incoming item updates, if any.
 
     Category and name are tried first. Among the rest, a name that is unique on both sides is the same item
-    if either side has no category; otherwise it may be another dish, such as a lunch and a dinner burger.
+    if either side has no category; otherwise it may be another item, such as a lunch and a dinner burger.
     """
-    items_by_key: dict[tuple[str, str], list[MenuItem]] = {}
-    for item in current_items:
-        items_by_key.setdefault(build_item_key(item), []).append(item)
-    matches = [
-        candidates.pop(0) if (candidates := items_by_key.get(build_item_key(item))) else None
-        for item in incoming_items
-    ]
+    candidates_by_key: dict[tuple[str, str], list[MenuItem]] = defaultdict(list)
+    for current_item in current_items:
+        candidates_by_key[build_item_key(current_item)].append(current_item)
 
-    unmatched_items = [item for items in items_by_key.values() for item in items]
-    unmatched_incoming = [item for item, match in zip(incoming_items, matches, strict=True) if match is None]
-    current_counts = Counter(item.name.casefold() for item in unmatched_items)
-    incoming_counts = Counter(item.name.casefold() for item in unmatched_incoming)
-    items_by_unique_name = {
-        name: item
-        for item in unmatched_items
-        if current_counts[name := item.name.casefold()] == incoming_counts[name] == 1
-    }
+    matches: list[MenuItem | None] = []
+    unmatched_indexes_by_name: dict[str, list[int]] = defaultdict(list)
+    for index, item in enumerate(incoming_items):
+        if candidates := candidates_by_key[build_item_key(item)]:
+            matches.append(candidates.pop(0))
+        else:
+            matches.append(None)
+            unmatched_indexes_by_name[item.name.casefold()].append(index)
 
-    def match_by_name(item: NamedItem) -> MenuItem | None:
-        candidate = items_by_unique_name.get(item.name.casefold())
-        return (
-            candidate if candidate and (not item.category or candidate.category == DEFAULT_CATEGORY) else None
-        )
-
-    return [match or match_by_name(item) for item, match in zip(incoming_items, matches, strict=True)]
+    candidates_by_name: dict[str, list[MenuItem]] = defaultdict(list)
+    for (_, name), candidates in candidates_by_key.items():
+        candidates_by_name[name] += candidates
+    for name, indexes in unmatched_indexes_by_name.items():
+        if len(indexes) == len(candidates_by_name[name]) == 1:
+            [index], [candidate] = indexes, candidates_by_name[name]
+            if not incoming_items[index].category or candidate.category == DEFAULT_CATEGORY:
+                matches[index] = candidate
+    return matches
