@@ -3,7 +3,7 @@ from uuid import UUID
 from fastapi import APIRouter, UploadFile
 
 from swingby.core.context import RequestContext
-from swingby.menus import arrangement, service, stock
+from swingby.menus import arrangement, photos, service, stock
 from swingby.menus.schemas import (
     CategoryDeletion,
     CategoryRename,
@@ -43,7 +43,7 @@ async def delete_menu_item(context: RequestContext, restaurant: OwnedRestaurant,
 async def upload_menu_item_photo(
     context: RequestContext, restaurant: OwnedRestaurant, menu_item_id: UUID, file: UploadFile
 ) -> MenuItemResponse:
-    item = await service.set_menu_item_photo(context, restaurant.id, menu_item_id, await file.read())
+    item = await photos.upload_menu_item_photo(context, restaurant.id, menu_item_id, await file.read())
     return MenuItemResponse.model_validate(item)
 
 
@@ -51,16 +51,15 @@ async def upload_menu_item_photo(
 async def delete_menu_item_photo(
     context: RequestContext, restaurant: OwnedRestaurant, menu_item_id: UUID
 ) -> None:
-    await service.set_menu_item_photo(context, restaurant.id, menu_item_id, None)
+    await photos.set_menu_item_photo(context.session, restaurant.id, menu_item_id, None)
 
 
 @router.put("/menu-items/{menu_item_id}/stock")
 async def set_stock_status(
     context: RequestContext, access: CurrentStaffAccess, menu_item_id: UUID, body: StockUpdate
 ) -> MenuItemResponse:
-    return MenuItemResponse.model_validate(
-        await stock.set_stock_status(context, access.restaurant, menu_item_id, body)
-    )
+    item = await stock.set_stock_status(context, access.restaurant, menu_item_id, body)
+    return MenuItemResponse.model_validate(item)
 
 
 @router.put("/menu/order", status_code=204)

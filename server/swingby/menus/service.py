@@ -5,10 +5,8 @@ from uuid import UUID
 from sqlmodel import bindparam, col, func, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from swingby.core.context import Context
 from swingby.core.errors import NotFoundError
 from swingby.core.text_folding import build_search_text
-from swingby.media.storage import save_photo
 from swingby.menus.errors import MenuFullError
 from swingby.menus.models import MenuItem
 from swingby.menus.modifier_groups import build_modifier_groups
@@ -118,17 +116,6 @@ async def update_menu_item(
 ) -> MenuItem:
     async with change_menu(session, restaurant_id):
         return apply_item_changes(await get_menu_item(session, restaurant_id, menu_item_id), request)
-
-
-async def set_menu_item_photo(
-    context: Context, restaurant_id: UUID, menu_item_id: UUID, content: bytes | None
-) -> MenuItem:
-    await context.release_connection()
-    photo = None if content is None else await save_photo(context.settings.media_directory, content)
-    async with change_menu(context.session, restaurant_id):
-        item = await get_menu_item(context.session, restaurant_id, menu_item_id)
-        item.photo = photo
-    return item
 
 
 async def delete_menu_item(session: AsyncSession, restaurant_id: UUID, menu_item_id: UUID) -> None:

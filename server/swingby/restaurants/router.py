@@ -66,13 +66,13 @@ async def submit_restaurant(
 async def upload_restaurant_photo(
     context: RequestContext, restaurant: OwnedRestaurant, file: UploadFile
 ) -> MerchantRestaurantResponse:
-    await service.set_restaurant_photo(context, restaurant, await file.read())
+    await service.upload_restaurant_photo(context, restaurant, await file.read())
     return _build_response(context, restaurant, is_owner=True)
 
 
 @router.delete("/{restaurant_id}/photo", status_code=204)
 async def delete_restaurant_photo(context: RequestContext, restaurant: OwnedRestaurant) -> None:
-    await service.set_restaurant_photo(context, restaurant, None)
+    await service.set_restaurant_photo(context.session, restaurant, None)
 
 
 @router.put("/{restaurant_id}/pause")

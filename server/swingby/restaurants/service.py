@@ -9,6 +9,7 @@ from swingby.core.context import Context
 from swingby.core.errors import NotFoundError
 from swingby.core.locking import lock_by_id
 from swingby.core.text_folding import build_search_text
+from swingby.media.schemas import Photo
 from swingby.media.storage import save_photo
 from swingby.restaurants.access import list_staff_user_ids
 from swingby.restaurants.models import Restaurant, StaffMember
@@ -49,12 +50,15 @@ async def update_restaurant(session: AsyncSession, restaurant: Restaurant, reque
     await session.commit()
 
 
-async def set_restaurant_photo(context: Context, restaurant: Restaurant, content: bytes | None) -> None:
+async def upload_restaurant_photo(context: Context, restaurant: Restaurant, content: bytes) -> None:
     await context.release_connection()
-    restaurant.photo = (
-        None if content is None else await save_photo(context.settings.media_directory, content)
-    )
-    await context.session.commit()
+    photo = await save_photo(context.settings.media_directory, content)
+    await set_restaurant_photo(context.session, restaurant, photo)
+
+
+async def set_restaurant_photo(session: AsyncSession, restaurant: Restaurant, photo: Photo | None) -> None:
+    restaurant.photo = photo
+    await session.commit()
 
 
 async def publish_restaurant_change(session: AsyncSession, restaurant_id: UUID) -> None:

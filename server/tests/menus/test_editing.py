@@ -1,7 +1,8 @@
-from io import BytesIO
+from uuid import uuid4
 
-from PIL import Image
+import aiofiles.os
 
+from tests.support.images import build_jpeg
 from tests.support.responses import read_error, read_json
 from tests.support.restaurants import (
     create_menu_item,
@@ -55,14 +56,19 @@ async def test_delete_category_with_an_unknown_name_returns_204(owner, restauran
 
 
 async def test_uploaded_photo_is_served(owner, menu_item):
-    image_file = BytesIO()
-    Image.new("RGB", (60, 40)).save(image_file, "JPEG")
-
-    item = read_json(
-        await owner.put(f"{get_menu_item_path(menu_item)}/photo", files={"file": image_file.getvalue()})
-    )
+    item = read_json(await owner.put(f"{get_menu_item_path(menu_item)}/photo", files={"file": build_jpeg()}))
 
     assert (await owner.get(item["photo"]["thumbnailPath"])).headers["Content-Type"] == "image/webp"
+
+
+async def test_upload_for_an_unknown_item_writes_no_file(owner, restaurant, runtime):
+    expected_file_names = set(await aiofiles.os.listdir(runtime.settings.media_directory))
+    path = get_merchant_path(restaurant, f"/menu-items/{uuid4()}/photo")
+
+    response = await owner.put(path, files={"file": build_jpeg()})
+
+    assert read_error(response) == (404, "not_found")
+    assert set(await aiofiles.os.listdir(runtime.settings.media_directory)) == expected_file_names
 
 
 async def test_upload_of_a_file_that_is_not_an_image_returns_422(owner, restaurant):

@@ -11,3 +11,7 @@ def encode_image(image, image_format, **options):
 
 def decode_image(content):
     return Image.open(BytesIO(content))
+
+
+def build_jpeg():
+    return encode_image(Image.new("RGB", (800, 600)), "JPEG")

@@ -4,13 +4,11 @@ import json
 import tomllib
 from dataclasses import dataclass, field
 from datetime import timedelta
-from io import BytesIO
 from pathlib import Path
 from string import Template
 from uuid import uuid4
 
-from PIL import Image
-
+from tests.support.images import build_jpeg
 from tests.support.restaurants import ORIGIN, build_restaurant_request
 
 ACTOR_NAMES = ("customer", "colleague", "owner", "admin")
@@ -30,12 +28,11 @@ class Operation:
     def build_request(self, variables):
         """Return the keyword arguments of httpx's request()."""
         method, path = self.route.split()
-        query, body = json.loads(
-            Template(json.dumps([self.query, self.body])).substitute(variables, new_id=uuid4())
-        )
-        files = (
-            {"file": _build_image() if self.file == "image" else self.file.encode()} if self.file else None
-        )
+        template = Template(json.dumps([self.query, self.body]))
+        query, body = json.loads(template.substitute(variables, new_id=uuid4()))
+        files = None
+        if self.file:
+            files = {"file": build_jpeg() if self.file == "image" else self.file.encode()}
         return {
             "method": method,
             "url": path.format(**variables),
@@ -75,9 +72,3 @@ def build_initial_variables(actors, today):
         "yesterday": today - timedelta(days=1),
         "tomorrow": today + timedelta(days=1),
     }
-
-
-def _build_image():
-    output = BytesIO()
-    Image.new("RGB", (800, 600)).save(output, "JPEG")
-    return output.getvalue()
