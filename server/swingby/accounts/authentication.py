@@ -56,6 +56,11 @@ async def get_session_user(context: Context, claims: TokenClaims) -> User:
     return user
 
 
+async def require_session(context: Context, claims: TokenClaims) -> None:
+    if not await fetch_rows(context.session, _SELECT_SESSION, {"auth_session_id": claims.auth_session_id}):
+        raise SessionEndedError
+
+
 def _decode_credentials(context: Context, credentials: HTTPAuthorizationCredentials | None) -> TokenClaims:
     if credentials is None:
         raise UnauthenticatedError("Authorization header has no bearer token")
@@ -69,8 +74,7 @@ async def get_current_user(context: RequestContext, credentials: BearerCredentia
 async def get_current_claims(context: RequestContext, credentials: BearerCredentials) -> TokenClaims:
     """Authenticate without loading the user, for routes that need only their id."""
     claims = _decode_credentials(context, credentials)
-    if not await fetch_rows(context.session, _SELECT_SESSION, {"auth_session_id": claims.auth_session_id}):
-        raise SessionEndedError
+    await require_session(context, claims)
     return claims
 
 

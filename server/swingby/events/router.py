@@ -6,7 +6,7 @@ from fastapi import APIRouter, WebSocket, WebSocketDisconnect
 from pydantic import BaseModel, ValidationError
 from starlette.status import WS_1008_POLICY_VIOLATION, WS_1013_TRY_AGAIN_LATER
 
-from swingby.accounts.authentication import decode_token, get_session_user
+from swingby.accounts.authentication import TokenClaims, decode_token, require_session
 from swingby.core.context import Runtime
 from swingby.core.errors import UnauthenticatedError
 from swingby.events.hub import EventHub, Subscription
@@ -48,8 +48,7 @@ async def _serve_subscription(websocket: WebSocket, token: str) -> None:
 
     # Subscribing before the session check leaves no gap in which a sign-out goes unnoticed.
     with event_hub.open_subscription(claims) as subscription:
-        async with runtime.open_context(is_read_only=True) as context:
-            await get_session_user(context, claims)
+        await _check_session(runtime, claims)
         await websocket.send_json({"type": "ready"})
 
         forwarding_task = asyncio.create_task(_forward_messages(subscription, websocket))
@@ -58,6 +57,12 @@ async def _serve_subscription(websocket: WebSocket, token: str) -> None:
                 pass
         finally:
             forwarding_task.cancel()
+
+
+async def _check_session(runtime: Runtime, claims: TokenClaims) -> None:
+    """A function of its own, so that the database session does not live as long as the socket."""
+    async with runtime.open_context(is_read_only=True) as context:
+        await require_session(context, claims)
 
 
 async def _forward_messages(subscription: Subscription, websocket: WebSocket) -> None:

@@ -11,7 +11,6 @@ from starlette.responses import Response
 from starlette.staticfiles import StaticFiles
 from starlette.types import Scope
 
-from swingby.media.image_processing import render_image
 from swingby.media.schemas import Photo
 
 MEDIA_URL_PREFIX = "/media"
@@ -22,6 +21,9 @@ _decoder_limiter = CapacityLimiter(1)
 
 
 async def save_photo(media_directory: Path, content: bytes) -> Photo:
+    # Imported on first use, because Pillow adds about 3 MiB to a process.
+    from swingby.media.image_processing import render_image
+
     thumbnail, header = await to_thread.run_sync(render_image, content, limiter=_decoder_limiter)
     await aiofiles.os.makedirs(media_directory, exist_ok=True)
     return Photo(
