@@ -37,12 +37,19 @@ async def cancel_open_activity(context: Context, user: User) -> None:
     """Cancel payments in flight, open runs and placed orders, each in a transaction of its own."""
     await _fail_open_attempts(context, user)
     await resign_from_sent_runs(context, user)
+    await _cancel_open_runs(context, user)
+    await _cancel_placed_orders(context, user)
 
-    for run_id in (await context.session.exec(select(Run.id).where(IS_OPEN, Run.runner_id == user.id))).all():
+
+async def _cancel_open_runs(context: Context, user: User) -> None:
+    statement = select(Run.id).where(IS_OPEN, Run.runner_id == user.id)
+    for run_id in (await context.session.exec(statement)).all():
         with suppress(RunClosedError):
             await cancel_run(context, user, run_id)
         await context.release_connection()
 
+
+async def _cancel_placed_orders(context: Context, user: User) -> None:
     statement = (
         select(Order, Restaurant)
         .join(Restaurant)

@@ -3,6 +3,8 @@
 import re
 import unicodedata
 
+WORD_PATTERN = re.compile(r"[^\W_]+")
+
 # Letters that Unicode does not decompose, and apostrophes, which do not separate words.
 _REPLACEMENTS = str.maketrans("øłđı", "oldi", "'’‘`ʻ")
 
@@ -13,7 +15,7 @@ def fold_text(text: str) -> str:
 
 
 def split_folded_words(text: str) -> list[str]:
-    return re.findall(r"[^\W_]+", fold_text(text))
+    return WORD_PATTERN.findall(fold_text(text))
 
 
 def build_search_text(*texts: str) -> str:

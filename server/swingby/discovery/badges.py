@@ -3,7 +3,8 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import Uuid, bindparam, exists, func, select
+from sqlalchemy import ColumnElement, Uuid, bindparam, exists, func, select
+from sqlalchemy.orm import Mapped
 from sqlmodel import col
 
 from swingby.companies.models import Company, CompanyMember
@@ -26,16 +27,17 @@ _OWN_COMPANY_ID = (
     .scalar_subquery()
 )
 
+
+def _select_stamp_card_count(column: Mapped[int]) -> ColumnElement[int]:
+    return func.coalesce(select(column).where(_IS_OWN_STAMP_CARD).scalar_subquery(), 0)
+
+
 BADGE_COLUMNS = (
     select_bonus_percent(_OWN_COMPANY_ID, col(Restaurant.id), NOW_PARAMETER).label("bonus_percent"),
     (col(Restaurant.created_at) > bindparam("new_since")).label("is_new"),
     exists().where(_IS_OWN_FAVORITE).label("is_favorite"),
-    *(
-        func.coalesce(select(getattr(StampCard, name)).where(_IS_OWN_STAMP_CARD).scalar_subquery(), 0).label(
-            name
-        )
-        for name in ("stamps", "rewards_available")
-    ),
+    _select_stamp_card_count(col(StampCard.stamps)).label("stamps"),
+    _select_stamp_card_count(col(StampCard.rewards_available)).label("rewards_available"),
 )
 
 

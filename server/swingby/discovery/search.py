@@ -111,5 +111,6 @@ async def _fetch_batch(
 
 def _add_availability(row: SearchRow, now: datetime) -> SearchRow:
     schedule = parse_schedule(row.hours_json, row.time_zone, row.closed_dates_json)
+    # One dictionary update costs less than pydantic's four attribute assignments.
     vars(row).update(vars(calculate_availability(row, schedule, now)))
     return row

@@ -123,12 +123,11 @@ def _filter_by_name_or_menu_item(nearest_first: AnySelect) -> AnySelect:
     )
     name_matches: ColumnElement[bool] = restaurant.c.search_text.like(_ALL_PATTERNS)
     item_matches = col(MenuItem.search_text).like(_ALL_PATTERNS)
-    both_match_together = ~name_matches & (restaurant.c.search_text + MenuItem.search_text).like(
-        _ALL_PATTERNS
-    )
+    combined_text = restaurant.c.search_text + MenuItem.search_text
+    combination_matches = ~name_matches & combined_text.like(_ALL_PATTERNS)
     matching_item = (
         select(build_json_object(MatchingMenuItem, MenuItem).label("json"))
-        .where(col(MenuItem.restaurant_id) == restaurant.c.id, item_matches | both_match_together)
+        .where(col(MenuItem.restaurant_id) == restaurant.c.id, item_matches | combination_matches)
         .order_by(col(MenuItem.available).desc(), col(MenuItem.sort_index))
         .limit(1)
         .lateral()

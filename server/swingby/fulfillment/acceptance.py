@@ -31,10 +31,9 @@ async def accept_orders(context: Context, batch: OrderBatch, prep_minutes: int) 
                     context, order, batch.restaurant, RejectionCause.CAPTURE_FAILED
                 )
 
-    if unknown_outcome := next(
-        (error for error in errors if isinstance(error, PaymentUnavailableError)), None
-    ):
-        raise unknown_outcome
+    for error in errors:
+        if isinstance(error, PaymentUnavailableError):
+            raise error
     if all(errors):
         raise CaptureFailedError("rejected instead of accepted: the authorization is voided or expired")
 

@@ -20,7 +20,7 @@ from swingby.orders.models import Order
 from swingby.orders.schemas import OrderState, RejectionCause
 from swingby.orders.service import enqueue_payment_release
 from swingby.orders.staff_alerts import alert_cancellation
-from swingby.payments.attempts import settle_attempts
+from swingby.payments.attempts import settle_attempt
 from swingby.perks.funding import mark_credit_billable
 from swingby.restaurants.models import Restaurant
 from swingby.rewards.stamps import add_stamp
@@ -34,7 +34,7 @@ async def apply_acceptance(context: Context, order: Order, restaurant: Restauran
     if order.perk_credit_cents:
         await mark_credit_billable(context.session, order.id)
     if order.payment_attempt_id:
-        await settle_attempts(context, [order.payment_attempt_id])
+        await settle_attempt(context, order.payment_attempt_id)
     await enqueue_push(
         context, [order.user_id], PushCategory.ORDER_UPDATES, build_accepted_push(order, restaurant)
     )

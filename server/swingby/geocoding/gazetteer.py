@@ -55,9 +55,11 @@ def format_town_region(town: Town) -> str:
 
 def find_postcode_town(postcode: str) -> Town | None:
     """Return the town of a US postcode, positioned at the center of the postcode."""
-    for _, name, region_id, lat, lng in POSTCODES.find_rows(postcode):
-        return Town(name, region_id, Point(float(lat), float(lng)))
-    return None
+    rows = POSTCODES.find_rows(postcode)
+    if not rows:
+        return None
+    _, name, region_id, lat, lng = rows[0]
+    return Town(name, region_id, Point(float(lat), float(lng)))
 
 
 def _match_towns(name: str, qualifier: str) -> Iterator[TownMatch]:
@@ -95,11 +97,12 @@ def search_towns(text: str, origin: Point | None) -> list[TownMatch]:
         qualifier = " ".join(words[name_length:])
         prefix_matches = list(_match_towns(" ".join(words[:name_length]), qualifier))
         # A complete qualifier excludes its completions: "MI" is Michigan, not the start of Missouri.
-        matches += [
+        complete_matches = [
             match
             for match in prefix_matches
             if qualifier and qualifier in _get_region(match.town.region_id).qualifier_keys
-        ] or prefix_matches
+        ]
+        matches += complete_matches or prefix_matches
     return sorted(matches, key=lambda match: _calculate_score(match, origin), reverse=True)
 
 

@@ -3,10 +3,10 @@ import math
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from swingby.geocoding.formatting import format_address
 from swingby.geocoding.models import Street, StreetAddress
 from swingby.geocoding.points import KM_PER_DEGREE, Point
-from swingby.geocoding.schemas import GeocodeResult, Precision
+from swingby.geocoding.results import build_street_result
+from swingby.geocoding.schemas import GeocodeResult
 from swingby.geocoding.street_lookup import build_distance_km
 
 # Covers the error of a phone's position indoors, plus the depth of a large building.
@@ -34,11 +34,4 @@ async def find_nearest_address(session: AsyncSession, origin: Point) -> GeocodeR
     if row is None:
         return None
     street, address = row
-    return GeocodeResult(
-        address=format_address(
-            f"{address.number} {street.name}", street.city, street.region, address.postcode
-        ),
-        lat=address.lat,
-        lng=address.lng,
-        precision=Precision.ADDRESS,
-    )
+    return build_street_result(street, address, address.number)

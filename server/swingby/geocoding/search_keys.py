@@ -3,7 +3,7 @@
 import re
 from typing import NamedTuple
 
-from swingby.core.text_folding import fold_text
+from swingby.core.text_folding import WORD_PATTERN, fold_text
 
 # fmt: off
 STREET_TYPES = {
@@ -27,6 +27,8 @@ ORDINALS = {
 NAME_PARTS = {"saint": "st", "fort": "ft", "mount": "mt", "doctor": "dr", "junior": "jr"}
 ABBREVIATIONS = STREET_TYPES | DIRECTIONS | ORDINALS | NAME_PARTS
 
+_DETACHED_NAME_PREFIX = re.compile(r"\b(mc|o) (?=\w{4})(?!street)")
+
 
 class KeyRange(NamedTuple):
     """The keys from start (inclusive) to end (exclusive), in code point order."""
@@ -36,8 +38,8 @@ class KeyRange(NamedTuple):
 
 
 def split_words(text: str) -> list[str]:
-    """Return the words of text in lower case, without accents or punctuation."""
-    return re.findall(r"[^\W_]+", re.sub(r"\b(mc|o) (?=\w{4})(?!street)", r"\1", fold_text(text)))
+    """Return the folded words of text. "Mc Allister" and "O Farrell" are one word, but "O Street" is two."""
+    return WORD_PATTERN.findall(_DETACHED_NAME_PREFIX.sub(r"\1", fold_text(text)))
 
 
 def build_key(text: str) -> str:

@@ -1,8 +1,10 @@
 """Combines imported streets with the bundled towns and postcodes into one result list."""
 
+from operator import attrgetter
+
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from swingby.geocoding.formatting import format_address, format_name
+from swingby.geocoding.formatting import format_name
 from swingby.geocoding.gazetteer import (
     Town,
     TownMatch,
@@ -13,34 +15,14 @@ from swingby.geocoding.gazetteer import (
 )
 from swingby.geocoding.points import Point, estimate_distance_km
 from swingby.geocoding.query_parsing import Interpretation, parse_query
-from swingby.geocoding.schemas import GeocodeQuery, GeocodeResult, Precision
+from swingby.geocoding.results import build_street_result, build_town_result
+from swingby.geocoding.schemas import GeocodeQuery, GeocodeResult
 from swingby.geocoding.search_keys import build_key
-from swingby.geocoding.street_lookup import NAMED_CITY_RADIUS_KM, Candidate
+from swingby.geocoding.street_lookup import NAMED_CITY_RADIUS_KM
 from swingby.geocoding.street_search import NEARBY_RADIUS_KM, NameMatch, StreetSearch, classify_name_match
 
 MAX_RESULT_COUNT = 8
 MAX_TOWNS_PER_LOCALITY = 3
-
-
-def _build_street_result(candidate: Candidate, house_number: str) -> GeocodeResult:
-    street, address, _ = candidate
-    # A whole street can span several postcodes, so it shows one only in place of a missing city.
-    postcode = address.postcode if house_number or not street.city else ""
-    return GeocodeResult(
-        address=format_address(f"{house_number} {street.name}", street.city, street.region, postcode),
-        lat=address.lat,
-        lng=address.lng,
-        precision=Precision.ADDRESS if address.number == house_number else Precision.STREET,
-    )
-
-
-def _build_town_result(town: Town, street_line: str = "", postcode: str = "") -> GeocodeResult:
-    return GeocodeResult(
-        address=format_address(street_line, town.name, format_town_region(town), postcode),
-        lat=town.point.lat,
-        lng=town.point.lng,
-        precision=Precision.POSTCODE if postcode else Precision.TOWN,
-    )
 
 
 def _build_area_results(search: StreetSearch, towns: list[Town], street_line: str) -> list[GeocodeResult]:
@@ -50,17 +32,20 @@ def _build_area_results(search: StreetSearch, towns: list[Town], street_line: st
         for town in towns or [search.postcode_town]:
             if estimate_distance_km(postcode_point, town.point) < NAMED_CITY_RADIUS_KM:
                 positioned_town = town._replace(point=postcode_point)
-                return [_build_town_result(positioned_town, street_line, search.query.postcode)]
-    return [_build_town_result(town, street_line) for town in towns]
+                return [build_town_result(positioned_town, street_line, search.query.postcode)]
+    return [build_town_result(town, street_line) for town in towns]
+
+
+def _choose_interpretation(search: StreetSearch) -> Interpretation:
+    """Prefer one whose locality names a town, and among those one whose street name certainly ends."""
+    located = [interpretation for interpretation, towns in search.towns_by_interpretation.items() if towns]
+    return max(located, key=attrgetter("is_delimited"), default=search.query.interpretations[-1])
 
 
 def _build_unknown_street_results(search: StreetSearch) -> list[GeocodeResult]:
     if not search.query.interpretations:
         return _build_area_results(search, [], "")
-    with_towns = [item for item, towns in search.towns_by_interpretation.items() if towns]
-    interpretation = max(
-        with_towns, key=lambda item: item.is_delimited, default=search.query.interpretations[-1]
-    )
+    interpretation = _choose_interpretation(search)
     street_line = f"{search.query.house_number} {format_name(interpretation.street)}"
     return _build_area_results(search, search.towns_by_interpretation[interpretation], street_line)
 
@@ -93,7 +78,8 @@ def _build_search(query: GeocodeQuery) -> StreetSearch:
         if build_key(parsed_query.text) == build_key(format_town_region(postcode_town)):
             parsed_query = parse_query(parsed_query.postcode)
     towns_by_interpretation = {
-        item: _resolve_locality(item, origin, parsed_query.postcode) for item in parsed_query.interpretations
+        interpretation: _resolve_locality(interpretation, origin, parsed_query.postcode)
+        for interpretation in parsed_query.interpretations
     }
     return StreetSearch(parsed_query, origin, postcode_town, towns_by_interpretation)
 
@@ -106,17 +92,24 @@ async def search_addresses(session: AsyncSession, query: GeocodeQuery) -> list[G
     if not candidates and not any(match.is_exact_name for match in town_matches):
         candidates = await search.find_by_similarity(session)
 
+    # Some streets precede the towns and postcodes, but never so many that they fill the list.
     if town_matches:
         area_results = _build_area_results(search, [match.town for match in town_matches], "")
-        leading_candidates = [item for item in candidates if search.is_nearby(item)][: MAX_RESULT_COUNT - 2]
+        leading_count = min(sum(map(search.is_nearby, candidates)), MAX_RESULT_COUNT - 2)
     else:
-        is_street_known = any(classify_name_match(item) < NameMatch.SIMILAR for item in candidates)
+        is_street_known = any(classify_name_match(candidate) < NameMatch.SIMILAR for candidate in candidates)
         area_results = [] if is_street_known else _build_unknown_street_results(search)
-        leading_candidates = candidates[: MAX_RESULT_COUNT - 1]
+        leading_count = MAX_RESULT_COUNT - 1
 
-    results = [_build_street_result(candidate, search.query.house_number) for candidate in candidates]
-    results = results[: len(leading_candidates)] + area_results + results[len(leading_candidates) :]
-    result_by_address: dict[str, GeocodeResult] = {}
+    street_results = [
+        build_street_result(street, address, search.query.house_number) for street, address, _ in candidates
+    ]
+    results = street_results[:leading_count] + area_results + street_results[leading_count:]
+    return _remove_duplicates(results)[:MAX_RESULT_COUNT]
+
+
+def _remove_duplicates(results: list[GeocodeResult]) -> list[GeocodeResult]:
+    results_by_address: dict[str, GeocodeResult] = {}
     for result in results:
-        result_by_address.setdefault(result.address, result)
-    return list(result_by_address.values())[:MAX_RESULT_COUNT]
+        results_by_address.setdefault(result.address, result)
+    return list(results_by_address.values())

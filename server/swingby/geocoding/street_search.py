@@ -58,7 +58,10 @@ class StreetSearch:
         ]
 
     def is_nearby(self, candidate: Candidate) -> bool:
-        return self.origin is not None and _measure_km(self.origin, candidate) < NEARBY_RADIUS_KM
+        return (
+            self.origin is not None
+            and _estimate_candidate_distance_km(self.origin, candidate) < NEARBY_RADIUS_KM
+        )
 
     async def _find_ranked(
         self,
@@ -91,7 +94,7 @@ class StreetSearch:
         return (
             candidate.street.city_key == build_key(self.postcode_town.name)
             or is_in_typed_town
-            or _measure_km(self.postcode_town.point, candidate) < POSTCODE_RADIUS_KM
+            or _estimate_candidate_distance_km(self.postcode_town.point, candidate) < POSTCODE_RADIUS_KM
         )
 
     def _build_sort_key(self, candidate: Candidate) -> tuple[float, ...]:
@@ -101,7 +104,7 @@ class StreetSearch:
             name_match is NameMatch.SIMILAR,
             candidate.address.number != self.query.house_number,
             name_match,
-            _measure_km(self.origin, candidate),
+            _estimate_candidate_distance_km(self.origin, candidate),
             candidate.street.id,
         )
 
@@ -119,7 +122,7 @@ def classify_name_match(candidate: Candidate) -> NameMatch:
     return NameMatch.SIMILAR
 
 
-def _measure_km(origin: Point | None, candidate: Candidate) -> float:
+def _estimate_candidate_distance_km(origin: Point | None, candidate: Candidate) -> float:
     return estimate_distance_km(origin, Point(candidate.address.lat, candidate.address.lng))
 
 

@@ -34,9 +34,8 @@ _SELECT_ITEM_JSON = (
 
 async def get_menu_etag(context: Context, claims: TokenClaims, restaurant_id: UUID) -> str:
     """Raise NotFoundError unless the restaurant is listed or the user is on its staff."""
-    if rows := await fetch_rows(
-        context.session, _SELECT_LISTED_MENU_VERSION, {"restaurant_id": restaurant_id}
-    ):
+    rows = await fetch_rows(context.session, _SELECT_LISTED_MENU_VERSION, {"restaurant_id": restaurant_id})
+    if rows:
         menu_version = rows[0].menu_version
     else:
         access = await get_staff_access(context, await get_session_user(context, claims), restaurant_id)

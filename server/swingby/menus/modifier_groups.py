@@ -12,16 +12,19 @@ def build_modifier_groups(
     Carts and past orders refer to options by id, so an option keeps its id from current_groups when
     the input names that id or, lacking one, has the same group name and option name.
     """
-    ids_by_name = {
-        (group.name, option.name): option.id for group in current_groups for option in group.options
-    }
     unassigned_options = {option.id: option for group in current_groups for option in group.options}
     explicit_ids = {option.id for group in group_inputs for option in group.options}
+    ids_by_name = {
+        (group.name, option.name): option.id
+        for group in current_groups
+        for option in group.options
+        if option.id not in explicit_ids
+    }
 
     def build_option(group_name: str, option: ModifierOptionInput) -> ModifierOption:
-        id_by_name = ids_by_name.get((group_name, option.name))
-        option_id = option.id or (None if id_by_name in explicit_ids else id_by_name)
-        return _merge_option(option, unassigned_options.pop(option_id, None) if option_id else None)
+        option_id = option.id or ids_by_name.get((group_name, option.name))
+        current_option = unassigned_options.pop(option_id, None) if option_id else None
+        return _merge_option(option, current_option)
 
     return [
         ModifierGroup(

@@ -29,9 +29,8 @@ async def get_receipt(context: Context, user: User, order_id: UUID) -> ReceiptRe
         [f"Ordered by {user.display_name or user.email} with Swingby", f"Order {order.id}"],
     ]
     if order.refunded_at:
-        paragraphs.insert(
-            0, [f"REFUNDED on {format_date(order.refunded_at.astimezone(restaurant.zone_info))}"]
-        )
+        refunded_at = order.refunded_at.astimezone(restaurant.zone_info)
+        paragraphs.insert(0, [f"REFUNDED on {format_date(refunded_at)}"])
     return ReceiptResponse(
         title=f"Your receipt from {restaurant.name}, {format_date(paid_at)}",
         text="\n\n".join("\n".join(paragraph) for paragraph in paragraphs) + "\n",

@@ -51,9 +51,8 @@ async def _load_staff_ids(session: AsyncSession, orders: Sequence[Order]) -> dic
     staff_ids: dict[UUID, list[UUID]] = {order.restaurant_id: [] for order in orders if order.queued_at}
     if not staff_ids:
         return {}
-    for restaurant_id, user_id in await fetch_rows(
-        session, _SELECT_STAFF, {"restaurant_ids": list(staff_ids)}
-    ):
+    rows = await fetch_rows(session, _SELECT_STAFF, {"restaurant_ids": list(staff_ids)})
+    for restaurant_id, user_id in rows:
         staff_ids[restaurant_id].append(user_id)
     return staff_ids
 

@@ -26,9 +26,9 @@ async def authorize_attempt(
         return None
 
 
-async def settle_attempts(context: Context, attempt_ids: list[UUID]) -> None:
+async def settle_attempt(context: Context, attempt_id: UUID) -> None:
     await context.session.exec(
-        update(PaymentAttempt).where(col(PaymentAttempt.id).in_(attempt_ids)).values(settled_at=context.now)
+        update(PaymentAttempt).where(col(PaymentAttempt.id) == attempt_id).values(settled_at=context.now)
     )
 
 

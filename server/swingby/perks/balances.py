@@ -70,13 +70,12 @@ async def load_balances(context: Context, user_id: UUID) -> PerkBalances | None:
     company, member = employment
     today = get_local_date(context.now, company.time_zone)
     plan = await context.session.get(MealPlan, member.meal_plan_id) if member.meal_plan_id else None
+    plan_remaining_cents = await _calculate_plan_balance(context.session, user_id, plan, today) if plan else 0
     return PerkBalances(
         company=company,
         today=today,
         meal_plan=plan,
-        plan_remaining_cents=await _calculate_plan_balance(context.session, user_id, plan, today)
-        if plan
-        else 0,
+        plan_remaining_cents=plan_remaining_cents,
         credits=await _list_credits(context.session, user_id, today),
     )
 

@@ -17,10 +17,10 @@ async def get_perks(context: Context, user_id: UUID) -> PerksResponse:
     balances = await load_balances(context, user_id)
     if balances is None:
         return PerksResponse(company=None, remaining_cents=0, meal_plan=None, credits=[], incentives=[])
+    credit_cents = sum(credit.remaining_cents for credit in balances.credits)
     return PerksResponse(
         company=CompanySummary.model_validate(balances.company),
-        remaining_cents=balances.plan_remaining_cents
-        + sum(credit.remaining_cents for credit in balances.credits),
+        remaining_cents=balances.plan_remaining_cents + credit_cents,
         meal_plan=await _describe_meal_plan(context, balances),
         credits=list(balances.credits),
         incentives=await _list_own_incentives(context, user_id, balances),

@@ -1,16 +1,21 @@
 from collections.abc import Collection
-from datetime import date, timedelta
+from datetime import date
 from enum import StrEnum
 
 from swingby.core.dates import ONE_DAY, list_dates
-
-LONGEST_MONTH = timedelta(days=31)
 
 
 class PlanPeriod(StrEnum):
     DAY = "day"
     WEEK = "week"
     MONTH = "month"
+
+
+MAX_DURATION_BY_PERIOD = {
+    PlanPeriod.DAY: ONE_DAY,
+    PlanPeriod.WEEK: 7 * ONE_DAY,
+    PlanPeriod.MONTH: 31 * ONE_DAY,
+}
 
 
 def get_period_start(period: PlanPeriod, day: date) -> date:
@@ -24,10 +29,7 @@ def get_period_start(period: PlanPeriod, day: date) -> date:
 
 
 def get_next_period_start(period: PlanPeriod, day: date) -> date:
-    max_length = {PlanPeriod.DAY: ONE_DAY, PlanPeriod.WEEK: 7 * ONE_DAY, PlanPeriod.MONTH: LONGEST_MONTH}[
-        period
-    ]
-    return get_period_start(period, get_period_start(period, day) + max_length)
+    return get_period_start(period, get_period_start(period, day) + MAX_DURATION_BY_PERIOD[period])
 
 
 def count_usable_periods(

@@ -18,12 +18,13 @@ from swingby.reports.company_spend import (
     build_statement_condition,
 )
 from swingby.reports.errors import ReportTooLargeError
-from swingby.reports.schemas import SpendExportQuery, SpendGrouping
+from swingby.reports.schemas import SpendExportQuery, SpendGroup, SpendGrouping
 from swingby.restaurants.models import Restaurant
 from swingby.spreadsheets.writing import convert_cents_to_decimal
 
 MAX_STATEMENT_ROWS = 150_000
 AMOUNT_HEADERS = ("Of which bonus", "Amount")
+TOTAL_HEADERS = ("Orders", *AMOUNT_HEADERS)
 
 
 async def list_statement_rows(
@@ -33,24 +34,26 @@ async def list_statement_rows(
         return await _list_charge_rows(session, company, query)
 
     report = await build_spend_report(session, company, query)
-    name_headers, groups = {
-        SpendGrouping.PERSON: (("Person", "E-mail"), report.people),
-        SpendGrouping.RESTAURANT: (("Restaurant", "Address"), report.restaurants),
-        SpendGrouping.PLAN: (("Plan",), report.plans),
-    }[query.group_by]
-    rows = (
-        (
-            *(group.name, group.detail)[: len(name_headers)],
-            group.order_count,
-            *_convert_amounts(group.bonus_cents, group.total_cents),
-        )
-        for group in groups
-    )
-    return chain([(*name_headers, "Orders", *AMOUNT_HEADERS)], rows)
+    if query.group_by is SpendGrouping.PERSON:
+        return _list_group_rows(report.people, "Person", "E-mail")
+    if query.group_by is SpendGrouping.RESTAURANT:
+        return _list_group_rows(report.restaurants, "Restaurant", "Address")
+    return [("Plan", *TOTAL_HEADERS), *((plan.name, *_list_total_cells(plan)) for plan in report.plans)]
 
 
-def _convert_amounts(*amounts_cents: int) -> Iterable[object]:
-    return map(convert_cents_to_decimal, amounts_cents)
+def _list_group_rows(
+    groups: Sequence[SpendGroup], name_header: str, detail_header: str
+) -> list[Sequence[object]]:
+    rows = [(group.name, group.detail, *_list_total_cells(group)) for group in groups]
+    return [(name_header, detail_header, *TOTAL_HEADERS), *rows]
+
+
+def _list_total_cells(group: SpendGroup) -> list[object]:
+    return [
+        group.order_count,
+        convert_cents_to_decimal(group.bonus_cents),
+        convert_cents_to_decimal(group.total_cents),
+    ]
 
 
 async def _list_charge_rows(
@@ -84,8 +87,9 @@ async def _list_charge_rows(
             col(PerkCharge.spend_date), PERSON_NAME, col(PerkCharge.order_id), col(PerkCharge.charge_index)
         ),
     )
+    # A generator, so that the conversion runs in the thread that writes the file.
     rows = (
-        (*cells, *_convert_amounts(bonus_cents, covered_cents))
+        (*cells, convert_cents_to_decimal(bonus_cents), convert_cents_to_decimal(covered_cents))
         for *cells, bonus_cents, covered_cents in charges
     )
     return chain([("Date", "Order", "Person", "E-mail", "Restaurant", "Plan", *AMOUNT_HEADERS)], rows)

@@ -84,9 +84,8 @@ def _list_merged_openings(schedule: Schedule, today: date) -> tuple[Opening, ...
 
 def _build_opening(schedule: Schedule, hours: OpeningHours, start_date: date) -> Opening:
     def convert_to_utc(local_date: date, clock_time: str) -> datetime:
-        return datetime.combine(local_date, time.fromisoformat(clock_time), schedule.time_zone).astimezone(
-            UTC
-        )
+        local_time = datetime.combine(local_date, time.fromisoformat(clock_time), schedule.time_zone)
+        return local_time.astimezone(UTC)
 
     close = "00:00" if hours.close == END_OF_DAY else hours.close
     end_date = start_date + ONE_DAY if close <= hours.open else start_date

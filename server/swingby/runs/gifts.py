@@ -37,9 +37,8 @@ async def get_given_points(session: AsyncSession, run: Run, giver: User) -> int:
 
 async def give_points(context: Context, giver: User, run_id: UUID, amount: int) -> None:
     run = await lock_visible_run(context.session, giver, run_id)
-    if run.runner_id is None or not is_eligible_giver(
-        run, await list_run_orders(context.session, run.id), giver
-    ):
+    orders = await list_run_orders(context.session, run.id)
+    if run.runner_id is None or not is_eligible_giver(run, orders, giver):
         raise GiftNotAllowedError(run)
     if await get_given_points(context.session, run, giver):
         raise GiftAlreadyGivenError(run)

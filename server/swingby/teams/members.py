@@ -63,9 +63,8 @@ async def remove_member(session: AsyncSession, team: Team, user_id: UUID) -> Non
 
 async def remove_from_all_teams(session: AsyncSession, user_id: UUID) -> None:
     team_ids = select(TeamMember.team_id).where(TeamMember.user_id == user_id)
-    for team in await lock_rows(
-        session, select(Team).where(col(Team.id).in_(team_ids)).order_by(col(Team.id))
-    ):
+    statement = select(Team).where(col(Team.id).in_(team_ids)).order_by(col(Team.id))
+    for team in await lock_rows(session, statement):
         await remove_member(session, team, user_id)
 
 
