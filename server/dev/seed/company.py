@@ -16,9 +16,10 @@ from swingby.perks.periods import PlanPeriod
 from swingby.perks.schemas import CreditGrantCreate, IncentiveCreate, MealPlanCreate
 from swingby.restaurants.models import Restaurant
 
-LUNCH_PLAN = MealPlanCreate(
+MEAL_PLAN = MealPlanCreate(
     name="Weekday lunch", amount_cents=1500, period=PlanPeriod.DAY, allowed_days=[1, 2, 3, 4, 5]
 )
+INCENTIVE_RESTAURANT_NAME = "Kumo Noodle Bar"
 OTHER_EMPLOYEE_NAMES = ("Lena Fischer", "Theo Brandt", "Amara Diallo", "Ken Watanabe", "Rosa Marín")
 
 
@@ -27,7 +28,7 @@ async def seed_company(context: Context, customers: Sequence[User]) -> None:
     company = await create_company(
         context, admin, CompanyCreate(name="Northwind", time_zone="America/Los_Angeles")
     )
-    plan_id = (await create_meal_plan(context, company, LUNCH_PLAN)).id
+    plan_id = (await create_meal_plan(context, company, MEAL_PLAN)).id
 
     employees = list(customers)
     for name in OTHER_EMPLOYEE_NAMES:
@@ -36,8 +37,9 @@ async def seed_company(context: Context, customers: Sequence[User]) -> None:
         await add_company_member(context, company, employee, meal_plan_id=plan_id)
 
     end_date = (context.now + timedelta(days=90)).date()
-    kumo = (await context.session.exec(select(Restaurant).where(Restaurant.name == "Kumo Noodle Bar"))).one()
-    incentive = IncentiveCreate(restaurant_id=kumo.id, bonus_percent=20, ends_at=end_date)
+    statement = select(Restaurant.id).where(Restaurant.name == INCENTIVE_RESTAURANT_NAME)
+    restaurant_id = (await context.session.exec(statement)).one()
+    incentive = IncentiveCreate(restaurant_id=restaurant_id, bonus_percent=20, ends_at=end_date)
     await create_incentive(context, admin, company, incentive)
     credit = CreditGrantCreate(
         user_ids=[employees[0].id], amount_cents=1000, message="Thanks for the launch!", expires_on=end_date

@@ -1,4 +1,4 @@
-"""A month of collected lunches. They are priced by the real rules but written directly, which is faster."""
+"""A month of collected orders. They are priced by the real rules but written directly, which is faster."""
 
 from collections.abc import Sequence
 from datetime import datetime, timedelta
@@ -28,8 +28,8 @@ from swingby.restaurants.models import Restaurant
 
 HISTORY_LENGTH = 31 * ONE_DAY
 ORDER_PROBABILITY = 0.6
-MIN_LUNCH_PRICE_CENTS = 1000
-LUNCH_RESTAURANT_NAMES = ("Kumo Noodle Bar", "La Esquina", "Tide", "Forno", "Radish Row")
+MIN_ITEM_PRICE_CENTS = 1000
+RESTAURANT_NAMES = ("Kumo Noodle Bar", "La Esquina", "Tide", "Forno", "Radish Row")
 CARD = CardSummary(brand="Visa", last4="4242", label=CardLabel.PERSONAL)
 
 
@@ -37,7 +37,7 @@ async def seed_order_history(
     context: Context, company: Company, plan: MealPlan, incentive: IncentiveCreate, employees: Sequence[User]
 ) -> None:
     random = Random(1)
-    lunches = await _list_lunches(context)
+    candidate_items = await _list_candidate_items(context)
     today = get_local_date(context.now, company.time_zone)
     days = [
         day
@@ -48,8 +48,10 @@ async def seed_order_history(
     charges = []
     for day in days:
         balances = PerkBalances(company, day, plan, plan_remaining_cents=plan.amount_cents, credits=[])
-        for employee in (employee for employee in employees if random.random() < ORDER_PROBABILITY):
-            item, restaurant = random.choice(lunches)
+        for employee in employees:
+            if random.random() >= ORDER_PROBABILITY:
+                continue
+            item, restaurant = random.choice(candidate_items)
             bonus_percent = incentive.bonus_percent if restaurant.id == incentive.restaurant_id else 0
             funding = Funding(employee.id, restaurant.id, balances, bonus_percent)
             placed_at = get_start_of_day(day, company.time_zone) + timedelta(hours=random.uniform(11.5, 13.5))
@@ -63,13 +65,13 @@ async def seed_order_history(
     context.session.add_all(charges)
 
 
-async def _list_lunches(context: Context) -> Sequence[tuple[MenuItem, Restaurant]]:
+async def _list_candidate_items(context: Context) -> Sequence[tuple[MenuItem, Restaurant]]:
     statement = (
         select(MenuItem, Restaurant)
         .join(Restaurant)
         .where(
-            col(Restaurant.name).in_(LUNCH_RESTAURANT_NAMES),
-            MenuItem.price_cents >= MIN_LUNCH_PRICE_CENTS,
+            col(Restaurant.name).in_(RESTAURANT_NAMES),
+            MenuItem.price_cents >= MIN_ITEM_PRICE_CENTS,
             MenuItem.available,
         )
         .order_by(col(MenuItem.name))

@@ -1,4 +1,4 @@
-"""What the server needs from the outside world. Entry points choose the implementations."""
+"""The interfaces of the external services. Entry points choose the implementations."""
 
 from dataclasses import dataclass
 from datetime import datetime
@@ -44,7 +44,7 @@ class PushMessage:
 
 class PushService(Protocol):
     async def send_push(self, token: str, platform: DevicePlatform, message: PushMessage) -> None:
-        """Raise UnregisteredDeviceError for a dead token and PushUnavailableError for any other failure."""
+        """Raise UnregisteredDeviceError for an invalidated token and PushUnavailableError otherwise."""
 
 
 @dataclass(frozen=True)

@@ -8,6 +8,7 @@ from swingby.core.text_folding import split_folded_words
 from swingby.memberships.roster_columns import find_email_column, find_header
 from swingby.memberships.schemas import RosterErrorCode, RosterPerson, RosterPreview, RosterRowError
 from swingby.spreadsheets.reading import (
+    MAX_REPORTED_VALUE_LENGTH,
     TableRow,
     build_header_key,
     list_data_rows,
@@ -28,7 +29,6 @@ INACTIVE_WORDS = {
 }
 TRUE_WORDS = {"true", "yes", "y", "1"}
 FALSE_WORDS = {"false", "no", "n", "0"}
-MAX_REPORTED_VALUE_LENGTH = 100
 
 
 def parse_roster(content: bytes) -> RosterPreview:

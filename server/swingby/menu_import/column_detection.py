@@ -2,7 +2,13 @@ from collections.abc import Sequence
 
 from swingby.menu_import.price_parsing import is_price
 from swingby.menu_import.schemas import ColumnMapping, FileColumn
-from swingby.spreadsheets.reading import MAX_HEADER_ROW_COUNT, NO_HEADER, TableRow, build_header_key
+from swingby.spreadsheets.reading import (
+    MAX_HEADER_ROW_COUNT,
+    MAX_REPORTED_VALUE_LENGTH,
+    NO_HEADER,
+    TableRow,
+    build_header_key,
+)
 
 # Header keys in English, Portuguese, Spanish, French, German, Italian and Polish, the best first.
 HEADER_KEYS_BY_FIELD = {
@@ -16,7 +22,6 @@ HEADER_KEYS_BY_FIELD = {
     "descrizione opis ingredientes ingredienti zutaten skladniki",
     "variation": "variationname variation variant size tamanho tamano taille grosse rozmiar",
 }
-MAX_SAMPLE_LENGTH = 100
 
 
 def find_header(rows: Sequence[TableRow]) -> TableRow:
@@ -44,7 +49,9 @@ def list_columns(header: TableRow, data_rows: Sequence[TableRow]) -> list[FileCo
                 samples_by_index.setdefault(index, cell)
     return [
         FileColumn(
-            index=index, header=header.get_cell(index)[:MAX_SAMPLE_LENGTH], sample=sample[:MAX_SAMPLE_LENGTH]
+            index=index,
+            header=header.get_cell(index)[:MAX_REPORTED_VALUE_LENGTH],
+            sample=sample[:MAX_REPORTED_VALUE_LENGTH],
         )
         for index, sample in sorted(samples_by_index.items())
     ]

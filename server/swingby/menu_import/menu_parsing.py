@@ -5,7 +5,7 @@ from collections.abc import Sequence
 from pydantic import BaseModel, ValidationError
 
 from swingby.core.field_types import Name
-from swingby.menu_import.column_detection import MAX_SAMPLE_LENGTH, detect_mapping, find_header, list_columns
+from swingby.menu_import.column_detection import detect_mapping, find_header, list_columns
 from swingby.menu_import.errors import InvalidRowError
 from swingby.menu_import.item_matching import build_item_key
 from swingby.menu_import.price_parsing import parse_price_cents
@@ -25,7 +25,13 @@ from swingby.menus.schemas import (
     ModifierGroupInput,
     ModifierOptionInput,
 )
-from swingby.spreadsheets.reading import TableRow, build_header_key, list_data_rows, read_table
+from swingby.spreadsheets.reading import (
+    MAX_REPORTED_VALUE_LENGTH,
+    TableRow,
+    build_header_key,
+    list_data_rows,
+    read_table,
+)
 
 VARIATION_GROUP_NAME = "Variation"
 DEFAULT_VARIATION_NAME = "Regular"
@@ -55,7 +61,8 @@ def parse_menu(content: bytes, mapping: ColumnMapping | None) -> MenuImportPrevi
         try:
             collector.add_row(row)
         except InvalidRowError as error:
-            name, value = row.get_cell(mapping.name)[:MAX_SAMPLE_LENGTH], error.value[:MAX_SAMPLE_LENGTH]
+            name = row.get_cell(mapping.name)[:MAX_REPORTED_VALUE_LENGTH]
+            value = error.value[:MAX_REPORTED_VALUE_LENGTH]
             row_errors.append(MenuRowError(row_number=row.number, code=error.code, name=name, value=value))
     return MenuImportPreview(
         columns=columns, mapping=mapping, items=collector.build_items(), row_errors=row_errors

@@ -18,6 +18,8 @@ MAX_DATA_ROW_COUNT = 20_000
 # Includes empty rows: the height of an Excel sheet.
 MAX_ROW_NUMBER = 1_048_576
 MAX_COLUMN_COUNT = 200
+# A preview truncates the cells that it quotes to this length.
+MAX_REPORTED_VALUE_LENGTH = 100
 ZIP_SIGNATURE = b"PK\x03\x04"
 
 

@@ -6,7 +6,7 @@ from swingby.jobs import run_job
 from swingby.orders.models import Order
 from tests.support.account_deletion import purge_user
 from tests.support.discovery import search_names
-from tests.support.responses import read_items
+from tests.support.restaurants import list_queue_entries
 from tests.support.table_rows import list_rows
 from tests.support.users import create_user_client
 
@@ -14,7 +14,7 @@ from tests.support.users import create_user_client
 async def test_purge_waits_for_an_active_order(owner, customer, restaurant, accepted_order, runtime):
     await purge_user(customer, runtime)
 
-    [entry] = read_items(await owner.get(f"/merchant/restaurants/{restaurant['id']}/queue"))
+    [entry] = await list_queue_entries(owner, restaurant)
     assert entry["customerName"] == "Sam Rivera"
 
 

@@ -90,7 +90,7 @@ async def test_failure_in_a_200_response_is_classified(
         (502, None, "status 502"),
     ],
 )
-async def test_push_that_the_gateway_did_not_take_is_a_failure(
+async def test_push_that_the_gateway_did_not_accept_is_a_failure(
     push_service, http_stub, status_code, body, expected_text
 ):
     http_stub.set_json_response(status_code, body)

@@ -76,7 +76,7 @@ async def test_unknown_option_is_refused(customer, sized_item):
     assert read_unavailable_reasons(response) == ["options_changed"]
 
 
-async def test_time_window_is_judged_at_the_pickup_time(owner, customer, menu_item):
+async def test_time_window_is_evaluated_at_the_pickup_time(owner, customer, menu_item):
     await update_menu_item(owner, menu_item, timeWindow={"start": "07:00", "end": "12:10"})
 
     assert read_unavailable_reasons(await post_line(customer, menu_item)) == ["outside_time_window"]

@@ -68,12 +68,12 @@ async def test_place_order_with_a_changed_cart_voids_the_authorization_in_flight
     request = build_order_request(menu_item)
     changed_request = request | {"lines": [build_line(menu_item, quantity=2)], "expectedTotalCents": 2000}
     authorization = block_next_call(card_vault, "authorize")
-    first_post = asyncio.create_task(customer.post("/orders", json=request))
+    first_post_task = asyncio.create_task(customer.post("/orders", json=request))
     await authorization.has_started.wait()
 
     await customer.post("/orders", json=changed_request)
     authorization.may_return.set()
-    await first_post
+    await first_post_task
     await run_due_work(runtime)
 
     assert summarize_payments(card_vault) == [(1000, "voided"), (2000, "authorized")]
@@ -97,14 +97,14 @@ async def test_authorization_that_returns_after_its_attempt_timed_out_does_not_p
 ):
     request = build_order_request(menu_item)
     authorization = block_next_call(card_vault, "authorize")
-    post = asyncio.create_task(customer.post("/orders", json=request))
+    post_task = asyncio.create_task(customer.post("/orders", json=request))
     await authorization.has_started.wait()
     clock.advance_time(timedelta(minutes=2))
     await run_due_work(runtime)
 
     authorization.may_return.set()
 
-    assert read_error(await post) == (409, "payment_superseded")
+    assert read_error(await post_task) == (409, "payment_superseded")
     assert (await get_order(customer, request))["state"] == "pending_payment"
 
 

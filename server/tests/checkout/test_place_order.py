@@ -31,12 +31,12 @@ async def test_place_order_authorizes_the_total_without_capturing(placed_order, 
 
 async def test_place_order_holds_no_connection_during_authorization(customer, menu_item, card_vault, runtime):
     authorization = block_next_call(card_vault, "authorize")
-    post = asyncio.create_task(place_order(customer, menu_item))
+    post_task = asyncio.create_task(place_order(customer, menu_item))
     await authorization.has_started.wait()
 
     connection_count = runtime.database.write_engine.pool.checkedout()
     authorization.may_return.set()
-    await post
+    await post_task
 
     assert connection_count == 0
 

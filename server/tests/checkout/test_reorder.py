@@ -20,27 +20,36 @@ async def test_reorder_keeps_options_quantity_and_note(customer, sized_item):
     assert await prepare_reorder(customer, order) == {"lines": order["lines"], "unavailableLines": []}
 
 
-async def test_reorder_flags_unavailable_lines_and_reprices_the_rest(
-    owner, customer, restaurant, menu_item, sized_item
+async def test_reorder_flags_a_sold_out_item_and_keeps_the_other_lines(
+    owner, customer, restaurant, menu_item
 ):
-    gyoza = await create_menu_item(owner, restaurant, name="Gyoza", priceCents=500)
-    large_line = build_line(sized_item, chosenOptions=[get_option_id(sized_item, "Large")])
-    order = await place_order(
-        customer, menu_item, lines=[build_line(menu_item), large_line, build_line(gyoza)]
-    )
+    other_item = await create_menu_item(owner, restaurant, name="Gyoza")
+    order = await place_order(customer, menu_item, lines=[build_line(menu_item), build_line(other_item)])
     await update_menu_item(owner, menu_item, available=False)
-    await update_menu_item(
-        owner, sized_item, modifierGroups=[build_modifier_group(options=[{"name": "Regular"}])]
-    )
-    await update_menu_item(owner, gyoza, priceCents=700)
 
     reorder = await prepare_reorder(customer, order)
 
-    assert summarize_unavailable_lines(reorder) == [
-        ("Tonkotsu ramen", "sold_out"),
-        ("Chicken udon", "options_changed"),
-    ]
-    assert [(line["name"], line["unitPriceCents"]) for line in reorder["lines"]] == [("Gyoza", 700)]
+    assert summarize_unavailable_lines(reorder) == [("Tonkotsu ramen", "sold_out")]
+    assert [line["name"] for line in reorder["lines"]] == ["Gyoza"]
+
+
+async def test_reorder_flags_a_line_whose_option_was_deleted(owner, customer, sized_item):
+    line = build_line(sized_item, chosenOptions=[get_option_id(sized_item, "Large")])
+    order = await place_order(customer, sized_item, lines=[line])
+    group = build_modifier_group(options=[{"name": "Regular"}])
+    await update_menu_item(owner, sized_item, modifierGroups=[group])
+
+    reorder = await prepare_reorder(customer, order)
+
+    assert summarize_unavailable_lines(reorder) == [("Chicken udon", "options_changed")]
+
+
+async def test_reorder_uses_the_current_price(owner, customer, menu_item, placed_order):
+    await update_menu_item(owner, menu_item, priceCents=700)
+
+    reorder = await prepare_reorder(customer, placed_order)
+
+    assert [line["unitPriceCents"] for line in reorder["lines"]] == [700]
 
 
 async def test_reorder_flags_an_item_that_gained_a_required_group(owner, customer, menu_item, placed_order):

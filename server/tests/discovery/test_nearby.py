@@ -72,10 +72,9 @@ async def test_always_open_restaurant_has_no_closing_time(customer, restaurant):
     "parameters", [{"radius": 10_001}, {"limit": 101}, {"q": "a" * 101}, {"lat": "nan"}], ids=",".join
 )
 async def test_search_past_a_limit_returns_422(customer, parameters):
-    assert read_error(await customer.get("/restaurants", params=ORIGIN | parameters)) == (
-        422,
-        "validation_failed",
-    )
+    response = await customer.get("/restaurants", params=ORIGIN | parameters)
+
+    assert read_error(response) == (422, "validation_failed")
 
 
 async def test_search_result_has_only_the_documented_fields(shared_app, customer, restaurant):

@@ -9,11 +9,11 @@ async def list_popular_item_ids(client, restaurant):
 
 
 async def test_popular_items_are_ranked_by_order_count_not_quantity(owner, customer, restaurant, menu_item):
-    gyoza = await create_menu_item(owner, restaurant, name="Gyoza")
-    for line in (build_line(menu_item, quantity=20), build_line(gyoza), build_line(gyoza)):
+    other_item = await create_menu_item(owner, restaurant, name="Gyoza")
+    for line in (build_line(menu_item, quantity=20), build_line(other_item), build_line(other_item)):
         await accept_order(owner, await place_order(customer, menu_item, lines=[line]))
 
-    assert await list_popular_item_ids(customer, restaurant) == [gyoza["id"], menu_item["id"]]
+    assert await list_popular_item_ids(customer, restaurant) == [other_item["id"], menu_item["id"]]
 
 
 async def test_popular_items_ignore_an_order_that_was_not_accepted(customer, restaurant, placed_order):

@@ -12,23 +12,25 @@ from tests.support.restaurants import (
 
 
 @pytest.fixture
-async def cafe(owner):
-    cafe = await create_restaurant_at_distance(owner, 500, name="Café Esquina", cuisines=["mexican"])
+async def restaurant_with_menu(owner):
+    restaurant_with_menu = await create_restaurant_at_distance(
+        owner, 500, name="Café Esquina", cuisines=["mexican"]
+    )
     for name in ("Chicken soup", "Steak taco", "Cheeseburger", "Crème brûlée"):
-        await create_menu_item(owner, cafe, name=name)
-    return cafe
+        await create_menu_item(owner, restaurant_with_menu, name=name)
+    return restaurant_with_menu
 
 
 @pytest.mark.parametrize(
     "text",
     ["CAFE", "esqu", "mexican", "creme brulee", "tacos", "burger", "soup chicken", "esquina taco"],
 )
-async def test_search_matches_names_cuisines_and_menu_items(customer, menu_item, cafe, text):
+async def test_search_matches_names_cuisines_and_menu_items(customer, menu_item, restaurant_with_menu, text):
     assert await search_names(customer, q=text) == ["Café Esquina"]
 
 
 @pytest.mark.parametrize("text", ["esqina", "esquinna", "eskuina", "esqiuna", "cafe esqina"])
-async def test_search_forgives_one_typo_in_a_name(customer, menu_item, cafe, text):
+async def test_search_tolerates_one_typo_in_a_name(customer, menu_item, restaurant_with_menu, text):
     assert await search_names(customer, q=text) == ["Café Esquina"]
 
 
@@ -42,7 +44,7 @@ async def test_search_forgives_one_typo_in_a_name(customer, menu_item, cafe, tex
         pytest.param("' OR 1=1 --", id="sql"),
     ],
 )
-async def test_search_without_a_match_is_empty(customer, cafe, text):
+async def test_search_without_a_match_is_empty(customer, restaurant_with_menu, text):
     assert await search_names(customer, q=text) == []
 
 
@@ -60,7 +62,7 @@ async def test_search_pages_through_typo_matches(owner, customer):
 
 
 @pytest.mark.parametrize(("text", "expected_name"), [("taco", "Steak taco"), ("esquina", None)])
-async def test_search_reports_the_matching_menu_item(customer, cafe, text, expected_name):
+async def test_search_reports_the_matching_menu_item(customer, restaurant_with_menu, text, expected_name):
     [result] = read_items(await customer.get("/restaurants", params=ORIGIN | {"q": text}))
 
     assert (result["matchingItem"] or {}).get("name") == expected_name

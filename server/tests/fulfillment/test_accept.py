@@ -51,14 +51,16 @@ async def test_concurrent_accepts_succeed_once(owner, placed_order):
     assert sorted(response.status_code for response in responses) == [200, 409]
 
 
-async def test_cancel_during_capture_wins_and_refunds(owner, customer, placed_order, card_vault, runtime):
+async def test_cancel_during_capture_fails_the_acceptance_and_refunds(
+    owner, customer, placed_order, card_vault, runtime
+):
     capture = block_next_call(card_vault, "capture")
-    accept = asyncio.create_task(post_accept(owner, placed_order))
+    accept_task = asyncio.create_task(post_accept(owner, placed_order))
     await capture.has_started.wait()
 
     await cancel_order(customer, placed_order)
     capture.may_return.set()
-    response = await accept
+    response = await accept_task
     await run_due_work(runtime)
 
     assert read_error(response) == (409, "invalid_order_transition")

@@ -4,8 +4,8 @@ from dev.background_work import run_due_work
 from tests.support.companies import get_remaining_cents
 from tests.support.orders import accept_order, build_line, complete_order, place_order
 from tests.support.payments import summarize_payments
-from tests.support.responses import read_error, read_items
-from tests.support.restaurants import get_merchant_path, update_restaurant
+from tests.support.responses import read_error
+from tests.support.restaurants import list_queue_entries, update_restaurant
 from tests.support.rewards import earn_reward, get_stamp_counts
 
 
@@ -42,16 +42,15 @@ async def test_refund_requires_an_owner(staff_member, accepted_order):
 async def test_refunded_order_leaves_the_queue(owner, restaurant, accepted_order):
     await post_refund(owner, accepted_order)
 
-    assert read_items(await owner.get(get_merchant_path(restaurant, "/queue"))) == []
+    assert await list_queue_entries(owner, restaurant) == []
 
 
 async def test_refunded_order_cannot_become_ready(owner, accepted_order):
     await post_refund(owner, accepted_order)
 
-    assert read_error(await owner.post(f"/merchant/orders/{accepted_order['id']}/ready")) == (
-        409,
-        "invalid_order_transition",
-    )
+    response = await owner.post(f"/merchant/orders/{accepted_order['id']}/ready")
+
+    assert read_error(response) == (409, "invalid_order_transition")
 
 
 async def test_refund_keeps_the_earned_stamp(owner, customer, restaurant, placed_order):

@@ -71,19 +71,17 @@ async def test_withdrawn_invitation_cannot_be_accepted(admin, customer, company,
 
 
 async def test_another_persons_invitation_cannot_be_accepted(other_customer, invitation):
-    assert read_error(await other_customer.post(f"/invitations/{invitation['id']}/accept")) == (
-        404,
-        "not_found",
-    )
+    response = await other_customer.post(f"/invitations/{invitation['id']}/accept")
+
+    assert read_error(response) == (404, "not_found")
 
 
 async def test_member_of_another_company_cannot_accept(customer, invitation):
     await create_company(customer)
 
-    assert read_error(await customer.post(f"/invitations/{invitation['id']}/accept")) == (
-        409,
-        "already_in_company",
-    )
+    response = await customer.post(f"/invitations/{invitation['id']}/accept")
+
+    assert read_error(response) == (409, "already_in_company")
 
 
 async def test_invite_skips_members_and_open_invitations(admin, customer, company, invitation):
@@ -125,7 +123,6 @@ async def test_inviting_again_with_a_plan_changes_the_open_invitations_plan(cust
 async def test_invitation_to_a_company_without_an_admin_cannot_be_accepted(admin, customer, invitation):
     await admin.delete("/account/company")
 
-    assert read_error(await customer.post(f"/invitations/{invitation['id']}/accept")) == (
-        409,
-        "company_not_approved",
-    )
+    response = await customer.post(f"/invitations/{invitation['id']}/accept")
+
+    assert read_error(response) == (409, "company_not_approved")

@@ -30,7 +30,7 @@ async def test_removed_admin_becomes_a_customer(customer, company, meal_plan):
     assert read_json(await customer.get("/account"))["role"] == "customer"
 
 
-async def test_last_admin_cannot_step_down(admin, company):
+async def test_last_admin_cannot_be_demoted(admin, company):
     assert read_error(await patch_admin_status(company, admin, False)) == (409, "last_admin")
 
 
@@ -95,10 +95,9 @@ async def test_assignment_without_user_ids_applies_to_every_member(admin, custom
 async def test_another_companys_admin_gets_404(other_customer, company, path_suffix):
     await create_company(other_customer)
 
-    assert read_error(await other_customer.get(company.path + path_suffix, params=JANUARY)) == (
-        404,
-        "not_found",
-    )
+    response = await other_customer.get(company.path + path_suffix, params=JANUARY)
+
+    assert read_error(response) == (404, "not_found")
 
 
 async def test_another_companys_plan_cannot_be_assigned(other_customer, meal_plan):

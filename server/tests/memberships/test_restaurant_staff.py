@@ -31,13 +31,12 @@ async def test_staff_invitation_is_mailed(owner, restaurant, adapters, runtime):
 
 
 async def test_inviting_a_current_staff_member_returns_409(owner, restaurant, staff_member):
-    assert read_error(await invite_staff_member(owner, restaurant, staff_member.email)) == (
-        409,
-        "already_staff",
-    )
+    response = await invite_staff_member(owner, restaurant, staff_member.email)
+
+    assert read_error(response) == (409, "already_staff")
 
 
-async def test_withdrawn_staff_invitation_disappears(owner, customer, restaurant):
+async def test_withdrawn_staff_invitation_is_not_listed(owner, customer, restaurant):
     invitation = read_json(await invite_staff_member(owner, restaurant, customer.email))
 
     await owner.delete(get_merchant_path(restaurant, f"/staff-invitations/{invitation['id']}"))

@@ -40,7 +40,7 @@ def test_parse_price_cents_reads_common_spellings(text, expected_cents):
         ("99999", "invalid_price"),
     ],
 )
-def test_parse_price_cents_never_guesses(text, expected_code):
+def test_parse_price_cents_refuses_a_missing_ambiguous_or_invalid_price(text, expected_code):
     with pytest.raises(InvalidRowError) as error:
         parse_price_cents(text)
 

@@ -6,12 +6,12 @@ from tests.support.restaurants import create_restaurant
 from tests.support.runs import create_team
 
 
-async def collect_statuses(outsider, actors, variables, access_levels):
-    """Send each request as outsider just before its rightful actor does, and return (route, status) pairs."""
+async def collect_statuses(unauthorized_client, actors, variables, access_levels):
+    """Send each request as unauthorized_client before its actor does; return (route, status) pairs."""
     statuses = set()
     for operation in load_operations():
         if operation.access in access_levels:
-            response = await outsider.request(**operation.build_request(variables))
+            response = await unauthorized_client.request(**operation.build_request(variables))
             statuses.add((operation.route, response.status_code))
         await operation.send_request(actors, variables)
     return statuses
@@ -37,7 +37,7 @@ async def test_signed_out_client_gets_401_from_every_operation_that_is_not_publi
     [create_team, create_restaurant, create_company],
     ids=["another_customer", "another_restaurants_staff", "another_companys_admin"],
 )
-async def test_outsider_gets_404_for_every_record_of_another_party(
+async def test_unauthorized_user_gets_404_for_every_record_of_another_party(
     other_customer, actors, variables, create_own_record
 ):
     await create_own_record(other_customer)

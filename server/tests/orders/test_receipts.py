@@ -21,10 +21,9 @@ async def test_receipt_lists_the_lines_amounts_and_card(owner, customer, restaur
 
 
 async def test_receipt_of_an_uncharged_order_returns_409(customer, placed_order):
-    assert read_error(await customer.get(f"/orders/{placed_order['id']}/receipt")) == (
-        409,
-        "receipt_unavailable",
-    )
+    response = await customer.get(f"/orders/{placed_order['id']}/receipt")
+
+    assert read_error(response) == (409, "receipt_unavailable")
 
 
 async def test_mail_receipt_sends_it_to_the_users_address(customer, accepted_order, adapters, runtime):

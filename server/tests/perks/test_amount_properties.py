@@ -73,10 +73,10 @@ async def test_release_restores_exactly_what_was_reserved(
 ):
     user_id, order_id = UUID(customer.user_id), UUID(placed_order["id"])
     async with runtime.open_context() as context:
-        (await context.session.get(MealPlan, UUID(meal_plan["id"]))).amount_cents = plan_cents
-        (
-            await context.session.get(CreditBalance, (user_id, UUID(credit["id"])))
-        ).remaining_cents = credit_cents
+        plan = await context.session.get_one(MealPlan, UUID(meal_plan["id"]))
+        plan.amount_cents = plan_cents
+        credit_balance = await context.session.get_one(CreditBalance, (user_id, UUID(credit["id"])))
+        credit_balance.remaining_cents = credit_cents
         funding = Funding(
             user_id, UUID(placed_order["restaurantId"]), await load_balances(context, user_id), bonus_percent
         )

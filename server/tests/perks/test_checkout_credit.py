@@ -30,7 +30,9 @@ async def test_order_within_the_credit_never_reaches_the_vault(
     assert (card_vault.payments, await get_remaining_cents(customer)) == ([], 200)
 
 
-async def test_decline_then_a_good_card_spends_the_credit_once(customer, meal_plan, menu_item, card_vault):
+async def test_retry_with_a_valid_card_after_a_decline_spends_the_credit_once(
+    customer, meal_plan, menu_item, card_vault
+):
     request = build_order_request(menu_item, expectedTotalCents=250)
     await customer.post(
         "/orders", json=request | {"paymentMethodId": (await add_card(customer, "0002"))["id"]}
@@ -72,12 +74,12 @@ async def test_run_sent_during_authorization_returns_the_credit(
     runner, customer, meal_plan, menu_item, open_run, card_vault
 ):
     authorization = block_next_call(card_vault, "authorize")
-    post = asyncio.create_task(post_order(customer, menu_item, runId=open_run["id"]))
+    post_task = asyncio.create_task(post_order(customer, menu_item, runId=open_run["id"]))
     await authorization.has_started.wait()
 
     await send_run(runner, open_run)
     authorization.may_return.set()
-    await post
+    await post_task
 
     assert await get_remaining_cents(customer) == 1000
 

@@ -26,12 +26,19 @@ async def test_concurrent_requests_cannot_exceed_max_count(runtime):
     assert results.count(None) == 1
 
 
-async def test_refused_request_does_not_extend_the_window(runtime, clock):
+async def test_retry_after_is_rounded_up(runtime, clock):
     await count_request(runtime)
     clock.advance_time(timedelta(seconds=59.5))
+
     assert await count_request(runtime) == "1"
 
-    clock.advance_time(timedelta(seconds=0.5))
+
+async def test_refused_request_does_not_extend_the_window(runtime, clock):
+    await count_request(runtime)
+    clock.advance_time(timedelta(seconds=59))
+    await count_request(runtime)
+
+    clock.advance_time(timedelta(seconds=1))
 
     assert [await count_request(runtime), await count_request(runtime)] == [None, "60"]
 

@@ -52,6 +52,21 @@ async def test_statement_adds_up_to_the_total(company, funded_cents, grouping):
     assert sum(Decimal(record["Amount"]) for record in records) * 100 == funded_cents
 
 
+@pytest.mark.parametrize(
+    ("grouping", "expected_cells"),
+    [
+        ("restaurant", {"Restaurant": "Kumo Noodle Bar", "Address": "20 W 34th St, New York"}),
+        ("plan", {"Plan": "Lunch"}),
+    ],
+)
+async def test_grouped_statement_has_the_columns_of_its_grouping(
+    company, meal_plan, collected_order, grouping, expected_cells
+):
+    records = await export_statement(company, groupBy=grouping)
+
+    assert records == [expected_cells | {"Orders": "1", "Of which bonus": "0.00", "Amount": "10.00"}]
+
+
 async def test_report_includes_both_end_dates_only(company, funded_cents):
     report = await company.get_spend({"from": "2027-01-14", "to": "2027-01-15"})
 

@@ -56,10 +56,12 @@ async def test_sale_belongs_to_the_restaurants_local_date(owner, customer, resta
 
 
 async def test_best_sellers_are_ranked_by_quantity(owner, customer, restaurant, menu_item):
-    gyoza = await create_menu_item(owner, restaurant, name="Gyoza", priceCents=300)
+    other_item = await create_menu_item(owner, restaurant, name="Gyoza", priceCents=300)
     await accept_order(
         owner,
-        await place_order(customer, menu_item, lines=[build_line(menu_item), build_line(gyoza, quantity=3)]),
+        await place_order(
+            customer, menu_item, lines=[build_line(menu_item), build_line(other_item, quantity=3)]
+        ),
     )
 
     assert (await get_sales(owner, restaurant))["bestSellers"] == [

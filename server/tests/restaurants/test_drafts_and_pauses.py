@@ -35,7 +35,7 @@ async def test_submitted_draft_is_listed_where_approval_is_automatic(owner, cust
     assert await search_names(customer) == [draft["name"]]
 
 
-async def test_submit_does_not_lift_a_suspension(owner, restaurant, runtime):
+async def test_submit_leaves_a_suspended_restaurant_suspended(owner, restaurant, runtime):
     async with runtime.open_context() as context:
         await set_restaurant_status(context.session, UUID(restaurant["id"]), ApprovalStatus.SUSPENDED)
 

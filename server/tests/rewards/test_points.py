@@ -45,10 +45,9 @@ async def test_gift_out_of_range_returns_422(customer, open_run, amount):
 
 
 async def test_gift_above_the_balance_returns_409(other_customer, gift_path):
-    assert read_error(await other_customer.post(gift_path, json={"amount": 1})) == (
-        409,
-        "insufficient_points",
-    )
+    response = await other_customer.post(gift_path, json={"amount": 1})
+
+    assert read_error(response) == (409, "insufficient_points")
 
 
 async def test_gift_by_the_runner_returns_409(runner, gift_path):
@@ -82,10 +81,9 @@ async def test_repeated_redemption_exchanges_the_points_for_one_reward(customer,
 
 
 async def test_redemption_below_100_points_returns_409(customer, redemption):
-    assert read_error(await customer.post("/rewards/redemptions", json=redemption)) == (
-        409,
-        "insufficient_points",
-    )
+    response = await customer.post("/rewards/redemptions", json=redemption)
+
+    assert read_error(response) == (409, "insufficient_points")
 
 
 async def test_redemption_where_points_are_not_accepted_returns_409(customer, restaurant):

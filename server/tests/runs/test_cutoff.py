@@ -9,7 +9,8 @@ from swingby.jobs import run_job
 from tests.support.faults import block_next_call
 from tests.support.orders import build_order_request, get_order, place_order
 from tests.support.payments import summarize_payments
-from tests.support.responses import read_error, read_items, read_json
+from tests.support.responses import read_error, read_json
+from tests.support.restaurants import list_queue_entries
 from tests.support.runs import get_run
 
 CUTOFF = timedelta(minutes=10)
@@ -56,7 +57,7 @@ async def test_runners_only_order_continues_as_an_ordinary_order(
 
     await pass_cutoff()
 
-    [entry] = read_items(await owner.get(f"/merchant/restaurants/{restaurant['id']}/queue"))
+    [entry] = await list_queue_entries(owner, restaurant)
     assert (entry["id"], entry["runId"]) == (order["id"], None)
 
 
@@ -88,13 +89,13 @@ async def test_run_sent_during_authorization_refuses_the_order_and_voids_it(
 ):
     clock.advance_time(CUTOFF - timedelta(seconds=1))
     authorization = block_next_call(card_vault, "authorize")
-    post = asyncio.create_task(customer.post("/orders", json=order_request))
+    post_task = asyncio.create_task(customer.post("/orders", json=order_request))
     await authorization.has_started.wait()
     clock.advance_time(timedelta(seconds=2))
     await run_due_work(runtime)
 
     authorization.may_return.set()
-    response = await post
+    response = await post_task
     await run_due_work(runtime)
 
     assert read_error(response) == (409, "run_closed")
@@ -106,12 +107,12 @@ async def test_authorization_that_returns_before_the_job_runs_joins_the_sent_run
 ):
     clock.advance_time(CUTOFF - timedelta(seconds=1))
     authorization = block_next_call(card_vault, "authorize")
-    post = asyncio.create_task(customer.post("/orders", json=order_request))
+    post_task = asyncio.create_task(customer.post("/orders", json=order_request))
     await authorization.has_started.wait()
     clock.advance_time(timedelta(seconds=2))
 
     authorization.may_return.set()
-    await post
+    await post_task
     await run_due_work(runtime)
 
     run = await get_run(customer, open_run)

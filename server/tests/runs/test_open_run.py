@@ -11,6 +11,7 @@ from tests.support.restaurants import (
     build_daily_hours,
     create_menu_item,
     create_restaurant,
+    list_queue_entries,
     update_restaurant,
 )
 from tests.support.runs import build_run_request, get_run, start_run
@@ -25,11 +26,8 @@ async def test_start_run_pushes_to_every_member_but_the_runner(
 ):
     await run_due_work(runtime)
 
-    assert [len(client.list_pushes("run_started")) for client in (runner, customer, other_customer)] == [
-        0,
-        1,
-        1,
-    ]
+    push_counts = [len(client.list_pushes("run_started")) for client in (runner, customer, other_customer)]
+    assert push_counts == [0, 1, 1]
 
 
 async def test_start_run_repeated_returns_the_open_run(runner, team, restaurant, open_run):
@@ -92,10 +90,9 @@ async def test_order_by_a_non_member_returns_404(owner, menu_item, open_run):
 async def test_order_from_another_restaurant_returns_409(owner, customer, open_run):
     other_item = await create_menu_item(owner, await create_restaurant(owner))
 
-    assert read_error(await post_run_order(customer, other_item, open_run)) == (
-        409,
-        "run_restaurant_mismatch",
-    )
+    response = await post_run_order(customer, other_item, open_run)
+
+    assert read_error(response) == (409, "run_restaurant_mismatch")
 
 
 async def test_concurrent_orders_by_one_member_succeed_once(customer, menu_item, open_run):
@@ -119,7 +116,7 @@ async def test_order_past_the_run_limit_returns_422(runner, menu_item, open_run,
 
 
 async def test_orders_of_an_open_run_are_not_in_the_queue(owner, restaurant, run_orders):
-    assert read_items(await owner.get(f"/merchant/restaurants/{restaurant['id']}/queue")) == []
+    assert await list_queue_entries(owner, restaurant) == []
 
 
 async def test_order_of_an_open_run_returns_404_to_staff(owner, run_orders):

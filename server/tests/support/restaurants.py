@@ -1,4 +1,4 @@
-from tests.support.responses import read_json
+from tests.support.responses import read_items, read_json
 
 ORIGIN = {"lat": 40.7484, "lng": -73.9857}
 
@@ -25,7 +25,7 @@ async def create_restaurant(owner, **overrides):
 
 
 async def update_restaurant(owner, restaurant, **changes):
-    return read_json(await owner.patch(f"/merchant/restaurants/{restaurant['id']}", json=changes))
+    return read_json(await owner.patch(get_merchant_path(restaurant), json=changes))
 
 
 def get_merchant_path(restaurant, suffix=""):
@@ -39,7 +39,11 @@ async def add_staff_member(owner, restaurant, client, **overrides):
 
 
 async def get_menu(client, restaurant):
-    return read_json(await client.get(f"/restaurants/{restaurant['id']}/menu"))["items"]
+    return read_items(await client.get(f"/restaurants/{restaurant['id']}/menu"))
+
+
+async def list_queue_entries(staff, restaurant):
+    return read_items(await staff.get(get_merchant_path(restaurant, "/queue")))
 
 
 def build_modifier_group(**overrides):
@@ -57,7 +61,7 @@ def build_menu_item_request(**overrides):
 
 
 async def create_menu_item(owner, restaurant, **overrides):
-    path = f"/merchant/restaurants/{restaurant['id']}/menu-items"
+    path = get_merchant_path(restaurant, "/menu-items")
     return read_json(await owner.post(path, json=build_menu_item_request(**overrides)))
 
 

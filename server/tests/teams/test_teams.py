@@ -90,10 +90,9 @@ async def test_rotated_invite_code_no_longer_works(runner, owner, team):
 
 
 async def test_rotate_invite_code_requires_the_owner(customer, team):
-    assert read_error(await customer.post(f"/teams/{team['id']}/invite-code", json={})) == (
-        403,
-        "owner_required",
-    )
+    response = await customer.post(f"/teams/{team['id']}/invite-code", json={})
+
+    assert read_error(response) == (403, "owner_required")
 
 
 async def test_members_are_paged_by_name(customer, team):
