@@ -9,7 +9,7 @@ from sqlmodel import Column, Field, Index, Text, text
 from swingby.core.approval import ApprovalStatus
 from swingby.core.tables import Table, ValidatedJson, build_enum_type
 from swingby.media.schemas import Photo
-from swingby.restaurants.opening_hours import OpeningHours, Schedule
+from swingby.restaurants.opening_hours import OpeningHours, Schedule, build_schedule
 from swingby.restaurants.position import POSITION_COLUMNS
 
 # A literal, because the planner cannot match a bound parameter to a partial index.
@@ -65,7 +65,7 @@ class Restaurant(Table, table=True):
 
     @property
     def schedule(self) -> Schedule:
-        return Schedule(frozenset(self.hours), self.zone_info, frozenset(self.closed_dates))
+        return build_schedule(self.hours, self.time_zone, self.closed_dates)
 
 
 class StaffMember(Table, table=True):

@@ -2,15 +2,15 @@ from datetime import UTC, date, datetime
 
 import pytest
 
-from swingby.restaurants.opening_hours import Opening, OpeningHours, Schedule, find_next_opening
+from swingby.restaurants.opening_hours import Opening, Schedule, WeeklyInterval, find_next_opening
 from tests.support.clock import NEW_YORK, parse_local_time
 
 WEDNESDAY, THURSDAY, FRIDAY, SUNDAY = 3, 4, 5, 7
 
 
 def build_schedule(*intervals, closed_dates=()):
-    hours = frozenset(OpeningHours(day=day, open=start, close=end) for day, start, end in intervals)
-    return Schedule(hours, NEW_YORK, frozenset(closed_dates))
+    weekly_intervals = frozenset(WeeklyInterval(*interval) for interval in intervals)
+    return Schedule(weekly_intervals, NEW_YORK, frozenset(closed_dates))
 
 
 def is_open(schedule, local_time):
