@@ -60,3 +60,16 @@ test("a sold-out option refuses checkout with its own message and no authorizati
 	await expect(page.getByText("One of your choices is sold out")).toBeVisible();
 	expect(await listPayments(api)).toHaveLength(earlierPaymentCount);
 });
+
+test("a deleted category leaves the menu with its items", async ({ api, openApp }) => {
+	const { owner, restaurant } = await createRestaurant(api);
+	const page = await openApp(owner, { path: "/merchant/menu" });
+	await page.getByRole("button", { name: "Edit category Ramen" }).click();
+	await page.getByRole("button", { name: "Delete this category" }).click();
+
+	await page.getByRole("button", { name: "Delete category" }).click();
+
+	await expect(page.getByText("Ramen deleted")).toBeVisible();
+	const { items } = await owner.api.get(`/restaurants/${restaurant.id}/menu`);
+	expect(items).toMatchObject([{ name: "Gyoza" }]);
+});

@@ -69,11 +69,15 @@ test("menu editor, stock", async ({ api, openApp }) => {
 
 test("menu editor, categories", async ({ api, openApp }) => {
 	const page = await openFullMenu({ api, openApp });
-	await getButton(page, "Rename Ramen").click();
+	await getButton(page, "Edit category Ramen").click();
 	await page.getByLabel("Category name").fill("Noodles");
 	await captureScreen(page, "menu-editor-rename");
 
-	await closeSheet(page);
+	await getButton(page, "Delete this category").click();
+	await expect(page.getByText("Delete Ramen?")).toBeVisible();
+	await captureScreen(page, "menu-editor-delete-category");
+
+	await getButton(page, "Delete category").click();
 	await getButton(page, "Menu tools").click();
 	await captureScreen(page, "menu-editor-tools");
 

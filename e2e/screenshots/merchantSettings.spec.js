@@ -1,3 +1,4 @@
+import { pauseOrders } from "../setup/merchantQueue";
 import { createOwnedRestaurant, createRestaurant } from "../setup/restaurants";
 import { addStaffMember } from "../setup/staff";
 import { captureScreen } from "../support/captureScreen";
@@ -31,6 +32,10 @@ test("settings of an owner", async ({ api, openApp }) => {
 	await getButton(page, "Back").click();
 	await pressRow(page, "Closed dates");
 	await captureScreen(page, "settings-closed-dates");
+
+	await getButton(page, "Back").click();
+	await pressRow(page, "Cover photo");
+	await captureScreen(page, "settings-cover-photo");
 });
 
 test("settings, first closure and failed save", async ({ api, openApp }) => {
@@ -61,8 +66,10 @@ test("settings with two restaurants and a long name", async ({ api, openApp }) =
 	await captureScreen(page, "settings-two-restaurants");
 });
 
-test("settings of a staff member", async ({ api, openApp }) => {
-	const member = await addStaffMember(await createRestaurant(api));
+test("settings of a staff member during a pause", async ({ api, openApp }) => {
+	const merchant = await createRestaurant(api);
+	await pauseOrders(merchant);
+	const member = await addStaffMember(merchant);
 	const page = await openApp(member, { path: SETTINGS_PATH });
 	await expect(page.getByText("Leave this restaurant")).toBeVisible();
 	await captureScreen(page, "settings-staff");

@@ -4,7 +4,7 @@ export const STOCK_STATUSES = {
 	sold_out_today: {
 		label: "Out today",
 		tone: "accent",
-		description: "Comes back by itself for your next day",
+		description: "Back for your next business day",
 	},
 	sold_out: { label: "Sold out", tone: "danger", description: "Stays out until you restock it" },
 };

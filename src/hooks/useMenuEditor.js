@@ -3,6 +3,7 @@ import { useMemo } from "react";
 
 import {
 	createMenuItem,
+	deleteCategory,
 	deleteMenuItem,
 	deleteMenuItemPhoto,
 	renameCategory,
@@ -103,6 +104,15 @@ export function useRenameCategoryMutation(restaurantId) {
 			menuItems.map((menuItem) =>
 				menuItem.category === name ? { ...menuItem, category: newName } : menuItem,
 			),
+	});
+}
+
+/** Takes the category's name. */
+export function useDeleteCategoryMutation(restaurantId) {
+	const { apiClient } = useServices();
+	return useMenuMutation(restaurantId, {
+		mutationFn: (name) => deleteCategory(apiClient, restaurantId, name),
+		updateMenu: (menuItems, _, name) => menuItems.filter(({ category }) => category !== name),
 	});
 }
 

@@ -50,13 +50,14 @@ export function removeExpiredDates(dates, today) {
 	return listUpcomingDates(dates, addDays(today, -1));
 }
 
-/** Formats as "Jul 4" or "Dec 24 – Jan 2, 2028". The year is omitted if it is that of `today`. */
+/** Formats as "Jul 4", "Jul 4 – 6" or "Dec 24 – Jan 2, 2028". It omits the year of `today`. */
 export function formatClosureDates({ from, to }, today) {
+	const firstDay = moment.utc(from);
 	const lastDay = moment.utc(to);
-	const lastDayText = lastDay.format(
-		lastDay.isSame(moment.utc(today), "year") ? "MMM D" : "MMM D, YYYY",
-	);
-	return from === to ? lastDayText : `${moment.utc(from).format("MMM D")} – ${lastDayText}`;
+	const lastDayText = lastDay.format(lastDay.isSame(firstDay, "month") ? "D" : "MMM D");
+	const rangeSuffix = from === to ? "" : ` – ${lastDayText}`;
+	const yearSuffix = lastDay.isSame(moment.utc(today), "year") ? "" : `, ${lastDay.year()}`;
+	return `${firstDay.format("MMM D")}${rangeSuffix}${yearSuffix}`;
 }
 
 /** Formats as "Tuesday" or "Fri – Sun · 3 days". */

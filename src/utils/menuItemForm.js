@@ -12,11 +12,6 @@ export const EMPTY_GROUP = { name: "", required: false, min: 0, max: 1, options:
 
 const DEFAULT_TIME_WINDOW = { start: "07:00", end: "11:00" };
 
-/** Returns react-hook-form rules that reject blank text with `message`. */
-export function buildRequiredTextRules(message) {
-	return { validate: (text) => text.trim() !== "" || message };
-}
-
 /** @param {Partial<MenuItemResponse>} menuItem */
 export function buildItemFormValues({
 	name = "",

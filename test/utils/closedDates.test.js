@@ -31,6 +31,7 @@ test.each([
 
 test.each([
 	["2027-07-04", "2027-07-04", "Jul 4"],
+	["2027-07-04", "2027-07-06", "Jul 4 – 6"],
 	["2027-12-24", "2028-01-02", "Dec 24 – Jan 2, 2028"],
 ])("formatClosureDates in 2027 formats %s to %s as %p", (from, to, expected) => {
 	expect(formatClosureDates({ from, to }, "2027-01-09")).toBe(expected);

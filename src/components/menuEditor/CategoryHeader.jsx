@@ -10,9 +10,9 @@ import SectionHeader from "../ui/SectionHeader";
  * @param {string} props.restaurantId
  * @param {import("../../utils/menuLayout").MenuSection} props.section
  * @param {boolean} props.isEditable
- * @param {(category: string) => void} props.onRename
+ * @param {() => void} props.onEditPress
  */
-export default function CategoryHeader({ restaurantId, section, isEditable, onRename }) {
+export default function CategoryHeader({ restaurantId, section, isEditable, onEditPress }) {
 	const navigation = useNavigation();
 	const styles = useThemedStyles(createStyleSheet);
 	const category = section.title;
@@ -35,8 +35,8 @@ export default function CategoryHeader({ restaurantId, section, isEditable, onRe
 						<IconButton
 							icon="create-outline"
 							color="textSecondary"
-							label={`Rename ${category}`}
-							onPress={() => onRename(category)}
+							label={`Edit category ${category}`}
+							onPress={onEditPress}
 						/>
 						<IconButton
 							icon="add-circle-outline"

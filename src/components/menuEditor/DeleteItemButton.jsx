@@ -1,24 +1,12 @@
 import { useState } from "react";
 
 import { useDeleteMenuItemMutation } from "../../hooks/useMenuEditor";
-import { showToast } from "../../stores/useToastStore";
-import ConfirmDialog from "../modals/ConfirmDialog";
+import MutationDialog from "../modals/MutationDialog";
 import Button from "../ui/Button";
 
 export default function DeleteItemButton({ menuItem, onDeleted }) {
-	const [isConfirming, setIsConfirming] = useState(false);
 	const deleteMutation = useDeleteMenuItemMutation(menuItem);
-
-	function openDialog() {
-		deleteMutation.reset();
-		setIsConfirming(true);
-	}
-
-	function handleDeleted() {
-		setIsConfirming(false);
-		showToast({ tone: "success", title: `${menuItem.name} deleted` });
-		onDeleted();
-	}
+	const [isDialogVisible, setIsDialogVisible] = useState(false);
 
 	return (
 		<>
@@ -27,18 +15,18 @@ export default function DeleteItemButton({ menuItem, onDeleted }) {
 				icon="trash-outline"
 				variant="dangerText"
 				requiresConnection
-				onPress={openDialog}
+				onPress={() => setIsDialogVisible(true)}
 			/>
-			<ConfirmDialog
-				isVisible={isConfirming}
+			<MutationDialog
+				isVisible={isDialogVisible}
 				title={`Delete ${menuItem.name}?`}
 				message="It leaves your menu for good. Orders already placed keep it."
 				confirmLabel="Delete"
 				isDestructive
-				isLoading={deleteMutation.isPending}
-				error={deleteMutation.error}
-				onConfirm={() => deleteMutation.mutate(undefined, { onSuccess: handleDeleted })}
-				onCancel={() => setIsConfirming(false)}
+				mutation={deleteMutation}
+				successTitle={`${menuItem.name} deleted`}
+				onSuccess={onDeleted}
+				onClose={() => setIsDialogVisible(false)}
 			/>
 		</>
 	);

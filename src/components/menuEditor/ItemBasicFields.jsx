@@ -2,8 +2,8 @@ import { useWatch } from "react-hook-form";
 import { ScrollView, StyleSheet, View } from "react-native";
 
 import { useThemedStyles } from "../../hooks/useThemedStyles";
+import { buildRequiredTextRules } from "../../constants/fieldRules";
 import {
-	buildRequiredTextRules,
 	findCategory,
 	MAX_DESCRIPTION_LENGTH,
 	MAX_ITEM_NAME_LENGTH,

@@ -2,6 +2,7 @@ import { useDeferredValue, useMemo, useState } from "react";
 import { FlatList, StyleSheet } from "react-native";
 
 import { useOptimisticStock } from "../../hooks/useMenuEditor";
+import { useModalSequence } from "../../hooks/useModalSequence";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
 import { listMenuEditorRows, listMenuFilters } from "../../utils/menuEditorRows";
 import { listCategories } from "../../utils/menuOrder";
@@ -9,9 +10,9 @@ import { searchMenu } from "../../utils/menuSearch";
 import CategoryTabs from "../menu/CategoryTabs";
 import EmptyStateView from "../ui/EmptyStateView";
 import CategoryHeader from "./CategoryHeader";
+import CategoryModals from "./CategoryModals";
 import MenuEditorRow from "./MenuEditorRow";
 import MenuToolbar from "./MenuToolbar";
-import RenameCategorySheet from "./RenameCategorySheet";
 import StockSheet from "./StockSheet";
 
 const TABS_HEIGHT = 46;
@@ -38,7 +39,8 @@ export default function MenuEditorList({ restaurant, savedItems, refreshControl 
 	const [inputText, setInputText] = useState("");
 	const [filterKey, setFilterKey] = useState(null);
 	const [stockItemId, setStockItemId] = useState(null);
-	const [renamedCategory, setRenamedCategory] = useState(null);
+	const [editedSection, setEditedSection] = useState(null);
+	const categoryModals = useModalSequence();
 	const searchText = useDeferredValue(inputText.trim());
 	const menuItems = useOptimisticStock(restaurantId, savedItems);
 	const filters = useMemo(() => listMenuFilters(menuItems), [menuItems]);
@@ -55,13 +57,18 @@ export default function MenuEditorList({ restaurant, savedItems, refreshControl 
 	const categories = listCategories(menuItems);
 	const stockItem = menuItems.find(({ id }) => id === stockItemId);
 
+	function editCategory(section) {
+		setEditedSection(section);
+		categoryModals.openModal("edit");
+	}
+
 	function renderRow({ item: { section, menuItem } }) {
 		return section ? (
 			<CategoryHeader
 				restaurantId={restaurantId}
 				section={section}
 				isEditable={isOwner && !searchText && filter.key !== "soldOut"}
-				onRename={setRenamedCategory}
+				onEditPress={() => editCategory(section)}
 			/>
 		) : (
 			<MenuEditorRow menuItem={menuItem} isEditable={isOwner} onStockPress={setStockItemId} />
@@ -101,12 +108,13 @@ export default function MenuEditorList({ restaurant, savedItems, refreshControl 
 				contentContainerStyle={styles.listContent}
 			/>
 			{stockItem && <StockSheet menuItem={stockItem} onHidden={() => setStockItemId(null)} />}
-			{renamedCategory !== null && (
-				<RenameCategorySheet
+			{editedSection && (
+				<CategoryModals
+					key={editedSection.key}
 					restaurantId={restaurantId}
-					category={renamedCategory}
+					section={editedSection}
 					categories={categories}
-					onHidden={() => setRenamedCategory(null)}
+					modals={categoryModals}
 				/>
 			)}
 		</>

@@ -2,12 +2,8 @@ import { useFieldArray } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 
 import { useThemedStyles } from "../../hooks/useThemedStyles";
-import {
-	buildRequiredTextRules,
-	EMPTY_OPTION,
-	MAX_NAME_LENGTH,
-	MAX_OPTION_COUNT,
-} from "../../utils/menuItemForm";
+import { buildRequiredTextRules } from "../../constants/fieldRules";
+import { EMPTY_OPTION, MAX_NAME_LENGTH, MAX_OPTION_COUNT } from "../../utils/menuItemForm";
 import Button from "../ui/Button";
 import Card from "../ui/Card";
 import FieldLabel from "../ui/FieldLabel";
@@ -84,8 +80,8 @@ function createStyleSheet({ spacing }) {
 	return StyleSheet.create({
 		card: { gap: spacing.md, paddingBottom: spacing.sm },
 		option: { flexDirection: "row", alignItems: "flex-start", gap: spacing.sm },
-		optionName: { flex: 3 },
-		optionPrice: { flex: 2 },
+		optionName: { flex: 4 },
+		optionPrice: { flex: 3 },
 		removeButton: { marginTop: spacing.xs, marginHorizontal: -spacing.sm },
 	});
 }

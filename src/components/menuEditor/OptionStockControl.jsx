@@ -11,9 +11,10 @@ import AppText from "../ui/AppText";
 /**
  * @param {object} props
  * @param {import("../../services/api/schema").ModifierOption} props.option
+ * @param {boolean} props.disabled
  * @param {(status: import("../../services/api/schema").StockStatus) => void} props.onChange
  */
-export default function OptionStockControl({ option, onChange }) {
+export default function OptionStockControl({ option, disabled, onChange }) {
 	const { tones } = useAppTheme();
 	const styles = useThemedStyles(createStyleSheet);
 
@@ -31,6 +32,7 @@ export default function OptionStockControl({ option, onChange }) {
 				role="radio"
 				aria-label={`${option.name}: ${label}`}
 				aria-checked={isSelected}
+				disabled={disabled}
 				onPress={() => selectStatus(status)}
 				style={[styles.segment, isSelected && { backgroundColor: tint, borderColor: text }]}
 			>

@@ -2,6 +2,7 @@ import { Fragment, useState } from "react";
 import { View } from "react-native";
 
 import { STOCK_STATUSES } from "../../constants/stockStatuses";
+import { useIsOffline } from "../../hooks/useIsOffline";
 import { useStockMutation } from "../../hooks/useMenuEditor";
 import { getErrorMessage } from "../../utils/getErrorMessage";
 import { getStockStatus } from "../../utils/menuStock";
@@ -9,6 +10,7 @@ import BottomSheet from "../modals/BottomSheet";
 import AppText from "../ui/AppText";
 import Banner from "../ui/Banner";
 import Divider from "../ui/Divider";
+import OfflineBanner from "../ui/OfflineBanner";
 import OptionRow from "../ui/OptionRow";
 import OptionStockControl from "./OptionStockControl";
 
@@ -20,6 +22,7 @@ import OptionStockControl from "./OptionStockControl";
  * @param {() => void} props.onHidden The sheet opens on mount. Unmount it from here.
  */
 export default function StockSheet({ menuItem, onHidden }) {
+	const isOffline = useIsOffline();
 	const [isVisible, setIsVisible] = useState(true);
 	// The mutation's own `error` covers only the last of several overlapping changes.
 	const [error, setError] = useState(null);
@@ -43,6 +46,7 @@ export default function StockSheet({ menuItem, onHidden }) {
 			onHidden={onHidden}
 			footer={error && <Banner tone="danger" message={getErrorMessage(error)} />}
 		>
+			<OfflineBanner message="You're offline. Reconnect to change stock." />
 			<View role="radiogroup">
 				{Object.entries(STOCK_STATUSES).map(([status, { label, description }]) => (
 					<OptionRow
@@ -50,6 +54,7 @@ export default function StockSheet({ menuItem, onHidden }) {
 						label={label}
 						description={description}
 						isSelected={status === getStockStatus(menuItem)}
+						disabled={isOffline}
 						onPress={() => changeItemStock(status)}
 					/>
 				))}
@@ -64,6 +69,7 @@ export default function StockSheet({ menuItem, onHidden }) {
 						<OptionStockControl
 							key={option.id}
 							option={option}
+							disabled={isOffline}
 							onChange={(status) => changeOptionStock(option.id, status)}
 						/>
 					))}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
 import { formatDishCount } from "../../utils/formatCount";
 import { describeMenuRowError, getImportErrorMessage } from "../../utils/menuImport";
+import { toggleValue } from "../../utils/toggleValue";
 import RowErrorList from "../imports/RowErrorList";
 import AppText from "../ui/AppText";
 import Banner from "../ui/Banner";
@@ -55,13 +56,6 @@ export default function ImportPreview({ menuFile, importMutation }) {
 			/>
 		);
 
-	function toggleCategory(category) {
-		const otherCategories = excludedCategories.filter((excluded) => excluded !== category);
-		setExcludedCategories(
-			excludedCategories.includes(category) ? otherCategories : [...otherCategories, category],
-		);
-	}
-
 	// The other sections are out of date while the file is being read again.
 	function handleSectionChange(newSection) {
 		if (!menuFile.isReading) {
@@ -87,7 +81,9 @@ export default function ImportPreview({ menuFile, importMutation }) {
 				<PreviewItemList
 					preview={preview}
 					excludedCategories={excludedCategories}
-					onToggleCategory={toggleCategory}
+					onToggleCategory={(category) =>
+						setExcludedCategories(toggleValue(excludedCategories, category))
+					}
 					onShowErrors={() => setSection("rowErrors")}
 				/>
 			)}

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useController, useWatch } from "react-hook-form";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { getCuisine } from "../../constants/cuisines";
 import { useServices } from "../../hooks/useServices";
@@ -78,18 +78,19 @@ export default function AddressFields({ control }) {
 				<Banner message="We only found the area. Check the address and move the pin to your door." />
 			)}
 			<Card isPadded={false} style={styles.mapCard}>
-				<AppText variant="captionStrong" style={styles.instruction}>
-					Tap the map to put the pin on your door
-				</AppText>
+				<View style={styles.mapHeader}>
+					<AppText variant="caption" color="textSecondary" style={styles.instruction}>
+						Tap the map to move the pin
+					</AppText>
+					<Button
+						label="Search again"
+						variant="text"
+						size="small"
+						onPress={() => setPosition({ lat: null, lng: null })}
+					/>
+				</View>
 				<MapView markers={[marker]} onMapPress={setPosition} style={styles.map} />
 			</Card>
-			<Button
-				label="Search again"
-				icon="search"
-				variant="text"
-				size="small"
-				onPress={() => setPosition({ lat: null, lng: null })}
-			/>
 		</>
 	);
 }
@@ -104,7 +105,13 @@ function validateAddress(address, { lat }) {
 function createStyleSheet({ spacing }) {
 	return StyleSheet.create({
 		mapCard: { flexGrow: 1 },
-		instruction: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+		mapHeader: {
+			flexDirection: "row",
+			alignItems: "center",
+			padding: spacing.xs,
+			paddingLeft: spacing.lg,
+		},
+		instruction: { flex: 1 },
 		map: { flexGrow: 1, minHeight: 200 },
 	});
 }

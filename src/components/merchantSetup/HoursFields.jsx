@@ -22,26 +22,31 @@ export default function HoursFields({ control }) {
 	const [sheet, setSheet] = useState({ key: 0, day: 1, isVisible: false });
 	const deviceTimeZone = getDeviceTimeZone();
 
+	function renderDay({ day, name, intervals }) {
+		const hoursText = intervals.join("\n") || "Closed";
+		return (
+			<ListRow
+				key={day}
+				// At large text sizes, the full name doesn't fit beside "11:30 am – 10:30 pm".
+				title={name.slice(0, 3)}
+				aria-label={`${name}, ${hoursText}`}
+				trailing={
+					<>
+						<AppText align="right" color={intervals.length > 0 ? "text" : "textSecondary"}>
+							{hoursText}
+						</AppText>
+						<Icon name="chevron-forward" size={18} color="accent" />
+					</>
+				}
+				onPress={() => setSheet({ key: sheet.key + 1, day, isVisible: true })}
+			/>
+		);
+	}
+
 	return (
 		<>
 			<FieldError message={fieldState.error?.message} />
-			<ListCard>
-				{formatWeeklyHours(hoursField.value).map(({ day, name, intervals }) => (
-					<ListRow
-						key={day}
-						title={name}
-						trailing={
-							<>
-								<AppText align="right" color={intervals.length > 0 ? "text" : "textSecondary"}>
-									{intervals.join("\n") || "Closed"}
-								</AppText>
-								<Icon name="chevron-forward" size={18} color="accent" />
-							</>
-						}
-						onPress={() => setSheet({ key: sheet.key + 1, day, isVisible: true })}
-					/>
-				))}
-			</ListCard>
+			<ListCard>{formatWeeklyHours(hoursField.value).map(renderDay)}</ListCard>
 			<Banner
 				tone="neutral"
 				icon="globe-outline"

@@ -1,7 +1,11 @@
 import { useController } from "react-hook-form";
 
-import { CUISINES } from "../../constants/cuisines";
-import ChipMultiSelect from "../ui/ChipMultiSelect";
+import { getCuisine } from "../../constants/cuisines";
+import { buildRequiredTextRules } from "../../constants/fieldRules";
+import { toggleValue } from "../../utils/toggleValue";
+import CuisineGrid from "../discovery/CuisineGrid";
+import FieldError from "../ui/FieldError";
+import FieldLabel from "../ui/FieldLabel";
 import FormTextField from "../ui/FormTextField";
 
 const MAX_NAME_LENGTH = 80;
@@ -13,13 +17,14 @@ export default function IdentityFields({ control }) {
 		name: "cuisines",
 		rules: { required: "Choose at least one cuisine" },
 	});
+	const selectedIds = field.value;
 
 	return (
 		<>
 			<FormTextField
 				control={control}
 				name="name"
-				rules={{ validate: (name) => name.trim() !== "" || "Enter your restaurant's name" }}
+				rules={buildRequiredTextRules("Enter your restaurant's name")}
 				label="Restaurant name"
 				placeholder="As it says above the door"
 				autoCapitalize="words"
@@ -28,13 +33,16 @@ export default function IdentityFields({ control }) {
 				enterKeyHint="done"
 				maxLength={MAX_NAME_LENGTH}
 			/>
-			<ChipMultiSelect
-				label={`Cuisines: up to ${MAX_CUISINE_COUNT}, your main one first`}
-				options={CUISINES}
-				selectedIds={field.value}
-				onChange={field.onChange}
-				maxCount={MAX_CUISINE_COUNT}
-				errorMessage={fieldState.error?.message}
+			<FieldLabel>
+				{selectedIds.length > 0
+					? `Cuisines: ${getCuisine(selectedIds[0]).label} is your main one`
+					: `Up to ${MAX_CUISINE_COUNT} cuisines, your main one first`}
+			</FieldLabel>
+			<FieldError message={fieldState.error?.message} />
+			<CuisineGrid
+				selectedIds={selectedIds}
+				maxSelectedCount={MAX_CUISINE_COUNT}
+				onSelect={(cuisineId) => field.onChange(toggleValue(selectedIds, cuisineId))}
 			/>
 		</>
 	);

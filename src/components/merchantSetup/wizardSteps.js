@@ -19,7 +19,7 @@ export const WIZARD_STEPS = [
 		Component: FormStep,
 		section: address,
 		illustration: "round-pushpin",
-		title: "Where do people collect?",
+		title: "Where can we find you?",
 		message: "We lead nearby customers to your door.",
 	},
 	{

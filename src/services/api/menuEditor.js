@@ -102,6 +102,19 @@ export function renameCategory(apiClient, restaurantId, body) {
 	});
 }
 
+/**
+ * Deletes every item of the category `name`.
+ * @param {ApiClient} apiClient
+ * @param {string} restaurantId
+ * @param {string} name
+ */
+export function deleteCategory(apiClient, restaurantId, name) {
+	return apiClient.POST("/merchant/restaurants/{restaurant_id}/menu/category-deletions", {
+		params: { path: { restaurant_id: restaurantId } },
+		body: { name },
+	});
+}
+
 function buildItemParams({ id, restaurantId }) {
 	return { path: { restaurant_id: restaurantId, menu_item_id: id } };
 }

@@ -7,6 +7,7 @@ import RestaurantSwitcher from "../../merchantSettings/RestaurantSwitcher";
 import SwitchToOrderingRow from "../../merchantSettings/SwitchToOrderingRow";
 import RestaurantPreviewCard from "../../merchantSetup/RestaurantPreviewCard";
 import MerchantStatusBadge from "../../queue/MerchantStatusBadge";
+import PauseBanner from "../../queue/PauseBanner";
 import Banner from "../../ui/Banner";
 import CardListSkeleton from "../../ui/CardListSkeleton";
 import ListCard from "../../ui/ListCard";
@@ -32,6 +33,7 @@ export default function MerchantSettingsScreen({ navigation }) {
 					restaurant && (
 						<>
 							{restaurant.status !== "approved" && <StatusBanner restaurant={restaurant} />}
+							{restaurant.pausedUntil && <PauseBanner restaurant={restaurant} />}
 							<RestaurantPreviewCard restaurant={restaurant} />
 							<RestaurantSwitcher currentRestaurantId={restaurant.id} />
 							{restaurant.isOwner && <OwnerSettings restaurant={restaurant} />}

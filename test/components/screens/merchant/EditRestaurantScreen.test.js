@@ -13,7 +13,7 @@ async function saveChanges(user) {
 
 async function renderMondaySheet() {
 	const app = await renderSettingScreen("Opening hours", { hours: MONDAY_HOURS });
-	await app.user.press(await screen.findByText("Monday"));
+	await app.user.press(await screen.findByLabelText(/^Monday/));
 	return app;
 }
 
@@ -24,6 +24,16 @@ test("EditRestaurant shows a saved tax rate in Settings", async () => {
 	await saveChanges(user);
 
 	expect(await screen.findByText(/^9\.25% tax/)).toBeOnTheScreen();
+});
+
+test("EditRestaurant makes the next cuisine the main one if the first is deselected", async () => {
+	const { user } = await renderSettingScreen("Name and cuisines", {
+		cuisines: ["noodles", "sushi"],
+	});
+
+	await user.press(await screen.findByRole("checkbox", { name: "Noodles" }));
+
+	expect(screen.getByText("Cuisines: Sushi is your main one")).toBeOnTheScreen();
 });
 
 test("EditRestaurant saves a reward value for points without a stamp card", async () => {

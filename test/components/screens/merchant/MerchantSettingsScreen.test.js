@@ -2,6 +2,7 @@ import { screen, waitFor } from "@testing-library/react-native";
 
 import { buildQueueEntry } from "../../../factories/merchantQueue";
 import { buildRestaurant } from "../../../factories/restaurants";
+import { buildTimestamp } from "../../../factories/time";
 import { expectRoute } from "../../../support/renderApp";
 import { renderMerchantSettings } from "../../../support/renderMerchantSettings";
 import { publishQueue } from "../../../support/renderQueue";
@@ -24,6 +25,14 @@ test("MerchantSettings offers staff who aren't owners to pause orders", async ()
 	await renderMerchantSettings(buildRestaurant({ isOwner: false }));
 
 	expect(screen.getByRole("button", { name: /Pause new orders/ })).toBeOnTheScreen();
+});
+
+test("MerchantSettings offers to resume paused orders", async () => {
+	await renderMerchantSettings(
+		buildRestaurant({ unavailableReason: "paused", pausedUntil: buildTimestamp(15) }),
+	);
+
+	expect(screen.getByRole("button", { name: "Resume" })).toBeOnTheScreen();
 });
 
 test("MerchantSettings switches to another restaurant", async () => {

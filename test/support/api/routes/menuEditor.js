@@ -37,6 +37,9 @@ export const routes = {
 	[`PUT ${RESTAURANT_PATH}/menu/order`]: ({ state, body }) => {
 		state.menuItems = body.menuItemIds.map((id) => getRecordById(state.menuItems, id));
 	},
+	[`POST ${RESTAURANT_PATH}/menu/category-deletions`]: ({ state, body }) => {
+		state.menuItems = state.menuItems.filter(({ category }) => category !== body.name);
+	},
 	[`POST ${RESTAURANT_PATH}/menu/category-renames`]: ({ state, body }) => {
 		for (const menuItem of state.menuItems.filter(({ category }) => category === body.name)) {
 			menuItem.category = body.newName;

@@ -1,46 +1,50 @@
-import { useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
 
 import { useRenameCategoryMutation } from "../../hooks/useMenuEditor";
+import { buildRequiredTextRules } from "../../constants/fieldRules";
 import { getErrorMessage } from "../../utils/getErrorMessage";
-import { buildRequiredTextRules, findCategory, MAX_NAME_LENGTH } from "../../utils/menuItemForm";
+import { findCategory, MAX_NAME_LENGTH } from "../../utils/menuItemForm";
 import BottomSheet from "../modals/BottomSheet";
 import Banner from "../ui/Banner";
 import Button from "../ui/Button";
 import FormTextField from "../ui/FormTextField";
 
 /**
+ * Renames a category, or merges it into another. Other props go to BottomSheet.
+ *
  * @param {object} props
  * @param {string} props.restaurantId
  * @param {string} props.category
  * @param {string[]} props.categories
- * @param {() => void} props.onHidden The sheet opens on mount. Unmount it from here.
+ * @param {() => void} props.onClose
+ * @param {() => void} props.onDeletePress
  */
-export default function RenameCategorySheet({ restaurantId, category, categories, onHidden }) {
-	const [isVisible, setIsVisible] = useState(true);
+export default function EditCategorySheet({
+	restaurantId,
+	category,
+	categories,
+	onClose,
+	onDeletePress,
+	...sheetProps
+}) {
 	const renameMutation = useRenameCategoryMutation(restaurantId);
 	const { control, handleSubmit } = useForm({ defaultValues: { newName: category } });
 	const newName = useWatch({ control, name: "newName" });
 	const otherCategories = categories.filter((name) => name !== category);
 	const mergeTarget = findCategory(otherCategories, newName);
 
-	function closeSheet() {
-		setIsVisible(false);
-	}
-
 	const submitForm = handleSubmit(() =>
 		renameMutation.mutate(
 			{ name: category, newName: mergeTarget ?? newName.trim() },
-			{ onSuccess: closeSheet },
+			{ onSuccess: onClose },
 		),
 	);
 
 	return (
 		<BottomSheet
-			isVisible={isVisible}
-			title="Rename category"
-			onClose={closeSheet}
-			onHidden={onHidden}
+			{...sheetProps}
+			title="Edit category"
+			onClose={onClose}
 			footer={
 				<Button
 					label={mergeTarget ? "Merge categories" : "Save name"}
@@ -58,12 +62,21 @@ export default function RenameCategorySheet({ restaurantId, category, categories
 				hint={mergeTarget && `You already have ${mergeTarget}. These dishes will join it.`}
 				maxLength={MAX_NAME_LENGTH}
 				autoComplete="off"
-				returnKeyType="done"
+				enterKeyHint="done"
 				onSubmitEditing={submitForm}
 			/>
 			{renameMutation.isError && (
 				<Banner tone="danger" message={getErrorMessage(renameMutation.error)} />
 			)}
+			<Button
+				label="Delete this category"
+				icon="trash-outline"
+				variant="dangerText"
+				size="small"
+				requiresConnection
+				disabled={renameMutation.isPending}
+				onPress={onDeletePress}
+			/>
 		</BottomSheet>
 	);
 }
