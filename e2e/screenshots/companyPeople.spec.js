@@ -12,14 +12,16 @@ import { expect, test } from "../support/fixtures";
 import { getButton } from "../support/getButton";
 import { holdRoute } from "../support/network";
 
-test("a company's members", async ({ api, openApp }) => {
+test("members loading", async ({ api, openApp }) => {
 	const page = await openApp(await signIn(api, ADMIN_LOGIN.email), { path: null });
-	const releaseRoute = await holdRoute(page, "GET /companies/{id}/members");
+	await holdRoute(page, "GET /companies/{id}/members");
 	await page.goto(PEOPLE_PATH);
-	await expect(getButton(page, "Assign plan")).toBeVisible();
+	await expect(getButton(page, "Set plan")).toBeVisible();
 	await captureScreen(page, "people-loading");
+});
 
-	releaseRoute();
+test("a company's members", async ({ api, openApp }) => {
+	const page = await openApp(await signIn(api, ADMIN_LOGIN.email), { path: PEOPLE_PATH });
 	await expect(page.getByText("Jon Keller")).toBeVisible();
 	await captureScreen(page, "people");
 
@@ -36,7 +38,7 @@ test("a company's members", async ({ api, openApp }) => {
 	await captureScreen(page, "people-remove");
 
 	await getButton(page, "Cancel").click();
-	await getButton(page, "Assign plan").click();
+	await getButton(page, "Set plan").click();
 	await page.getByRole("checkbox", { name: "Jon Keller" }).click();
 	await page.getByRole("checkbox", { name: "Maya Okafor" }).click();
 	await captureScreen(page, "people-selection");

@@ -1,6 +1,6 @@
 import { ADMIN_LOGIN } from "../../dev/testLogins";
 import { createCustomer, signIn } from "../setup/accounts";
-import { createMealPlan, overrideCompanyStatus } from "../setup/companies";
+import { createCompany, createMealPlan, overrideCompanyStatus } from "../setup/companies";
 import { captureScreen } from "../support/captureScreen";
 import { expect, test } from "../support/fixtures";
 import { getButton } from "../support/getButton";
@@ -42,16 +42,20 @@ test("a new company", async ({ api, openApp }) => {
 	await captureScreen(page, "portal-not-admin");
 });
 
+test("spend loading", async ({ api, openApp }) => {
+	const { admin } = await createCompany(api);
+	const page = await openApp(admin, { path: "/company?tab=plans" });
+	await holdRoute(page, REPORT_ROUTE);
+	await page.getByRole("tab", { name: "Spend" }).click();
+	await captureScreen(page, "spend-loading");
+});
+
 test("a month of spend", async ({ api, openApp }) => {
 	const page = await openApp(await signIn(api, ADMIN_LOGIN.email), { path: "/company" });
 	await getButton(page, /change dates/).click();
 	await captureScreen(page, "spend-dates");
 
-	const releaseRoute = await holdRoute(page, REPORT_ROUTE);
 	await page.getByRole("radio", { name: "Last 30 days" }).click();
-	await captureScreen(page, "spend-loading");
-
-	releaseRoute();
 	await expect(page.getByText("Top places")).toBeVisible();
 	await captureScreen(page, "spend");
 

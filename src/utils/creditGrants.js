@@ -14,7 +14,7 @@ export function getDefaultExpiryDate(today) {
  */
 export function describeRecipients(members, company) {
 	if (members === null) {
-		return `each for everyone (${formatPersonCount(company.memberCount)})`;
+		return `for everyone at ${company.name}`;
 	}
 	const nameList = formatNameList(members.map(({ displayName }) => displayName));
 	return members.length === 1 ? `for ${nameList}` : `each for ${nameList}`;
@@ -22,7 +22,7 @@ export function describeRecipients(members, company) {
 
 /** @param {import("../services/api/schema").CreditGrantResponse} grant */
 export function describeGrantRecipients({ recipientNames, recipientCount }) {
-	// `recipientNames` omits deleted accounts.
+	// `recipientNames` omits former members.
 	return recipientNames.length > 0
 		? formatNameList(recipientNames, recipientCount)
 		: formatPersonCount(recipientCount);

@@ -72,7 +72,7 @@ export function describeCreditBalance({ amountCents, remainingCents }, formatPri
 export function describeIncentive({ usableCents, endsAt }, today, formatPrice) {
 	const lastDate = formatLastDate(endsAt, today);
 	return usableCents > 0
-		? `Worth ${formatPrice(usableCents)} here\nUntil ${lastDate}`
+		? `Worth ${formatPrice(usableCents)}\nUntil ${lastDate}`
 		: `Until ${lastDate}`;
 }
 

@@ -12,11 +12,11 @@ test("getDefaultExpiryDate returns the date 30 days after today", () => {
 });
 
 test.each([
-	[null, "each for everyone (400 people)"],
+	[null, "for everyone at Northwind"],
 	[[{ displayName: "Jon" }], "for Jon"],
 	[[{ displayName: "Jon" }, { displayName: "Maya" }], "each for Jon and Maya"],
 ])("describeRecipients describes %j as %j", (members, expected) => {
-	expect(describeRecipients(members, { memberCount: 400 })).toBe(expected);
+	expect(describeRecipients(members, { name: "Northwind" })).toBe(expected);
 });
 
 test.each([

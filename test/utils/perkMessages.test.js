@@ -53,7 +53,7 @@ test.each([
 });
 
 test.each([
-	[1170, "Worth $11.70 here\nUntil Jan\u00A031"],
+	[1170, "Worth $11.70\nUntil Jan\u00A031"],
 	[0, "Until Jan\u00A031"],
 ])("describeIncentive with %i usable cents is %j", (usableCents, expected) => {
 	expect(describeIncentive({ usableCents, endsAt: "2027-01-31" }, "2027-01-08", formatUsd)).toBe(

@@ -1,8 +1,9 @@
+import { buildRequiredTextRules } from "../../constants/fieldRules";
 import FormTextField from "../ui/FormTextField";
 import TimeZoneField from "./TimeZoneField";
 
 const MAX_NAME_LENGTH = 80;
-const NAME_RULES = { validate: (name) => name.trim() !== "" || "Enter your company's name" };
+const NAME_RULES = buildRequiredTextRules("Enter your company's name");
 
 /**
  * Edits the `name` and `timeZone` fields of a company form.

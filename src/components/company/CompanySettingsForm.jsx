@@ -1,17 +1,23 @@
 import { useForm } from "react-hook-form";
+import { StyleSheet, View } from "react-native";
 
 import { useUpdateCompanyMutation } from "../../hooks/useCompany";
 import { useDiscardConfirmation } from "../../hooks/useDiscardConfirmation";
+import { useThemedStyles } from "../../hooks/useThemedStyles";
 import { showToast } from "../../stores/useToastStore";
+import { formatCount } from "../../utils/formatCount";
 import { getErrorMessage } from "../../utils/getErrorMessage";
 import DiscardDialog from "../modals/DiscardDialog";
+import AppText from "../ui/AppText";
 import Banner from "../ui/Banner";
 import Button from "../ui/Button";
 import Screen from "../ui/Screen";
+import Thumbnail from "../ui/Thumbnail";
 import CompanyFields from "./CompanyFields";
 
 /** @param {{company: import("../../services/api/schema").CompanyResponse}} props */
 export default function CompanySettingsForm({ company }) {
+	const styles = useThemedStyles(createStyleSheet);
 	const updateMutation = useUpdateCompanyMutation(company.id);
 	const {
 		control,
@@ -51,8 +57,22 @@ export default function CompanySettingsForm({ company }) {
 
 	return (
 		<Screen title="Company settings" footer={footer}>
+			<View accessible style={styles.summary}>
+				<Thumbnail name={company.name} illustration="office-building" size={88} />
+				<AppText variant="title" align="center" style={styles.name}>
+					{company.name}
+				</AppText>
+				<AppText color="textSecondary">{formatCount(company.memberCount, "member")}</AppText>
+			</View>
 			<CompanyFields control={control} isTimeZoneLocked={company.isTimeZoneLocked} />
 			<DiscardDialog message="The settings will stay as they were." {...dialogProps} />
 		</Screen>
 	);
+}
+
+function createStyleSheet({ spacing }) {
+	return StyleSheet.create({
+		summary: { alignItems: "center", paddingVertical: spacing.sm },
+		name: { marginTop: spacing.sm },
+	});
 }

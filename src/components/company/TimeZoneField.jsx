@@ -48,7 +48,7 @@ export default function TimeZoneField({ control, isLocked }) {
 			</ListCard>
 			<BottomSheet
 				isVisible={isSheetVisible}
-				title="Your office's time zone"
+				title="Office time zone"
 				onClose={() => setIsSheetVisible(false)}
 			>
 				<TimeZoneOptions selectedTimeZone={timeZone} onSelect={selectTimeZone} />

@@ -112,6 +112,8 @@ export default function CreditForm({ company, members }) {
 				name="message"
 				label="Message (optional)"
 				placeholder="Thanks for a great launch!"
+				multiline
+				submitBehavior="blurAndSubmit"
 				returnKeyType="done"
 				maxLength={MAX_MESSAGE_LENGTH}
 				// Pasted text can contain tabs and line breaks, which the server refuses.

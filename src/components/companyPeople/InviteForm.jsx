@@ -96,7 +96,7 @@ export default function InviteForm({ companyId, initialMealPlanId }) {
 				isVisible={isSheetVisible}
 				companyId={companyId}
 				title={`Invite ${formatPersonCount(emails.length)}`}
-				message="Choose the plan they start on when they accept."
+				message="Choose the plan they start on."
 				confirmLabel={emails.length === 1 ? "Send invitation" : "Send invitations"}
 				initialMealPlanId={initialMealPlanId}
 				isLoading={inviteMutation.isPending}

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { Keyboard } from "react-native";
+import { Keyboard, StyleSheet } from "react-native";
 
 import { useCompanyMembersQuery } from "../../hooks/useCompanyMembers";
 import { useMealPlansQuery } from "../../hooks/useMealPlans";
@@ -50,13 +50,16 @@ export default function MemberList({ company }) {
 						onPress={() => openActions(member)}
 					/>
 				)}
-				{...(hasIntroduction && { ListFooterComponent: Introduction })}
+				{...(hasIntroduction && {
+					ListFooterComponent: Introduction,
+					ListFooterComponentStyle: styles.introduction,
+				})}
 			/>
 			<ActionBar>
 				{company.memberCount > 1 && (
 					<Button
 						variant="secondary"
-						label="Assign plan"
+						label="Set plan"
 						onPress={() => navigation.navigate("ChooseMembers", { purpose: "mealPlan" })}
 					/>
 				)}
@@ -76,3 +79,7 @@ function Introduction() {
 		/>
 	);
 }
+
+const styles = StyleSheet.create({
+	introduction: { flexGrow: 1 },
+});

@@ -12,11 +12,10 @@ import { getErrorMessage } from "../../utils/getErrorMessage";
 import Banner from "../ui/Banner";
 import Button from "../ui/Button";
 import Divider from "../ui/Divider";
-import Icon from "../ui/Icon";
 import Screen from "../ui/Screen";
 import AssignPlanSheet from "./AssignPlanSheet";
 import MealPlanBadge from "./MealPlanBadge";
-import PersonRow from "./PersonRow";
+import PersonCheckboxRow from "./PersonCheckboxRow";
 import SearchablePeopleList from "./SearchablePeopleList";
 
 const TITLES_BY_PURPOSE = { mealPlan: "Who gets the plan?", credit: "Who gets the credit?" };
@@ -51,7 +50,7 @@ export default function MemberSelection({ company, purpose, mealPlanId }) {
 
 	const everyoneRow = (
 		<>
-			<CheckboxRow
+			<PersonCheckboxRow
 				title="Everyone"
 				subtitle={`${formatPersonCount(company.memberCount)} at ${company.name}`}
 				isChecked={selection.isEveryoneSelected}
@@ -86,7 +85,7 @@ export default function MemberSelection({ company, purpose, mealPlanId }) {
 				// Above search results, "Everyone" could be read as every match.
 				ListHeaderComponent={searchText === "" ? everyoneRow : null}
 				renderItem={({ item: member }) => (
-					<CheckboxRow
+					<PersonCheckboxRow
 						title={member.displayName}
 						subtitle={member.email}
 						badge={<MealPlanBadge mealPlanId={member.mealPlanId} mealPlans={mealPlans} />}
@@ -105,22 +104,5 @@ export default function MemberSelection({ company, purpose, mealPlanId }) {
 				onAssigned={() => navigation.goBack()}
 			/>
 		</Screen>
-	);
-}
-
-function CheckboxRow({ isChecked, ...rowProps }) {
-	return (
-		<PersonRow
-			role="checkbox"
-			aria-checked={isChecked}
-			leading={
-				<Icon
-					name={isChecked ? "checkbox" : "square-outline"}
-					size={26}
-					color={isChecked ? "accent" : "controlOutline"}
-				/>
-			}
-			{...rowProps}
-		/>
 	);
 }

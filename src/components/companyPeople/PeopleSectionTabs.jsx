@@ -31,7 +31,7 @@ export default function PeopleSectionTabs({ company, section, onChange }) {
 					style={styles.tab}
 				>
 					<AppText
-						variant="bodyStrong"
+						variant="captionStrong"
 						color={value === section ? "text" : "textSecondary"}
 						align="center"
 						numberOfLines={1}

@@ -11,7 +11,7 @@ import AppText from "../ui/AppText";
  * @param {object} props
  * @param {import("react").ReactNode} props.leading
  * @param {string} props.title
- * @param {string} props.subtitle
+ * @param {string} [props.subtitle]
  * @param {import("react").ReactNode} [props.badge]
  */
 export default function PersonRow({ leading, title, subtitle, badge, ...pressableProps }) {
@@ -27,9 +27,11 @@ export default function PersonRow({ leading, title, subtitle, badge, ...pressabl
 					</AppText>
 					{badge && <View style={styles.badge}>{badge}</View>}
 				</View>
-				<AppText variant="caption" color="textSecondary" numberOfLines={1}>
-					{subtitle}
-				</AppText>
+				{subtitle ? (
+					<AppText variant="caption" color="textSecondary" numberOfLines={1}>
+						{subtitle}
+					</AppText>
+				) : null}
 			</View>
 		</AppPressable>
 	);

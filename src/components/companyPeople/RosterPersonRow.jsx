@@ -1,7 +1,8 @@
 import { memo } from "react";
 
 import { getExclusionLabel } from "../../utils/rosters";
-import OptionRow from "../ui/OptionRow";
+import Badge from "../ui/Badge";
+import PersonCheckboxRow from "./PersonCheckboxRow";
 
 /**
  * @param {object} props
@@ -11,14 +12,14 @@ import OptionRow from "../ui/OptionRow";
  */
 function RosterPersonRow({ person, isSelected, onToggle }) {
 	const { name, email, membership } = person;
+	const exclusionLabel = getExclusionLabel(person);
 
 	return (
-		<OptionRow
-			role="checkbox"
-			label={name || email}
-			description={name ? email : undefined}
-			trailingLabel={getExclusionLabel(person)}
-			isSelected={isSelected}
+		<PersonCheckboxRow
+			title={name || email}
+			subtitle={name ? email : undefined}
+			badge={exclusionLabel && <Badge label={exclusionLabel} />}
+			isChecked={isSelected}
 			disabled={membership === "member"}
 			onPress={() => onToggle(email)}
 		/>

@@ -30,7 +30,8 @@ export default function RosterPreview({ roster }) {
 				<ListRow
 					icon="document-text-outline"
 					title={fileName}
-					subtitle={emailColumn ? `Column read: “${emailColumn}”` : "No header row"}
+					titleLineCount={1}
+					subtitle={emailColumn ? `Column “${emailColumn}”` : "No header row"}
 					trailing={
 						<Button
 							variant="text"

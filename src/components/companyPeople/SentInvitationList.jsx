@@ -17,9 +17,9 @@ import { describeResendError } from "../../utils/sentInvitations";
 import { formatShortDate } from "../../utils/shortDates";
 import ActionBar from "../company/ActionBar";
 import SentInvitationModals from "../invitations/SentInvitationModals";
+import Avatar from "../ui/Avatar";
 import Button from "../ui/Button";
 import EmptyStateView from "../ui/EmptyStateView";
-import Thumbnail from "../ui/Thumbnail";
 import PersonRow from "./PersonRow";
 import SearchablePeopleList from "./SearchablePeopleList";
 
@@ -57,7 +57,7 @@ export default function SentInvitationList({ company }) {
 				query={invitationsQuery}
 				renderItem={({ item: invitation }) => (
 					<PersonRow
-						leading={<Thumbnail name={invitation.email} illustration="envelope" size={40} />}
+						leading={<Avatar name={invitation.email} size={40} />}
 						title={invitation.email}
 						subtitle={formatSubtitle(invitation)}
 						onPress={() => openActions(invitation)}

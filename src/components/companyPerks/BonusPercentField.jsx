@@ -4,7 +4,7 @@ import AppText from "../ui/AppText";
 import PresetStepperCard from "../ui/PresetStepperCard";
 
 const MAX_BONUS_PERCENT = 100;
-const PRESETS = [10, 20, 50, MAX_BONUS_PERCENT].map((value) => ({ value, label: `${value}%` }));
+const PRESETS = [10, 20, 50].map((value) => ({ value, label: `${value}%` }));
 
 /** Edits the `bonusPercent` field of IncentiveForm. */
 export default function BonusPercentField({ control }) {

@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
 
+import { buildRequiredTextRules } from "../../constants/fieldRules";
 import { useCostEstimator } from "../../hooks/useCostEstimator";
 import { useDiscardConfirmation } from "../../hooks/useDiscardConfirmation";
 import { useFormatPrice } from "../../hooks/useFormatPrice";
@@ -52,8 +53,8 @@ export default function MealPlanForm({ company, mealPlan, onCreated }) {
 		Object.keys(changes).length > 0,
 	);
 	const planPersonCount = mealPlan ? mealPlan.memberCount + mealPlan.invitedCount : 0;
-	const initialMemberCount = planPersonCount || company.memberCount + company.invitationCount;
-	const estimator = useCostEstimator(company.id, control, initialMemberCount);
+	const defaultMemberCount = planPersonCount || company.memberCount + company.invitationCount;
+	const estimator = useCostEstimator(company.id, control, defaultMemberCount);
 
 	function handleSaved(savedPlan) {
 		playSuccessHaptic();
@@ -92,7 +93,7 @@ export default function MealPlanForm({ company, mealPlan, onCreated }) {
 			<FormTextField
 				control={control}
 				name="name"
-				rules={{ validate: (name) => name.trim() !== "" || "Give the plan a name" }}
+				rules={buildRequiredTextRules("Give the plan a name")}
 				label="Plan name"
 				placeholder="Such as Weekday lunch"
 				autoComplete="off"

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useController } from "react-hook-form";
 
 import { describePlanPeople } from "../../utils/mealPlanMessages";
+import AppText from "../ui/AppText";
 import ListCard from "../ui/ListCard";
 import ListRow from "../ui/ListRow";
 import SwitchRow from "../ui/SwitchRow";
@@ -23,8 +24,12 @@ export default function PlanManagementCard({ control, mealPlan }) {
 		<ListCard>
 			<ListRow
 				icon="people-outline"
-				title="Add people"
-				subtitle={describePlanPeople(mealPlan)}
+				title={describePlanPeople(mealPlan)}
+				trailing={
+					<AppText variant="bodyStrong" color="accent">
+						Add people
+					</AppText>
+				}
 				onPress={() =>
 					navigation.navigate("ChooseMembers", { purpose: "mealPlan", mealPlanId: mealPlan.id })
 				}
@@ -32,7 +37,7 @@ export default function PlanManagementCard({ control, mealPlan }) {
 			<SwitchRow
 				icon="pause-circle-outline"
 				title="Pause this plan"
-				subtitle="People stay on it, but it pays for nothing."
+				subtitle="It stops paying for orders."
 				value={isPaused}
 				onChange={onChange}
 			/>

@@ -73,10 +73,10 @@ test("People has no search field while the admin is the only member", async () =
 	expect(screen.queryByLabelText("Search by name or e-mail")).not.toBeOnTheScreen();
 });
 
-test("Assign plan opens ChooseMembers", async () => {
+test("Set plan opens ChooseMembers", async () => {
 	const { user } = await renderPeople();
 
-	await user.press(await findButton("Assign plan"));
+	await user.press(await findButton("Set plan"));
 
 	await expectRoute("ChooseMembers", { purpose: "mealPlan" });
 });

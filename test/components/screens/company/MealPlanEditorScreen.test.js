@@ -1,4 +1,4 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { buildAdminState, buildCompany } from "../../../factories/companies";
 import { buildCostEstimate, buildMealPlan } from "../../../factories/mealPlans";
@@ -89,6 +89,20 @@ test.each([
 ])("the head count of %s includes invited people", async (_, params, expectedCount) => {
 	await renderEditor({ params });
 
+	expect(screen.getByLabelText("Head count")).toHaveDisplayValue(expectedCount);
+});
+
+test.each([
+	["follows people who join the plan", "Monthly budget", "35"],
+	["keeps a typed value when people join the plan", "Head count", "500"],
+])("the head count %s", async (_, editedFieldLabel, expectedCount) => {
+	const { api, user } = await renderEditor();
+	await user.paste(screen.getByLabelText(editedFieldLabel), "500");
+	api.state.mealPlans[0].memberCount = 25;
+
+	await act(async () => api.events.publish({ type: "company", id: COMPANY.id }));
+
+	await screen.findByText("25 people and 10 invited");
 	expect(screen.getByLabelText("Head count")).toHaveDisplayValue(expectedCount);
 });
 
