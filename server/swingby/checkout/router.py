@@ -4,13 +4,7 @@ from fastapi import APIRouter
 
 from swingby.accounts.authentication import CurrentUser
 from swingby.checkout import pickup_slots, quotes, reorder, service
-from swingby.checkout.schemas import (
-    OrderCreate,
-    PickupSlot,
-    QuoteRequest,
-    QuoteResponse,
-    ReorderResponse,
-)
+from swingby.checkout.schemas import OrderCreate, PickupSlot, QuoteRequest, QuoteResponse, ReorderResponse
 from swingby.core.context import RequestContext
 from swingby.core.pagination import Page
 from swingby.orders.schemas import OrderResponse

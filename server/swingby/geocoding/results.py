@@ -1,8 +1,5 @@
 from swingby.geocoding.formatting import format_address
-from swingby.geocoding.gazetteer import (
-    Town,
-    format_town_region,
-)
+from swingby.geocoding.gazetteer import Town, format_town_region
 from swingby.geocoding.models import Street, StreetAddress
 from swingby.geocoding.schemas import GeocodeResult, Precision
 

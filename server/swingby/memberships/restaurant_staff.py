@@ -13,11 +13,7 @@ from swingby.core.errors import NotFoundError
 from swingby.invitations.models import Invitation
 from swingby.invitations.withdrawal import withdraw_invitations
 from swingby.memberships.errors import LastOwnerError, RestaurantNotDraftError
-from swingby.memberships.schemas import (
-    StaffInvitation,
-    StaffMemberResponse,
-    StaffResponse,
-)
+from swingby.memberships.schemas import StaffInvitation, StaffMemberResponse, StaffResponse
 from swingby.restaurants.models import StaffMember
 from swingby.restaurants.service import lock_restaurant, publish_restaurant_change
 

@@ -5,12 +5,7 @@ from collections import Counter
 from collections.abc import Sequence
 
 from swingby.memberships.errors import AmbiguousEmailColumnError, NoEmailColumnError
-from swingby.spreadsheets.reading import (
-    MAX_HEADER_ROW_COUNT,
-    NO_HEADER,
-    TableRow,
-    build_header_key,
-)
+from swingby.spreadsheets.reading import MAX_HEADER_ROW_COUNT, NO_HEADER, TableRow, build_header_key
 
 # Patterns for a column's key, the best first.
 EMAIL_KEY_PATTERNS = (

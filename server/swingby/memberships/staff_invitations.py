@@ -13,9 +13,7 @@ from swingby.invitations.delivery import deliver_invitations
 from swingby.invitations.models import Invitation
 from swingby.invitations.withdrawal import withdraw_invitations
 from swingby.memberships.errors import AlreadyStaffError
-from swingby.memberships.schemas import (
-    StaffInvitationRequest,
-)
+from swingby.memberships.schemas import StaffInvitationRequest
 from swingby.rate_limits.service import RateLimit, enforce_rate_limit
 from swingby.restaurants.models import StaffMember
 from swingby.restaurants.service import lock_restaurant, publish_restaurant_change

@@ -56,7 +56,7 @@ async def change_menu(session: AsyncSession, restaurant_id: UUID) -> AsyncIterat
 
 
 async def get_menu_item(session: AsyncSession, restaurant_id: UUID, menu_item_id: UUID) -> MenuItem:
-    item = await session.get(MenuItem, menu_item_id)
+    item = await session.get(MenuItem, menu_item_id, populate_existing=True)
     if item is None or item.restaurant_id != restaurant_id:
         raise NotFoundError("menu item", menu_item_id)
     return item

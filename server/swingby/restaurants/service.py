@@ -13,10 +13,7 @@ from swingby.media.schemas import Photo
 from swingby.media.storage import save_photo
 from swingby.restaurants.access import list_staff_user_ids
 from swingby.restaurants.models import Restaurant, StaffMember
-from swingby.restaurants.schemas import (
-    RestaurantCreate,
-    RestaurantUpdate,
-)
+from swingby.restaurants.schemas import RestaurantCreate, RestaurantUpdate
 
 
 async def lock_restaurant(session: AsyncSession, restaurant_id: UUID) -> Restaurant:
@@ -57,7 +54,9 @@ async def upload_restaurant_photo(context: Context, restaurant: Restaurant, cont
 
 
 async def set_restaurant_photo(session: AsyncSession, restaurant: Restaurant, photo: Photo | None) -> None:
+    await lock_restaurant(session, restaurant.id)
     restaurant.photo = photo
+    await publish_restaurant_change(session, restaurant.id)
     await session.commit()
 
 

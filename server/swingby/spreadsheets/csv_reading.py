@@ -8,10 +8,7 @@ from contextlib import suppress
 from io import StringIO
 from itertools import islice
 
-from swingby.spreadsheets.errors import (
-    MalformedCsvError,
-    UnreadableFileError,
-)
+from swingby.spreadsheets.errors import MalformedCsvError, UnreadableFileError
 
 # In order of preference.
 TEXT_ENCODINGS = ["utf_8", "utf_16", "cp1252"]

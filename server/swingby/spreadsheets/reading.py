@@ -6,10 +6,7 @@ from dataclasses import dataclass
 
 from swingby.core.text_folding import split_folded_words
 from swingby.spreadsheets.csv_reading import read_csv_records
-from swingby.spreadsheets.errors import (
-    EmptyFileError,
-    TooManyRowsError,
-)
+from swingby.spreadsheets.errors import EmptyFileError, TooManyRowsError
 from swingby.spreadsheets.workbook_reading import read_workbook_records
 
 # The header is searched for in this many rows, which allows for titles above it.

@@ -4,9 +4,7 @@ from io import BytesIO
 
 from swingby.core.body_limit import MEGABYTE
 from swingby.core.errors import PayloadTooLargeError
-from swingby.spreadsheets.errors import (
-    UnreadableFileError,
-)
+from swingby.spreadsheets.errors import UnreadableFileError
 
 MAX_UNPACKED_MEGABYTES = 100
 
