@@ -1,6 +1,6 @@
 export const FALLBACK_ERROR_MESSAGE = "Something went wrong. Please try again.";
 
-/** The user's text for each `ApiError` and `LocationError` code. */
+/** The user's text for each `ApiError` and `DeviceError` code. */
 export const ERROR_MESSAGES = {
 	// Any request
 	network_unreachable: "We can't reach Swingby. Check your connection and try again.",
