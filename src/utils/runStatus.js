@@ -82,7 +82,7 @@ export function getRunStatus(run, now) {
 	return {
 		tone: "neutral",
 		headline: run.state === "collected" ? "This run is over" : "This run has closed",
-		message: `You have no order in it, but you can still order from ${run.restaurant.name} on your own.`,
+		message: "You have no order in it, but you can still order on your own.",
 	};
 }
 
@@ -135,7 +135,7 @@ function describeCancellation(run) {
 		case "no_colleague_orders":
 			return {
 				headline: run.isRunner ? "Nobody else ordered" : "This run has closed",
-				message: `No teammate had an order in, so the run to ${name} ended.`,
+				message: "A run needs at least one teammate's order.",
 			};
 		case "no_orders_remain":
 			return {

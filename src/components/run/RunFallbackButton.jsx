@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 
+import { useRunCartLines } from "../../hooks/useRunCartLines";
 import { useCartStore } from "../../stores/useCartStore";
 import Button from "../ui/Button";
 
@@ -10,6 +11,7 @@ import Button from "../ui/Button";
  */
 export default function RunFallbackButton({ run }) {
 	const navigation = useNavigation();
+	const hasUnpaidCart = useRunCartLines(run.id).length > 0;
 
 	function openMenuWithoutRun() {
 		const cart = useCartStore.getState();
@@ -19,7 +21,7 @@ export default function RunFallbackButton({ run }) {
 		navigation.navigate("Restaurant", { restaurantId: run.restaurantId });
 	}
 
-	return run.isRunner ? (
+	return run.isRunner && !hasUnpaidCart ? (
 		<Button
 			icon="walk"
 			label="Start another run"

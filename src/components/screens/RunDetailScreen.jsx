@@ -17,7 +17,7 @@ export default function RunDetailScreen({ navigation, route }) {
 					<EmptyStateView
 						illustration="locked"
 						title="Only its team can see this run"
-						message="Ask whoever sent the link for the team's code."
+						message="Ask the sender for the team's code."
 						actionLabel="Join with a code"
 						onAction={() => navigation.replace("JoinTeam")}
 					/>

@@ -121,6 +121,15 @@ test("Start another run passes the cancelled run's team to StartRun", async () =
 	await expectRoute("StartRun", { teamId: run.teamId });
 });
 
+test("the runner of a cancelled run can order an unpaid cart alone", async () => {
+	const run = buildOwnRun({ state: "cancelled" });
+	fillRunCart(run);
+
+	await renderRunDetail(run);
+
+	expect(await findButton("Order on my own")).toBeOnTheScreen();
+});
+
 test("a failed Send order is reported", async () => {
 	const { api, user } = await renderRunDetail(buildOwnRun());
 	api.failRoute(SEND_ROUTE);
