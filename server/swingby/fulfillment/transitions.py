@@ -19,7 +19,7 @@ from swingby.orders.lifecycle import transition_order
 from swingby.orders.models import Order
 from swingby.orders.schemas import OrderState, RejectionCause
 from swingby.orders.service import enqueue_payment_release
-from swingby.orders.staff_alerts import alert_cancellation
+from swingby.orders.staff_alerts import alert_removal_from_queue
 from swingby.payments.attempts import settle_attempt
 from swingby.perks.funding import mark_credit_billable
 from swingby.restaurants.models import Restaurant
@@ -56,7 +56,7 @@ async def apply_rejection(
 async def apply_cancellation(context: Context, order: Order) -> None:
     transition_order(order, OrderState.CANCELLED, context.now)
     if order.queued_at:
-        await alert_cancellation(context, order)
+        await alert_removal_from_queue(context, order, "cancelled")
     enqueue_payment_release(context, order)
     await release_discounts(context, order)
 
@@ -82,6 +82,8 @@ async def apply_refund(context: Context, order: Order, restaurant: Restaurant) -
     if order.accepted_at is None or order.refunded_at:
         raise InvalidOrderTransitionError(order, "refunded")
     order.refunded_at = context.now
+    if order.state is OrderState.ACCEPTED:
+        await alert_removal_from_queue(context, order, "refunded")
     enqueue_payment_release(context, order)
     await release_discounts(context, order)
     await enqueue_push(

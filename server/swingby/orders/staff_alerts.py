@@ -1,4 +1,5 @@
 from collections.abc import Sequence
+from typing import Literal
 from uuid import UUID
 
 from swingby.adapters.interfaces import PushMessage
@@ -17,10 +18,12 @@ async def alert_new_queue_entry(context: Context, staff_ids: Sequence[UUID], ord
     await enqueue_push(context, staff_ids, PushCategory.QUEUE_ALERTS, push)
 
 
-async def alert_cancellation(context: Context, order: Order) -> None:
+async def alert_removal_from_queue(
+    context: Context, order: Order, cause: Literal["cancelled", "refunded"]
+) -> None:
     subject = "One bag of group order" if order.run_id else "Order"
     push = _build_push(
-        order, "queue_cancelled", f"{subject} {order.pickup_code} was cancelled", "Don't make it."
+        order, "queue_cancelled", f"{subject} {order.pickup_code} was {cause}", "Don't make it."
     )
     staff_ids = await list_staff_user_ids(context.session, order.restaurant_id)
     await enqueue_push(context, staff_ids, PushCategory.QUEUE_ALERTS, push)

@@ -4,7 +4,7 @@ from dev.background_work import run_due_work
 from tests.support.companies import get_remaining_cents
 from tests.support.orders import accept_order, build_line, complete_order, place_order
 from tests.support.payments import summarize_payments
-from tests.support.responses import read_error
+from tests.support.responses import read_error, read_json
 from tests.support.restaurants import list_queue_entries, update_restaurant
 from tests.support.rewards import earn_reward, get_stamp_counts
 
@@ -43,6 +43,21 @@ async def test_refunded_order_leaves_the_queue(owner, restaurant, accepted_order
     await post_refund(owner, accepted_order)
 
     assert await list_queue_entries(owner, restaurant) == []
+
+
+async def test_refund_during_preparation_is_pushed_to_staff(owner, staff_member, accepted_order, runtime):
+    await post_refund(owner, accepted_order)
+    await run_due_work(runtime)
+
+    [push] = staff_member.list_pushes("queue_cancelled")
+    assert push.title == f"Order {accepted_order['pickupCode']} was refunded"
+
+
+async def test_refund_after_collection_is_not_pushed_to_staff(owner, staff_member, collected_order, runtime):
+    read_json(await post_refund(owner, collected_order))
+    await run_due_work(runtime)
+
+    assert staff_member.list_pushes("queue_cancelled") == []
 
 
 async def test_refunded_order_cannot_become_ready(owner, accepted_order):
