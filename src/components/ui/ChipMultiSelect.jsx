@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
 import { useThemedStyles } from "../../hooks/useThemedStyles";
+import { toggleValue } from "../../utils/toggleValue";
 import Chip from "./Chip";
 import FieldError from "./FieldError";
 import FieldLabel from "./FieldLabel";
@@ -26,15 +27,14 @@ export default function ChipMultiSelect({
 
 	function renderChip(option) {
 		const isSelected = selectedIds.includes(option.id);
-		const otherIds = selectedIds.filter((id) => id !== option.id);
 		return (
 			<Chip
 				key={option.id}
 				label={option.label}
 				icon={option.icon}
 				isSelected={isSelected}
-				disabled={otherIds.length >= maxCount}
-				onPress={() => onChange(isSelected ? otherIds : [...otherIds, option.id])}
+				disabled={!isSelected && selectedIds.length >= maxCount}
+				onPress={() => onChange(toggleValue(selectedIds, option.id))}
 			/>
 		);
 	}

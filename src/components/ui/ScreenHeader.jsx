@@ -58,7 +58,8 @@ export default function ScreenHeader({ variant, title, overline, onBack, action 
 					<AppText
 						role="heading"
 						variant={isLarge ? "largeTitle" : "subheading"}
-						numberOfLines={isLarge ? 2 : 1}
+						numberOfLines={isLarge && title.includes(" ") ? 2 : 1}
+						adjustsFontSizeToFit={isLarge}
 					>
 						{title}
 					</AppText>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { WEEKDAYS } from "../../constants/weekdays";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
 import { playSelectionHaptic } from "../../utils/haptics";
+import { toggleValue } from "../../utils/toggleValue";
 import AppPressable from "./AppPressable";
 import AppText from "./AppText";
 import FieldError from "./FieldError";
@@ -22,8 +23,7 @@ export default function WeekdayPicker({ label, selectedDays, onChange, errorMess
 
 	function toggleDay(day) {
 		playSelectionHaptic();
-		const otherDays = selectedDays.filter((selectedDay) => selectedDay !== day);
-		onChange(selectedDays.includes(day) ? otherDays : [...otherDays, day].sort());
+		onChange(toggleValue(selectedDays, day).sort());
 	}
 
 	function renderDay({ day, name }) {
