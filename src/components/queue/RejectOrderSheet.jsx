@@ -1,6 +1,7 @@
 import { useController, useForm } from "react-hook-form";
 import { View } from "react-native";
 
+import { buildRequiredTextRules } from "../../constants/fieldRules";
 import { useRejectOrderMutation } from "../../hooks/useMerchantQueue";
 import { showTransitionError } from "../../services/showTransitionError";
 import { getErrorMessage } from "../../utils/getErrorMessage";
@@ -80,7 +81,7 @@ export default function RejectOrderSheet({ target, isVisible, onClose }) {
 						<FormTextField
 							control={control}
 							name="customReason"
-							rules={{ validate: (text) => text.trim() !== "" || "Tell the customer why." }}
+							rules={buildRequiredTextRules("Tell the customer why.")}
 							label="Your reason"
 							isLabelHidden
 							autoFocus
