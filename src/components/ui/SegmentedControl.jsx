@@ -24,11 +24,12 @@ const SLIDE_DURATION_MS = 200;
 export default function SegmentedControl({ options, value, onChange, label, style }) {
 	const styles = useThemedStyles(createStyleSheet);
 	const selectedIndex = options.findIndex((option) => option.value === value);
-	const [layoutsByIndex, setLayoutsByIndex] = useState({});
-	const selectedLayout = layoutsByIndex[selectedIndex];
+	const [widthsByValue, setWidthsByValue] = useState({});
+	const widths = options.map((option) => widthsByValue[option.value] ?? 0);
+	const selectedX = widths.slice(0, selectedIndex).reduce((sum, width) => sum + width, 0);
 
-	function storeLayout(index, layout) {
-		setLayoutsByIndex((layouts) => ({ ...layouts, [index]: layout }));
+	function storeWidth(option, width) {
+		setWidthsByValue((previousWidths) => ({ ...previousWidths, [option.value]: width }));
 	}
 
 	function selectOption(option) {
@@ -38,14 +39,14 @@ export default function SegmentedControl({ options, value, onChange, label, styl
 
 	return (
 		<View role="tablist" aria-label={label} style={[styles.track, style]}>
-			{selectedLayout && <Indicator x={selectedLayout.x} width={selectedLayout.width} />}
+			{widths[selectedIndex] > 0 && <Indicator x={selectedX} width={widths[selectedIndex]} />}
 			{options.map((option, index) => (
 				<AppPressable
 					key={option.value}
 					role="tab"
 					aria-selected={index === selectedIndex}
 					onPress={() => selectOption(option)}
-					onLayout={(event) => storeLayout(index, event.nativeEvent.layout)}
+					onLayout={(event) => storeWidth(option, event.nativeEvent.layout.width)}
 					style={styles.segment}
 				>
 					<AppText
