@@ -17,7 +17,8 @@ export const COMMON_TIME_ZONES = [
 	"Africa/Johannesburg",
 	"Europe/Istanbul",
 	"Asia/Dubai",
-	"Asia/Kolkata",
+	// Hermes on iOS can reject the newer name, Asia/Kolkata.
+	"Asia/Calcutta",
 	"Asia/Bangkok",
 	"Asia/Singapore",
 	"Asia/Tokyo",
