@@ -14,12 +14,13 @@ export const MAX_BUDGET_CENTS = 10_000_000_000;
  *
  * @param {string} companyId
  * @param {import("react-hook-form").Control} planControl
- * @param {number} initialMemberCount
+ * @param {number} defaultMemberCount The head count until the user types another.
  */
-export function useCostEstimator(companyId, planControl, initialMemberCount) {
+export function useCostEstimator(companyId, planControl, defaultMemberCount) {
 	const { control } = useForm({
 		mode: "onChange",
-		defaultValues: { memberCountText: String(initialMemberCount), budgetCents: null },
+		values: { memberCountText: String(defaultMemberCount), budgetCents: null },
+		resetOptions: { keepDirtyValues: true },
 	});
 	const { memberCountText, budgetCents } = useWatch({ control });
 	const amountCents = useWatch({ control: planControl, name: "amountCents" });
