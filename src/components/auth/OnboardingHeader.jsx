@@ -15,12 +15,7 @@ export default function OnboardingHeader({ illustration, title, message }) {
 	return (
 		<View style={styles.header}>
 			<View style={styles.titleRow}>
-				<AppText
-					role="heading"
-					variant="largeTitle"
-					maxFontSizeMultiplier={1.15}
-					style={styles.title}
-				>
+				<AppText role="heading" variant="largeTitle" style={styles.title}>
 					{title}
 				</AppText>
 				<View style={styles.circle}>
