@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet } from "react-native";
 import { DIETARY_BADGES } from "../../constants/dietary";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
 import { playSelectionHaptic } from "../../utils/haptics";
+import { toggleValue } from "../../utils/toggleValue";
 import Chip from "../ui/Chip";
 
 /**
@@ -16,8 +17,7 @@ export default function DietaryFilter({ tags, selectedTags, onChange }) {
 
 	function toggleTag(tag) {
 		playSelectionHaptic();
-		const otherTags = selectedTags.filter((selectedTag) => selectedTag !== tag);
-		onChange(selectedTags.includes(tag) ? otherTags : [...otherTags, tag]);
+		onChange(toggleValue(selectedTags, tag));
 	}
 
 	return (
