@@ -26,12 +26,12 @@ test("settings of an owner", async ({ api, openApp }) => {
 	await page.getByRole("button", { name: "Switch to ordering" }).scrollIntoViewIfNeeded();
 	await captureScreen(page, "settings-end");
 
-	await pressRow(page, "Orders per slot");
-	await captureScreen(page, "settings-capacity");
-
-	await getButton(page, "Back").click();
 	await pressRow(page, "Closed dates");
 	await captureScreen(page, "settings-closed-dates");
+
+	await getButton(page, "Back").click();
+	await pressRow(page, "Orders per slot");
+	await captureScreen(page, "settings-capacity");
 
 	await getButton(page, "Back").click();
 	await pressRow(page, "Cover photo");

@@ -1,7 +1,7 @@
 import { useForm, useWatch } from "react-hook-form";
 
-import { useRenameCategoryMutation } from "../../hooks/useMenuEditor";
 import { buildRequiredTextRules } from "../../constants/fieldRules";
+import { useRenameCategoryMutation } from "../../hooks/useMenuEditor";
 import { getErrorMessage } from "../../utils/getErrorMessage";
 import { findCategory, MAX_NAME_LENGTH } from "../../utils/menuItemForm";
 import BottomSheet from "../modals/BottomSheet";
@@ -17,6 +17,7 @@ import FormTextField from "../ui/FormTextField";
  * @param {string} props.category
  * @param {string[]} props.categories
  * @param {() => void} props.onClose
+ * @param {() => void} props.onHidden
  * @param {() => void} props.onDeletePress
  */
 export default function EditCategorySheet({
@@ -24,14 +25,21 @@ export default function EditCategorySheet({
 	category,
 	categories,
 	onClose,
+	onHidden,
 	onDeletePress,
 	...sheetProps
 }) {
 	const renameMutation = useRenameCategoryMutation(restaurantId);
-	const { control, handleSubmit } = useForm({ defaultValues: { newName: category } });
+	const { control, handleSubmit, reset } = useForm({ defaultValues: { newName: category } });
 	const newName = useWatch({ control, name: "newName" });
 	const otherCategories = categories.filter((name) => name !== category);
 	const mergeTarget = findCategory(otherCategories, newName);
+
+	function handleHidden() {
+		reset();
+		renameMutation.reset();
+		onHidden();
+	}
 
 	const submitForm = handleSubmit(() =>
 		renameMutation.mutate(
@@ -45,6 +53,7 @@ export default function EditCategorySheet({
 			{...sheetProps}
 			title="Edit category"
 			onClose={onClose}
+			onHidden={handleHidden}
 			footer={
 				<Button
 					label={mergeTarget ? "Merge categories" : "Save name"}

@@ -1,8 +1,8 @@
 import { useWatch } from "react-hook-form";
 import { ScrollView, StyleSheet, View } from "react-native";
 
-import { useThemedStyles } from "../../hooks/useThemedStyles";
 import { buildRequiredTextRules } from "../../constants/fieldRules";
+import { useThemedStyles } from "../../hooks/useThemedStyles";
 import {
 	findCategory,
 	MAX_DESCRIPTION_LENGTH,

@@ -1,8 +1,8 @@
 import { useFieldArray } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 
-import { useThemedStyles } from "../../hooks/useThemedStyles";
 import { buildRequiredTextRules } from "../../constants/fieldRules";
+import { useThemedStyles } from "../../hooks/useThemedStyles";
 import { EMPTY_OPTION, MAX_NAME_LENGTH, MAX_OPTION_COUNT } from "../../utils/menuItemForm";
 import Button from "../ui/Button";
 import Card from "../ui/Card";

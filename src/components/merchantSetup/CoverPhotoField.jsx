@@ -12,7 +12,7 @@ export default function CoverPhotoField({ restaurant: { id, photo, cuisines } })
 
 	return (
 		<PhotoField
-			label="Cover photo"
+			label={photo ? "Your cover photo" : "Your cover until you add a photo"}
 			photo={photo}
 			fallback={<CoverImage seed={id} cuisineId={cuisines[0]} />}
 			onUpload={(pickedFile, onProgress) => uploadMutation.mutateAsync({ pickedFile, onProgress })}

@@ -124,6 +124,18 @@ test("MerchantMenu shows a renamed category", async () => {
 	expect(await screen.findByRole("heading", { name: "Small plates" })).toBeOnTheScreen();
 });
 
+test("MerchantMenu forgets a category name that was not saved", async () => {
+	const { pressControl } = await renderMenuEditor();
+	await pressControl("Edit category Sides");
+	fireEvent.changeText(screen.getByLabelText("Category name"), "Small plates");
+	await pressControl("Close");
+	await waitFor(() => expect(screen.queryByLabelText("Category name")).not.toBeOnTheScreen());
+
+	await pressControl("Edit category Sides");
+
+	expect(await screen.findByLabelText("Category name")).toHaveDisplayValue("Sides");
+});
+
 test("MerchantMenu removes a category's items after a confirmed deletion", async () => {
 	const { api, pressControl } = await renderMenuEditor();
 	await pressControl("Edit category Ramen");
