@@ -30,7 +30,8 @@ const STATUS_BANNERS = {
 	},
 	suspended: {
 		tone: "danger",
-		message: "Your company is suspended, so its credit doesn't pay. Contact Swingby to restore it.",
+		message:
+			"Your company is suspended, so its credit doesn't pay. To restore it, contact Swingby from Account.",
 	},
 };
 

@@ -3,6 +3,7 @@ import { useSavedPlacesQuery } from "../../hooks/usePlaces";
 import AccountRow from "../account/AccountRow";
 import AccountTiles from "../account/AccountTiles";
 import BusinessSection from "../account/BusinessSection";
+import HelpSection from "../account/HelpSection";
 import ProfileCard from "../account/ProfileCard";
 import RoleShortcutCard from "../account/RoleShortcutCard";
 import SavedPlacesCard from "../account/SavedPlacesCard";
@@ -42,6 +43,7 @@ export default function AccountScreen({ navigation }) {
 			</ListCard>
 
 			{isCustomer && <BusinessSection isInCompany={account.company !== null} />}
+			<HelpSection />
 
 			<ListCard>
 				<SignOutRow />
