@@ -4,10 +4,10 @@ import { navigationRef } from "../../src/services/navigation/navigationRef";
 import { buildAccount } from "../factories/account";
 import { buildMenuItem } from "../factories/menus";
 import { buildRestaurant } from "../factories/restaurants";
+import { findButton } from "../support/findButton";
 import { addToCart, createMenuApi, renderRestaurantScreen } from "../support/menuScreens";
 import { enableAirplaneMode } from "../support/network";
 import { remountApp, renderApp } from "../support/renderApp";
-import { findButton } from "../support/renderCheckout";
 
 const GYOZA = buildMenuItem({ name: "Gyoza" });
 const BANNER_TEXT = /^You're offline/;

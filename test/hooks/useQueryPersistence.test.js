@@ -5,10 +5,11 @@ import { useSessionStore } from "../../src/stores/useSessionStore";
 import { buildMenuItem } from "../factories/menus";
 import { buildOrder } from "../factories/orders";
 import { createInMemoryApi } from "../support/api/createInMemoryApi";
+import { findButton } from "../support/findButton";
 import { addToCart, MENU_ROUTE, renderRestaurantScreen } from "../support/menuScreens";
 import { enableAirplaneMode } from "../support/network";
 import { expectRoute, remountApp, renderApp, restartApp } from "../support/renderApp";
-import { findButton, renderCheckout } from "../support/renderCheckout";
+import { renderCheckout } from "../support/renderCheckout";
 
 const GYOZA = buildMenuItem({ name: "Gyoza" });
 

@@ -3,15 +3,10 @@ import { screen } from "@testing-library/react-native";
 import { useCartStore } from "../../src/stores/useCartStore";
 import { buildOrder, buildOrderLine } from "../factories/orders";
 import { buildRestaurant } from "../factories/restaurants";
+import { findButton } from "../support/findButton";
 import { enableAirplaneMode } from "../support/network";
 import { expectRoute, renderApp } from "../support/renderApp";
-import {
-	createCheckoutApi,
-	findButton,
-	GYOZA_LINE,
-	RAMEN_LINE,
-	RESTAURANT,
-} from "../support/renderCheckout";
+import { createCheckoutApi, GYOZA_LINE, RAMEN_LINE, RESTAURANT } from "../support/renderCheckout";
 
 const ORDER = buildOrder({
 	state: "collected",

@@ -4,14 +4,9 @@ import { ERROR_MESSAGES } from "../../src/constants/errorMessages";
 import { useCartStore } from "../../src/stores/useCartStore";
 import { buildOrder } from "../factories/orders";
 import { buildRun } from "../factories/runs";
+import { findButton } from "../support/findButton";
 import { expectRoute, renderApp } from "../support/renderApp";
-import {
-	createCheckoutApi,
-	findButton,
-	GYOZA_LINE,
-	RAMEN_LINE,
-	RESTAURANT,
-} from "../support/renderCheckout";
+import { createCheckoutApi, GYOZA_LINE, RAMEN_LINE, RESTAURANT } from "../support/renderCheckout";
 
 const OTHER_RESTAURANT = { id: "tide", name: "Tide" };
 const LAST_ORDER = buildOrder({ state: "collected", restaurant: RESTAURANT, lines: [RAMEN_LINE] });

@@ -3,8 +3,8 @@ import { Linking } from "react-native";
 
 import { buildAccount } from "../factories/account";
 import { buildRestaurant } from "../factories/restaurants";
+import { findButton } from "../support/findButton";
 import { expectRoute, renderApp } from "../support/renderApp";
-import { findButton } from "../support/renderCheckout";
 
 const RESTAURANT = buildRestaurant();
 const LINK_URL = `swingby://restaurants/${RESTAURANT.id}`;

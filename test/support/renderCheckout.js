@@ -1,5 +1,3 @@
-import { screen } from "@testing-library/react-native";
-
 import { useCartStore } from "../../src/stores/useCartStore";
 import { buildMenuItem } from "../factories/menus";
 import { buildOrder, buildOrderLine, buildQuote } from "../factories/orders";
@@ -42,8 +40,4 @@ export function renderCheckout({
 } = {}) {
 	lines.forEach((line) => useCartStore.getState().addLine(RESTAURANT, line));
 	return renderApp({ api, route: { name: "Checkout" } });
-}
-
-export function findButton(name) {
-	return screen.findByRole("button", { name });
 }

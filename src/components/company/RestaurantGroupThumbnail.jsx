@@ -1,5 +1,5 @@
 import { useRestaurantQuery } from "../../hooks/useRestaurants";
-import RestaurantThumbnail from "../order/RestaurantThumbnail";
+import RestaurantThumbnail from "../restaurant/RestaurantThumbnail";
 
 /**
  * Loads the restaurant, because the spend report has neither its photo nor its cuisine.

@@ -3,7 +3,7 @@ import { useController } from "react-hook-form";
 
 import { MAX_PLAN_RESTAURANT_COUNT } from "../../utils/mealPlanForm";
 import RestaurantPicker from "../discovery/RestaurantPicker";
-import RestaurantThumbnail from "../order/RestaurantThumbnail";
+import RestaurantThumbnail from "../restaurant/RestaurantThumbnail";
 import FieldError from "../ui/FieldError";
 import IconButton from "../ui/IconButton";
 import ListCard from "../ui/ListCard";

@@ -9,7 +9,7 @@ import {
 	getOriginName,
 	WIDE_RADIUS_METERS,
 } from "../../utils/restaurantFilters";
-import RestaurantThumbnail from "../order/RestaurantThumbnail";
+import RestaurantThumbnail from "../restaurant/RestaurantThumbnail";
 import SearchResultsSkeleton from "../search/SearchResultsSkeleton";
 import Card from "../ui/Card";
 import EmptyStateView from "../ui/EmptyStateView";

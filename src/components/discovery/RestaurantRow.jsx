@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
 
 import { useThemedStyles } from "../../hooks/useThemedStyles";
-import RestaurantThumbnail from "../order/RestaurantThumbnail";
+import RestaurantThumbnail from "../restaurant/RestaurantThumbnail";
 import AppPressable from "../ui/AppPressable";
 import RestaurantBadges from "./RestaurantBadges";
 import RestaurantSummary from "./RestaurantSummary";

@@ -6,12 +6,12 @@ import { useFormatPrice } from "../../hooks/useFormatPrice";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
 import { formatLineTitle } from "../../utils/orderLines";
 import { formatOrderDate, formatPaymentStatus, getOrderStatus } from "../../utils/orderStatus";
+import RestaurantThumbnail from "../restaurant/RestaurantThumbnail";
 import AppPressable from "../ui/AppPressable";
 import AppText from "../ui/AppText";
 import Card from "../ui/Card";
 import Icon from "../ui/Icon";
 import ReorderButton from "./ReorderButton";
-import RestaurantThumbnail from "./RestaurantThumbnail";
 import RunLinkRow from "./RunLinkRow";
 
 /**

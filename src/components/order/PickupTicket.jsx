@@ -4,7 +4,7 @@ import { useAppTheme } from "../../hooks/useAppTheme";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
 import AppText from "../ui/AppText";
 import Gradient from "../ui/Gradient";
-import NotchedDivider from "./NotchedDivider";
+import NotchedDivider from "../ui/NotchedDivider";
 import PickupCode from "./PickupCode";
 import QrCode from "./QrCode";
 

@@ -6,7 +6,7 @@ import { openAppSettings } from "../../services/appSettings";
 import { getErrorMessage } from "../../utils/getErrorMessage";
 import Button from "../ui/Button";
 import FieldError from "../ui/FieldError";
-import NoticeCard from "./NoticeCard";
+import NoticeCard from "../ui/NoticeCard";
 
 /**
  * Explains and requests the push permission. Renders nothing once it is granted.

@@ -8,11 +8,11 @@ import { useReorder } from "../../hooks/useReorder";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
 import { formatSuggestionTitle } from "../../utils/reorder";
 import ConfirmDialog from "../modals/ConfirmDialog";
+import RestaurantThumbnail from "../restaurant/RestaurantThumbnail";
 import AppText from "../ui/AppText";
 import Card from "../ui/Card";
 import Icon from "../ui/Icon";
 import Thumbnail from "../ui/Thumbnail";
-import RestaurantThumbnail from "./RestaurantThumbnail";
 
 /**
  * A past order in ReorderStrip. A press reorders it.

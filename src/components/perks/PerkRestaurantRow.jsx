@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 
-import RestaurantThumbnail from "../order/RestaurantThumbnail";
+import RestaurantThumbnail from "../restaurant/RestaurantThumbnail";
 import ListRow from "../ui/ListRow";
 
 /**

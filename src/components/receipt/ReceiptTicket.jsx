@@ -6,10 +6,10 @@ import { listReceiptDetails } from "../../utils/listReceiptDetails";
 import { formatLineTitle } from "../../utils/orderLines";
 import { formatPaymentStatus } from "../../utils/orderStatus";
 import AmountSummary from "../order/AmountSummary";
-import NotchedDivider from "../order/NotchedDivider";
-import RestaurantThumbnail from "../order/RestaurantThumbnail";
+import RestaurantThumbnail from "../restaurant/RestaurantThumbnail";
 import AppText from "../ui/AppText";
 import Badge from "../ui/Badge";
+import NotchedDivider from "../ui/NotchedDivider";
 
 /**
  * The receipt of an accepted order.

@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 
 import { RUN_POINTS_MESSAGE } from "../../utils/pointsMessages";
-import NoticeCard from "../order/NoticeCard";
 import Button from "../ui/Button";
+import NoticeCard from "../ui/NoticeCard";
 
 export default function EarnPointsCard() {
 	const navigation = useNavigation();

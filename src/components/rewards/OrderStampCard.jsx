@@ -9,7 +9,7 @@ import {
 	getStampCard,
 } from "../../utils/stampCards";
 import { MINUTE_MS } from "../../utils/time";
-import NoticeCard from "../order/NoticeCard";
+import NoticeCard from "../ui/NoticeCard";
 import RewardCelebration from "./RewardCelebration";
 import StampGrid from "./StampGrid";
 

@@ -3,12 +3,12 @@ import { StyleSheet, View } from "react-native";
 import { useAppTheme } from "../../hooks/useAppTheme";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
 import { countRedeemableRewards, describePointsProgress } from "../../utils/pointsMessages";
-import NotchedDivider from "../order/NotchedDivider";
 import AppPressable from "../ui/AppPressable";
 import AppText from "../ui/AppText";
 import Gradient from "../ui/Gradient";
 import Icon from "../ui/Icon";
 import Illustration from "../ui/Illustration";
+import NotchedDivider from "../ui/NotchedDivider";
 
 /**
  * The points balance and its progress toward a reward.

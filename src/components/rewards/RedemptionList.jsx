@@ -8,10 +8,10 @@ import { formatCount } from "../../utils/formatCount";
 import { countRedeemableRewards, describePointsProgress } from "../../utils/pointsMessages";
 import { WIDE_RADIUS_METERS } from "../../utils/restaurantFilters";
 import { formatRewardValue } from "../../utils/stampCards";
-import NoticeCard from "../order/NoticeCard";
-import RestaurantCoverCard from "../order/RestaurantCoverCard";
+import RestaurantCoverCard from "../restaurant/RestaurantCoverCard";
 import CardListSkeleton from "../ui/CardListSkeleton";
 import EmptyStateView from "../ui/EmptyStateView";
+import NoticeCard from "../ui/NoticeCard";
 import PagedList from "../ui/PagedList";
 import SectionHeader from "../ui/SectionHeader";
 

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 
-import NoticeCard from "../order/NoticeCard";
 import Button from "../ui/Button";
+import NoticeCard from "../ui/NoticeCard";
 import SectionHeader from "../ui/SectionHeader";
 import PointsCard from "./PointsCard";
 import StampCard from "./StampCard";

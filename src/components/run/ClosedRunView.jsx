@@ -9,11 +9,11 @@ import {
 } from "../../utils/runSummary";
 import OrderTimeline from "../order/OrderTimeline";
 import PushPermissionCard from "../order/PushPermissionCard";
-import RestaurantCoverCard from "../order/RestaurantCoverCard";
-import StatusGlow from "../order/StatusGlow";
 import StatusHeadline from "../order/StatusHeadline";
+import RestaurantCoverCard from "../restaurant/RestaurantCoverCard";
 import Banner from "../ui/Banner";
 import Screen from "../ui/Screen";
+import StatusGlow from "../ui/StatusGlow";
 import DetachedOrderSection from "./DetachedOrderSection";
 import DropOffCard from "./DropOffCard";
 import OwnRunOrder from "./OwnRunOrder";

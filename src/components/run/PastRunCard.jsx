@@ -3,7 +3,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useNow } from "../../hooks/useNow";
 import { formatJoinedCount, formatRunCaption } from "../../utils/runSummary";
 import { MINUTE_MS } from "../../utils/time";
-import RestaurantThumbnail from "../order/RestaurantThumbnail";
+import RestaurantThumbnail from "../restaurant/RestaurantThumbnail";
 import ListCard from "../ui/ListCard";
 import ListRow from "../ui/ListRow";
 

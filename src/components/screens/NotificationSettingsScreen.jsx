@@ -2,9 +2,9 @@ import { NOTIFICATION_CATEGORIES } from "../../constants/notificationCategories"
 import { useAccountQuery } from "../../hooks/useAccount";
 import { usePushPermissionQuery } from "../../hooks/usePushPermission";
 import NotificationSwitch from "../account/NotificationSwitch";
-import NoticeCard from "../order/NoticeCard";
 import PushPermissionCard from "../order/PushPermissionCard";
 import ListCard from "../ui/ListCard";
+import NoticeCard from "../ui/NoticeCard";
 import Screen from "../ui/Screen";
 import SectionHeader from "../ui/SectionHeader";
 

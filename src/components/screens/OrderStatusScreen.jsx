@@ -14,13 +14,13 @@ import OrderStatusSkeleton from "../order/OrderStatusSkeleton";
 import OrderTimeline from "../order/OrderTimeline";
 import PastOrderActions from "../order/PastOrderActions";
 import PickupSection from "../order/PickupSection";
-import RestaurantCoverCard from "../order/RestaurantCoverCard";
-import StatusGlow from "../order/StatusGlow";
 import StatusHeadline from "../order/StatusHeadline";
+import RestaurantCoverCard from "../restaurant/RestaurantCoverCard";
 import OrderStampCard from "../rewards/OrderStampCard";
 import Button from "../ui/Button";
 import QueryBoundary from "../ui/QueryBoundary";
 import Screen from "../ui/Screen";
+import StatusGlow from "../ui/StatusGlow";
 
 export default function OrderStatusScreen({ route }) {
 	const { orderId } = route.params;

@@ -1,7 +1,6 @@
 import { useState } from "react";
 
 import { useTeamQuery } from "../../hooks/useTeams";
-import StatusGlow from "../order/StatusGlow";
 import InvitePanel from "../team/InvitePanel";
 import LeaveTeamDialog from "../team/LeaveTeamDialog";
 import TeamHeading from "../team/TeamHeading";
@@ -12,6 +11,7 @@ import EmptyStateView from "../ui/EmptyStateView";
 import Illustration from "../ui/Illustration";
 import QueryBoundary from "../ui/QueryBoundary";
 import Screen from "../ui/Screen";
+import StatusGlow from "../ui/StatusGlow";
 
 export default function TeamScreen({ navigation, route }) {
 	const { teamId } = route.params;

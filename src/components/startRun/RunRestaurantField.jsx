@@ -4,7 +4,7 @@ import { useController } from "react-hook-form";
 import { useNow } from "../../hooks/useNow";
 import { getOpeningStatus } from "../../utils/openingStatus";
 import RestaurantPicker from "../discovery/RestaurantPicker";
-import RestaurantCoverCard from "../order/RestaurantCoverCard";
+import RestaurantCoverCard from "../restaurant/RestaurantCoverCard";
 import FieldError from "../ui/FieldError";
 import ListCard from "../ui/ListCard";
 import ListRow from "../ui/ListRow";

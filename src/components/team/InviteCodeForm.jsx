@@ -3,10 +3,10 @@ import { useState } from "react";
 
 import { getErrorMessage } from "../../utils/getErrorMessage";
 import { parseInviteCode } from "../../utils/inviteCodes";
-import StatusGlow from "../order/StatusGlow";
 import Button from "../ui/Button";
 import Illustration from "../ui/Illustration";
 import Screen from "../ui/Screen";
+import StatusGlow from "../ui/StatusGlow";
 import TextField from "../ui/TextField";
 import TeamHeading from "./TeamHeading";
 

@@ -7,13 +7,13 @@ import { showToast } from "../../stores/useToastStore";
 import { formatCount } from "../../utils/formatCount";
 import { getErrorMessage } from "../../utils/getErrorMessage";
 import { playSuccessHaptic } from "../../utils/haptics";
-import StatusGlow from "../order/StatusGlow";
 import Banner from "../ui/Banner";
 import Button from "../ui/Button";
 import Illustration from "../ui/Illustration";
 import ListCard from "../ui/ListCard";
 import ListRow from "../ui/ListRow";
 import Screen from "../ui/Screen";
+import StatusGlow from "../ui/StatusGlow";
 import TeamHeading from "./TeamHeading";
 
 /**

@@ -4,7 +4,7 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { buildSpendGroup, buildSpendReport } from "../../factories/companySpend";
 import { pickDate } from "../../support/datePicker";
-import { findButton } from "../../support/renderCheckout";
+import { findButton } from "../../support/findButton";
 import { renderPortal } from "../../support/renderPortal";
 
 const REPORT_ROUTE = "GET /companies/{company_id}/spend";

@@ -7,8 +7,8 @@ import {
 	buildSentInvitation,
 } from "../../factories/companyPeople";
 import { buildMealPlan } from "../../factories/mealPlans";
+import { findButton } from "../../support/findButton";
 import { expectRoute } from "../../support/renderApp";
-import { findButton } from "../../support/renderCheckout";
 import { renderPortal } from "../../support/renderPortal";
 
 const ASSIGN_ROUTE = "POST /companies/{company_id}/meal-plan-assignments";

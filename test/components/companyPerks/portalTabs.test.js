@@ -4,8 +4,8 @@ import { buildIncentive } from "../../factories/incentives";
 import { buildMealPlan } from "../../factories/mealPlans";
 import { buildRestaurant } from "../../factories/restaurants";
 import { pickDate } from "../../support/datePicker";
+import { findButton } from "../../support/findButton";
 import { expectRoute } from "../../support/renderApp";
-import { findButton } from "../../support/renderCheckout";
 import { renderPortal } from "../../support/renderPortal";
 
 const RESTAURANT = buildRestaurant();

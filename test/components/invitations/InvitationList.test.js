@@ -4,8 +4,8 @@ import { ERROR_MESSAGES } from "../../../src/constants/errorMessages";
 import { buildPerks, buildReceivedInvitation } from "../../factories/perks";
 import { buildRestaurant } from "../../factories/restaurants";
 import { buildReceivedStaffInvitation } from "../../factories/staff";
+import { findButton } from "../../support/findButton";
 import { expectRoute, renderApp } from "../../support/renderApp";
-import { findButton } from "../../support/renderCheckout";
 import { createStaffApi } from "../../support/renderQueue";
 
 function renderInvitation(route) {

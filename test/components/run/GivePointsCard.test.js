@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import { buildRun } from "../../factories/runs";
-import { findButton } from "../../support/renderCheckout";
+import { findButton } from "../../support/findButton";
 import { renderRunDetail } from "../../support/renderRunDetail";
 
 function renderWithBalance(pointsBalance) {

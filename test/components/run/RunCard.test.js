@@ -4,8 +4,8 @@ import { useCartStore } from "../../../src/stores/useCartStore";
 import { buildOrder } from "../../factories/orders";
 import { buildRun } from "../../factories/runs";
 import { buildTimestamp } from "../../factories/time";
+import { findButton } from "../../support/findButton";
 import { expectRoute, renderApp } from "../../support/renderApp";
-import { findButton } from "../../support/renderCheckout";
 
 test("Join opens the menu with the cart attached to the run", async () => {
 	const run = buildRun();

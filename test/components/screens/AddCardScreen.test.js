@@ -1,8 +1,9 @@
 import { screen } from "@testing-library/react-native";
 
 import { ApiError } from "../../../src/services/api/ApiError";
+import { findButton } from "../../support/findButton";
 import { expectRoute, renderApp } from "../../support/renderApp";
-import { findButton, renderCheckout } from "../../support/renderCheckout";
+import { renderCheckout } from "../../support/renderCheckout";
 
 const EXPIRY_YEAR = new Date().getFullYear() + 3;
 

@@ -1,8 +1,9 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
+import { findButton } from "../../support/findButton";
 import { enableAirplaneMode } from "../../support/network";
 import { restartApp } from "../../support/renderApp";
-import { findButton, renderCheckout } from "../../support/renderCheckout";
+import { renderCheckout } from "../../support/renderCheckout";
 
 const PAY_LABEL = "Pay $15.75";
 const OFFLINE_MESSAGE = "You're offline. Your cart is saved.";

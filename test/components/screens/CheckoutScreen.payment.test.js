@@ -6,10 +6,10 @@ import { buildQuote } from "../../factories/orders";
 import { buildPaymentMethod } from "../../factories/wallet";
 import { NetworkError } from "../../support/api/responses";
 import { ROUTE_HANDLERS } from "../../support/api/routeRegistry";
+import { findButton } from "../../support/findButton";
 import { expectRoute } from "../../support/renderApp";
 import {
 	createApiWithSubmittedOrder,
-	findButton,
 	GYOZA_LINE,
 	RAMEN_LINE,
 	renderCheckout,

@@ -5,8 +5,9 @@ import { buildCompany } from "../../factories/companies";
 import { buildQuote } from "../../factories/orders";
 import { buildQuotePerk } from "../../factories/perks";
 import { buildRun } from "../../factories/runs";
+import { findButton } from "../../support/findButton";
 import { expectRoute } from "../../support/renderApp";
-import { findButton, RAMEN_LINE, renderCheckout, RESTAURANT } from "../../support/renderCheckout";
+import { RAMEN_LINE, renderCheckout, RESTAURANT } from "../../support/renderCheckout";
 
 const LINES = [{ ...RAMEN_LINE, unitPriceCents: 1250 }];
 const PAUSED_FIELDS = {

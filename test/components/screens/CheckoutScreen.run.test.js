@@ -3,8 +3,9 @@ import { screen } from "@testing-library/react-native";
 import { ERROR_MESSAGES } from "../../../src/constants/errorMessages";
 import { useCartStore } from "../../../src/stores/useCartStore";
 import { buildRun } from "../../factories/runs";
+import { findButton } from "../../support/findButton";
 import { expectRoute } from "../../support/renderApp";
-import { findButton, renderCheckout, RESTAURANT } from "../../support/renderCheckout";
+import { renderCheckout, RESTAURANT } from "../../support/renderCheckout";
 
 const PAY_LABEL = "Pay $15.75";
 const RUN_CLOSED_ERROR = { status: 409, code: "run_closed" };

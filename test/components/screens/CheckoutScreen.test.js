@@ -3,10 +3,10 @@ import { screen } from "@testing-library/react-native";
 import { useCartStore } from "../../../src/stores/useCartStore";
 import { buildPickupSlot } from "../../factories/checkout";
 import { buildQuote } from "../../factories/orders";
+import { findButton } from "../../support/findButton";
 import { expectRoute } from "../../support/renderApp";
 import {
 	createCheckoutApi,
-	findButton,
 	GYOZA_LINE,
 	RAMEN_LINE,
 	renderCheckout,

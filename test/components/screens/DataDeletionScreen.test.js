@@ -7,8 +7,9 @@ import { useRunChecklistStore } from "../../../src/stores/useRunChecklistStore";
 import { SESSION_TOKEN } from "../../factories/account";
 import { buildAdminState } from "../../factories/companies";
 import { buildOrder } from "../../factories/orders";
+import { findButton } from "../../support/findButton";
 import { expectRoute, renderApp } from "../../support/renderApp";
-import { findButton, RAMEN_LINE, RESTAURANT } from "../../support/renderCheckout";
+import { RAMEN_LINE, RESTAURANT } from "../../support/renderCheckout";
 
 const DELETION_ROUTE = "POST /account/deletion";
 

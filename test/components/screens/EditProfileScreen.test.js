@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
+import { findButton } from "../../support/findButton";
 import { expectRoute, renderApp } from "../../support/renderApp";
-import { findButton } from "../../support/renderCheckout";
 
 async function renderWithTypedName(displayName) {
 	const app = await renderApp({ route: { name: "CustomerTabs", params: { screen: "Account" } } });

@@ -3,8 +3,8 @@ import { act, screen } from "@testing-library/react-native";
 import { getStringAsync } from "expo-clipboard";
 import { Linking } from "react-native";
 
+import { findButton } from "../../support/findButton";
 import { expectRoute, renderApp } from "../../support/renderApp";
-import { findButton } from "../../support/renderCheckout";
 
 jest.mock("expo-clipboard", () => ({ getStringAsync: jest.fn() }));
 

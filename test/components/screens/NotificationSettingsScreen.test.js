@@ -4,8 +4,8 @@ import { Linking } from "react-native";
 import openApiDocument from "../../../server/openapi.json";
 import { NOTIFICATION_CATEGORIES } from "../../../src/constants/notificationCategories";
 import { buildAccount } from "../../factories/account";
+import { findButton } from "../../support/findButton";
 import { renderApp } from "../../support/renderApp";
-import { findButton } from "../../support/renderCheckout";
 
 function renderNotificationSettings(pushPermission) {
 	return renderApp({ route: { name: "NotificationSettings" }, pushPermission });

@@ -6,8 +6,8 @@ import { buildAdminState, buildCompany, buildCompanySummary } from "../../factor
 import { buildOwnCredit, buildOwnMealPlan, buildPerks } from "../../factories/perks";
 import { buildRestaurant } from "../../factories/restaurants";
 import { createInMemoryApi } from "../../support/api/createInMemoryApi";
+import { findButton } from "../../support/findButton";
 import { expectRoute, renderApp } from "../../support/renderApp";
-import { findButton } from "../../support/renderCheckout";
 
 const NEARBY_RESTAURANT = buildRestaurant();
 const EMPTY_TITLE = "Lunch, on your company";

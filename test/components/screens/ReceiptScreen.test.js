@@ -1,8 +1,8 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
 import { buildOrder } from "../../factories/orders";
+import { findButton } from "../../support/findButton";
 import { renderApp } from "../../support/renderApp";
-import { findButton } from "../../support/renderCheckout";
 import { renderOrderStatus } from "../../support/renderOrderStatus";
 
 const MAIL_ROUTE = "POST /orders/{order_id}/receipt/email";

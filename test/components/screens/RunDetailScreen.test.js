@@ -5,9 +5,10 @@ import { useCartStore } from "../../../src/stores/useCartStore";
 import { buildOrder } from "../../factories/orders";
 import { buildParticipant, buildRun } from "../../factories/runs";
 import { buildTimestamp } from "../../factories/time";
+import { findButton } from "../../support/findButton";
 import { enableAirplaneMode } from "../../support/network";
 import { expectRoute, renderApp, restartApp } from "../../support/renderApp";
-import { findButton, RAMEN_LINE } from "../../support/renderCheckout";
+import { RAMEN_LINE } from "../../support/renderCheckout";
 import { buildRunRoute, renderRunDetail } from "../../support/renderRunDetail";
 
 const PRIYA = buildParticipant();

@@ -4,9 +4,10 @@ import { navigationRef } from "../../../src/services/navigation/navigationRef";
 import { useCartStore } from "../../../src/stores/useCartStore";
 import { buildRestaurant } from "../../factories/restaurants";
 import { buildTeam } from "../../factories/teams";
+import { findButton } from "../../support/findButton";
 import { enableAirplaneMode } from "../../support/network";
 import { expectRoute, renderApp } from "../../support/renderApp";
-import { findButton, RAMEN_LINE } from "../../support/renderCheckout";
+import { RAMEN_LINE } from "../../support/renderCheckout";
 
 const TEAM = buildTeam();
 const RESTAURANT = buildRestaurant();

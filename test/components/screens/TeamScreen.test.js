@@ -3,8 +3,8 @@ import { setStringAsync } from "expo-clipboard";
 
 import { buildRun } from "../../factories/runs";
 import { buildTeam, buildTeamMember } from "../../factories/teams";
+import { findButton } from "../../support/findButton";
 import { expectRoute, renderApp } from "../../support/renderApp";
-import { findButton } from "../../support/renderCheckout";
 
 jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn(async () => true) }));
 

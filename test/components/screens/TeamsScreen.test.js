@@ -3,8 +3,8 @@ import { RefreshControl } from "react-native";
 
 import { buildRun } from "../../factories/runs";
 import { buildTeam } from "../../factories/teams";
+import { findButton } from "../../support/findButton";
 import { expectRoute, renderApp } from "../../support/renderApp";
-import { findButton } from "../../support/renderCheckout";
 
 function renderTeams(state) {
 	return renderApp({ state, route: { name: "CustomerTabs", params: { screen: "Teams" } } });

@@ -3,8 +3,9 @@ import { act, screen } from "@testing-library/react-native";
 import { navigationRef } from "../../../src/services/navigation/navigationRef";
 import { useNetworkStore } from "../../../src/stores/useNetworkStore";
 import { buildPaymentMethod } from "../../factories/wallet";
+import { findButton } from "../../support/findButton";
 import { renderApp } from "../../support/renderApp";
-import { findButton, renderCheckout } from "../../support/renderCheckout";
+import { renderCheckout } from "../../support/renderCheckout";
 
 // Jest loads Swipeable's CommonJS build, whose gesture callbacks Babel doesn't compile to worklets.
 // e2e/wallet.spec.js covers the swipe.

@@ -3,8 +3,8 @@ import { screen } from "@testing-library/react-native";
 import { buildAdminState, buildCompany } from "../../../factories/companies";
 import { buildCompanyMember } from "../../../factories/companyPeople";
 import { buildMealPlan } from "../../../factories/mealPlans";
+import { findButton } from "../../../support/findButton";
 import { expectRoute, renderApp } from "../../../support/renderApp";
-import { findButton } from "../../../support/renderCheckout";
 
 const ASSIGN_ROUTE = "POST /companies/{company_id}/meal-plan-assignments";
 const MEAL_PLAN = buildMealPlan();

@@ -2,8 +2,8 @@ import { screen } from "@testing-library/react-native";
 
 import { buildCompany } from "../../../factories/companies";
 import { buildMealPlan } from "../../../factories/mealPlans";
+import { findButton } from "../../../support/findButton";
 import { expectRoute, renderApp } from "../../../support/renderApp";
-import { findButton } from "../../../support/renderCheckout";
 import { renderPortal } from "../../../support/renderPortal";
 
 test.each([

@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 
 import { ERROR_MESSAGES } from "../../../../src/constants/errorMessages";
 import { buildCompany } from "../../../factories/companies";
-import { findButton } from "../../../support/renderCheckout";
+import { findButton } from "../../../support/findButton";
 import { renderPortal } from "../../../support/renderPortal";
 
 const UPDATE_ROUTE = "PATCH /companies/{company_id}";

@@ -1,8 +1,8 @@
 import { screen } from "@testing-library/react-native";
 
 import { getDeviceTimeZone } from "../../../../src/utils/timeZones";
+import { findButton } from "../../../support/findButton";
 import { expectRoute, renderApp } from "../../../support/renderApp";
-import { findButton } from "../../../support/renderCheckout";
 
 const CREATE_ROUTE = "POST /companies";
 

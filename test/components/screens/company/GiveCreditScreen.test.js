@@ -3,8 +3,8 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { buildAdminState, buildCompany } from "../../../factories/companies";
 import { buildCompanyMember } from "../../../factories/companyPeople";
 import { pickDate } from "../../../support/datePicker";
+import { findButton } from "../../../support/findButton";
 import { expectRoute, renderApp } from "../../../support/renderApp";
-import { findButton } from "../../../support/renderCheckout";
 
 const GRANT_ROUTE = "POST /companies/{company_id}/credits";
 const MEMBER = buildCompanyMember();

@@ -3,8 +3,8 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { buildAdminState, buildCompany } from "../../../factories/companies";
 import { buildRosterPerson, buildRosterPreview } from "../../../factories/companyPeople";
 import { buildMealPlan } from "../../../factories/mealPlans";
+import { findButton } from "../../../support/findButton";
 import { expectRoute, renderApp } from "../../../support/renderApp";
-import { findButton } from "../../../support/renderCheckout";
 
 const INVITE_ROUTE = "POST /companies/{company_id}/invitations";
 const PREVIEW_ROUTE = "POST /companies/{company_id}/roster-preview";

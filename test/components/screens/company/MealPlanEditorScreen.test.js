@@ -3,8 +3,8 @@ import { act, screen, waitFor } from "@testing-library/react-native";
 import { buildAdminState, buildCompany } from "../../../factories/companies";
 import { buildCostEstimate, buildMealPlan } from "../../../factories/mealPlans";
 import { buildRestaurant } from "../../../factories/restaurants";
+import { findButton } from "../../../support/findButton";
 import { expectRoute, renderApp } from "../../../support/renderApp";
-import { findButton } from "../../../support/renderCheckout";
 
 const COMPANY = buildCompany({ memberCount: 40, invitationCount: 360 });
 const MEAL_PLAN = buildMealPlan({ memberCount: 20, invitedCount: 10 });

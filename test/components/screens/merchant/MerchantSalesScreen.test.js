@@ -3,8 +3,8 @@ import { act, screen, waitFor } from "@testing-library/react-native";
 import { getCalendarDate } from "../../../../src/utils/calendarDates";
 import { buildRestaurant } from "../../../factories/restaurants";
 import { buildEmptySalesReport } from "../../../factories/sales";
+import { findButton } from "../../../support/findButton";
 import { expectRoute, renderApp } from "../../../support/renderApp";
-import { findButton } from "../../../support/renderCheckout";
 import { createStaffApi } from "../../../support/renderQueue";
 
 const REPORT_ROUTE = "GET /merchant/restaurants/{restaurant_id}/sales";

@@ -4,8 +4,8 @@ import { ERROR_MESSAGES } from "../../../../src/constants/errorMessages";
 import { buildAccount } from "../../../factories/account";
 import { buildRestaurant } from "../../../factories/restaurants";
 import { buildStaffInvitation, buildStaffMember } from "../../../factories/staff";
+import { findButton } from "../../../support/findButton";
 import { renderApp } from "../../../support/renderApp";
-import { findButton } from "../../../support/renderCheckout";
 import { createStaffApi } from "../../../support/renderQueue";
 
 const INVITE_ROUTE = "POST /merchant/restaurants/{restaurant_id}/staff";

@@ -3,8 +3,8 @@ import { act, screen } from "@testing-library/react-native";
 import { ERROR_MESSAGES } from "../../../../src/constants/errorMessages";
 import { buildQueueEntry } from "../../../factories/merchantQueue";
 import { buildHistoryOrder } from "../../../factories/orderHistory";
+import { findButton } from "../../../support/findButton";
 import { renderApp } from "../../../support/renderApp";
-import { findButton } from "../../../support/renderCheckout";
 import { createStaffApi, publishQueue } from "../../../support/renderQueue";
 
 const REFUND_ROUTE = "POST /merchant/orders/{order_id}/refund";

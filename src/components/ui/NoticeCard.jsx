@@ -1,9 +1,9 @@
 import { StyleSheet, View } from "react-native";
 
 import { useThemedStyles } from "../../hooks/useThemedStyles";
-import AppText from "../ui/AppText";
-import Card from "../ui/Card";
-import Illustration from "../ui/Illustration";
+import AppText from "./AppText";
+import Card from "./Card";
+import Illustration from "./Illustration";
 
 /**
  * A card with an illustrated message above its children.
