@@ -7,4 +7,5 @@ module.exports = {
 	orientation,
 	userInterfaceStyle,
 	platforms: ["ios", "android", "web"],
+	extra: { supportUrl: "mailto:help@example.com", privacyPolicyUrl: "https://example.com/privacy" },
 };
