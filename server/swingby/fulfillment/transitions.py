@@ -15,7 +15,7 @@ from swingby.fulfillment.order_pushes import (
 from swingby.notifications.push import PushCategory, enqueue_push
 from swingby.orders.discounts import release_discounts
 from swingby.orders.errors import InvalidOrderTransitionError
-from swingby.orders.lifecycle import transition_order
+from swingby.orders.lifecycle import is_order_active, transition_order
 from swingby.orders.models import Order
 from swingby.orders.schemas import OrderState, RejectionCause
 from swingby.orders.service import enqueue_payment_release
@@ -81,9 +81,10 @@ async def apply_refund(context: Context, order: Order, restaurant: Restaurant) -
     """Return the card amount, the credit and the reward. The state and any earned stamp stay."""
     if order.accepted_at is None or order.refunded_at:
         raise InvalidOrderTransitionError(order, "refunded")
-    order.refunded_at = context.now
-    if order.state is OrderState.ACCEPTED:
+    # An inactive order is not in the queue, and its pickup code may belong to another order by now.
+    if order.state is OrderState.ACCEPTED and is_order_active(order, context.now):
         await alert_removal_from_queue(context, order, "refunded")
+    order.refunded_at = context.now
     enqueue_payment_release(context, order)
     await release_discounts(context, order)
     await enqueue_push(

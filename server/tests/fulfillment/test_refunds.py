@@ -1,6 +1,7 @@
 import asyncio
 
 from dev.background_work import run_due_work
+from swingby.orders.lifecycle import ACTIVE_DURATION
 from tests.support.companies import get_remaining_cents
 from tests.support.orders import accept_order, build_line, complete_order, place_order
 from tests.support.payments import summarize_payments
@@ -55,6 +56,17 @@ async def test_refund_during_preparation_is_pushed_to_staff(owner, staff_member,
 
 async def test_refund_after_collection_is_not_pushed_to_staff(owner, staff_member, collected_order, runtime):
     read_json(await post_refund(owner, collected_order))
+    await run_due_work(runtime)
+
+    assert staff_member.list_pushes("queue_cancelled") == []
+
+
+async def test_refund_of_an_inactive_accepted_order_is_not_pushed_to_staff(
+    owner, staff_member, accepted_order, clock, runtime
+):
+    clock.advance_time(ACTIVE_DURATION)
+
+    read_json(await post_refund(owner, accepted_order))
     await run_due_work(runtime)
 
     assert staff_member.list_pushes("queue_cancelled") == []
