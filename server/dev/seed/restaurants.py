@@ -6,7 +6,8 @@ from dev.seed.users import create_user
 from swingby.core.context import Context
 from swingby.menus.photos import upload_menu_item_photo
 from swingby.menus.service import create_menu_items
-from swingby.restaurants.service import create_restaurant, upload_restaurant_photo
+from swingby.restaurants.photos import upload_restaurant_photo
+from swingby.restaurants.service import create_restaurant
 
 NEW_RESTAURANT_NAMES = ("La Esquina", "Forno")
 ESTABLISHED_RESTAURANT_AGE = timedelta(days=365)
@@ -25,10 +26,10 @@ async def _seed_restaurant(context: Context, file: RestaurantFile, photo_directo
     menu_items = await create_menu_items(context.session, restaurant.id, file.menu_items)
 
     if content := _read_photo(photo_directory, file.restaurant_photo_name):
-        await upload_restaurant_photo(context, restaurant, content)
+        await upload_restaurant_photo(context, owner, restaurant, content)
     for item in menu_items:
         if content := _read_photo(photo_directory, file.photo_names_by_item_name.get(item.name)):
-            await upload_menu_item_photo(context, restaurant.id, item.id, content)
+            await upload_menu_item_photo(context, owner, restaurant.id, item.id, content)
 
 
 def _read_photo(photo_directory: Path | None, file_name: str | None) -> bytes | None:

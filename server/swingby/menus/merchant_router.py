@@ -2,6 +2,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, UploadFile
 
+from swingby.accounts.authentication import CurrentUser
 from swingby.core.context import RequestContext
 from swingby.menus import arrangement, photos, service, stock
 from swingby.menus.schemas import (
@@ -41,9 +42,13 @@ async def delete_menu_item(context: RequestContext, restaurant: OwnedRestaurant,
 
 @router.put("/menu-items/{menu_item_id}/photo")
 async def upload_menu_item_photo(
-    context: RequestContext, restaurant: OwnedRestaurant, menu_item_id: UUID, file: UploadFile
+    context: RequestContext,
+    user: CurrentUser,
+    restaurant: OwnedRestaurant,
+    menu_item_id: UUID,
+    file: UploadFile,
 ) -> MenuItemResponse:
-    item = await photos.upload_menu_item_photo(context, restaurant.id, menu_item_id, await file.read())
+    item = await photos.upload_menu_item_photo(context, user, restaurant.id, menu_item_id, await file.read())
     return MenuItemResponse.model_validate(item)
 
 

@@ -2,20 +2,20 @@ from uuid import UUID
 
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from swingby.accounts.models import User
 from swingby.core.context import Context
 from swingby.media.schemas import Photo
-from swingby.media.storage import save_photo
 from swingby.menus.models import MenuItem
 from swingby.menus.service import change_menu, get_menu_item
+from swingby.restaurants.photos import save_uploaded_photo
 
 
 async def upload_menu_item_photo(
-    context: Context, restaurant_id: UUID, menu_item_id: UUID, content: bytes
+    context: Context, owner: User, restaurant_id: UUID, menu_item_id: UUID, content: bytes
 ) -> MenuItem:
     # Checked first, so that an unknown id leaves no files behind.
     await get_menu_item(context.session, restaurant_id, menu_item_id)
-    await context.release_connection()
-    photo = await save_photo(context.settings.media_directory, content)
+    photo = await save_uploaded_photo(context, owner, content)
     return await set_menu_item_photo(context.session, restaurant_id, menu_item_id, photo)
 
 

@@ -3,7 +3,7 @@ from fastapi import APIRouter, UploadFile
 from swingby.accounts.authentication import CurrentUser
 from swingby.core.context import Context, RequestContext
 from swingby.core.pagination import Page
-from swingby.restaurants import approval, pausing, service
+from swingby.restaurants import approval, pausing, photos, service
 from swingby.restaurants.access import CurrentStaffAccess, OwnedRestaurant, list_staff_accesses
 from swingby.restaurants.availability import get_availability
 from swingby.restaurants.models import Restaurant
@@ -64,15 +64,15 @@ async def submit_restaurant(
 
 @router.put("/{restaurant_id}/photo")
 async def upload_restaurant_photo(
-    context: RequestContext, restaurant: OwnedRestaurant, file: UploadFile
+    context: RequestContext, user: CurrentUser, restaurant: OwnedRestaurant, file: UploadFile
 ) -> MerchantRestaurantResponse:
-    await service.upload_restaurant_photo(context, restaurant, await file.read())
+    await photos.upload_restaurant_photo(context, user, restaurant, await file.read())
     return _build_response(context, restaurant, is_owner=True)
 
 
 @router.delete("/{restaurant_id}/photo", status_code=204)
 async def delete_restaurant_photo(context: RequestContext, restaurant: OwnedRestaurant) -> None:
-    await service.set_restaurant_photo(context.session, restaurant, None)
+    await photos.set_restaurant_photo(context.session, restaurant, None)
 
 
 @router.put("/{restaurant_id}/pause")

@@ -9,8 +9,6 @@ from swingby.core.context import Context
 from swingby.core.errors import NotFoundError
 from swingby.core.locking import lock_by_id
 from swingby.core.text_folding import build_search_text
-from swingby.media.schemas import Photo
-from swingby.media.storage import save_photo
 from swingby.restaurants.access import list_staff_user_ids
 from swingby.restaurants.models import Restaurant, StaffMember
 from swingby.restaurants.schemas import RestaurantCreate, RestaurantUpdate
@@ -43,19 +41,6 @@ async def update_restaurant(session: AsyncSession, restaurant: Restaurant, reque
     await lock_restaurant(session, restaurant.id)
     restaurant.sqlmodel_update(request.get_provided_fields())
     restaurant.search_text = build_search_text(restaurant.name, *restaurant.cuisines)
-    await publish_restaurant_change(session, restaurant.id)
-    await session.commit()
-
-
-async def upload_restaurant_photo(context: Context, restaurant: Restaurant, content: bytes) -> None:
-    await context.release_connection()
-    photo = await save_photo(context.settings.media_directory, content)
-    await set_restaurant_photo(context.session, restaurant, photo)
-
-
-async def set_restaurant_photo(session: AsyncSession, restaurant: Restaurant, photo: Photo | None) -> None:
-    await lock_restaurant(session, restaurant.id)
-    restaurant.photo = photo
     await publish_restaurant_change(session, restaurant.id)
     await session.commit()
 

@@ -1,8 +1,6 @@
 from uuid import uuid4
 
-import aiofiles.os
-
-from tests.support.images import build_jpeg
+from tests.support.images import list_media_file_names, upload_photo
 from tests.support.responses import read_error, read_json
 from tests.support.restaurants import (
     create_menu_item,
@@ -56,19 +54,18 @@ async def test_delete_category_with_an_unknown_name_returns_204(owner, restauran
 
 
 async def test_uploaded_photo_is_served(owner, menu_item):
-    item = read_json(await owner.put(f"{get_menu_item_path(menu_item)}/photo", files={"file": build_jpeg()}))
+    item = read_json(await upload_photo(owner, get_menu_item_path(menu_item)))
 
     assert (await owner.get(item["photo"]["thumbnailPath"])).headers["Content-Type"] == "image/webp"
 
 
 async def test_upload_for_an_unknown_item_writes_no_file(owner, restaurant, runtime):
-    expected_file_names = set(await aiofiles.os.listdir(runtime.settings.media_directory))
-    path = get_merchant_path(restaurant, f"/menu-items/{uuid4()}/photo")
+    expected_file_names = list_media_file_names(runtime)
 
-    response = await owner.put(path, files={"file": build_jpeg()})
+    response = await upload_photo(owner, get_merchant_path(restaurant, f"/menu-items/{uuid4()}"))
 
     assert read_error(response) == (404, "not_found")
-    assert set(await aiofiles.os.listdir(runtime.settings.media_directory)) == expected_file_names
+    assert list_media_file_names(runtime) == expected_file_names
 
 
 async def test_upload_of_a_file_that_is_not_an_image_returns_422(owner, restaurant):

@@ -15,3 +15,11 @@ def decode_image(content):
 
 def build_jpeg():
     return encode_image(Image.new("RGB", (800, 600)), "JPEG")
+
+
+async def upload_photo(client, resource_path):
+    return await client.put(f"{resource_path}/photo", files={"file": build_jpeg()})
+
+
+def list_media_file_names(runtime):
+    return sorted(path.name for path in runtime.settings.media_directory.iterdir())
