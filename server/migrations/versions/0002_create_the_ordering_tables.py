@@ -1,4 +1,4 @@
-"""Create the ordering tables"""
+"""Create the tables for accounts, restaurants, orders, teams, companies and background work."""
 
 import sqlalchemy as sa
 from alembic import op
