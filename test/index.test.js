@@ -2,16 +2,15 @@ import { render, screen, waitFor } from "@testing-library/react-native";
 import { registerRootComponent } from "expo";
 import Constants from "expo-constants";
 import { getLastNotificationResponse } from "expo-notifications";
-import { getItemAsync } from "expo-secure-store";
 import { Platform } from "react-native";
 
+import { tokenStorage } from "../src/services/adapters/tokenStorage";
 import { SESSION_TOKEN } from "./factories/account";
 import { buildOrder } from "./factories/orders";
 import { API_URL, createInMemoryApi } from "./support/api/createInMemoryApi";
 import { START_TIMEOUT_MS } from "./support/asyncEnvironment";
 
 jest.mock("expo", () => ({ ...jest.requireActual("expo"), registerRootComponent: jest.fn() }));
-jest.mock("expo-secure-store");
 
 // These packages access their native modules on import.
 jest.mock("@react-native-community/datetimepicker", () => ({}));
@@ -38,9 +37,8 @@ const WAIT_OPTIONS = { timeout: START_TIMEOUT_MS };
 let api;
 
 /** Runs index.js against the in-memory API, and renders the component that it registers. */
-function renderEntry({ storedToken, state }) {
+function renderEntry(state) {
 	api = createInMemoryApi(state);
-	getItemAsync.mockResolvedValue(storedToken);
 	Constants.expoConfig.extra = { apiUrl: API_URL, cardVaultUrl: "https://vault.swingby.test" };
 	// index.js runs once and keeps this function, so it has to read the current `api`.
 	globalThis.fetch = (request) => api.fetch(request);
@@ -52,13 +50,15 @@ function renderEntry({ storedToken, state }) {
 }
 
 test("the production entry opens the sign-in screen without a stored session", async () => {
-	renderEntry({ storedToken: null });
+	renderEntry();
 
 	expect(await screen.findByLabelText("Your e-mail", {}, WAIT_OPTIONS)).toBeOnTheScreen();
 });
 
 test("the production entry registers the native push token for a stored session", async () => {
-	renderEntry({ storedToken: SESSION_TOKEN });
+	await tokenStorage.setToken(SESSION_TOKEN);
+
+	renderEntry();
 
 	await waitFor(
 		() => expect(api.state.devices).toEqual([{ token: "native-token", platform: Platform.OS }]),
@@ -70,8 +70,9 @@ test("the production entry shows the order of the push that started the app", as
 	const order = buildOrder({ state: "ready" });
 	const content = { data: { type: "order_ready", orderId: order.id } };
 	getLastNotificationResponse.mockReturnValueOnce({ notification: { request: { content } } });
+	await tokenStorage.setToken(SESSION_TOKEN);
 
-	renderEntry({ storedToken: SESSION_TOKEN, state: { orders: [order] } });
+	renderEntry({ orders: [order] });
 
 	expect(await screen.findByTestId("pickup-code", {}, WAIT_OPTIONS)).toHaveTextContent(
 		order.pickupCode,

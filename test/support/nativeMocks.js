@@ -19,6 +19,15 @@ jest.mock("expo-font", () => ({
 	useFonts: () => [true, null],
 }));
 
+jest.mock("expo-secure-store", () => {
+	const items = new Map();
+	return {
+		getItemAsync: async (key) => items.get(key) ?? null,
+		setItemAsync: async (key, value) => items.set(key, value),
+		deleteItemAsync: async (key) => items.delete(key),
+	};
+});
+
 jest.mock("react-native/Libraries/Modal/Modal", () => require("./FakeModal"));
 
 jest.mock(
