@@ -6,7 +6,7 @@ import { useAppTheme } from "../../hooks/useAppTheme";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
 import AppPressable from "../ui/AppPressable";
 
-// The picker takes a Date. This day has no daylight saving transition, so every time exists on it.
+// The picker takes a Date, whose day is irrelevant.
 const REFERENCE_DATE = "2001-01-15";
 
 /**
@@ -28,8 +28,10 @@ export default function TimePicker({ label, valueText, value, onChange, children
 	const styles = useThemedStyles(createStyleSheet);
 	const pickerProps = {
 		mode: "time",
-		value: moment(`${REFERENCE_DATE}T${value}`).toDate(),
-		onValueChange: (_, date) => onChange(moment(date).format("HH:mm")),
+		// In a local zone, Hermes applies the current offset and the picker that of REFERENCE_DATE.
+		timeZoneName: "UTC",
+		value: moment.utc(`${REFERENCE_DATE}T${value}`).toDate(),
+		onValueChange: (_, date) => onChange(moment.utc(date).format("HH:mm")),
 	};
 
 	function openDialog() {

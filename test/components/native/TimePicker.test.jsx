@@ -20,14 +20,17 @@ function openPicker(onChange) {
 	return DateTimePickerAndroid.open.mock.lastCall[0];
 }
 
-test("TimePicker opens on value as a local time", () => {
-	expect(openPicker().value.toTimeString()).toMatch(/^02:30/);
+test("TimePicker opens on value as a UTC time", () => {
+	expect(openPicker()).toMatchObject({
+		value: new Date("2001-01-15T02:30:00Z"),
+		timeZoneName: "UTC",
+	});
 });
 
 test("TimePicker reports the chosen time as HH:MM", () => {
 	const onChange = jest.fn();
 
-	openPicker(onChange).onValueChange({}, new Date(2001, 0, 15, 21, 5));
+	openPicker(onChange).onValueChange({}, new Date("2001-01-15T21:05:00Z"));
 
 	expect(onChange).toHaveBeenCalledWith("21:05");
 });
