@@ -1,8 +1,8 @@
 import { createAudioPlayer, setAudioModeAsync } from "expo-audio";
 import { Vibration } from "react-native";
 
-// Alternating pauses and vibrations, in milliseconds. iOS reads every value as a pause.
-const ALARM_VIBRATION_PATTERN = [0, 600, 1_400];
+const VIBRATION_DURATION_MS = 600;
+const VIBRATION_INTERVAL_MS = 2_000;
 
 /**
  * @typedef {object} AlarmService Its sounds also play in silent mode.
@@ -16,6 +16,7 @@ export function createAlarmService() {
 	// Created on first use, because customers never need them.
 	let alarmPlayer;
 	let cancellationPlayer;
+	let vibrationTimer;
 	let isAlarmActive = false;
 
 	return {
@@ -24,7 +25,9 @@ export function createAlarmService() {
 				return;
 			}
 			isAlarmActive = true;
-			Vibration.vibrate(ALARM_VIBRATION_PATTERN, true);
+			vibrateOnce();
+			// On Android, any haptic feedback would end a natively repeating pattern.
+			vibrationTimer = setInterval(vibrateOnce, VIBRATION_INTERVAL_MS);
 			runWithAudioMode(() => {
 				// stopAlarm can run while the audio mode is being set.
 				if (isAlarmActive) {
@@ -37,6 +40,7 @@ export function createAlarmService() {
 
 		stopAlarm() {
 			isAlarmActive = false;
+			clearInterval(vibrationTimer);
 			Vibration.cancel();
 			alarmPlayer?.pause();
 			// On return from the background, expo-audio resumes a player even if it was paused since.
@@ -46,10 +50,7 @@ export function createAlarmService() {
 		},
 
 		playCancellationAlert() {
-			// On Android, a new vibration would end the alarm's repeating one.
-			if (!isAlarmActive) {
-				Vibration.vibrate();
-			}
+			vibrateOnce();
 			runWithAudioMode(async () => {
 				cancellationPlayer ??= createAudioPlayer(
 					require("../../../assets/sounds/cancellation.wav"),
@@ -59,6 +60,10 @@ export function createAlarmService() {
 			});
 		},
 	};
+}
+
+function vibrateOnce() {
+	Vibration.vibrate(VIBRATION_DURATION_MS);
 }
 
 // The system can refuse the audio session, as during a phone call. The vibration still alerts.

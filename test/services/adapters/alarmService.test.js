@@ -8,6 +8,7 @@ jest.mock("expo-audio", () => ({ createAudioPlayer: jest.fn(), setAudioModeAsync
 let player;
 
 beforeEach(() => {
+	jest.useFakeTimers();
 	jest.clearAllMocks();
 	player = {
 		play: jest.fn(),
@@ -23,7 +24,7 @@ beforeEach(() => {
 });
 
 function flushPromises() {
-	return new Promise((resolve) => setTimeout(resolve));
+	return jest.advanceTimersByTimeAsync(0);
 }
 
 test("startAlarm loops the sound", async () => {
@@ -34,10 +35,22 @@ test("startAlarm loops the sound", async () => {
 	expect(player.play).toHaveBeenCalledTimes(1);
 });
 
-test("startAlarm repeats the vibration", () => {
+test("startAlarm starts a new vibration every 2 seconds", () => {
 	createAlarmService().startAlarm();
 
-	expect(Vibration.vibrate).toHaveBeenLastCalledWith(expect.any(Array), true);
+	jest.advanceTimersByTime(4_000);
+
+	expect(Vibration.vibrate).toHaveBeenCalledTimes(3);
+});
+
+test("stopAlarm ends the vibrations", () => {
+	const alarmService = createAlarmService();
+	alarmService.startAlarm();
+
+	alarmService.stopAlarm();
+	jest.advanceTimersByTime(4_000);
+
+	expect(Vibration.vibrate).toHaveBeenCalledTimes(1);
 });
 
 test("stopAlarm pauses and removes the player", async () => {
@@ -67,13 +80,4 @@ test("playCancellationAlert plays its sound from the start", async () => {
 
 	expect(player.seekTo).toHaveBeenCalledWith(0);
 	expect(player.play).toHaveBeenCalledTimes(1);
-});
-
-test("playCancellationAlert doesn't replace the alarm's repeating vibration", () => {
-	const alarmService = createAlarmService();
-	alarmService.startAlarm();
-
-	alarmService.playCancellationAlert();
-
-	expect(Vibration.vibrate).toHaveBeenCalledTimes(1);
 });
