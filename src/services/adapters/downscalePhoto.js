@@ -13,13 +13,20 @@ const MAX_SIZE = { maxWidth: 1200, maxHeight: 1200 };
  * @throws {DeviceError} With the code `invalid_image`.
  */
 export async function downscalePhoto(uri) {
+	let decodedImage;
+	let context;
+	let renderedImage;
 	try {
 		// ImageManipulator would decode at full size, which takes 800 MB for 200 megapixels.
-		const decodedImage = await Image.loadAsync(uri, MAX_SIZE);
-		const renderedImage = await ImageManipulator.manipulate(decodedImage).renderAsync();
+		decodedImage = await Image.loadAsync(uri, MAX_SIZE);
+		context = ImageManipulator.manipulate(decodedImage);
+		renderedImage = await context.renderAsync();
 		const savedImage = await renderedImage.saveAsync({ format: SaveFormat.WEBP, compress: 0.9 });
 		return savedImage.uri;
 	} catch (error) {
 		throw new DeviceError("invalid_image", `downscaling uri=${uri} failed: ${error.message}`);
+	} finally {
+		// This also keeps `context` reachable: on Android, its garbage collection cancels the render.
+		[renderedImage, context, decodedImage].forEach((sharedObject) => sharedObject?.release());
 	}
 }
