@@ -1,10 +1,11 @@
 import { CameraView, useCameraPermissions } from "expo-camera";
-import { useEffect, useRef } from "react";
+import { useEffect, useRef, useState } from "react";
 import { AppState, ScrollView, StyleSheet, View } from "react-native";
 
 import { useThemedStyles } from "../../hooks/useThemedStyles";
 import { openCameraSettings } from "../../services/appSettings";
 import AppText from "../ui/AppText";
+import Banner from "../ui/Banner";
 import Button from "../ui/Button";
 import Icon from "../ui/Icon";
 
@@ -21,6 +22,7 @@ import Icon from "../ui/Icon";
 export default function CodeScanner({ onScan, style }) {
 	const styles = useThemedStyles(createStyleSheet);
 	const [permission, requestPermission, getPermission] = useCameraPermissions();
+	const [isCameraUnavailable, setIsCameraUnavailable] = useState(false);
 	const lastTextRef = useRef(null);
 
 	// The permission can change in the system settings while the app is in the background.
@@ -37,12 +39,16 @@ export default function CodeScanner({ onScan, style }) {
 		}
 	}
 
+	if (isCameraUnavailable) {
+		return <Banner tone="danger" message="The camera didn't start. Type the code instead." />;
+	}
 	return (
 		<View style={[styles.scanner, style]}>
 			{permission?.granted && (
 				<CameraView
 					barcodeScannerSettings={{ barcodeTypes: ["qr"] }}
 					onBarcodeScanned={handleScan}
+					onMountError={() => setIsCameraUnavailable(true)}
 					style={StyleSheet.absoluteFill}
 				/>
 			)}

@@ -36,3 +36,11 @@ test("CodeScanner reports a code that stays in view once", () => {
 
 	expect(onScan.mock.calls).toEqual([["K7PM"], ["B2XD"]]);
 });
+
+test("CodeScanner asks for the typed code if the camera fails to start", () => {
+	renderScanner({ granted: true });
+
+	fireEvent(screen.UNSAFE_getByType(CameraView), "mountError");
+
+	expect(screen.getByText("The camera didn't start. Type the code instead.")).toBeOnTheScreen();
+});
