@@ -1,6 +1,7 @@
 import { useCartStore } from "../../src/stores/useCartStore";
 import { buildOrderLine } from "../factories/orders";
 import { buildRun } from "../factories/runs";
+import { restartCartStore } from "../support/restartCartStore";
 
 const RUN = buildRun();
 const OTHER_RESTAURANT = { id: "tide", name: "Tide" };
@@ -9,16 +10,32 @@ const REORDER = { lines: [LINE], unavailableLines: [] };
 
 const getCart = useCartStore.getState;
 
-test("attachRun keeps the lines of the run's restaurant and drops their pickup time", () => {
+test("attachRun keeps the lines of the run's restaurant", () => {
+	getCart().addLine(RUN.restaurant, LINE);
+
+	getCart().attachRun(RUN);
+
+	expect(getCart()).toMatchObject({ run: { id: RUN.id }, lines: [LINE] });
+});
+
+test("attachRun drops the pickup time", () => {
 	getCart().addLine(RUN.restaurant, LINE);
 	getCart().setPickupAt(RUN.cutoffAt);
 
 	getCart().attachRun(RUN);
 
-	expect(getCart()).toMatchObject({ run: { id: RUN.id }, lines: [LINE], pickupAt: null });
+	expect(getCart().pickupAt).toBeNull();
 });
 
-test("attachRun discards another restaurant's lines and keeps a submitted order id", () => {
+test("attachRun discards another restaurant's lines", () => {
+	getCart().addLine(OTHER_RESTAURANT, LINE);
+
+	getCart().attachRun(RUN);
+
+	expect(getCart().lines).toEqual([]);
+});
+
+test("attachRun keeps the order id of a submitted cart that it empties", () => {
 	getCart().addLine(OTHER_RESTAURANT, LINE);
 	getCart().markSubmitted();
 	const { orderId } = getCart();
@@ -41,7 +58,7 @@ describe("a cart in a run", () => {
 	});
 
 	test("keeps the run after a restart", async () => {
-		await useCartStore.persist.rehydrate();
+		await restartCartStore();
 
 		expect(getCart().run.id).toBe(RUN.id);
 	});
@@ -49,7 +66,7 @@ describe("a cart in a run", () => {
 	test("drops the run after a restart without lines", async () => {
 		getCart().setLineQuantity(getCart().lines[0].key, 0);
 
-		await useCartStore.persist.rehydrate();
+		await restartCartStore();
 
 		expect(getCart().run).toBeNull();
 	});

@@ -1,7 +1,6 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
-
 import { selectSubtotalCents, useCartStore } from "../../src/stores/useCartStore";
 import { buildOrderLine } from "../factories/orders";
+import { restartCartStore } from "../support/restartCartStore";
 
 const RESTAURANT = { id: "kumo", name: "Kumo Noodle Bar" };
 const LINE = buildOrderLine({ chosenOptions: ["large", "egg"], unitPriceCents: 1050 });
@@ -129,11 +128,8 @@ test("removeOrderedLines keeps the other lines under a new order id", () => {
 test("rehydrate restores the lines, the order id and the pickup code", async () => {
 	addLine();
 	const { lines, orderId, pickupCode } = getCart();
-	const storedCart = await AsyncStorage.getItem("swingby.cart");
-	getCart().clearCart();
-	await AsyncStorage.setItem("swingby.cart", storedCart);
 
-	await useCartStore.persist.rehydrate();
+	await restartCartStore();
 
 	expect(getCart()).toMatchObject({ lines, orderId, pickupCode });
 });
