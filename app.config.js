@@ -92,6 +92,8 @@ module.exports = {
 	extra: {
 		apiUrl: process.env.API_URL,
 		cardVaultUrl: process.env.CARD_VAULT_URL,
+		supportUrl: process.env.SUPPORT_URL,
+		privacyPolicyUrl: process.env.PRIVACY_POLICY_URL,
 		hasIosGoogleMapsKey: Boolean(process.env.GOOGLE_MAPS_IOS_API_KEY),
 	},
 };
