@@ -1,5 +1,5 @@
 import { CARD_LABELS, formatCardName } from "./paymentMethods";
-import { toZonedMoment } from "./time";
+import { TIME_FORMAT, toZonedMoment } from "./time";
 
 /**
  * Returns the labeled values below a receipt's total, with dates in the restaurant's zone.
@@ -8,7 +8,7 @@ import { toZonedMoment } from "./time";
  */
 export function listReceiptDetails({ id, acceptedAt, refundedAt, card, restaurant }) {
 	const formatDateTime = (instant) =>
-		toZonedMoment(instant, restaurant.timeZone).format("MMM D, YYYY, h:mm a");
+		toZonedMoment(instant, restaurant.timeZone).format(`MMM D, YYYY, ${TIME_FORMAT}`);
 	const [idPrefix] = id.split("-");
 
 	return [

@@ -54,5 +54,5 @@ export function formatRunCaption(run, now) {
 
 /** Formats `joinedCount` as "3 joined", with a non-breaking space. */
 export function formatJoinedCount({ joinedCount }) {
-	return `${joinedCount}\u00a0joined`;
+	return `${joinedCount}\u00A0joined`;
 }

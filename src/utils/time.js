@@ -4,6 +4,10 @@ import moment from "moment";
 
 export const MINUTE_MS = 60_000;
 
+// The no-break space keeps "pm" on the line of its digits.
+export const TIME_FORMAT = "h:mm\u00A0a";
+const HOUR_FORMAT = "h\u00A0a";
+
 // Constructing a formatter is slow on Hermes.
 const formattersByTimeZone = new Map();
 
@@ -20,7 +24,7 @@ export function toZonedMoment(instant, timeZone) {
 
 /** Formats `instant` as "12:24 pm" in `timeZone`, whatever the phone's zone. */
 export function formatTime(instant, timeZone) {
-	return toZonedMoment(instant, timeZone).format("h:mm a");
+	return toZonedMoment(instant, timeZone).format(TIME_FORMAT);
 }
 
 /** Formats an opening or closing instant as "9 pm" or "9:30 pm" in `timeZone`. */
@@ -57,7 +61,7 @@ export function formatCountdown(durationMs) {
 }
 
 function formatWithoutZeroMinutes(time) {
-	return time.format(time.minutes() === 0 ? "h a" : "h:mm a");
+	return time.format(time.minutes() === 0 ? HOUR_FORMAT : TIME_FORMAT);
 }
 
 // Dates are compared in UTC, because two instants can have different offsets in one zone.

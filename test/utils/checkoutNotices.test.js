@@ -28,7 +28,7 @@ test("getQuoteNotice offers another time for a slot that is gone", () => {
 
 test.each([
 	["the same choices", {}, undefined],
-	["another time", { pickupAt: null }, "Pickup is at 12:30 pm."],
+	["another time", { pickupAt: null }, "Pickup is at 12:30\u00A0pm."],
 	[
 		"another card",
 		{ paymentMethod: buildPaymentMethod({ last4: "1881" }) },

@@ -7,10 +7,10 @@ const ORDER = {
 };
 
 test.each([
-	["accepted", "12:12", "Leave Work at 12:21 pm to arrive as it's ready."],
+	["accepted", "12:12", "Leave Work at 12:21\u00A0pm to arrive as it's ready."],
 	["accepted", "12:21", "Leave now. The walk from Work takes 3 min."],
 	["accepted", "12:25", null],
-	["placed", "12:12", "Leave Work around 12:21 pm to arrive as it's ready."],
+	["placed", "12:12", "Leave Work around 12:21\u00A0pm to arrive as it's ready."],
 	["placed", "12:22", "Wait until it's accepted before you leave."],
 	["ready", "12:12", null],
 ])("getDepartureMessage for state=%s at %s returns %p", (state, time, expectedMessage) => {

@@ -9,7 +9,7 @@ test.each([
 ])("listReceiptDetails formats %s in the restaurant's zone", (field, label) => {
 	const order = buildOrder({ state: "collected", [field]: INSTANT });
 
-	expect(listReceiptDetails(order)).toContainEqual({ label, value: "Mar 1, 2027, 7:30 pm" });
+	expect(listReceiptDetails(order)).toContainEqual({ label, value: "Mar 1, 2027, 7:30\u00A0pm" });
 });
 
 test("listReceiptDetails omits the card of an order that has none", () => {

@@ -16,8 +16,8 @@ test.each([
 });
 
 test.each([
-	[true, "Until 11 am"],
-	[false, "7 am – 11 am only"],
+	[true, "Until 11\u00A0am"],
+	[false, "7\u00A0am – 11\u00A0am only"],
 ])("listMenuItemBadges with isServedNow=%j labels the time window %j", (isServedNow, label) => {
 	const menuItem = buildMenuItem({ timeWindow: MORNING_WINDOW });
 

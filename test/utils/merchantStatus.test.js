@@ -16,7 +16,7 @@ test.each([
 });
 
 test.each([
-	["2027-03-05T20:45:00Z", "12:45 pm"],
+	["2027-03-05T20:45:00Z", "12:45\u00A0pm"],
 	["2027-03-06T08:00:00Z", "midnight"],
 ])(
 	"formatPauseMessage gives the end %s as %p in the restaurant's time zone",

@@ -36,16 +36,19 @@ test("listOrderTimes omits unset times and dates those on another local day", ()
 	const order = buildHistoryOrder({ readyAt: null, collectedAt: null, refundedAt: REFUNDED_AT });
 
 	expect(listOrderTimes(order, TIME_ZONE)).toEqual([
-		{ label: "Came in", text: "12:00 pm" },
-		{ label: "Accepted", text: "12:01 pm" },
-		{ label: "Refunded", text: "Jan 6, 5:30 pm" },
+		{ label: "Came in", text: "12:00\u00A0pm" },
+		{ label: "Accepted", text: "12:01\u00A0pm" },
+		{ label: "Refunded", text: "Jan 6, 5:30\u00A0pm" },
 	]);
 });
 
 test("listOrderTimes starts a scheduled order with its slot", () => {
 	const order = buildHistoryOrder({ pickupAt: "2026-01-05T20:15:00Z" });
 
-	expect(listOrderTimes(order, TIME_ZONE)[0]).toEqual({ label: "Scheduled for", text: "12:15 pm" });
+	expect(listOrderTimes(order, TIME_ZONE)[0]).toEqual({
+		label: "Scheduled for",
+		text: "12:15\u00A0pm",
+	});
 });
 
 test("describeRefund names each payment source with its amount", () => {

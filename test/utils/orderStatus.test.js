@@ -16,9 +16,9 @@ describe("getOrderStatus", () => {
 		["Confirming payment", { state: "pending_payment", isActive: true }],
 		["Payment not finished", { state: "pending_payment" }],
 		["Order placed", { state: "placed" }],
-		["Ready at 12:24 pm", { state: "accepted", promisedAt: "2027-01-08T17:24:00Z" }],
-		["Ready at 12:00 am tomorrow", { state: "accepted", promisedAt: "2027-01-09T05:00:00Z" }],
-		["Ready at 12:12 pm", { state: "accepted", promisedAt: "2027-01-08T17:11:01Z" }],
+		["Ready at 12:24\u00A0pm", { state: "accepted", promisedAt: "2027-01-08T17:24:00Z" }],
+		["Ready at 12:00\u00A0am tomorrow", { state: "accepted", promisedAt: "2027-01-09T05:00:00Z" }],
+		["Ready at 12:12\u00A0pm", { state: "accepted", promisedAt: "2027-01-08T17:11:01Z" }],
 		["Running late", { state: "accepted", promisedAt: "2027-01-08T17:11:00Z" }],
 		["Ready to collect", { state: "ready" }],
 		["Not collected", { state: "ready", isActive: false }],
@@ -74,5 +74,5 @@ test.each([
 test("formatOrderDate uses the date and time of the restaurant's zone", () => {
 	const order = buildNewYorkOrder({ createdAt: "2027-01-08T02:30:00Z" });
 
-	expect(formatOrderDate(order, NOW)).toBe("Yesterday, 9:30 pm");
+	expect(formatOrderDate(order, NOW)).toBe("Yesterday, 9:30\u00A0pm");
 });

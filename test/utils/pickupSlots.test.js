@@ -7,8 +7,8 @@ const BEFORE_MIDNIGHT = "2027-03-06T07:45:00Z";
 const MIDNIGHT = "2027-03-06T08:00:00Z";
 
 test.each([
-	[BEFORE_MIDNIGHT, "11:45 pm"],
-	[MIDNIGHT, "12:00 am tomorrow"],
+	[BEFORE_MIDNIGHT, "11:45\u00A0pm"],
+	[MIDNIGHT, "12:00\u00A0am tomorrow"],
 ])("formatPickupTime formats %s as %s", (instant, expected) => {
 	expect(formatPickupTime(instant, TIME_ZONE, NOW)).toBe(expected);
 });

@@ -7,27 +7,27 @@ import {
 } from "../../src/utils/time";
 
 test.each([
-	["2027-01-09T20:24:00Z", "America/Los_Angeles", "12:24 pm"],
-	["2027-01-09T20:24:59.900Z", "America/New_York", "3:24 pm"],
-	["2027-01-09T05:05:00Z", "America/New_York", "12:05 am"],
-	["2027-03-14T06:59:00Z", "America/New_York", "1:59 am"],
-	["2027-03-14T07:00:00Z", "America/New_York", "3:00 am"],
-	["2027-01-09T20:24:00Z", "Asia/Kathmandu", "2:09 am"],
+	["2027-01-09T20:24:00Z", "America/Los_Angeles", "12:24\u00A0pm"],
+	["2027-01-09T20:24:59.900Z", "America/New_York", "3:24\u00A0pm"],
+	["2027-01-09T05:05:00Z", "America/New_York", "12:05\u00A0am"],
+	["2027-03-14T06:59:00Z", "America/New_York", "1:59\u00A0am"],
+	["2027-03-14T07:00:00Z", "America/New_York", "3:00\u00A0am"],
+	["2027-01-09T20:24:00Z", "Asia/Kathmandu", "2:09\u00A0am"],
 ])("formatTime formats %s in %s as %s", (instant, timeZone, expected) => {
 	expect(formatTime(instant, timeZone)).toBe(expected);
 });
 
 test.each([
-	["2027-01-10T02:00:00Z", "9 pm"],
-	["2027-01-10T02:30:00Z", "9:30 pm"],
+	["2027-01-10T02:00:00Z", "9\u00A0pm"],
+	["2027-01-10T02:30:00Z", "9:30\u00A0pm"],
 ])("formatShortTime formats %s in New York as %s", (instant, expected) => {
 	expect(formatShortTime(instant, "America/New_York")).toBe(expected);
 });
 
 test.each([
-	["07:30", "7:30 am"],
-	["12:00", "12 pm"],
-	["23:59", "12 am"],
+	["07:30", "7:30\u00A0am"],
+	["12:00", "12\u00A0pm"],
+	["23:59", "12\u00A0am"],
 ])("formatTimeOfDay formats %s as %s", (timeOfDay, expected) => {
 	expect(formatTimeOfDay(timeOfDay)).toBe(expected);
 });

@@ -15,7 +15,7 @@ test("formatWeeklyHours sorts a day's intervals", () => {
 		{ day: 1, open: "11:30", close: "14:00" },
 	]);
 
-	expect(monday.intervals).toEqual(["11:30 am – 2 pm", "5 pm – 10 pm"]);
+	expect(monday.intervals).toEqual(["11:30\u00A0am – 2\u00A0pm", "5\u00A0pm – 10\u00A0pm"]);
 });
 
 test.each(["23:59", "00:00"])("formatWeeklyHours formats 00:00 to %s as 24 hours", (close) => {

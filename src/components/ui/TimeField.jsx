@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { useServices } from "../../hooks/useServices";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
+import { TIME_FORMAT } from "../../utils/time";
 import AppText from "./AppText";
 import FieldLabel from "./FieldLabel";
 
@@ -17,7 +18,7 @@ import FieldLabel from "./FieldLabel";
 export default function TimeField({ label, value, onChange, style }) {
 	const { TimePicker } = useServices();
 	const styles = useThemedStyles(createStyleSheet);
-	const valueText = moment.utc(value, "HH:mm").format("h:mm a");
+	const valueText = moment.utc(value, "HH:mm").format(TIME_FORMAT);
 
 	return (
 		<View style={[styles.field, style]}>
