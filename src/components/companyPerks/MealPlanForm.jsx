@@ -138,7 +138,6 @@ function FooterStatus({ fieldErrors, saveError, estimate }) {
 	}
 	return estimate?.amountCents > 0 ? (
 		<AppText
-			aria-live="polite"
 			variant="caption"
 			color="textSecondary"
 			align="center"

@@ -34,7 +34,7 @@ export default function ItemFooter({
 	return (
 		<>
 			{disabledReason ? (
-				<AppText aria-live="polite" variant="captionStrong" color="accent" align="center">
+				<AppText variant="captionStrong" color="accent" align="center">
 					{disabledReason}
 				</AppText>
 			) : null}

@@ -74,6 +74,6 @@ function createStyleSheet({ radii, spacing }) {
 		row: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
 		texts: { flex: 1 },
 		badge: { alignSelf: "flex-start" },
-		largeAmount: { fontSize: 48, lineHeight: 58 },
+		largeAmount: { fontSize: 48 },
 	});
 }

@@ -35,6 +35,7 @@ export default function Stepper({
 }) {
 	const styles = useThemedStyles(createStyleSheet);
 	const isAtMin = value <= min;
+	const valueText = unit ? [value, unit].join(unit === "%" ? "" : " ") : String(value);
 
 	function changeValue(delta) {
 		playSelectionHaptic();
@@ -56,17 +57,19 @@ export default function Stepper({
 					icon="remove"
 					iconSize={18}
 					label={`Decrease ${label}`}
+					aria-valuetext={valueText}
 					disabled={disabled || isAtMin}
 					onPress={() => changeValue(-step)}
 				/>
 			)}
-			<AppText aria-live="polite" variant="bodyStrong" align="center" style={styles.value}>
-				{unit ? [value, unit].join(unit === "%" ? "" : " ") : value}
+			<AppText variant="bodyStrong" align="center" style={styles.value}>
+				{valueText}
 			</AppText>
 			<IconButton
 				icon="add"
 				iconSize={18}
 				label={`Increase ${label}`}
+				aria-valuetext={valueText}
 				disabled={disabled || value >= max}
 				onPress={() => changeValue(step)}
 			/>

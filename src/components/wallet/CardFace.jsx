@@ -88,6 +88,6 @@ function createStyleSheet({ colors, radii, spacing }) {
 		row: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
 		fill: { flex: 1 },
 		contactlessIcon: { transform: [{ rotate: "90deg" }] },
-		number: { fontSize: 20, lineHeight: 26, letterSpacing: 1.5, fontVariant: ["tabular-nums"] },
+		number: { fontSize: 20, letterSpacing: 1.5, fontVariant: ["tabular-nums"] },
 	});
 }

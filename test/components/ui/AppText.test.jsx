@@ -10,3 +10,9 @@ test.each([
 
 	expect(screen.getByText("Rewards")).toHaveProp("maxFontSizeMultiplier", expectedScale);
 });
+
+test("AppText has no fixed line height if it adjusts its font size to fit", () => {
+	render(<AppText adjustsFontSizeToFit>Rewards</AppText>);
+
+	expect(screen.getByText("Rewards")).toHaveStyle({ lineHeight: null });
+});

@@ -33,3 +33,11 @@ test("Stepper calls onRemove from the decrement button at min", () => {
 
 	expect(onRemove).toHaveBeenCalledTimes(1);
 });
+
+test("Stepper's buttons report the value to screen readers", () => {
+	render(<Stepper label="prep time" value={12} unit="min" onChange={jest.fn()} />);
+
+	expect(screen.getByRole("button", { name: "Increase prep time" })).toHaveAccessibilityValue({
+		text: "12 min",
+	});
+});
