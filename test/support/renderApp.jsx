@@ -61,7 +61,7 @@ export function remountApp(options) {
 }
 
 /** Returns the focused `{name, params}`. */
-export function getCurrentRoute() {
+function getCurrentRoute() {
 	return navigationRef.isReady() ? navigationRef.getCurrentRoute() : undefined;
 }
 

@@ -1,9 +1,8 @@
 import { StyleSheet, View } from "react-native";
 
-import { useAppTheme } from "../../hooks/useAppTheme";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
 import AppText from "./AppText";
-import Gradient from "./Gradient";
+import HeroCard from "./HeroCard";
 import Illustration from "./Illustration";
 import ListCard from "./ListCard";
 import ListRow from "./ListRow";
@@ -19,22 +18,18 @@ import ListRow from "./ListRow";
  * @param {import("react").ReactNode} [props.children] Shown between the hero card and the steps.
  */
 export default function FeatureIntroduction({ title, message, illustration, steps, children }) {
-	const { gradients } = useAppTheme();
 	const styles = useThemedStyles(createStyleSheet);
 
 	return (
 		<View style={styles.introduction}>
-			<Gradient colors={gradients.hero} style={styles.hero}>
-				<View style={styles.texts}>
-					<AppText role="heading" variant="title" color="onPrimary">
-						{title}
-					</AppText>
-					<AppText variant="bodyStrong" color="onPrimary">
-						{message}
-					</AppText>
-				</View>
-				<Illustration name={illustration} size={84} />
-			</Gradient>
+			<HeroCard illustration={illustration}>
+				<AppText role="heading" variant="title" color="onPrimary">
+					{title}
+				</AppText>
+				<AppText variant="bodyStrong" color="onPrimary">
+					{message}
+				</AppText>
+			</HeroCard>
 			{children}
 			<ListCard>
 				{steps.map((step) => (
@@ -50,16 +45,8 @@ export default function FeatureIntroduction({ title, message, illustration, step
 	);
 }
 
-function createStyleSheet({ radii, spacing }) {
+function createStyleSheet({ spacing }) {
 	return StyleSheet.create({
 		introduction: { gap: spacing.md },
-		hero: {
-			flexDirection: "row",
-			alignItems: "center",
-			gap: spacing.md,
-			padding: spacing.xl,
-			borderRadius: radii.hero,
-		},
-		texts: { flex: 1, gap: spacing.sm },
 	});
 }

@@ -1,13 +1,11 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
 
 import { useThemedStyles } from "../../hooks/useThemedStyles";
 import { playSelectionHaptic } from "../../utils/haptics";
 import AppPressable from "./AppPressable";
 import AppText from "./AppText";
-
-const SLIDE_DURATION_MS = 200;
+import SlidingIndicator from "./SlidingIndicator";
 
 /**
  * Segments with a sliding indicator. They share the space that their labels leave free, so a long
@@ -39,7 +37,11 @@ export default function SegmentedControl({ options, value, onChange, label, styl
 
 	return (
 		<View role="tablist" aria-label={label} style={[styles.track, style]}>
-			{widths[selectedIndex] > 0 && <Indicator x={selectedX} width={widths[selectedIndex]} />}
+			{widths[selectedIndex] > 0 && (
+				<SlidingIndicator x={selectedX} width={widths[selectedIndex]} style={styles.indicatorFrame}>
+					<View style={styles.indicator} />
+				</SlidingIndicator>
+			)}
 			{options.map((option, index) => (
 				<AppPressable
 					key={option.value}
@@ -66,20 +68,6 @@ export default function SegmentedControl({ options, value, onChange, label, styl
 	);
 }
 
-function Indicator({ x, width }) {
-	const styles = useThemedStyles(createStyleSheet);
-	const slideStyle = useAnimatedStyle(() => ({
-		width: withTiming(width, { duration: SLIDE_DURATION_MS }),
-		transform: [{ translateX: withTiming(x, { duration: SLIDE_DURATION_MS }) }],
-	}));
-
-	return (
-		<Animated.View style={[styles.indicatorFrame, slideStyle]}>
-			<View style={styles.indicator} />
-		</Animated.View>
-	);
-}
-
 function createStyleSheet({ colors, radii, sizes, spacing, tones }) {
 	return StyleSheet.create({
 		track: {
@@ -88,7 +76,7 @@ function createStyleSheet({ colors, radii, sizes, spacing, tones }) {
 			backgroundColor: colors.surfaceElevated,
 			overflow: "hidden",
 		},
-		indicatorFrame: { position: "absolute", top: 0, bottom: 0, left: 0, padding: spacing.xs },
+		indicatorFrame: { top: 0, padding: spacing.xs },
 		indicator: {
 			flex: 1,
 			borderWidth: 1,
