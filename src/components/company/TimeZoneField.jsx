@@ -1,15 +1,11 @@
 import { useState } from "react";
 import { useController } from "react-hook-form";
-import { Keyboard, View } from "react-native";
+import { Keyboard } from "react-native";
 
-import { COMMON_TIME_ZONES } from "../../constants/timeZones";
-import { useNow } from "../../hooks/useNow";
-import { formatTime, MINUTE_MS } from "../../utils/time";
-import { formatTimeZone, getDeviceTimeZone } from "../../utils/timeZones";
-import BottomSheet from "../modals/BottomSheet";
+import { formatTimeZone } from "../../utils/timeZones";
+import TimeZoneSheet from "../modals/TimeZoneSheet";
 import ListCard from "../ui/ListCard";
 import ListRow from "../ui/ListRow";
-import OptionRow from "../ui/OptionRow";
 
 /**
  * Edits the `timeZone` field of a company form.
@@ -27,11 +23,6 @@ export default function TimeZoneField({ control, isLocked }) {
 		setIsSheetVisible(true);
 	}
 
-	function selectTimeZone(selectedTimeZone) {
-		onChange(selectedTimeZone);
-		setIsSheetVisible(false);
-	}
-
 	return (
 		<>
 			<ListCard>
@@ -46,35 +37,13 @@ export default function TimeZoneField({ control, isLocked }) {
 					onPress={isLocked ? undefined : openSheet}
 				/>
 			</ListCard>
-			<BottomSheet
+			<TimeZoneSheet
 				isVisible={isSheetVisible}
 				title="Office time zone"
+				value={timeZone}
+				onChange={onChange}
 				onClose={() => setIsSheetVisible(false)}
-			>
-				<TimeZoneOptions selectedTimeZone={timeZone} onSelect={selectTimeZone} />
-			</BottomSheet>
+			/>
 		</>
-	);
-}
-
-function TimeZoneOptions({ selectedTimeZone, onSelect }) {
-	const now = useNow(MINUTE_MS);
-	// Fixed at mount, so that a selection doesn't reorder the rows during the exit animation.
-	const [timeZones] = useState(() => [
-		...new Set([selectedTimeZone, getDeviceTimeZone(), ...COMMON_TIME_ZONES]),
-	]);
-
-	return (
-		<View role="radiogroup" aria-label="Time zone">
-			{timeZones.map((timeZone) => (
-				<OptionRow
-					key={timeZone}
-					label={formatTimeZone(timeZone)}
-					trailingLabel={formatTime(now, timeZone)}
-					isSelected={timeZone === selectedTimeZone}
-					onPress={() => onSelect(timeZone)}
-				/>
-			))}
-		</View>
 	);
 }

@@ -1,11 +1,10 @@
 import { useState } from "react";
 import { useController } from "react-hook-form";
 
-import { formatTimeZone, getDeviceTimeZone } from "../../utils/timeZones";
+import { formatTimeZone } from "../../utils/timeZones";
 import { formatWeeklyHours } from "../../utils/weeklyHours";
+import TimeZoneSheet from "../modals/TimeZoneSheet";
 import AppText from "../ui/AppText";
-import Banner from "../ui/Banner";
-import Button from "../ui/Button";
 import FieldError from "../ui/FieldError";
 import Icon from "../ui/Icon";
 import ListCard from "../ui/ListCard";
@@ -19,8 +18,8 @@ export default function HoursFields({ control }) {
 		rules: { required: "Open on at least one day" },
 	});
 	const { field: timeZoneField } = useController({ control, name: "timeZone" });
-	const [sheet, setSheet] = useState({ key: 0, day: 1, isVisible: false });
-	const deviceTimeZone = getDeviceTimeZone();
+	const [daySheet, setDaySheet] = useState({ key: 0, day: 1, isVisible: false });
+	const [isTimeZoneSheetVisible, setIsTimeZoneSheetVisible] = useState(false);
 
 	function renderDay({ day, name, intervals }) {
 		const hoursText = intervals.join("\n") || "Closed";
@@ -38,7 +37,7 @@ export default function HoursFields({ control }) {
 						<Icon name="chevron-forward" size={18} color="accent" />
 					</>
 				}
-				onPress={() => setSheet({ key: sheet.key + 1, day, isVisible: true })}
+				onPress={() => setDaySheet({ key: daySheet.key + 1, day, isVisible: true })}
 			/>
 		);
 	}
@@ -47,26 +46,28 @@ export default function HoursFields({ control }) {
 		<>
 			<FieldError message={fieldState.error?.message} />
 			<ListCard>{formatWeeklyHours(hoursField.value).map(renderDay)}</ListCard>
-			<Banner
-				tone="neutral"
-				icon="globe-outline"
-				message={`These hours are in ${formatTimeZone(timeZoneField.value)}.`}
-			/>
-			{timeZoneField.value !== deviceTimeZone && (
-				<Button
-					label={`Use ${formatTimeZone(deviceTimeZone)} instead`}
-					variant="text"
-					size="small"
-					onPress={() => timeZoneField.onChange(deviceTimeZone)}
+			<ListCard>
+				<ListRow
+					icon="globe-outline"
+					title="Time zone"
+					subtitle={formatTimeZone(timeZoneField.value)}
+					onPress={() => setIsTimeZoneSheetVisible(true)}
 				/>
-			)}
+			</ListCard>
+			<TimeZoneSheet
+				isVisible={isTimeZoneSheetVisible}
+				title="Time zone"
+				value={timeZoneField.value}
+				onChange={timeZoneField.onChange}
+				onClose={() => setIsTimeZoneSheetVisible(false)}
+			/>
 			<DayHoursSheet
-				key={sheet.key}
-				isVisible={sheet.isVisible}
-				day={sheet.day}
+				key={daySheet.key}
+				isVisible={daySheet.isVisible}
+				day={daySheet.day}
 				hours={hoursField.value}
 				onChange={hoursField.onChange}
-				onClose={() => setSheet({ ...sheet, isVisible: false })}
+				onClose={() => setDaySheet({ ...daySheet, isVisible: false })}
 			/>
 		</>
 	);

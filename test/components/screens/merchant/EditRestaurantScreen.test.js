@@ -80,3 +80,13 @@ test("EditRestaurant disables Done while the hours apply to no day", async () =>
 
 	expect(screen.getByRole("button", { name: "Done" })).toBeDisabled();
 });
+
+test("EditRestaurant saves a time zone selected from the list", async () => {
+	const { api, user } = await renderSettingScreen("Opening hours");
+	await user.press(await screen.findByText("Time zone"));
+	await user.press(await screen.findByRole("radio", { name: /^Chicago time/ }));
+
+	await saveChanges(user);
+
+	expect(api.state.merchantRestaurants[0].timeZone).toBe("America/Chicago");
+});
