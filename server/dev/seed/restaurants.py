@@ -5,7 +5,7 @@ from dev.seed.restaurant_files import RestaurantFile, load_restaurant_files
 from dev.seed.users import create_user
 from swingby.core.context import Context
 from swingby.menus.photos import upload_menu_item_photo
-from swingby.menus.service import create_menu_items
+from swingby.menus.service import add_menu_items, change_menu
 from swingby.restaurants.photos import upload_restaurant_photo
 from swingby.restaurants.service import create_restaurant
 
@@ -23,7 +23,8 @@ async def _seed_restaurant(context: Context, file: RestaurantFile, photo_directo
     restaurant = await create_restaurant(context, owner, file.restaurant)
     if restaurant.name not in NEW_RESTAURANT_NAMES:
         restaurant.created_at -= ESTABLISHED_RESTAURANT_AGE
-    menu_items = await create_menu_items(context.session, restaurant.id, file.menu_items)
+    async with change_menu(context.session, restaurant.id):
+        menu_items = await add_menu_items(context.session, restaurant.id, file.menu_items)
 
     if content := _read_photo(photo_directory, file.restaurant_photo_name):
         await upload_restaurant_photo(context, owner, restaurant, content)

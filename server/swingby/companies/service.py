@@ -13,7 +13,7 @@ from swingby.core.sql import build_any_condition
 
 
 async def lock_company(session: AsyncSession, company_id: UUID) -> Company:
-    """Lock the row that guards the company's members and invitations."""
+    """Lock the row that guards the company's members, invitations and perks."""
     company = await lock_by_id(session, Company, company_id)
     if company is None:
         raise NotFoundError("company", company_id)

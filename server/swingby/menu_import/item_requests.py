@@ -11,8 +11,8 @@ from swingby.menus.schemas import MAX_GROUPS_PER_ITEM, MenuItemCreate, ModifierG
 
 
 def build_copy_request(source_item: MenuItem) -> MenuItemCreate:
-    """Leave out the option ids and the sold-out state, which differ between locations."""
-    values = source_item.model_dump(exclude={"available"})
+    """Leave out the ids and the sold-out state, which differ between locations."""
+    values = source_item.model_dump(exclude={"id", "available"})
     for group in values["modifier_groups"]:
         for option in group["options"]:
             del option["id"], option["available"]

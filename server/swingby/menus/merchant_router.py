@@ -23,7 +23,7 @@ router = APIRouter(prefix="/merchant/restaurants/{restaurant_id}", tags=["menus"
 async def create_menu_item(
     context: RequestContext, restaurant: OwnedRestaurant, body: MenuItemCreate
 ) -> MenuItemResponse:
-    [item] = await service.create_menu_items(context.session, restaurant.id, [body])
+    item = await service.create_menu_item(context.session, restaurant.id, body)
     return MenuItemResponse.model_validate(item)
 
 

@@ -1,7 +1,7 @@
 from datetime import datetime
 from enum import StrEnum
 from typing import Annotated, Self
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from pydantic import Field, StringConstraints, model_validator
 
@@ -104,6 +104,7 @@ class OptionalMenuItemFields(ApiModel):
 
 
 class MenuItemCreate(OptionalMenuItemFields):
+    id: UUID = Field(default_factory=uuid4, description="Posting the same id again overwrites that item.")
     category: Name
     name: MenuItemName
     price_cents: Cents

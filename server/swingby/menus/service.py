@@ -6,6 +6,7 @@ from sqlmodel import bindparam, col, func, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from swingby.core.errors import NotFoundError
+from swingby.core.idempotency import find_created_row
 from swingby.core.text_folding import build_search_text
 from swingby.menus.errors import MenuFullError
 from swingby.menus.models import MenuItem
@@ -104,11 +105,13 @@ def apply_item_changes(item: MenuItem, request: MenuItemCreate | MenuItemUpdate)
     return item
 
 
-async def create_menu_items(
-    session: AsyncSession, restaurant_id: UUID, requests: Sequence[MenuItemCreate]
-) -> list[MenuItem]:
+async def create_menu_item(session: AsyncSession, restaurant_id: UUID, request: MenuItemCreate) -> MenuItem:
     async with change_menu(session, restaurant_id):
-        return await add_menu_items(session, restaurant_id, requests)
+        if item := await find_created_row(session, MenuItem, request.id, restaurant_id=restaurant_id):
+            # Every field counts as provided, so that one that the repeat omits returns to its default.
+            return apply_item_changes(item, MenuItemUpdate(**dict(request)))
+        [item] = await add_menu_items(session, restaurant_id, [request])
+        return item
 
 
 async def update_menu_item(

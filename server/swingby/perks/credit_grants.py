@@ -7,8 +7,8 @@ from swingby.companies.models import Company, CompanyMember
 from swingby.companies.service import lock_member_ids, publish_to_admins
 from swingby.core.context import Context
 from swingby.core.dates import get_local_date
-from swingby.core.errors import NotFoundError
 from swingby.core.formatting import format_amount, format_date
+from swingby.core.idempotency import find_created_row
 from swingby.core.pagination import Page, PageQuery, build_page, paginate_newest_first
 from swingby.core.sql import build_any_condition
 from swingby.notifications.push import PushCategory, enqueue_push
@@ -32,9 +32,7 @@ _RECIPIENT_NAMES = func.array(
 async def grant_credit(context: Context, company: Company, request: CreditGrantCreate) -> CreditGrant:
     session = context.session
     member_ids = await lock_member_ids(session, company.id, request.user_ids)
-    if earlier_grant := await session.get(CreditGrant, request.id):
-        if earlier_grant.company_id != company.id:
-            raise NotFoundError("credit", request.id)
+    if earlier_grant := await find_created_row(session, CreditGrant, request.id, company_id=company.id):
         return earlier_grant
     today = get_local_date(context.now, company.time_zone)
     if request.expires_on < today:

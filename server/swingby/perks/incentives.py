@@ -7,10 +7,11 @@ from sqlmodel import col, delete, func, select
 
 from swingby.accounts.models import User
 from swingby.companies.models import Company
-from swingby.companies.service import publish_to_members
+from swingby.companies.service import lock_company, publish_to_members
 from swingby.core.context import Context
 from swingby.core.dates import get_end_of_day, get_local_date
 from swingby.core.errors import NotFoundError
+from swingby.core.idempotency import find_created_row
 from swingby.core.rows import AnySelect, fetch_rows
 from swingby.perks.errors import DateInPastError
 from swingby.perks.models import Incentive
@@ -58,15 +59,16 @@ async def create_incentive(
     if request.ends_at < today:
         raise DateInPastError("endsAt", request.ends_at, today)
 
-    incentive = Incentive(
-        **dict(request), company_id=company.id, expires_at=get_end_of_day(request.ends_at, company.time_zone)
-    )
-    context.session.add(incentive)
+    values = dict(request)
+    values["expires_at"] = get_end_of_day(request.ends_at, company.time_zone)
+    await lock_company(context.session, company.id)
+    if incentive := await find_created_row(context.session, Incentive, request.id, company_id=company.id):
+        incentive.sqlmodel_update(values)
+    else:
+        context.session.add(Incentive(**values, company_id=company.id))
     await publish_to_members(context.session, company.id)
     await context.session.commit()
-    return IncentiveResponse(
-        **dict(request), id=incentive.id, restaurant=RestaurantSummary.model_validate(restaurant)
-    )
+    return IncentiveResponse(**dict(request), restaurant=RestaurantSummary.model_validate(restaurant))
 
 
 async def recalculate_incentive_expiries(context: Context, company: Company) -> None:

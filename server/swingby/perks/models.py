@@ -79,7 +79,7 @@ class PerkCharge(Table, table=True):
     company_id: UUID = Field(foreign_key="companies.id")
     user_id: UUID | None = Field(foreign_key="users.id", ondelete="SET NULL")
     restaurant_id: UUID = Field(foreign_key="restaurants.id", index=True)
-    meal_plan_id: UUID | None = Field(foreign_key="meal_plans.id")
+    meal_plan_id: UUID | None = Field(foreign_key="meal_plans.id", index=True)
     credit_grant_id: UUID | None = Field(foreign_key="credit_grants.id")
     # The date of the checkout in the company's time zone.
     spend_date: date

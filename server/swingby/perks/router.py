@@ -38,6 +38,11 @@ async def update_meal_plan(
     return await meal_plans.update_meal_plan(context.session, company, meal_plan_id, body)
 
 
+@router.delete("/companies/{company_id}/meal-plans/{meal_plan_id}", status_code=204)
+async def delete_meal_plan(context: RequestContext, company: AdministeredCompany, meal_plan_id: UUID) -> None:
+    await meal_plans.delete_meal_plan(context.session, company, meal_plan_id)
+
+
 @router.get("/companies/{company_id}/meal-plan-estimate")
 async def estimate_meal_plan_cost(
     company: AdministeredCompany, query: Annotated[schemas.CostEstimateQuery, Query()]

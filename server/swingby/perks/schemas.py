@@ -28,6 +28,7 @@ class OptionalMealPlanFields(ApiModel):
 
 
 class MealPlanCreate(OptionalMealPlanFields):
+    id: UUID = Field(default_factory=uuid4, description="Posting the same id again overwrites that plan.")
     name: Name
     amount_cents: PositiveCents
     period: PlanPeriod
@@ -58,6 +59,7 @@ class MealPlanResponse(MealPlanFields):
     member_count: int
     invited_count: int = Field(description="Open invitations that carry this plan.")
     max_monthly_cents: int = Field(description="For the members and the invited people together.")
+    has_funded_order: bool = Field(description="Such a plan can't be deleted.")
 
 
 class PlanAssignment(ApiModel):
@@ -103,6 +105,9 @@ class CreditGrantResponse(CreditGrantFields):
 
 
 class IncentiveCreate(ApiModel):
+    id: UUID = Field(
+        default_factory=uuid4, description="Posting the same id again overwrites that incentive."
+    )
     restaurant_id: UUID
     bonus_percent: Annotated[int, Field(ge=1, le=100)]
     ends_at: CalendarDate

@@ -8,8 +8,8 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from swingby.accounts.models import User
 from swingby.accounts.service import lock_acting_user
 from swingby.core.context import Context
-from swingby.core.errors import NotFoundError
 from swingby.core.events import EventType, publish_event
+from swingby.core.idempotency import find_created_row
 from swingby.core.pagination import Page, PageQuery, build_page, paginate_newest_first
 from swingby.core.rows import AnySelect, fetch_rows
 from swingby.restaurants.access import get_visible_restaurant
@@ -41,10 +41,7 @@ async def record_points(session: AsyncSession, entry: PointsEntry) -> None:
 async def redeem_points(context: Context, user: User, request: RedemptionRequest) -> None:
     restaurant = await get_visible_restaurant(context, user, request.restaurant_id)
     await lock_acting_user(context.session, user)
-    earlier_entry = await context.session.get(PointsEntry, request.id)
-    if earlier_entry:
-        if earlier_entry.user_id != user.id:
-            raise NotFoundError("redemption", request.id)
+    if await find_created_row(context.session, PointsEntry, request.id, user_id=user.id):
         return
     if not restaurant.accepts_points:
         raise PointsNotAcceptedError(restaurant.id)
