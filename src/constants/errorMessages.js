@@ -66,6 +66,7 @@ export const ERROR_MESSAGES = {
 	company_not_approved: "You can invite people once we've approved your company.",
 	last_admin: "A company needs an admin. Make someone else an admin first.",
 	time_zone_locked: "The time zone can't change once your company has paid for an order.",
+	meal_plan_in_use: "This plan has paid for an order, so it can't be deleted. Pause it instead.",
 	date_in_past: "Choose today or a later date.",
 	report_too_large: "That's too many orders for one file. Choose fewer days, or export by person.",
 
