@@ -1,4 +1,4 @@
-import { MAX_SEARCH_TEXT_LENGTH } from "../../constants/fieldRules";
+import { MAX_SEARCH_TEXT_LENGTH } from "../../hooks/useSearchText";
 import TextField from "./TextField";
 
 /** A TextField for search text, with its label as the placeholder. Other props go to TextField. */
