@@ -19,6 +19,7 @@ export default function CategoryModals({ restaurantId, section, categories, moda
 	return (
 		<>
 			<EditCategorySheet
+				key={category}
 				isVisible={modals.activeModal === "edit"}
 				restaurantId={restaurantId}
 				category={category}

@@ -110,7 +110,6 @@ export default function MenuEditorList({ restaurant, savedItems, refreshControl 
 			{stockItem && <StockSheet menuItem={stockItem} onHidden={() => setStockItemId(null)} />}
 			{editedSection && (
 				<CategoryModals
-					key={editedSection.key}
 					restaurantId={restaurantId}
 					section={editedSection}
 					categories={categories}

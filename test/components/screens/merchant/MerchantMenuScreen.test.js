@@ -124,6 +124,18 @@ test("MerchantMenu shows a renamed category", async () => {
 	expect(await screen.findByRole("heading", { name: "Small plates" })).toBeOnTheScreen();
 });
 
+test("MerchantMenu lists an item once after its category is renamed from its own tab", async () => {
+	const { pressControl, user } = await renderMenuEditor();
+	await user.press(screen.getByRole("tab", { name: "Sides" }));
+	await pressControl("Edit category Sides");
+	fireEvent.changeText(screen.getByLabelText("Category name"), "Small plates");
+
+	await pressControl("Save name");
+
+	await screen.findByRole("heading", { name: "Small plates" });
+	expect(screen.getAllByText("Gyoza")).toHaveLength(1);
+});
+
 test("MerchantMenu forgets a category name that was not saved", async () => {
 	const { pressControl } = await renderMenuEditor();
 	await pressControl("Edit category Sides");
