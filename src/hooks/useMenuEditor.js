@@ -1,5 +1,6 @@
 import { useMutation, useMutationState, useQueryClient } from "@tanstack/react-query";
-import { useMemo } from "react";
+import { randomUUID } from "expo-crypto";
+import { useMemo, useState } from "react";
 
 import {
 	createMenuItem,
@@ -21,14 +22,18 @@ import { useServices } from "./useServices";
 
 const getStockMutationKey = (restaurantId) => ["stock", restaurantId];
 
-/** Takes `{menuItem, body}`, and creates an item if `menuItem` is undefined. */
+/**
+ * Takes `{menuItem, body}`, and creates an item if `menuItem` is undefined. The new item's id is
+ * fixed at mount, so that a retry after a lost response creates no duplicate.
+ */
 export function useSaveMenuItemMutation(restaurantId) {
 	const { apiClient } = useServices();
+	const [newItemId] = useState(randomUUID);
 	return useMenuMutation(restaurantId, {
 		mutationFn: ({ menuItem, body }) =>
 			menuItem
 				? updateMenuItem(apiClient, menuItem, body)
-				: createMenuItem(apiClient, restaurantId, body),
+				: createMenuItem(apiClient, restaurantId, { ...body, id: newItemId }),
 		updateMenu: upsertById,
 	});
 }

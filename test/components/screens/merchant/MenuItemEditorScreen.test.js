@@ -42,6 +42,34 @@ test("MenuItemEditor keeps only the category after Save, add another", async () 
 	expect(api.state.menuItems.at(-1)).toMatchObject({ name: "Edamame", priceCents: 450 });
 });
 
+test("MenuItemEditor repeats a failed creation with the same id", async () => {
+	const { api, pressControl } = await fillNewItem();
+	const restoreRoute = api.failRoute(`POST ${ITEMS_PATH}`);
+	await pressControl("Save");
+	await screen.findByRole("alert");
+	restoreRoute();
+
+	await pressControl("Save");
+
+	await expectRoute("MerchantMenu");
+	const { id } = api.state.menuItems.at(-1);
+	expect(api.getRequests(`POST ${ITEMS_PATH}`)).toMatchObject([{ body: { id } }, { body: { id } }]);
+});
+
+test("MenuItemEditor sends a new id after Save, add another", async () => {
+	const { api, pressControl, user } = await fillNewItem();
+	await pressControl("Save, add another");
+	await waitFor(() => expect(screen.getByLabelText("Dish name")).toHaveDisplayValue(""));
+	await user.paste(screen.getByLabelText("Dish name"), "Karaage");
+	await user.paste(screen.getByLabelText("Price"), "9");
+
+	await pressControl("Save");
+
+	await expectRoute("MerchantMenu");
+	const [firstRequest, secondRequest] = api.getRequests(`POST ${ITEMS_PATH}`);
+	expect(secondRequest.body.id).not.toBe(firstRequest.body.id);
+});
+
 test("MenuItemEditor creates one item if a save is repeated after a failed upload", async () => {
 	const { api, pressControl, services } = await fillNewItem();
 	services.photoService.pickPhoto.mockResolvedValue(buildPickedPhoto());
