@@ -9,7 +9,7 @@ import AppText from "../ui/AppText";
 import Icon from "../ui/Icon";
 import ListCard from "../ui/ListCard";
 import ListRow from "../ui/ListRow";
-import TextField from "../ui/TextField";
+import SearchField from "../ui/SearchField";
 
 // A sheet's content is not virtualized. The search field reaches the remaining groups.
 const MAX_ROW_COUNT = 30;
@@ -45,12 +45,8 @@ export default function CopyGroupSheet({ menuItems, onSelect, onHidden }) {
 			onClose={() => setIsVisible(false)}
 			onHidden={onHidden}
 		>
-			<TextField
+			<SearchField
 				label="Search by dish or group"
-				isLabelHidden
-				isClearable
-				icon="search"
-				autoComplete="off"
 				hint={
 					matches.length > MAX_ROW_COUNT
 						? `Showing ${MAX_ROW_COUNT} of ${matches.length}. Search to find the rest.`

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { useThemedStyles } from "../../hooks/useThemedStyles";
 import Button from "../ui/Button";
-import TextField from "../ui/TextField";
+import SearchField from "../ui/SearchField";
 import MenuToolsButton from "./MenuToolsButton";
 
 /**
@@ -33,15 +33,9 @@ export default function MenuToolbar({
 
 	return (
 		<View style={styles.toolbar}>
-			<TextField
+			<SearchField
 				label="Search the menu"
 				placeholder="Search"
-				isLabelHidden
-				isClearable
-				icon="search"
-				autoComplete="off"
-				autoCorrect={false}
-				enterKeyHint="search"
 				value={searchText}
 				onChangeText={onSearchTextChange}
 				style={styles.searchField}

@@ -4,7 +4,7 @@ import { StyleSheet } from "react-native";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
 import { isPickupCode, normalizePickupCode } from "../../utils/pickupCodeInput";
 import EmptyStateView from "../ui/EmptyStateView";
-import TextField from "../ui/TextField";
+import SearchField from "../ui/SearchField";
 import HistoryOrderList from "./HistoryOrderList";
 
 /**
@@ -36,13 +36,9 @@ export default function SearchableOrderHistory({ restaurant, initialPickupCode =
 
 	return (
 		<>
-			<TextField
+			<SearchField
 				label="Search by pickup code"
-				icon="search"
-				isLabelHidden
-				isClearable
 				inputMode="numeric"
-				autoComplete="off"
 				hint={digits && !pickupCode ? "Type all four digits to search" : undefined}
 				value={digits}
 				onChangeText={setInputText}
