@@ -36,6 +36,14 @@ test("the usual order takes two taps from Home", async () => {
 	]);
 });
 
+test("Home's Reorder card shows the chosen options", async () => {
+	const order = { ...ORDER, lines: [{ ...RAMEN_LINE, optionNames: ["Large", "Soft egg"] }] };
+
+	await renderApp({ api: createCheckoutApi({ orders: [order] }) });
+
+	expect(await findButton(/^Reorder Tonkotsu ramen/)).toHaveTextContent(/Large, Soft egg/);
+});
+
 test("acceptance check 5: Reorder flags the unavailable item and puts the rest in the cart at today's price", async () => {
 	const repricedLine = { ...RAMEN_LINE, unitPriceCents: 1600 };
 	const { user } = await renderOrders({

@@ -53,6 +53,11 @@ export default function ReorderCard({ order, style }) {
 					<AppText variant="bodyStrong" numberOfLines={1}>
 						{title}
 					</AppText>
+					{options ? (
+						<AppText variant="caption" color="textSecondary" numberOfLines={1}>
+							{options}
+						</AppText>
+					) : null}
 					<AppText variant="caption" color="textSecondary" numberOfLines={1}>
 						{price} · {restaurant.name}
 					</AppText>
