@@ -8,11 +8,12 @@ import { toZonedMoment } from "../../utils/time";
 import BottomSheet from "../modals/BottomSheet";
 import PickupLocationCard from "../order/PickupLocationCard";
 import AppText from "../ui/AppText";
+import Banner from "../ui/Banner";
 import Card from "../ui/Card";
 import WeeklyHours from "./WeeklyHours";
 
 /**
- * The restaurant's map, address and weekly hours.
+ * The restaurant's weekly hours, location and pickup instructions.
  *
  * @param {object} props
  * @param {import("../../services/api/schema").RestaurantResponse} props.restaurant
@@ -35,6 +36,9 @@ export default function RestaurantInfoSheet({ restaurant, now, isVisible, onClos
 				<WeeklyHours hours={restaurant.hours} currentDay={currentDay} />
 			</Card>
 			<PickupLocationCard restaurant={restaurant} origin={origin} />
+			{restaurant.pickupInstructions ? (
+				<Banner tone="neutral" icon="bag-handle" message={restaurant.pickupInstructions} />
+			) : null}
 		</BottomSheet>
 	);
 }

@@ -78,6 +78,15 @@ describe("header", () => {
 		expect(screen.getAllByText("Closed")).toHaveLength(6);
 	});
 
+	test("Hours and map shows the pickup instructions", async () => {
+		const restaurant = buildRestaurant({ pickupInstructions: "Use the side door." });
+		const { user } = await renderRestaurantScreen({ restaurant, menuItems });
+
+		await user.press(screen.getByRole("button", { name: /Hours and map/ }));
+
+		expect(await screen.findByText("Use the side door.")).toBeOnTheScreen();
+	});
+
 	test("Hours and map offers directions", async () => {
 		const { user } = await renderRestaurantScreen({ menuItems });
 
