@@ -1,8 +1,8 @@
 import { renderHook } from "@testing-library/react-native";
-import { Dimensions } from "react-native";
 
 import { useIsFormPreviewVisible } from "../../src/hooks/useIsFormPreviewVisible";
 import { useIsKeyboardVisible } from "../../src/hooks/useIsKeyboardVisible";
+import { setWindowDimensions } from "../support/windowDimensions";
 
 jest.mock("../../src/hooks/useIsKeyboardVisible");
 
@@ -13,7 +13,7 @@ test.each([
 ])(
 	"useIsFormPreviewVisible returns $expected for height $height and isKeyboardVisible $isKeyboardVisible",
 	({ height, isKeyboardVisible, expected }) => {
-		Dimensions.set({ window: { ...Dimensions.get("window"), height } });
+		setWindowDimensions({ height });
 		useIsKeyboardVisible.mockReturnValue(isKeyboardVisible);
 
 		const { result } = renderHook(() => useIsFormPreviewVisible());

@@ -2,7 +2,7 @@ import { findWalkingOrigin } from "../../src/utils/findWalkingOrigin";
 
 const DESTINATION = { lat: 40, lng: -74 };
 
-test("returns the nearest saved place with its walking time", () => {
+test("findWalkingOrigin returns the nearest saved place with its walking time", () => {
 	const savedPlaces = [
 		{ label: "Home", lat: 40.02, lng: -74 },
 		{ label: "Work", lat: 40.002, lng: -74 },
@@ -14,6 +14,6 @@ test("returns the nearest saved place with its walking time", () => {
 	});
 });
 
-test("returns null when every saved place is over 3 km away", () => {
+test("findWalkingOrigin returns null when every saved place is over 3 km away", () => {
 	expect(findWalkingOrigin([{ lat: 40.03, lng: -74 }], DESTINATION)).toBeNull();
 });

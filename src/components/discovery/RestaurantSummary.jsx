@@ -5,9 +5,8 @@ import { useNow } from "../../hooks/useNow";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
 import { formatDistance } from "../../utils/distance";
 import { getOpeningStatus } from "../../utils/openingStatus";
+import { MINUTE_MS } from "../../utils/time";
 import AppText from "../ui/AppText";
-
-const STATUS_INTERVAL_MS = 60_000;
 
 /**
  * A restaurant's name and badges above its cuisine, distance and opening status.
@@ -20,7 +19,7 @@ const STATUS_INTERVAL_MS = 60_000;
 export default function RestaurantSummary({ restaurant, badges, hasOpeningStatus = true, style }) {
 	const styles = useThemedStyles(createStyleSheet);
 	const { name, cuisines, distanceMeters } = restaurant;
-	const openingStatus = getOpeningStatus(restaurant, useNow(STATUS_INTERVAL_MS));
+	const openingStatus = getOpeningStatus(restaurant, useNow(MINUTE_MS));
 
 	return (
 		<View style={[styles.summary, style]}>

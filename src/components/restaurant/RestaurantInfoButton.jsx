@@ -5,12 +5,11 @@ import { useNow } from "../../hooks/useNow";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
 import { splitAddress } from "../../utils/geocodeResults";
 import { getOpeningStatus } from "../../utils/openingStatus";
+import { MINUTE_MS } from "../../utils/time";
 import AppPressable from "../ui/AppPressable";
 import AppText from "../ui/AppText";
 import Icon from "../ui/Icon";
 import RestaurantInfoSheet from "./RestaurantInfoSheet";
-
-const STATUS_INTERVAL_MS = 60_000;
 
 /**
  * The prep time, street and opening status. A press opens the weekly hours and the map.
@@ -20,7 +19,7 @@ const STATUS_INTERVAL_MS = 60_000;
 export default function RestaurantInfoButton({ restaurant }) {
 	const { address, prepMinutesDefault, unavailableReason } = restaurant;
 	const styles = useThemedStyles(createStyleSheet);
-	const now = useNow(STATUS_INTERVAL_MS);
+	const now = useNow(MINUTE_MS);
 	const [isSheetVisible, setIsSheetVisible] = useState(false);
 	const status = getOpeningStatus(restaurant, now);
 	const prepLabel = `${unavailableReason ? "Usually ready" : "Ready"} in ${prepMinutesDefault} min`;
