@@ -47,6 +47,19 @@ test("pausing a plan stops its members' credit", async ({ api, openApp }) => {
 	expect((await employee.api.get("/perks")).mealPlan.unavailableReason).toBe("paused");
 });
 
+test("deleting an unused plan leaves its member without a plan", async ({ api, openApp }) => {
+	const employer = await createCompany(api);
+	const employee = await addEmployee(employer, { mealPlan: await createMealPlan(employer) });
+	const page = await openApp(employer.admin, { path: "/company?tab=plans" });
+	await getButton(page, /^Daily lunch/).click();
+
+	await getButton(page, "Delete this plan").click();
+	await getButton(page, "Delete").click();
+
+	await expect(getButton(page, "Create a plan")).toBeVisible();
+	expect((await employee.api.get("/perks")).mealPlan).toBeNull();
+});
+
 test("an incentive gives an employee what its example states", async ({ api, openApp }) => {
 	const employer = await createCompany(api);
 	const employee = await addEmployee(employer, { mealPlan: await createMealPlan(employer) });

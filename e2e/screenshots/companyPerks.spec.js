@@ -67,6 +67,10 @@ test("existing meal plans", async ({ api, openApp }) => {
 	await expect(page.getByText("× 23 days")).toBeVisible();
 	await captureScreen(page, "plan-editor");
 
+	await getButton(page, "Delete this plan").click();
+	await captureScreen(page, "plan-editor-delete");
+
+	await getButton(page, "Keep it").click();
 	await page.getByRole("switch").click();
 	await getButton(page, "Back").click();
 	await captureScreen(page, "plan-editor-discard");

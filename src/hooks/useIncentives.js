@@ -1,4 +1,6 @@
 import { useQuery } from "@tanstack/react-query";
+import { randomUUID } from "expo-crypto";
+import { useState } from "react";
 
 import { createIncentive, deleteIncentive, listIncentives } from "../services/api/incentives";
 import { useCompanyMutation } from "./useCompany";
@@ -13,10 +15,16 @@ export function useIncentivesQuery(companyId) {
 	});
 }
 
-/** Variables: an IncentiveCreate. */
+/**
+ * Variables: `{restaurantId, bonusPercent, endsAt}`. A failed request may have taken effect, so
+ * every request of one component has the same incentive id.
+ */
 export function useCreateIncentiveMutation(companyId) {
 	const { apiClient } = useServices();
-	return useCompanyMutation(companyId, (fields) => createIncentive(apiClient, companyId, fields));
+	const [incentiveId] = useState(randomUUID);
+	return useCompanyMutation(companyId, (fields) =>
+		createIncentive(apiClient, companyId, { ...fields, id: incentiveId }),
+	);
 }
 
 /** Variables: the incentive's id. */

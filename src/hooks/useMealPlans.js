@@ -1,7 +1,10 @@
 import { keepPreviousData, useQuery } from "@tanstack/react-query";
+import { randomUUID } from "expo-crypto";
+import { useState } from "react";
 
 import {
 	createMealPlan,
+	deleteMealPlan,
 	estimateMealPlanCost,
 	listMealPlans,
 	updateMealPlan,
@@ -41,12 +44,22 @@ export function useCostEstimateQuery(companyId, parameters) {
 	});
 }
 
-/** Variables: the changed fields or, without `mealPlanId`, all fields of a new plan. */
+/**
+ * Variables: the changed fields or, without `mealPlanId`, all fields of a new plan. A failed request
+ * may have taken effect, so every request of one component has the same plan id.
+ */
 export function useSaveMealPlanMutation(companyId, mealPlanId) {
 	const { apiClient } = useServices();
+	const [newPlanId] = useState(randomUUID);
 	return useCompanyMutation(companyId, (fields) =>
 		mealPlanId
 			? updateMealPlan(apiClient, companyId, mealPlanId, fields)
-			: createMealPlan(apiClient, companyId, fields),
+			: createMealPlan(apiClient, companyId, { ...fields, id: newPlanId }),
 	);
+}
+
+/** Variables: the plan's id. */
+export function useDeleteMealPlanMutation(companyId) {
+	const { apiClient } = useServices();
+	return useCompanyMutation(companyId, (id) => deleteMealPlan(apiClient, companyId, id));
 }

@@ -60,6 +60,17 @@ export function describePlanRestaurants({ restaurantIds, restaurants }) {
 	return names.length <= 2 ? names.join(" and ") : `${names[0]} and ${names.length - 1} more`;
 }
 
+/**
+ * Returns the consequence of deleting `mealPlan`.
+ * @param {MealPlanResponse} mealPlan
+ */
+export function getDeletePlanMessage({ memberCount, invitedCount }) {
+	const personCount = memberCount + invitedCount;
+	return personCount === 0
+		? "Nobody is on it, and it hasn't paid for any orders."
+		: `${formatPersonCount(personCount)} will have no plan until you choose another.`;
+}
+
 /** Formats the factors of an estimate as "$15.00 × 23 days × 30 people". */
 export function describeCostFactors(
 	{ amountCents, period, periodsPerMonth, memberCount },

@@ -12,6 +12,7 @@ export function buildMealPlan(overrides) {
 		isPaused: false,
 		memberCount: 30,
 		invitedCount: 0,
+		hasFundedOrder: false,
 		maxMonthlyCents: 1_035_000,
 		...overrides,
 	};

@@ -6,6 +6,7 @@ import {
 	describePlanRestaurants,
 	describePlanSchedule,
 	formatAllowedDays,
+	getDeletePlanMessage,
 } from "../../src/utils/mealPlanMessages";
 import { buildCostEstimate } from "../factories/mealPlans";
 
@@ -95,5 +96,15 @@ test.each([
 		expect(
 			describeBudgetFit({ ...ESTIMATE, budgetCents, suggestedAmountCents }, formatDollars),
 		).toEqual(expected);
+	},
+);
+
+test.each([
+	[0, 0, "Nobody is on it, and it hasn't paid for any orders."],
+	[2, 1, "3 people will have no plan until you choose another."],
+])(
+	"getDeletePlanMessage with %i members and %i invited is %j",
+	(memberCount, invitedCount, expected) => {
+		expect(getDeletePlanMessage({ memberCount, invitedCount })).toBe(expected);
 	},
 );

@@ -23,6 +23,9 @@ export default function IncentiveExampleCard({ bonusPercent }) {
 			<AmountRow label={`${bonusPercent}% bonus`} amountCents={bonusCents} color="perk" />
 			<Divider />
 			<AmountRow label="Your company pays" amountCents={totalCents} variant="bodyStrong" />
+			<AppText variant="caption" color="textSecondary">
+				{`They get ${formatPrice(totalCents)} of food for ${formatPrice(balanceCents)} of their credit, and your company adds the other ${formatPrice(bonusCents)}.`}
+			</AppText>
 		</Card>
 	);
 }

@@ -26,6 +26,7 @@ import Screen from "../ui/Screen";
 import SectionHeader from "../ui/SectionHeader";
 import AllowedDaysField from "./AllowedDaysField";
 import CostEstimateCard from "./CostEstimateCard";
+import DeletePlanButton from "./DeletePlanButton";
 import MealPlanPreview from "./MealPlanPreview";
 import PlanManagementCard from "./PlanManagementCard";
 import PlanPeriodField from "./PlanPeriodField";
@@ -37,9 +38,11 @@ import PlanRestaurantsField from "./PlanRestaurantsField";
  * @param {import("../../services/api/schema").MealPlanResponse} [props.mealPlan] Omit it to create one.
  * @param {(mealPlan: import("../../services/api/schema").MealPlanResponse) => void} props.onCreated
  */
-export default function MealPlanForm({ company, mealPlan, onCreated }) {
+export default function MealPlanForm({ company, mealPlan: currentPlan, onCreated }) {
 	// Only the changes since the form opened are sent, so that another admin's edits are kept.
-	const [initialPlan] = useState(mealPlan);
+	const [initialPlan] = useState(currentPlan);
+	// currentPlan becomes undefined when the plan is deleted while the form is open.
+	const mealPlan = currentPlan ?? initialPlan;
 	const saveMutation = useSaveMealPlanMutation(company.id, mealPlan?.id);
 	const {
 		control,
@@ -112,6 +115,13 @@ export default function MealPlanForm({ company, mealPlan, onCreated }) {
 					setValue("amountCents", amountCents, { shouldValidate: true })
 				}
 			/>
+			{mealPlan && !mealPlan.hasFundedOrder && (
+				<DeletePlanButton
+					companyId={company.id}
+					mealPlan={mealPlan}
+					onDeleted={goBackWithoutConfirmation}
+				/>
+			)}
 			<DiscardDialog
 				title={mealPlan ? "Discard your changes?" : "Discard this plan?"}
 				message={mealPlan ? "The plan will stay as it was." : "It hasn't been created yet."}

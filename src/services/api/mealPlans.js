@@ -43,6 +43,19 @@ export function updateMealPlan(apiClient, companyId, mealPlanId, changes) {
 }
 
 /**
+ * Fails with `meal_plan_in_use` once the plan has funded an order.
+ * @param {ApiClient} apiClient
+ * @param {string} companyId
+ * @param {string} mealPlanId
+ * @returns {Promise<void>}
+ */
+export function deleteMealPlan(apiClient, companyId, mealPlanId) {
+	return apiClient.DELETE("/companies/{company_id}/meal-plans/{meal_plan_id}", {
+		params: { path: { company_id: companyId, meal_plan_id: mealPlanId } },
+	});
+}
+
+/**
  * @param {ApiClient} apiClient
  * @param {string} companyId
  * @param {CostEstimateQuery} query

@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
 import { buildIncentive } from "../../factories/incentives";
 import { buildMealPlan } from "../../factories/mealPlans";
@@ -8,6 +8,7 @@ import { findButton } from "../../support/findButton";
 import { expectRoute } from "../../support/renderApp";
 import { renderPortal } from "../../support/renderPortal";
 
+const CREATE_ROUTE = "POST /companies/{company_id}/incentives";
 const RESTAURANT = buildRestaurant();
 const INCENTIVE = buildIncentive({ restaurant: RESTAURANT });
 
@@ -85,6 +86,21 @@ describe("IncentiveForm", () => {
 		expect(api.state.incentives).toMatchObject([{ restaurantId: RESTAURANT.id, bonusPercent: 21 }]);
 	});
 
+	test("sends the same id after a failure", async () => {
+		const { api, user } = await renderTab("incentives");
+		api.failRoute(CREATE_ROUTE);
+		await user.press(await findButton("Create an incentive"));
+		await chooseRestaurant(user);
+		await user.press(await findButton("Start incentive"));
+		await screen.findByRole("alert");
+
+		await user.press(await findButton("Start incentive"));
+
+		await waitFor(() => expect(api.getRequests(CREATE_ROUTE)).toHaveLength(2));
+		const ids = api.getRequests(CREATE_ROUTE).map(({ body }) => body.id);
+		expect(ids).toEqual([expect.any(String), ids[0]]);
+	});
+
 	test("requires a restaurant", async () => {
 		const { user } = await renderTab("incentives");
 		await user.press(await findButton("Create an incentive"));
@@ -101,6 +117,7 @@ describe("IncentiveForm", () => {
 		await user.press(await screen.findByRole("radio", { name: "50%" }));
 
 		expect(screen.getByText("On a $15.00 order")).toBeOnTheScreen();
+		expect(screen.getByText(/\$15.00 of food for \$10.00 of their credit/)).toBeOnTheScreen();
 	});
 
 	test("reports an existing incentive at the chosen restaurant", async () => {

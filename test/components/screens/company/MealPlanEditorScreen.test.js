@@ -37,6 +37,7 @@ test("Create plan sends the form with the amount in cents", async () => {
 
 	await screen.findByText("Your plan is ready");
 	expect(api.getRequests(CREATE_ROUTE)[0].body).toEqual({
+		id: expect.any(String),
 		name: "Lunch",
 		amountCents: 1250,
 		period: "week",
@@ -44,6 +45,20 @@ test("Create plan sends the form with the amount in cents", async () => {
 		restaurantIds: [],
 		isPaused: false,
 	});
+});
+
+test("Create plan sends the same id after a failure", async () => {
+	const { api, user } = await renderEditor({ params: {} });
+	api.failRoute(CREATE_ROUTE);
+	await fillNewPlan(user);
+	await user.press(await findButton("Create plan"));
+	await screen.findByRole("alert");
+
+	await user.press(await findButton("Create plan"));
+
+	await waitFor(() => expect(api.getRequests(CREATE_ROUTE)).toHaveLength(2));
+	const [firstRequest, secondRequest] = api.getRequests(CREATE_ROUTE);
+	expect(secondRequest.body.id).toBe(firstRequest.body.id);
 });
 
 test("Assign to members opens ChooseMembers with the created plan", async () => {
@@ -182,6 +197,33 @@ test("a failed save shows an alert and keeps the input", async () => {
 
 	expect(await screen.findByRole("alert")).toBeOnTheScreen();
 	expect(screen.getByLabelText(AMOUNT_LABEL)).toHaveDisplayValue("18.00");
+});
+
+test("Delete removes the plan and closes the editor despite unsaved changes", async () => {
+	const { api, user } = await renderEditor();
+	await user.press(screen.getByRole("checkbox", { name: "Sunday" }));
+	await user.press(await findButton("Delete this plan"));
+
+	await user.press(await findButton("Delete"));
+
+	await expectRoute("Home");
+	expect(api.state.mealPlans).toEqual([]);
+});
+
+test("Delete this plan is absent once the plan has funded an order", async () => {
+	await renderEditor({ mealPlans: [{ ...MEAL_PLAN, hasFundedOrder: true }] });
+
+	expect(screen.queryByText("Delete this plan")).not.toBeOnTheScreen();
+});
+
+test("Save changes reports that another admin has deleted the plan", async () => {
+	const { api, user } = await renderEditor();
+	api.state.mealPlans = [];
+	await act(async () => api.events.publish({ type: "company", id: COMPANY.id }));
+
+	await user.press(await findButton("Save changes"));
+
+	expect(await screen.findByRole("alert")).toHaveTextContent(/may have been removed/);
 });
 
 test("Back asks for confirmation after a change", async () => {

@@ -12,6 +12,9 @@ export const routes = {
 	},
 	"PATCH /companies/{company_id}/meal-plans/{meal_plan_id}": ({ state, params, body }) =>
 		Object.assign(getRecordById(state.mealPlans, params.meal_plan_id), body),
+	"DELETE /companies/{company_id}/meal-plans/{meal_plan_id}": ({ state, params }) => {
+		state.mealPlans = state.mealPlans.filter(({ id }) => id !== params.meal_plan_id);
+	},
 	"GET /companies/{company_id}/meal-plan-estimate": ({ state, query }) =>
 		query.budgetCents ? state.costEstimate : { ...state.costEstimate, suggestedAmountCents: null },
 };
