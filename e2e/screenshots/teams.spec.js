@@ -89,6 +89,17 @@ test("a team with runs and members", async ({ api, openApp }) => {
 	await captureScreen(page, "team-removed");
 });
 
+test("a team whose only member has past runs", async ({ api, openApp }) => {
+	const owner = await createCustomer(api);
+	const colleague = await createCustomer(api);
+	const team = await createTeam(owner, [colleague]);
+	await completeRun(owner, team, await createRestaurant(api), colleague);
+	await owner.api.delete(`/teams/${team.id}/members/${colleague.id}`);
+	const page = await openApp(owner, { path: `/teams/${team.id}` });
+	await page.getByText("Your run ·").scrollIntoViewIfNeeded();
+	await captureScreen(page, "team-single-member");
+});
+
 test("teams, failed, loading and offline", async ({ api, openApp }) => {
 	const member = await createCustomer(api);
 	await createTeam(await signUp(api, { displayName: "Maya Okafor" }), [member], {

@@ -1,14 +1,12 @@
 import { useState } from "react";
 
 import { useTeamQuery } from "../../hooks/useTeams";
-import InvitePanel from "../team/InvitePanel";
 import LeaveTeamDialog from "../team/LeaveTeamDialog";
-import TeamHeading from "../team/TeamHeading";
+import SingleMemberOverview from "../team/SingleMemberOverview";
 import TeamOverview from "../team/TeamOverview";
 import TeamSkeleton from "../team/TeamSkeleton";
 import Button from "../ui/Button";
 import EmptyStateView from "../ui/EmptyStateView";
-import Illustration from "../ui/Illustration";
 import QueryBoundary from "../ui/QueryBoundary";
 import Screen from "../ui/Screen";
 import StatusGlow from "../ui/StatusGlow";
@@ -44,7 +42,7 @@ export default function TeamScreen({ navigation, route }) {
 	return (
 		<>
 			<Screen
-				isScrollable={!hasColleagues}
+				isScrollable={!isMember}
 				background={isMember && <StatusGlow tone="info" />}
 				headerAction={isMember && leaveButton}
 				footer={hasColleagues && startRunButton}
@@ -63,7 +61,7 @@ export default function TeamScreen({ navigation, route }) {
 							hasColleagues ? (
 								<TeamOverview key={teamId} team={team} />
 							) : (
-								<SingleMemberView team={team} />
+								<SingleMemberOverview team={team} />
 							)
 						}
 					</QueryBoundary>
@@ -77,19 +75,6 @@ export default function TeamScreen({ navigation, route }) {
 					onClose={() => setIsLeaveDialogVisible(false)}
 				/>
 			)}
-		</>
-	);
-}
-
-function SingleMemberView({ team }) {
-	return (
-		<>
-			<TeamHeading
-				image={<Illustration name="party-popper" size={72} />}
-				title={team.name}
-				subtitle="It's just you so far. Share the code to bring your colleagues in."
-			/>
-			<InvitePanel team={team} />
 		</>
 	);
 }

@@ -4,11 +4,8 @@ import { StyleSheet, View } from "react-native";
 import { useTeamRunsQuery } from "../../hooks/useRuns";
 import { useTeamMembersQuery } from "../../hooks/useTeams";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
-import { isRunFinished } from "../../utils/runSummary";
 import { formatTeamSize } from "../../utils/teamMessages";
 import PushPermissionCard from "../order/PushPermissionCard";
-import PastRunCard from "../run/PastRunCard";
-import RunCard from "../run/RunCard";
 import CardListSkeleton from "../ui/CardListSkeleton";
 import EmptyStateView from "../ui/EmptyStateView";
 import PagedList from "../ui/PagedList";
@@ -18,6 +15,7 @@ import MemberAvatars from "./MemberAvatars";
 import RemoveMemberDialog from "./RemoveMemberDialog";
 import TeamHeading from "./TeamHeading";
 import TeamMemberCard from "./TeamMemberCard";
+import TeamRunCard from "./TeamRunCard";
 
 const SECTIONS = [
 	{ value: "runs", label: "Runs" },
@@ -40,8 +38,7 @@ export default function TeamOverview({ team }) {
 	const listPropsBySection = {
 		runs: {
 			query: runsQuery,
-			renderItem: ({ item: run }) =>
-				isRunFinished(run) ? <PastRunCard run={run} /> : <RunCard run={run} />,
+			renderItem: ({ item: run }) => <TeamRunCard run={run} />,
 			emptyState: (
 				<EmptyStateView
 					illustration="running-shoe"

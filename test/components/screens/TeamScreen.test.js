@@ -31,8 +31,11 @@ async function renderInviteSheet(state) {
 	return app;
 }
 
-test("Team lists its finished runs", async () => {
-	await renderTeam({ runs: [buildRun({ teamId: TEAM.id, state: "collected" })] });
+test.each([1, 2])("Team with memberCount=%i lists its finished runs", async (memberCount) => {
+	await renderTeam({
+		team: { ...TEAM, memberCount },
+		runs: [buildRun({ teamId: TEAM.id, state: "collected" })],
+	});
 
 	expect(await screen.findByText(/Kumo Noodle Bar/)).toBeOnTheScreen();
 });
