@@ -1,11 +1,12 @@
 import { StyleSheet, View } from "react-native";
 
+import { useIsCompactLayout } from "../../hooks/useIsCompactLayout";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
 import AppPressable from "../ui/AppPressable";
 import AppText from "../ui/AppText";
 
 /**
- * A member or an invited person. The badge shares only the title's line, which leaves the full
+ * A member or an invited person. The badge never shares the subtitle's line, which leaves the full
  * width for an e-mail address. Other props go to AppPressable.
  *
  * @param {object} props
@@ -16,6 +17,7 @@ import AppText from "../ui/AppText";
  */
 export default function PersonRow({ leading, title, subtitle, badge, ...pressableProps }) {
 	const styles = useThemedStyles(createStyleSheet);
+	const isCompact = useIsCompactLayout();
 
 	return (
 		<AppPressable style={styles.row} {...pressableProps}>
@@ -25,13 +27,14 @@ export default function PersonRow({ leading, title, subtitle, badge, ...pressabl
 					<AppText variant="bodyStrong" numberOfLines={1} style={styles.fill}>
 						{title}
 					</AppText>
-					{badge && <View style={styles.badge}>{badge}</View>}
+					{badge && !isCompact && <View style={styles.badge}>{badge}</View>}
 				</View>
 				{subtitle ? (
 					<AppText variant="caption" color="textSecondary" numberOfLines={1}>
 						{subtitle}
 					</AppText>
 				) : null}
+				{badge && isCompact && <View style={styles.stackedBadge}>{badge}</View>}
 			</View>
 		</AppPressable>
 	);
@@ -48,5 +51,6 @@ function createStyleSheet({ spacing }) {
 		fill: { flex: 1 },
 		titleRow: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
 		badge: { maxWidth: "45%" },
+		stackedBadge: { marginTop: spacing.xs },
 	});
 }

@@ -1,5 +1,6 @@
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
+import { useIsCompactLayout } from "../../hooks/useIsCompactLayout";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
 import { describeOpenRun } from "../../utils/runStatus";
 import AppText from "../ui/AppText";
@@ -8,14 +9,10 @@ import Card from "../ui/Card";
 import AccentTint from "./AccentTint";
 import CountdownRing from "./CountdownRing";
 
-// Below this window width per unit of font scale, the badge doesn't fit beside the ring.
-const COMPACT_BREAKPOINT_WIDTH = 330;
-
 /** @param {{run: import("../../services/api/schema").RunResponse, hasCutoffPassed: boolean}} props */
 export default function RunCountdownCard({ run, hasCutoffPassed }) {
 	const styles = useThemedStyles(createStyleSheet);
-	const { width, fontScale } = useWindowDimensions();
-	const isCompact = width / fontScale < COMPACT_BREAKPOINT_WIDTH;
+	const isCompact = useIsCompactLayout();
 
 	const details = (
 		<>
