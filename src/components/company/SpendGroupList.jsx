@@ -10,7 +10,7 @@ import Divider from "../ui/Divider";
 import EmptyStateView from "../ui/EmptyStateView";
 import QueryBoundary from "../ui/QueryBoundary";
 import QueryRefreshControl from "../ui/QueryRefreshControl";
-import TextField from "../ui/TextField";
+import SearchField from "../ui/SearchField";
 import SpendGroupRow from "./SpendGroupRow";
 
 /**
@@ -30,14 +30,8 @@ export default function SpendGroupList({ companyId, range, isByPerson }) {
 
 	return (
 		<>
-			<TextField
+			<SearchField
 				label={isByPerson ? "Search by name or e-mail" : "Search by name or address"}
-				isLabelHidden
-				isClearable
-				icon="search"
-				autoCapitalize="none"
-				autoCorrect={false}
-				returnKeyType="search"
 				value={searchText}
 				onChangeText={setSearchText}
 				style={styles.searchField}

@@ -1,12 +1,11 @@
 import { StyleSheet, View } from "react-native";
 
-import { MAX_SEARCH_TEXT_LENGTH } from "../../hooks/useSearchText";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
 import Divider from "../ui/Divider";
 import EmptyStateView from "../ui/EmptyStateView";
 import PagedList from "../ui/PagedList";
+import SearchField from "../ui/SearchField";
 import Skeleton from "../ui/Skeleton";
-import TextField from "../ui/TextField";
 
 const SKELETON_ROW_COUNT = 6;
 
@@ -52,16 +51,8 @@ export default function SearchablePeopleList({
 	return (
 		<View style={styles.container}>
 			{(totalCount > 1 || inputText !== "") && (
-				<TextField
+				<SearchField
 					label={searchLabel}
-					icon="search"
-					isLabelHidden
-					isClearable
-					maxLength={MAX_SEARCH_TEXT_LENGTH}
-					autoCapitalize="none"
-					autoComplete="off"
-					autoCorrect={false}
-					enterKeyHint="search"
 					value={inputText}
 					onChangeText={onChangeText}
 					style={styles.searchField}
