@@ -33,7 +33,8 @@ export function describeGrantRecipients({ recipientNames, recipientCount }) {
  * @returns {import("../stores/useToastStore").Toast}
  */
 export function getCreditToast(grant, request, formatPrice) {
-	const title = `${formatPrice(grant.amountCents)} given to ${formatPersonCount(grant.recipientCount)}`;
+	const recipients = formatPersonCount(grant.recipientCount);
+	const title = `${formatPrice(grant.amountCents)} ${grant.recipientCount > 1 ? "each for" : "given to"} ${recipients}`;
 	const matchesRequest = ["amountCents", "message", "expiresOn"].every(
 		(key) => grant[key] === request[key],
 	);

@@ -42,3 +42,11 @@ test("getCreditToast describes the stored grant if the request differs from it",
 		message: expect.stringContaining("earlier try"),
 	});
 });
+
+test("getCreditToast says that each of several recipients gets the amount", () => {
+	const grant = buildCreditGrant({ amountCents: 2500, recipientCount: 2 });
+
+	const toast = getCreditToast(grant, grant, (cents) => formatPrice(cents, "USD"));
+
+	expect(toast.title).toBe("$25.00 each for 2 people");
+});
