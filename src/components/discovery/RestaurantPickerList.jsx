@@ -2,7 +2,7 @@ import { useState } from "react";
 import { StyleSheet } from "react-native";
 
 import { useNearbyRestaurantsQuery } from "../../hooks/useRestaurants";
-import { MAX_SEARCH_TEXT_LENGTH, useSearchText } from "../../hooks/useSearchText";
+import { useSearchText } from "../../hooks/useSearchText";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
 import {
 	getEmptyResultMessage,
@@ -15,7 +15,7 @@ import Card from "../ui/Card";
 import EmptyStateView from "../ui/EmptyStateView";
 import Icon from "../ui/Icon";
 import PagedList from "../ui/PagedList";
-import TextField from "../ui/TextField";
+import SearchField from "../ui/SearchField";
 import RestaurantBadges from "./RestaurantBadges";
 import RestaurantSummary from "./RestaurantSummary";
 
@@ -81,14 +81,8 @@ export default function RestaurantPickerList({
 
 	return (
 		<>
-			<TextField
+			<SearchField
 				label={`Search near ${getOriginName(place)}`}
-				isLabelHidden
-				isClearable
-				icon="search"
-				autoCorrect={false}
-				returnKeyType="search"
-				maxLength={MAX_SEARCH_TEXT_LENGTH}
 				value={inputText}
 				onChangeText={setInputText}
 				style={styles.field}

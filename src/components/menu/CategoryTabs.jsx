@@ -1,13 +1,13 @@
 import { useEffect, useRef, useState } from "react";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
-import Animated, { useAnimatedStyle, useReducedMotion, withTiming } from "react-native-reanimated";
+import { useReducedMotion } from "react-native-reanimated";
 
 import { useThemedStyles } from "../../hooks/useThemedStyles";
 import { playSelectionHaptic } from "../../utils/haptics";
 import AppPressable from "../ui/AppPressable";
 import AppText from "../ui/AppText";
+import SlidingIndicator from "../ui/SlidingIndicator";
 
-const SLIDE_TIMING = { duration: 200 };
 const MAX_TAB_WIDTH = 220;
 
 /**
@@ -66,21 +66,17 @@ export default function CategoryTabs({ sections, activeIndex, height, onSelect }
 							</AppText>
 						</AppPressable>
 					))}
-					{activeLayout && <TabIndicator x={activeLayout.x} width={activeLayout.width} />}
+					{activeLayout && (
+						<SlidingIndicator
+							x={activeLayout.x}
+							width={activeLayout.width}
+							style={styles.indicator}
+						/>
+					)}
 				</View>
 			</ScrollView>
 		</View>
 	);
-}
-
-function TabIndicator({ x, width }) {
-	const styles = useThemedStyles(createStyleSheet);
-	const slideStyle = useAnimatedStyle(() => ({
-		width: withTiming(width, SLIDE_TIMING),
-		transform: [{ translateX: withTiming(x, SLIDE_TIMING) }],
-	}));
-
-	return <Animated.View style={[styles.indicator, slideStyle]} />;
 }
 
 function createStyleSheet({ colors, radii, sizes, spacing }) {
@@ -92,13 +88,6 @@ function createStyleSheet({ colors, radii, sizes, spacing }) {
 		},
 		tabs: { flexDirection: "row", gap: spacing.xl, paddingHorizontal: spacing.page },
 		tab: { justifyContent: "center", minWidth: sizes.touchTarget, maxWidth: MAX_TAB_WIDTH },
-		indicator: {
-			position: "absolute",
-			bottom: 0,
-			left: 0,
-			height: 3,
-			borderRadius: radii.pill,
-			backgroundColor: colors.primary,
-		},
+		indicator: { height: 3, borderRadius: radii.pill, backgroundColor: colors.primary },
 	});
 }

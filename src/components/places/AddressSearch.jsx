@@ -2,8 +2,8 @@ import { useState } from "react";
 import { Keyboard } from "react-native";
 
 import { isAddressSearchable, useAddressSearchQuery } from "../../hooks/usePlaces";
-import { MAX_SEARCH_TEXT_LENGTH, useSearchText } from "../../hooks/useSearchText";
-import TextField from "../ui/TextField";
+import { useSearchText } from "../../hooks/useSearchText";
+import SearchField from "../ui/SearchField";
 import AddressSuggestions from "./AddressSuggestions";
 
 /**
@@ -27,17 +27,11 @@ export default function AddressSearch({ onSelect, origin, children, ...textField
 
 	return (
 		<>
-			<TextField
+			<SearchField
 				value={inputText}
 				onChangeText={setInputText}
-				icon="search"
-				isLabelHidden
-				isClearable
-				maxLength={MAX_SEARCH_TEXT_LENGTH}
 				autoComplete="street-address"
 				autoCapitalize="words"
-				autoCorrect={false}
-				enterKeyHint="search"
 				{...textFieldProps}
 			/>
 			{isAddressSearchable(inputText) ? (

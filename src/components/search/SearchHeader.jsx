@@ -1,10 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 
-import { MAX_SEARCH_TEXT_LENGTH } from "../../hooks/useSearchText";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
 import IconButton from "../ui/IconButton";
-import TextField from "../ui/TextField";
+import SearchField from "../ui/SearchField";
 import { SEARCH_PLACEHOLDER } from "./searchPlaceholder";
 
 /** The back button and the search field. Props go to TextField. */
@@ -20,18 +19,10 @@ export default function SearchHeader(textFieldProps) {
 				label="Back"
 				onPress={() => navigation.goBack()}
 			/>
-			<TextField
+			<SearchField
 				label="Search"
 				placeholder={SEARCH_PLACEHOLDER}
-				icon="search"
-				isLabelHidden
-				isClearable
 				autoFocus
-				maxLength={MAX_SEARCH_TEXT_LENGTH}
-				autoCapitalize="none"
-				autoComplete="off"
-				autoCorrect={false}
-				enterKeyHint="search"
 				style={styles.field}
 				{...textFieldProps}
 			/>
