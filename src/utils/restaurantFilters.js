@@ -53,6 +53,6 @@ export function getEmptyResultMessage({ q, radius, cuisine, openNow, favoritesOn
 	const area = `within ${formatDistance(radius)} of ${getOriginName(place)}`;
 	const predicate = q
 		? [area, `serves “${q}”`, openNow && "right now"]
-		: [openNow ? "is open" : "is listed", area];
+		: [openNow && "is open", area];
 	return `${[...subject, ...predicate].filter(Boolean).join(" ")}.`;
 }

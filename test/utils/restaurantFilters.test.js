@@ -3,7 +3,7 @@ import { getEmptyResultMessage } from "../../src/utils/restaurantFilters";
 test.each([
 	[{ q: "pierogi" }, "work", "Nothing within 3 km of work serves “pierogi”."],
 	[{ q: "pho", openNow: true }, "home", "Nothing within 3 km of home serves “pho” right now."],
-	[{ cuisine: "sushi" }, "current", "Nothing under Sushi is listed within 3 km of you."],
+	[{ cuisine: "sushi" }, "current", "Nothing under Sushi within 3 km of you."],
 	[
 		{ favoritesOnly: true, openNow: true },
 		"work",

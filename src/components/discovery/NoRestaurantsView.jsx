@@ -65,7 +65,7 @@ export default function NoRestaurantsView({
 	return (
 		<EmptyStateView
 			illustration="world-map"
-			title="We're not in this area yet"
+			title="We're not here yet"
 			message={message}
 			actionLabel="Change address"
 			onAction={onChangeAddress}

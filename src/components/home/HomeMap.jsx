@@ -7,6 +7,9 @@ import Button from "../ui/Button";
 import QueryBoundary from "../ui/QueryBoundary";
 import Skeleton from "../ui/Skeleton";
 
+// The header, the filters, the selected restaurant's panel and the tab bar.
+const NON_MAP_HEIGHT = 330;
+
 /** @param {import("./HomeContent").HomeViewProps} props */
 export default function HomeMap({ place, restaurantsQuery, filters, onFiltersChange, emptyState }) {
 	const styles = useThemedStyles(createStyleSheet);
@@ -25,7 +28,7 @@ export default function HomeMap({ place, restaurantsQuery, filters, onFiltersCha
 	);
 	const skeleton = (
 		<>
-			<Skeleton height={windowHeight / 2} radius="none" />
+			<Skeleton height={windowHeight - NON_MAP_HEIGHT} radius="none" />
 			<Skeleton width="50%" height={20} style={styles.skeletonLine} />
 			<Skeleton width="70%" style={styles.skeletonLine} />
 		</>
