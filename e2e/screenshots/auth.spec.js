@@ -4,7 +4,7 @@ import { expect, test } from "../support/fixtures";
 import { failRoute, holdRoute } from "../support/network";
 import { enterWrongCode, requestCode } from "../support/signInScreens";
 
-test("sign in, code and display name", async ({ api, openApp }) => {
+test("sign in and code", async ({ api, openApp }) => {
 	const page = await openApp();
 	await expect(page.getByLabel("Your e-mail")).toBeVisible();
 	await captureScreen(page, "sign-in");
@@ -31,11 +31,15 @@ test("sign in, code and display name", async ({ api, openApp }) => {
 	await captureScreen(page, "verify-code-rate-limited");
 
 	await restoreRoute();
-	const releaseRoute = await holdRoute(page, "POST /auth/verify");
+	await holdRoute(page, "POST /auth/verify");
 	await page.getByRole("button", { name: "Try again" }).click();
 	await captureScreen(page, "verify-code-submitting");
+});
 
-	releaseRoute();
+test("display name", async ({ api, openApp }) => {
+	const page = await openApp();
+	await page.keyboard.type(await requestCode(page, api, generateEmail()));
 	await expect(page.getByLabel("Your name")).toBeVisible();
+
 	await captureScreen(page, "display-name");
 });
