@@ -22,7 +22,11 @@ module.exports = defineConfig({
 		timezoneId: "America/Los_Angeles",
 		actionTimeout: 15_000,
 		navigationTimeout: PAGE_LOAD_TIMEOUT_MS,
-		launchOptions: { executablePath: findChromium(), args: ["--disable-gpu"] },
+		launchOptions: {
+			executablePath: findChromium(),
+			// Partial raster can leave pixels of an earlier screen in a screenshot.
+			args: ["--disable-gpu", "--disable-partial-raster"],
+		},
 		screenshot: "only-on-failure",
 	},
 	projects: [
