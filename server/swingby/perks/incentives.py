@@ -10,7 +10,6 @@ from swingby.companies.models import Company
 from swingby.companies.service import lock_company, publish_to_members
 from swingby.core.context import Context
 from swingby.core.dates import get_end_of_day, get_local_date
-from swingby.core.errors import NotFoundError
 from swingby.core.idempotency import find_created_row
 from swingby.core.rows import AnySelect, fetch_rows
 from swingby.perks.errors import DateInPastError
@@ -81,10 +80,8 @@ async def recalculate_incentive_expiries(context: Context, company: Company) -> 
 
 
 async def delete_incentive(context: Context, company: Company, incentive_id: UUID) -> None:
-    result = await context.session.exec(
+    await context.session.exec(
         delete(Incentive).where(col(Incentive.id) == incentive_id, col(Incentive.company_id) == company.id)
     )
-    if result.rowcount == 0:
-        raise NotFoundError("incentive", incentive_id)
     await publish_to_members(context.session, company.id)
     await context.session.commit()

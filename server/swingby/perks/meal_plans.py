@@ -26,9 +26,14 @@ from swingby.restaurants.models import IS_LISTED, Restaurant
 from swingby.restaurants.schemas import RestaurantSummary
 
 
-async def get_meal_plan(session: AsyncSession, company_id: UUID, meal_plan_id: UUID) -> MealPlan:
+async def _find_meal_plan(session: AsyncSession, company_id: UUID, meal_plan_id: UUID) -> MealPlan | None:
     plan = await session.get(MealPlan, meal_plan_id)
-    if plan is None or plan.company_id != company_id:
+    return plan if plan and plan.company_id == company_id else None
+
+
+async def get_meal_plan(session: AsyncSession, company_id: UUID, meal_plan_id: UUID) -> MealPlan:
+    plan = await _find_meal_plan(session, company_id, meal_plan_id)
+    if plan is None:
         raise NotFoundError("meal plan", meal_plan_id)
     return plan
 
@@ -111,7 +116,9 @@ async def _save_plan(session: AsyncSession, plan: MealPlan) -> MealPlanResponse:
 async def delete_meal_plan(session: AsyncSession, company: Company, meal_plan_id: UUID) -> None:
     """Delete a plan that has funded no order. Its members and invitations are left without a plan."""
     await lock_company(session, company.id)
-    plan = await get_meal_plan(session, company.id, meal_plan_id)
+    plan = await _find_meal_plan(session, company.id, meal_plan_id)
+    if plan is None:
+        return
     if plan.id in await _list_charged_plan_ids(session, company.id):
         raise MealPlanInUseError(plan.id)
     for table in (CompanyMember, Invitation):

@@ -40,6 +40,7 @@ async def update_meal_plan(
 
 @router.delete("/companies/{company_id}/meal-plans/{meal_plan_id}", status_code=204)
 async def delete_meal_plan(context: RequestContext, company: AdministeredCompany, meal_plan_id: UUID) -> None:
+    """An unknown id succeeds too, so that a retry does."""
     await meal_plans.delete_meal_plan(context.session, company, meal_plan_id)
 
 
@@ -88,4 +89,5 @@ async def create_incentive(
 
 @router.delete("/companies/{company_id}/incentives/{incentive_id}", status_code=204)
 async def delete_incentive(context: RequestContext, company: AdministeredCompany, incentive_id: UUID) -> None:
+    """An unknown id succeeds too, so that a retry does."""
     await incentives.delete_incentive(context, company, incentive_id)

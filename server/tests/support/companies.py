@@ -4,7 +4,6 @@ from tests.support.responses import read_items, read_json
 from tests.support.users import UserClient
 
 JANUARY = {"from": "2027-01-01", "to": "2027-01-31"}
-MEAL_PLAN_REQUEST = {"name": "Lunch", "amountCents": 1000, "period": "day", "allowedDays": [1, 2, 3, 4, 5]}
 
 
 @dataclass
@@ -19,7 +18,8 @@ class CompanyPortal:
         return f"/companies/{self.id}"
 
     async def create_meal_plan(self, **overrides):
-        return read_json(await self.admin.post(f"{self.path}/meal-plans", json=MEAL_PLAN_REQUEST | overrides))
+        request = {"name": "Lunch", "amountCents": 1000, "period": "day", "allowedDays": [1, 2, 3, 4, 5]}
+        return read_json(await self.admin.post(f"{self.path}/meal-plans", json=request | overrides))
 
     async def list_meal_plans(self):
         return read_items(await self.admin.get(f"{self.path}/meal-plans"))
