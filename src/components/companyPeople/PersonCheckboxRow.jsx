@@ -1,5 +1,5 @@
 import { playSelectionHaptic } from "../../utils/haptics";
-import Icon from "../ui/Icon";
+import SelectionIndicator from "../ui/SelectionIndicator";
 import PersonRow from "./PersonRow";
 
 /**
@@ -8,8 +8,6 @@ import PersonRow from "./PersonRow";
  * @param {{isChecked: boolean, onPress: () => void, disabled?: boolean}} props
  */
 export default function PersonCheckboxRow({ isChecked, onPress, disabled = false, ...rowProps }) {
-	const outlineColor = disabled ? "border" : "controlOutline";
-
 	function handlePress() {
 		playSelectionHaptic();
 		onPress();
@@ -20,13 +18,7 @@ export default function PersonCheckboxRow({ isChecked, onPress, disabled = false
 			role="checkbox"
 			aria-checked={isChecked}
 			disabled={disabled}
-			leading={
-				<Icon
-					name={isChecked ? "checkbox" : "square-outline"}
-					size={26}
-					color={isChecked ? "accent" : outlineColor}
-				/>
-			}
+			leading={<SelectionIndicator variant="checkbox" isSelected={isChecked} disabled={disabled} />}
 			onPress={handlePress}
 			{...rowProps}
 		/>

@@ -13,9 +13,9 @@ import RestaurantThumbnail from "../restaurant/RestaurantThumbnail";
 import SearchResultsSkeleton from "../search/SearchResultsSkeleton";
 import Card from "../ui/Card";
 import EmptyStateView from "../ui/EmptyStateView";
-import Icon from "../ui/Icon";
 import PagedList from "../ui/PagedList";
 import SearchField from "../ui/SearchField";
+import SelectionIndicator from "../ui/SelectionIndicator";
 import RestaurantBadges from "./RestaurantBadges";
 import RestaurantSummary from "./RestaurantSummary";
 
@@ -68,13 +68,7 @@ export default function RestaurantPickerList({
 					badges={requiresAvailability && <RestaurantBadges restaurant={restaurant} isCompact />}
 					style={styles.summary}
 				/>
-				{selectedIds && (
-					<Icon
-						name={isSelected ? "checkbox" : "square-outline"}
-						size={24}
-						color={isSelected ? "accent" : "controlOutline"}
-					/>
-				)}
+				{selectedIds && <SelectionIndicator variant="checkbox" isSelected={isSelected} />}
 			</Card>
 		);
 	}

@@ -4,7 +4,7 @@ import { useThemedStyles } from "../../hooks/useThemedStyles";
 import { playSelectionHaptic } from "../../utils/haptics";
 import AppPressable from "./AppPressable";
 import AppText from "./AppText";
-import Icon from "./Icon";
+import SelectionIndicator from "./SelectionIndicator";
 
 /**
  * A radio button or a checkbox with its label.
@@ -43,17 +43,7 @@ export default function OptionRow({
 			onPress={handlePress}
 			style={styles.row}
 		>
-			<View
-				style={[
-					styles.indicator,
-					styles[role],
-					isSelected && styles.selected,
-					disabled && styles.disabled,
-				]}
-			>
-				{isSelected && role === "radio" && <View style={styles.radioDot} />}
-				{isSelected && role === "checkbox" && <Icon name="checkmark" size={17} color="onPrimary" />}
-			</View>
+			<SelectionIndicator variant={role} isSelected={isSelected} disabled={disabled} />
 			<View style={styles.texts}>
 				<AppText color={disabled ? "textSecondary" : "text"}>{label}</AppText>
 				{description ? (
@@ -67,7 +57,7 @@ export default function OptionRow({
 	);
 }
 
-function createStyleSheet({ colors, radii, sizes, spacing }) {
+function createStyleSheet({ sizes, spacing }) {
 	return StyleSheet.create({
 		row: {
 			flexDirection: "row",
@@ -76,19 +66,6 @@ function createStyleSheet({ colors, radii, sizes, spacing }) {
 			minHeight: sizes.touchTarget,
 			paddingVertical: spacing.sm,
 		},
-		indicator: {
-			alignItems: "center",
-			justifyContent: "center",
-			width: 22,
-			height: 22,
-			borderWidth: 2,
-			borderColor: colors.controlOutline,
-		},
-		radio: { borderRadius: radii.pill },
-		checkbox: { borderRadius: 7 },
-		selected: { borderColor: colors.primary, backgroundColor: colors.primary },
-		disabled: { opacity: 0.35 },
-		radioDot: { width: 8, height: 8, borderRadius: radii.pill, backgroundColor: colors.onPrimary },
 		texts: { flex: 1 },
 	});
 }
