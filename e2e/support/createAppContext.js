@@ -25,7 +25,9 @@ export async function createAppContext(browser, { token, settings, position, onP
 	// Metro's sockets are left unconnected, so that saving a file doesn't reload the page.
 	await context.routeWebSocket(new RegExp(`:${PREVIEW_PORT}/`), () => {});
 
-	context.on("weberror", (webError) => onProblem(webError.error().stack));
+	context.on("weberror", (webError) =>
+		onProblem(webError.error().stack || String(webError.error())),
+	);
 	context.on("console", (message) => {
 		const isIgnored = IGNORED_CONSOLE_MESSAGES.some((pattern) => pattern.test(message.text()));
 		if (["warning", "error"].includes(message.type()) && !isIgnored) {
