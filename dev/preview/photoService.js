@@ -1,5 +1,7 @@
 import { pickBrowserFile } from "./pickBrowserFile";
 
+let hasCameraPermission = false;
+
 async function pickPhoto() {
 	const file = await pickBrowserFile("image/*");
 	return file && { uri: URL.createObjectURL(file), file };
@@ -11,6 +13,9 @@ async function pickPhoto() {
  */
 export const photoService = {
 	pickPhoto,
-	takePhoto: pickPhoto,
-	willPromptForPermission: async () => false,
+	takePhoto() {
+		hasCameraPermission = true;
+		return pickPhoto();
+	},
+	willPromptForPermission: async () => !hasCameraPermission,
 };

@@ -2,6 +2,7 @@ import { signUp } from "../setup/accounts";
 import { createRestaurant } from "../setup/restaurants";
 import { captureScreen } from "../support/captureScreen";
 import { expect, test } from "../support/fixtures";
+import { interceptRoute } from "../support/network";
 import {
 	continueToStep,
 	enterAddress,
@@ -10,6 +11,13 @@ import {
 } from "../support/setupWizard";
 
 test.use({ isSeeded: false });
+
+// The development server approves a restaurant as soon as it is submitted.
+async function replaceApprovedWithPending(interception) {
+	const response = await interception.fetch();
+	const body = (await response.text()).replaceAll('"status":"approved"', '"status":"pending"');
+	await interception.fulfill({ response, body });
+}
 
 test("restaurant wizard, up to the draft", async ({ api, openApp }) => {
 	const page = await openApp(await signUp(api), { position: RESTAURANT_POSITION });
@@ -36,6 +44,10 @@ test("restaurant wizard, up to the draft", async ({ api, openApp }) => {
 	await expect(page.getByText("Apply to these days")).toBeHidden();
 	await captureScreen(page, "setup-hours");
 
+	await page.getByRole("button", { name: "Time zone" }).click();
+	await captureScreen(page, "setup-time-zone");
+
+	await page.getByRole("radio", { name: "Los Angeles time" }).click();
 	await continueToStep(page, 4);
 	await page.getByLabel("Sales tax rate").fill("8,625");
 	await captureScreen(page, "setup-ordering");
@@ -65,4 +77,25 @@ test("restaurant wizard, from the draft", async ({ api, openApp }) => {
 	await page.getByRole("button", { name: "Submit my restaurant" }).click();
 	await expect(page.getByText("Kumo Noodle Bar is live")).toBeVisible();
 	await captureScreen(page, "setup-live");
+});
+
+test("a restaurant that is being reviewed", async ({ api, openApp }) => {
+	const { owner } = await createRestaurant(api, { isDraft: true });
+	const page = await openApp(owner);
+	await interceptRoute(page, "GET /merchant/restaurants", replaceApprovedWithPending);
+	await interceptRoute(page, "POST /merchant/restaurants/{id}/submit", replaceApprovedWithPending);
+	await page.getByRole("button", { name: "Continue setup" }).click();
+	for (const stepNumber of [6, 7, 8]) {
+		await continueToStep(page, stepNumber);
+	}
+	await page.getByRole("button", { name: "Submit my restaurant" }).click();
+	await expect(page.getByText("Kumo Noodle Bar is being reviewed")).toBeVisible();
+	await captureScreen(page, "setup-pending");
+
+	await page.getByRole("button", { name: "Go to your orders" }).click();
+	await expect(page.getByText("We're reviewing your restaurant")).toBeVisible();
+	await captureScreen(page, "queue-pending");
+
+	await page.getByRole("tab", { name: "Settings" }).click();
+	await captureScreen(page, "settings-pending");
 });

@@ -30,3 +30,12 @@ test("uploading a photo", async ({ api, openApp }) => {
 	await expect(page.getByRole("group", { name: "Photo" }).getByRole("alert")).toBeHidden();
 	await captureScreen(page, "photo-uploaded");
 });
+
+test("the explanation before the camera permission", async ({ api, openApp }) => {
+	const { owner } = await createRestaurant(api);
+	const page = await openApp(owner, { path: "/merchant/menu" });
+	await page.getByRole("button", { name: "Edit Gyoza" }).click();
+	await page.getByRole("button", { name: "Take photo" }).click();
+	await expect(page.getByText("Use your camera?")).toBeVisible();
+	await captureScreen(page, "photo-camera-permission");
+});
