@@ -3,7 +3,8 @@ import { getPayButton, openCheckout } from "./setup/checkout";
 import { createRestaurant } from "./setup/restaurants";
 import { listPayments } from "./setup/wallet";
 import { expect, test } from "./support/fixtures";
-import { waitForRoute } from "./support/network";
+import { getButton } from "./support/getButton";
+import { interceptRoute, waitForRoute } from "./support/network";
 
 test.use({ isSeeded: false });
 
@@ -72,4 +73,28 @@ test("a deleted category leaves the menu with its items", async ({ api, openApp 
 	await expect(page.getByText("Ramen deleted")).toBeVisible();
 	const { items } = await owner.api.get(`/restaurants/${restaurant.id}/menu`);
 	expect(items).toMatchObject([{ name: "Gyoza" }]);
+});
+
+test("a save repeated after a lost response creates one item", async ({ api, openApp }) => {
+	const { owner, restaurant } = await createRestaurant(api, { menu: [] });
+	const page = await openApp(owner, { path: "/merchant/menu" });
+	await getButton(page, "Add a dish").click();
+	await page.getByLabel("Dish name").fill("Flat white");
+	await page.getByLabel("Price").fill("4.50");
+	await page.getByLabel("Category").fill("Coffee");
+	const restoreRoute = await interceptRoute(
+		page,
+		"POST /merchant/restaurants/{id}/menu-items",
+		(interception) => interception.fetch().then(() => interception.abort()),
+	);
+	await getButton(page, "Save").click();
+	await page.getByText("We can't reach Swingby").waitFor();
+	await restoreRoute();
+	await page.getByLabel("Price").fill("4.75");
+
+	await getButton(page, "Save").click();
+
+	await page.getByText("Flat white added").waitFor();
+	const { items } = await owner.api.get(`/restaurants/${restaurant.id}/menu`);
+	expect(items).toMatchObject([{ name: "Flat white", priceCents: 475 }]);
 });
