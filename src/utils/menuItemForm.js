@@ -107,7 +107,7 @@ export function listGroupTemplates(menuItems) {
 /** Formats a group's options as "Regular, Large +$3.00". */
 export function formatGroupOptions({ options }, formatPrice) {
 	return options
-		.map(({ name, priceCents }) => (priceCents ? `${name} +${formatPrice(priceCents)}` : name))
+		.map(({ name, priceCents }) => (priceCents ? `${name}\u00A0+${formatPrice(priceCents)}` : name))
 		.join(", ");
 }
 

@@ -34,7 +34,7 @@ export default function HoursFields({ control }) {
 						<AppText align="right" color={intervals.length > 0 ? "text" : "textSecondary"}>
 							{hoursText}
 						</AppText>
-						<Icon name="chevron-forward" size={18} color="accent" />
+						<Icon name="chevron-forward" size={18} color="textSecondary" />
 					</>
 				}
 				onPress={() => setDaySheet({ key: daySheet.key + 1, day, isVisible: true })}

@@ -19,7 +19,7 @@ export default function AlarmScopeBanner({ restaurant }) {
 		<Banner
 			tone="neutral"
 			icon="volume-medium"
-			message="The alarm rings for this restaurant only. Your others send notifications."
+			message="The alarm rings for this restaurant only, not for your others."
 			actionLabel="Switch"
 			onAction={() => navigation.navigate("MerchantSettings")}
 		/>

@@ -24,7 +24,7 @@ export default function SalesSummaryCard({ report: { totalCents, orderCount }, i
 				</AppText>
 				<AppText variant="captionStrong" color="onPrimary">
 					{formatCount(orderCount, "order")}
-					{orderCount > 1 && ` · ${formatPrice(Math.round(totalCents / orderCount))} average`}
+					{orderCount > 1 && ` · ${formatPrice(Math.round(totalCents / orderCount))}\u00A0average`}
 				</AppText>
 			</View>
 		</HeroCard>

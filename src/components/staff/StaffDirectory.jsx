@@ -30,7 +30,7 @@ export default function StaffDirectory({ restaurant }) {
 						<StaffInvitationSection restaurant={restaurant} invitations={invitations} />
 						{members.length === 1 && invitations.length === 0 && (
 							<EmptyStateView
-								illustration="people-hugging"
+								illustration="handshake"
 								title="Just you so far"
 								message="Invite the people at your counter, so they can take orders on their own phones."
 							/>
