@@ -110,7 +110,7 @@ test("checkout without a card, and adding one", async ({ api, openApp }) => {
 	await captureWhenVisible(getButton(page, "Save card"), "add-card");
 
 	await getButton(page, "Save card").click();
-	await captureWhenVisible(page.getByText("Enter the card number."), "add-card-invalid");
+	await captureWhenVisible(page.getByText("Enter the card number"), "add-card-invalid");
 
 	await typeCard(page, "5555555555554444");
 	await page.getByRole("tab", { name: "Company" }).click();

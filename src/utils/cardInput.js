@@ -37,21 +37,21 @@ export function formatExpiry(text) {
 
 export function validateCardNumber(number) {
 	if (!number) {
-		return "Enter the card number.";
+		return "Enter the card number";
 	}
-	return cardValidator.number(number).isValid || "That card number doesn't look right.";
+	return cardValidator.number(number).isValid || "That card number doesn't look right";
 }
 
 export function validateExpiry(expiry) {
 	if (!/^\d\d\/\d\d$/.test(expiry)) {
-		return "Enter the month and year.";
+		return "Enter the month and year";
 	}
-	return cardValidator.expirationDate(expiry).isValid || "Check the expiry date.";
+	return cardValidator.expirationDate(expiry).isValid || "Check the expiry date";
 }
 
 export function validateCvc(cvc, { number }) {
 	const { size } = getCardType(number).code;
-	return cardValidator.cvv(cvc, size).isValid || `Enter the ${size}-digit code.`;
+	return cardValidator.cvv(cvc, size).isValid || `Enter the ${size}-digit code`;
 }
 
 /**

@@ -39,16 +39,16 @@ test.each([
 });
 
 test.each([
-	["04/3", "Enter the month and year."],
-	["04/21", "Check the expiry date."],
-	["00/40", "Check the expiry date."],
+	["04/3", "Enter the month and year"],
+	["04/21", "Check the expiry date"],
+	["00/40", "Check the expiry date"],
 ])("validateExpiry refuses %s", (expiry, expected) => {
 	expect(validateExpiry(expiry)).toBe(expected);
 });
 
 test.each([
 	["4242 4242 4242 4242", true],
-	["3782 822463 10005", "Enter the 4-digit code."],
+	["3782 822463 10005", "Enter the 4-digit code"],
 ])("validateCvc checks three digits against the brand of %s", (number, expected) => {
 	expect(validateCvc("123", { number })).toBe(expected);
 });

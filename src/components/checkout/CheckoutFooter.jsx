@@ -44,7 +44,7 @@ export default function CheckoutFooter({ quoteQuery, payment, onChooseTime, onCh
 			/>
 			{!notice && quoteQuery.data?.totalCents !== 0 && (
 				<AppText variant="caption" color="textSecondary" align="center">
-					{"You're charged once it's accepted."}
+					Charged once your order is accepted
 				</AppText>
 			)}
 			<PayButton quoteQuery={quoteQuery} payment={payment} onChooseCard={onChooseCard} />

@@ -42,7 +42,7 @@ test("Save card refuses a mistyped number without calling the vault", async () =
 
 	await user.press(await findButton("Save card"));
 
-	expect(await screen.findByText("That card number doesn't look right.")).toBeOnTheScreen();
+	expect(await screen.findByText("That card number doesn't look right")).toBeOnTheScreen();
 	expect(tokenize).not.toHaveBeenCalled();
 });
 
