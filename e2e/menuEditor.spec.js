@@ -48,7 +48,7 @@ test("a sold-out option refuses checkout with its own message and no authorizati
 	await openCheckout(page, customer, merchant);
 	await getPayButton(page).waitFor();
 	const earlierPaymentCount = (await listPayments(api)).length;
-	await ownerPage.getByRole("button", { name: "Tonkotsu ramen: In stock" }).click();
+	await ownerPage.getByRole("button", { name: "More stock choices for Tonkotsu ramen" }).click();
 	const stockResponse = waitForRoute(
 		ownerPage,
 		"PUT /merchant/restaurants/{id}/menu-items/{id}/stock",

@@ -51,11 +51,11 @@ test("menu editor, stock", async ({ api, openApp }) => {
 	await captureScreen(page, "menu-editor-nothing-sold-out");
 
 	await page.getByRole("tab", { name: "All" }).click();
-	await getButton(page, "Spicy miso: In stock").click();
+	await getButton(page, "More stock choices for Spicy miso").click();
 	await captureScreen(page, "menu-editor-stock");
 
 	await page.getByRole("radio", { name: /^Out today/ }).click();
-	await getButton(page, "Tonkotsu ramen: In stock").click();
+	await getButton(page, "More stock choices for Tonkotsu ramen").click();
 	await page.getByRole("radio", { name: "Large: Sold out" }).click();
 	await captureScreen(page, "menu-editor-options");
 

@@ -1,5 +1,6 @@
 import moment from "moment";
 
+import { STOCK_STATUSES } from "../constants/stockStatuses";
 import { formatCount } from "./formatCount";
 import { isSoldOut } from "./modifiers";
 
@@ -48,9 +49,12 @@ export function hasSoldOutStock(menuItem) {
 	return !menuItem.available || listSoldOutOptions(menuItem).length > 0;
 }
 
-/** Describes the sold-out options of `menuItem`, or returns null if it has none. */
-export function describeOptionStock(menuItem) {
-	if (menuItem.available && isSoldOut(menuItem)) {
+/** Describes what is sold out, `menuItem` or its options, or returns null if nothing is. */
+export function describeSoldOutStock(menuItem) {
+	if (!menuItem.available) {
+		return STOCK_STATUSES[getStockStatus(menuItem)].label;
+	}
+	if (isSoldOut(menuItem)) {
 		return "Can't be ordered: required options are out";
 	}
 	const soldOutCount = listSoldOutOptions(menuItem).length;

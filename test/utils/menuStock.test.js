@@ -1,4 +1,4 @@
-import { describeOptionStock } from "../../src/utils/menuStock";
+import { describeSoldOutStock } from "../../src/utils/menuStock";
 import { buildMenuItem, buildModifierGroup, buildModifierOption } from "../factories/menus";
 
 test.each([
@@ -6,11 +6,11 @@ test.each([
 	[[true, false], "1 option out"],
 	[[false, false], "Can't be ordered: required options are out"],
 ])(
-	"describeOptionStock for a required group with availability %j returns %j",
+	"describeSoldOutStock for a required group with availability %j returns %j",
 	(flags, expected) => {
 		const options = flags.map((available) => buildModifierOption({ available }));
 		const menuItem = buildMenuItem({ modifierGroups: [buildModifierGroup({ options })] });
 
-		expect(describeOptionStock(menuItem)).toBe(expected);
+		expect(describeSoldOutStock(menuItem)).toBe(expected);
 	},
 );

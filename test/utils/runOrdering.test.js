@@ -4,7 +4,7 @@ import { buildRun } from "../factories/runs";
 const CUTOFF_AT = "2027-03-12T20:10:00Z";
 
 test.each([
-	["open", 462_000, { isOpen: true, label: "7:42 left" }],
+	["open", 462_000, { isOpen: true, label: "7:42\u00A0left" }],
 	["open", 0, { isOpen: false, label: "Closed" }],
 	["sent", 60_000, { isOpen: false, label: "Closed" }],
 	["cancelled", 60_000, { isOpen: false, label: "Cancelled" }],

@@ -5,12 +5,13 @@ import { StyleSheet, View } from "react-native";
 import { useFormatPrice } from "../../hooks/useFormatPrice";
 import { useMediaUrl } from "../../hooks/useMediaUrl";
 import { useThemedStyles } from "../../hooks/useThemedStyles";
-import { describeOptionStock } from "../../utils/menuStock";
+import { describeSoldOutStock } from "../../utils/menuStock";
 import { isSoldOut } from "../../utils/modifiers";
 import AppPressable from "../ui/AppPressable";
 import AppText from "../ui/AppText";
+import IconButton from "../ui/IconButton";
 import Thumbnail from "../ui/Thumbnail";
-import StockButton from "./StockButton";
+import StockSwitch from "./StockSwitch";
 
 /**
  * @param {object} props
@@ -25,8 +26,8 @@ function MenuEditorRow({ menuItem, isEditable, onStockPress }) {
 	const formatPrice = useFormatPrice();
 	const photoUrl = useMediaUrl(menuItem.photo?.thumbnailPath);
 	const price = formatPrice(menuItem.priceCents);
-	const optionStock = describeOptionStock(menuItem);
-	const summary = [name, price, optionStock].filter(Boolean).join(", ");
+	const stockText = describeSoldOutStock(menuItem);
+	const summary = [name, price, stockText].filter(Boolean).join(", ");
 	const openEditor = () => navigation.navigate("MenuItemEditor", { restaurantId, menuItemId });
 	const openStock = () => onStockPress(menuItemId);
 
@@ -51,14 +52,22 @@ function MenuEditorRow({ menuItem, isEditable, onStockPress }) {
 					<AppText variant="caption" color="textSecondary">
 						{price}
 					</AppText>
-					{optionStock && (
+					{stockText && (
 						<AppText variant="caption" color="accent">
-							{optionStock}
+							{stockText}
 						</AppText>
 					)}
 				</View>
 			</AppPressable>
-			<StockButton menuItem={menuItem} onPress={openStock} />
+			<StockSwitch menuItem={menuItem} />
+			<IconButton
+				icon="ellipsis-vertical"
+				iconSize={18}
+				color="textSecondary"
+				label={`More stock choices for ${name}`}
+				onPress={openStock}
+				style={styles.moreButton}
+			/>
 		</View>
 	);
 }
@@ -74,8 +83,10 @@ function createStyleSheet({ colors, spacing }) {
 			alignItems: "center",
 			gap: spacing.md,
 			paddingVertical: spacing.sm,
+			paddingRight: spacing.sm,
 		},
 		texts: { flex: 1, gap: 2 },
+		moreButton: { alignSelf: "center", marginRight: -spacing.md },
 		dimmed: { opacity: 0.4 },
 	});
 }

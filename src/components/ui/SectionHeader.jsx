@@ -38,6 +38,6 @@ function createStyleSheet({ spacing }) {
 			columnGap: spacing.md,
 			marginTop: spacing.xs,
 		},
-		title: { flexGrow: 1, flexShrink: 1 },
+		title: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
 	});
 }

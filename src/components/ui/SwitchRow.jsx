@@ -1,13 +1,6 @@
-import { StyleSheet, View } from "react-native";
-import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
-
-import { useThemedStyles } from "../../hooks/useThemedStyles";
 import { playSelectionHaptic } from "../../utils/haptics";
 import ListRow from "./ListRow";
-
-const THUMB_SIZE = 24;
-const THUMB_TRAVEL = 20;
-const SLIDE_DURATION_MS = 150;
+import SwitchIndicator from "./SwitchIndicator";
 
 /**
  * A ListRow that toggles a setting. The whole row is the control. Other props go to ListRow.
@@ -18,13 +11,6 @@ const SLIDE_DURATION_MS = 150;
  * @param {boolean} [props.disabled]
  */
 export default function SwitchRow({ value, onChange, disabled = false, ...rowProps }) {
-	const styles = useThemedStyles(createStyleSheet);
-	const slideStyle = useAnimatedStyle(() => ({
-		transform: [
-			{ translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: SLIDE_DURATION_MS }) },
-		],
-	}));
-
 	function handlePress() {
 		playSelectionHaptic();
 		onChange(!value);
@@ -36,27 +22,8 @@ export default function SwitchRow({ value, onChange, disabled = false, ...rowPro
 			aria-checked={value}
 			disabled={disabled}
 			onPress={handlePress}
-			trailing={
-				<View style={[styles.track, value && styles.checkedTrack, disabled && styles.disabled]}>
-					<Animated.View style={[styles.thumb, slideStyle]} />
-				</View>
-			}
+			trailing={<SwitchIndicator value={value} disabled={disabled} />}
 			{...rowProps}
 		/>
 	);
-}
-
-function createStyleSheet({ colors, radii }) {
-	return StyleSheet.create({
-		track: { padding: 3, borderRadius: radii.pill, backgroundColor: colors.controlOutline },
-		checkedTrack: { backgroundColor: colors.primary },
-		disabled: { opacity: 0.35 },
-		thumb: {
-			width: THUMB_SIZE,
-			height: THUMB_SIZE,
-			marginRight: THUMB_TRAVEL,
-			borderRadius: radii.pill,
-			backgroundColor: colors.switchThumb,
-		},
-	});
 }

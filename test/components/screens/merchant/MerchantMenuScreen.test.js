@@ -65,38 +65,60 @@ test("MerchantMenu starts a new item in the selected tab's category", async () =
 test("MerchantMenu shows a stock change before the server responds", async () => {
 	const { api, pressControl } = await renderMenuEditor();
 	const releaseRoute = api.holdRoute(STOCK_ROUTE);
-	await pressControl("Gyoza: In stock");
 
-	await pressControl(/^Out today/);
+	await pressControl("Gyoza in stock");
 
-	expect(await screen.findByLabelText("Gyoza: Out today")).toBeOnTheScreen();
+	expect(await screen.findByLabelText(/^Edit Gyoza, .*, Out today$/)).toBeOnTheScreen();
 	await act(async () => releaseRoute());
 });
 
 test("MerchantMenu reports and reverts a failed stock change", async () => {
 	const { api, pressControl } = await renderMenuEditor();
 	api.failRoute(STOCK_ROUTE);
-	await pressControl("Gyoza: In stock");
 
-	await pressControl(/^Out today/);
+	await pressControl("Gyoza in stock");
 
 	expect(await screen.findByText("That stock change wasn't saved")).toBeOnTheScreen();
-	expect(await screen.findByLabelText("Gyoza: In stock")).toBeOnTheScreen();
+	expect(
+		await screen.findByRole("switch", { name: "Gyoza in stock", checked: true }),
+	).toBeOnTheScreen();
+});
+
+test("MerchantMenu marks an item sold out until further notice", async () => {
+	const { api, pressControl } = await renderMenuEditor();
+	await pressControl("More stock choices for Tonkotsu ramen");
+
+	await pressControl(/^Sold out, Stays out/);
+
+	await waitFor(() =>
+		expect(api.state.menuItems[0]).toMatchObject({ available: false, soldOutUntil: null }),
+	);
+});
+
+test("MerchantMenu restocks an item with one press", async () => {
+	const { api, pressControl } = await renderMenuEditor({
+		menu: [{ name: "Gyoza", available: false }],
+	});
+
+	await pressControl("Gyoza in stock");
+
+	await waitFor(() => expect(api.state.menuItems[0].available).toBe(true));
 });
 
 test("MerchantMenu disables stock changes while offline", async () => {
 	const { api, pressControl } = await renderMenuEditor();
-	await pressControl("Tonkotsu ramen: In stock");
+	await pressControl("More stock choices for Tonkotsu ramen");
 
 	enableAirplaneMode(api);
 
 	expect(await screen.findByLabelText(/^Out today/)).toBeDisabled();
 	expect(screen.getByLabelText("Large: Out today")).toBeDisabled();
+	expect(screen.getByLabelText("Gyoza in stock")).toBeDisabled();
 });
 
 test("MerchantMenu lets staff who aren't owners mark an option sold out", async () => {
 	const { api, pressControl } = await renderMenuEditor({ isOwner: false });
-	await pressControl("Tonkotsu ramen: In stock");
+	await pressControl("More stock choices for Tonkotsu ramen");
 
 	await pressControl("Large: Sold out");
 
