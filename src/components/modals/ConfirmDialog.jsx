@@ -16,6 +16,7 @@ import AppModal from "./AppModal";
  * @param {string} props.message States the consequence of confirming.
  * @param {string} props.confirmLabel
  * @param {string} [props.cancelLabel]
+ * @param {boolean} [props.hasCancelButton]
  * @param {boolean} [props.isDestructive]
  * @param {boolean} [props.isLoading] Shows a spinner and prevents dismissal.
  * @param {unknown} [props.error] The failure of the confirmed action.
@@ -28,6 +29,7 @@ export default function ConfirmDialog({
 	message,
 	confirmLabel,
 	cancelLabel = "Cancel",
+	hasCancelButton = true,
 	isDestructive = false,
 	isLoading = false,
 	error,
@@ -64,12 +66,14 @@ export default function ConfirmDialog({
 						isLoading={isLoading}
 						onPress={() => onConfirm()}
 					/>
-					<Button
-						label={cancelLabel}
-						variant="secondary"
-						disabled={isLoading}
-						onPress={handleClose}
-					/>
+					{hasCancelButton && (
+						<Button
+							label={cancelLabel}
+							variant="secondary"
+							disabled={isLoading}
+							onPress={handleClose}
+						/>
+					)}
 				</View>
 			</View>
 		</AppModal>

@@ -51,7 +51,8 @@ export default function PhotoSourceButtons({ disabled, onSelect }) {
 				title="Use your camera?"
 				message="Swingby needs your permission to take this photo and save it. Your phone will ask next."
 				confirmLabel="Continue"
-				cancelLabel="Not now"
+				// Apple's guidelines allow one button on a message that precedes a permission prompt.
+				hasCancelButton={false}
 				onConfirm={openCamera}
 				onCancel={() => setIsRationaleVisible(false)}
 			/>
