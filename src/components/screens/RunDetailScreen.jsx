@@ -9,11 +9,13 @@ import Screen from "../ui/Screen";
 export default function RunDetailScreen({ navigation, route }) {
 	const runQuery = useRunQuery(route.params.runId);
 	const run = runQuery.data;
+	// The cached run outlives the membership, so this error takes precedence over it.
+	const isNotFound = runQuery.error?.code === "not_found";
 
-	if (!run) {
+	if (!run || isNotFound) {
 		return (
 			<Screen title="Team run">
-				{runQuery.error?.code === "not_found" ? (
+				{isNotFound ? (
 					<EmptyStateView
 						illustration="locked"
 						title="Only its team can see this run"

@@ -1,5 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { useCartStore } from "../../../src/stores/useCartStore";
 import { buildOrder } from "../../factories/orders";
@@ -111,6 +111,17 @@ test("a link to another team's run leads to JoinTeam", async () => {
 	await user.press(await findButton("Join with a code"));
 
 	await expectRoute("JoinTeam");
+});
+
+test("a user who is removed from the team sees a notice instead of its run", async () => {
+	const run = buildRun();
+	const { api } = await renderRunDetail(run);
+	await findButton("Choose my food");
+	api.state.runs = [];
+
+	await act(async () => api.events.publish({ type: "team", id: run.teamId }));
+
+	expect(await screen.findByText("Only its team can see this run")).toBeOnTheScreen();
 });
 
 test("Start another run passes the cancelled run's team to StartRun", async () => {
