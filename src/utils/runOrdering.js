@@ -11,7 +11,7 @@ import { formatCountdown, formatTime } from "./time";
 export function getOrderingStatus({ state, cutoffAt }, now) {
 	const remainingMs = Date.parse(cutoffAt) - now;
 	if (state === "open" && remainingMs > 0) {
-		return { isOpen: true, label: `${formatCountdown(remainingMs)} left` };
+		return { isOpen: true, label: `${formatCountdown(remainingMs)}\u00A0left` };
 	}
 	return { isOpen: false, label: state === "cancelled" ? "Cancelled" : "Closed" };
 }

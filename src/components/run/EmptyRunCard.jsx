@@ -15,7 +15,7 @@ export default function EmptyRunCard({ run, onShare }) {
 				<ListRow
 					title="Nobody has joined yet"
 					subtitle="Your team can see this run. Share the link to give them a nudge."
-					leading={<Illustration name="bell" />}
+					leading={<Illustration name="incoming-envelope" />}
 					onPress={onShare}
 				/>
 			) : (
