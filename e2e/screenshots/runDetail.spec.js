@@ -27,9 +27,12 @@ test.use({ isSeeded: false });
 
 async function createScenario(api, memberNames = ["Sam Rivera", "Priya Nair", "Jon Kim"]) {
 	const merchant = await createRestaurant(api);
-	const [runner, ...members] = await Promise.all(
-		["Maya Okafor", ...memberNames].map((displayName) => createCustomer(api, { displayName })),
-	);
+	const runner = await createCustomer(api, { displayName: "Maya Okafor" });
+	const members = [];
+	// Sequential, because 30 concurrent sign-ups can exceed the timeout of the connection pool.
+	for (const displayName of memberNames) {
+		members.push(await createCustomer(api, { displayName }));
+	}
 	const team = await createTeam(runner, members);
 	const run = await startRun(runner, team, merchant, { dropOffNote: "4th floor kitchen" });
 	return { merchant, runner, members, team, run, path: `/runs/${run.id}` };

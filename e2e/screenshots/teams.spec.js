@@ -8,6 +8,14 @@ import { expect, test } from "../support/fixtures";
 import { getButton } from "../support/getButton";
 import { enableAirplaneMode, failRoute, holdRoute } from "../support/network";
 
+test("teams loading", async ({ api, openApp }) => {
+	const page = await openApp(await createCustomer(api), { path: null });
+	await holdRoute(page, "GET /teams");
+	await page.goto("/teams");
+	await expect(page.getByRole("heading", { name: "Teams" })).toBeVisible();
+	await captureScreen(page, "teams-loading");
+});
+
 test("a first team", async ({ api, openApp }) => {
 	const page = await openApp(await createCustomer(api), {
 		path: `/join/${SAMPLE_TEAM.inviteCode}`,
@@ -15,12 +23,8 @@ test("a first team", async ({ api, openApp }) => {
 	await expect(page.getByText("Join Design team?")).toBeVisible();
 	await captureScreen(page, "join-team-link");
 
-	const releaseRoute = await holdRoute(page, "GET /teams");
 	await getButton(page, "Back").click();
 	await page.getByLabel("Teams").click();
-	await captureScreen(page, "teams-loading");
-
-	releaseRoute();
 	await expect(page.getByText("One walks, everyone eats")).toBeVisible();
 	await captureScreen(page, "teams-empty");
 

@@ -3,6 +3,8 @@ import { renderHook } from "@testing-library/react-native";
 import { useIsCompactLayout } from "../../src/hooks/useIsCompactLayout";
 import { resetWindowDimensions, setWindowDimensions } from "../support/windowDimensions";
 
+afterEach(resetWindowDimensions);
+
 test.each([
 	[1, false],
 	[1.3, true],
