@@ -24,7 +24,7 @@ export default function IncentiveExampleCard({ bonusPercent }) {
 			<Divider />
 			<AmountRow label="Your company pays" amountCents={totalCents} variant="bodyStrong" />
 			<AppText variant="caption" color="textSecondary">
-				{`They get ${formatPrice(totalCents)} of food for ${formatPrice(balanceCents)} of their credit, and your company adds the other ${formatPrice(bonusCents)}.`}
+				{`They get ${formatPrice(totalCents)} of food for ${formatPrice(balanceCents)} of their credit.`}
 			</AppText>
 		</Card>
 	);
