@@ -90,8 +90,14 @@ export const ERROR_MESSAGES = {
 	invalid_image: "That file isn't a photo we can use. Choose another.",
 };
 
+const NOT_FOUND_MESSAGES_BY_RESOURCE = {
+	member: "Someone you chose has left the company. Choose again from People.",
+	team: "You're no longer in this team.",
+};
+
 /** Replaces the text in `ERROR_MESSAGES`. Each returns undefined if `ApiError.details` lacks its key. */
 export const DETAILED_ERROR_MESSAGES = {
+	not_found: ({ resource }) => NOT_FOUND_MESSAGES_BY_RESOURCE[resource],
 	malformed_csv: ({ rowNumber }) =>
 		rowNumber &&
 		`Row ${rowNumber} has a quotation mark that's never closed, or is too long. Save the file again from your spreadsheet.`,

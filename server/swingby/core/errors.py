@@ -36,7 +36,7 @@ class NotFoundError(ApiError):
     code = "not_found"
 
     def __init__(self, resource_name: str, resource_id: object) -> None:
-        super().__init__(f"{resource_name} {resource_id} not found")
+        super().__init__(f"{resource_name} {resource_id} not found", {"resource": resource_name})
 
 
 class ConflictError(ApiError):

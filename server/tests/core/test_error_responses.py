@@ -1,4 +1,5 @@
 from dataclasses import replace
+from uuid import uuid4
 
 import httpx
 import pytest
@@ -17,6 +18,12 @@ async def test_unknown_path_returns_code_message_and_details(anonymous_client):
 
     assert response.status_code == 404
     assert response.json() == {"code": "not_found", "message": "Not Found", "details": {}}
+
+
+async def test_missing_record_names_its_resource_in_details(customer):
+    response = await customer.get(f"/teams/{uuid4()}")
+
+    assert response.json()["details"] == {"resource": "team"}
 
 
 async def test_unsupported_method_returns_405(anonymous_client):

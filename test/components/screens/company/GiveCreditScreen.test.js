@@ -72,3 +72,13 @@ test("GiveCredit repeats a failed request with the same id", async () => {
 	const [firstRequest, secondRequest] = api.getRequests(GRANT_ROUTE);
 	expect(secondRequest.body.id).toBe(firstRequest.body.id);
 });
+
+test("GiveCredit says that a recipient has left the company", async () => {
+	const { api, user } = await renderGiveCredit();
+	api.failRoute(GRANT_ROUTE, { status: 404, code: "not_found", details: { resource: "member" } });
+	await user.press(await findButton(/^Continue/));
+
+	await user.press(await findButton("Give $12.50"));
+
+	expect(await screen.findByText(/has left the company/)).toBeOnTheScreen();
+});
