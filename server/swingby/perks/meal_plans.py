@@ -2,7 +2,7 @@ from collections import Counter
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlmodel import col, exists, func, select, update
+from sqlmodel import col, func, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from swingby.companies.models import Company, CompanyMember
@@ -65,7 +65,15 @@ async def _count_invitations_by_plan(session: AsyncSession, company_id: UUID) ->
 
 
 async def _list_charged_plan_ids(session: AsyncSession, company_id: UUID) -> set[UUID]:
-    has_charge = exists().where(col(PerkCharge.meal_plan_id) == MealPlan.id)
+    # With EXISTS, the planner scans every charge for a plan that has none. ORDER BY selects the index.
+    next_charged_plan_id = (
+        select(PerkCharge.meal_plan_id)
+        .where(col(PerkCharge.meal_plan_id) >= MealPlan.id)
+        .order_by(col(PerkCharge.meal_plan_id))
+        .limit(1)
+        .scalar_subquery()
+    )
+    has_charge = next_charged_plan_id == MealPlan.id
     return set(await session.exec(select(MealPlan.id).where(MealPlan.company_id == company_id, has_charge)))
 
 
