@@ -1,9 +1,6 @@
-import { useState } from "react";
-
 import { useDeleteMealPlanMutation } from "../../hooks/useMealPlans";
 import { getDeletePlanMessage } from "../../utils/mealPlanMessages";
-import MutationDialog from "../modals/MutationDialog";
-import Button from "../ui/Button";
+import DeleteButton from "../modals/DeleteButton";
 
 /**
  * @param {object} props
@@ -13,30 +10,17 @@ import Button from "../ui/Button";
  */
 export default function DeletePlanButton({ companyId, mealPlan, onDeleted }) {
 	const deleteMutation = useDeleteMealPlanMutation(companyId);
-	const [isDialogVisible, setIsDialogVisible] = useState(false);
 
 	return (
-		<>
-			<Button
-				label="Delete this plan"
-				icon="trash-outline"
-				variant="dangerText"
-				requiresConnection
-				onPress={() => setIsDialogVisible(true)}
-			/>
-			<MutationDialog
-				isVisible={isDialogVisible}
-				isDestructive
-				title={`Delete ${mealPlan.name}?`}
-				message={getDeletePlanMessage(mealPlan)}
-				confirmLabel="Delete"
-				cancelLabel="Keep it"
-				mutation={deleteMutation}
-				variables={mealPlan.id}
-				successTitle="Plan deleted"
-				onSuccess={onDeleted}
-				onClose={() => setIsDialogVisible(false)}
-			/>
-		</>
+		<DeleteButton
+			label="Delete this plan"
+			title={`Delete ${mealPlan.name}?`}
+			message={getDeletePlanMessage(mealPlan)}
+			cancelLabel="Keep it"
+			mutation={deleteMutation}
+			variables={mealPlan.id}
+			successTitle="Plan deleted"
+			onSuccess={onDeleted}
+		/>
 	);
 }
