@@ -13,17 +13,12 @@ import {
 	rejectOrder,
 	rejectRun,
 } from "../services/api/merchantQueue";
+import { queueKeys } from "../services/queryKeys";
 import { useServices } from "./useServices";
 
 // An unanswered order is rejected, so the queue doesn't rely on the WebSocket alone.
 const QUEUE_POLL_INTERVAL_MS = 30_000;
 const RECOVERY_POLL_INTERVAL_MS = 3_000;
-
-export const queueKeys = {
-	all: ["queue"],
-	detail: (restaurantId) => ["queue", restaurantId],
-	transition: (transitionName) => ["queue", transitionName],
-};
 
 export function useQueueQuery(restaurantId) {
 	const { apiClient } = useServices();

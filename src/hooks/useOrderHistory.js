@@ -2,8 +2,8 @@ import { useInfiniteQuery, useMutation, useQueryClient } from "@tanstack/react-q
 
 import { listRestaurantOrders, refundOrder } from "../services/api/orderHistory";
 import { CURSOR_PAGINATION } from "../services/queryClient";
+import { queueKeys } from "../services/queryKeys";
 import { invalidateQueriesForEvent } from "./useLiveEvents";
-import { queueKeys } from "./useMerchantQueue";
 import { useServices } from "./useServices";
 
 /**

@@ -27,6 +27,12 @@ export const placeKeys = {
 	search: (query) => ["places", "search", query],
 };
 
+export const queueKeys = {
+	all: ["queue"],
+	detail: (restaurantId) => ["queue", restaurantId],
+	transition: (transitionName) => ["queue", transitionName],
+};
+
 export const restaurantKeys = {
 	list: (filters) => ["restaurants", "list", filters],
 	detail: (restaurantId) => ["restaurants", "detail", restaurantId],
