@@ -2,6 +2,8 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { create } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
 
+import { toggleValue } from "../utils/toggleValue";
+
 const MAX_STORED_KEY_COUNT = 200;
 
 /** The run orders that the runner has checked off, persisted so that a restart keeps them. */
@@ -13,9 +15,7 @@ export const useRunChecklistStore = create(
 
 			toggleKey: (key) =>
 				set(({ checkedKeys }) => ({
-					checkedKeys: checkedKeys.includes(key)
-						? checkedKeys.filter((checkedKey) => checkedKey !== key)
-						: [...checkedKeys, key].slice(-MAX_STORED_KEY_COUNT),
+					checkedKeys: toggleValue(checkedKeys, key).slice(-MAX_STORED_KEY_COUNT),
 				})),
 		}),
 		{ name: "swingby.runChecklist", storage: createJSONStorage(() => AsyncStorage) },
