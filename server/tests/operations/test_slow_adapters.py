@@ -11,7 +11,7 @@ from tests.support.sign_in import SignInClient
 
 
 @pytest.fixture
-def actions(app, owner, customer, company, menu_item, placed_order):
+def actions_by_name(app, owner, customer, company, menu_item, placed_order):
     return {
         "place_order": lambda: place_order(customer, menu_item),
         "accept_order": lambda: accept_order(owner, placed_order),
@@ -33,14 +33,14 @@ def actions(app, owner, customer, company, menu_item, placed_order):
     ],
     ids="-".join,
 )
-async def blocked_adapter_call(request, runtime, adapters, actions):
+async def blocked_adapter_call(request, runtime, adapters, actions_by_name):
     """An action, or the outbox task that it enqueued, waits for an adapter throughout the test."""
     action_name, adapter_name, method_name = request.param
     await run_due_work(runtime)
     blocked_call = block_next_call(getattr(adapters, adapter_name), method_name)
 
     async def run_action():
-        await actions[action_name]()
+        await actions_by_name[action_name]()
         await run_due_work(runtime)
 
     action_task = asyncio.create_task(run_action())
